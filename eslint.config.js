@@ -20,7 +20,10 @@ export default defineConfig([
     globalIgnores(['dist/', 'data/', '.dev/', '.expo/']),
     js.configs.recommended,
     {files: [`{${APP_LAYERS}}/**/*.{js,jsx}`, 'index.js', 'test/phone/**/*.{js,jsx}'], extends: [expo]},
-    {files: ['{server,dev,test,bench}/**', '*.config.{js,cjs}', '*/build.js'], languageOptions: {globals: globals.node}},
+    {
+        files: ['{server,dev,test,bench}/**', '*.config.{js,cjs}', '*/build.js'],
+        languageOptions: {globals: globals.node},
+    },
     {files: ['common/**'], languageOptions: {globals: globals['shared-node-browser']}},
     {
         files: ['protected/**', 'test/{browser,support,interop}/**', 'bench/**'],

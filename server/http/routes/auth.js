@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import {availabilityQuery, session, signInRequest, signUpRequest} from '../../../common/accounts/schemas.js';
+import {isAvailable} from '../../accounts/addresses.js';
+import {endSession} from '../../accounts/sessions.js';
+import {signIn} from '../../accounts/signIn.js';
+import {signUp} from '../../accounts/signUp.js';
+import {routesAbout} from '../describe.js';
+
+const route = routesAbout('Sign-in');
+const availability = z.object({available: z.boolean()});
+
+export default async function authRoutes(app) {
+    const {ctx} = app;
+
+    app.get(
+        '/auth/available',
+        route('Check whether an address is free', {
+            isPublic: true,
+            querystring: availabilityQuery,
+            answer: availability,
+        }),
+        async ({query, ip}) => ({available: await isAvailable(ctx, query, ip)}),
+    );
+
+    app.post(
+        '/auth/signup',
+        route('Create an account', {isPublic: true, body: signUpRequest, created: session}),
+        ({body, ip}) => signUp(ctx, body, ip),
+    );
+
+    app.post('/auth/login', route('Sign in', {isPublic: true, body: signInRequest, answer: session}), ({body, ip}) =>
+        signIn(ctx, body, ip),
+    );
+
+    app.post('/auth/logout', route('End this sign-in'), ({actor}) => endSession(ctx, actor, actor.credentialId));
+}

@@ -1,0 +1,3 @@
+export async function listenImap() {
+    return {ports: {}, async close() {}};
+}

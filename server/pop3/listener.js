@@ -1,0 +1,3 @@
+export async function listenPop3() {
+    return {ports: {}, async close() {}};
+}

@@ -1,0 +1,3 @@
+export async function listenInbound() {
+    return {ports: {}, async close() {}};
+}

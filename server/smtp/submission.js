@@ -1,0 +1,3 @@
+export async function listenSubmission() {
+    return {ports: {}, async close() {}};
+}

@@ -1,0 +1,54 @@
+import {createReadStream, createWriteStream} from 'node:fs';
+import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import path from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {MB} from '../../common/units.js';
+import {StartupError} from './startupError.js';
+
+const UNFINISHED = '.part';
+
+async function syncFolder(folder) {
+    const handle = await open(folder, 'r');
+    await handle.sync().finally(() => handle.close());
+}
+
+/** The blob store on disk. Blobs never change; features reach them through content.js. */
+export async function openDiskBlobs(dataDir) {
+    const root = path.join(dataDir, 'blobs');
+    await mkdir(root, {recursive: true, mode: 0o700}).catch((error) => {
+        throw new StartupError(`DATA_DIR is wrong: cannot create ${root} (${error.code}).`);
+    });
+    const fileOf = (key) => path.join(root, key.slice(0, 2), key);
+
+    return {
+        /** Resolves once the bytes would survive a power cut. */
+        async write(key, chunks) {
+            const file = fileOf(key);
+            if (await mkdir(path.dirname(file), {recursive: true, mode: 0o700})) await syncFolder(root);
+            try {
+                const options = {flags: 'wx', mode: 0o600, flush: true, highWaterMark: 2 * MB};
+                await pipeline(chunks, createWriteStream(file + UNFINISHED, options));
+                await rename(file + UNFINISHED, file);
+            } catch (error) {
+                await rm(file + UNFINISHED, {force: true});
+                throw error;
+            }
+            await syncFolder(path.dirname(file));
+        },
+
+        /** `end` is inclusive, as in HTTP. */
+        read: (key, {start, end} = {}) => createReadStream(fileOf(key), {start, end, highWaterMark: 1 * MB}),
+
+        remove: (key) => rm(fileOf(key), {force: true}),
+
+        /** Every blob, and what a crash left half written, so that it is collected too. */
+        async *list() {
+            for (const folder of await readdir(root)) {
+                for (const key of await readdir(path.join(root, folder))) {
+                    const found = await stat(fileOf(key)).catch(() => null);
+                    if (found) yield {key, size: found.size};
+                }
+            }
+        },
+    };
+}
