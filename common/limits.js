@@ -5,3 +5,5 @@ export * from './limits/protocols.js';
 export * from './limits/drive.js';
 export * from './limits/calendar.js';
 export * from './limits/contacts.js';
+export * from './limits/app.js';
+export * from './limits/reading.js';
