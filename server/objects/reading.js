@@ -1,0 +1,117 @@
+// An entry is `{id, collectionId, name, uid, etag, size, change, modifiedAt}`; an object is an entry with its `text`.
+// Both are shared between requests and never change, so what is derived from one can be kept in a WeakMap.
+// The caller has checked the right by opening the collection.
+import {LRUCache} from 'lru-cache';
+import sql from 'sql-template-tag';
+import {MB} from '../../common/units.js';
+import {removedSince} from '../storage/changes.js';
+
+const CACHED_ENTRIES = 100_000;
+const CACHED_TEXT_BYTES = 24 * MB;
+const BYTES_AROUND_TEXT = 400;
+
+export const ENTRY_COLUMNS = sql`o.id, o.collection_id, o.name, o.uid, o.etag, o.size, o.change, o.modified_at`;
+
+const createIndexCache = () => new LRUCache({maxSize: CACHED_ENTRIES, sizeCalculation: ({byName}) => byName.size + 1});
+const createTextCache = () =>
+    new LRUCache({maxSize: CACHED_TEXT_BYTES, sizeCalculation: ({size}) => size + BYTES_AROUND_TEXT});
+
+// What a transaction sees may yet be rolled back.
+const mayCache = (ctx) => Boolean(ctx.db.pool);
+
+/** The objects with these `ids`, `names` or `uids`, straight from the database, in no order. */
+export function findObjects(ctx, collection, {ids, names, uids}) {
+    const column = ids ? sql`o.id` : names ? sql`o.name` : sql`o.uid`;
+    return ctx.db.rows(sql`
+        select ${ENTRY_COLUMNS}, o.text from objects o
+        where o.collection_id = ${collection.id} and ${column} = any(${ids ?? names ?? uids})`);
+}
+
+/** The object with this `id`, `name` or `uid`, or null. */
+export async function findObject(ctx, collection, {id, name, uid}) {
+    const [object] = await findObjects(ctx, collection, {ids: id && [id], names: name && [name], uids: [uid]});
+    return object ?? null;
+}
+
+/** The id of the collection that holds an object, for a route that is given only the object's. */
+export function collectionIdOf(ctx, objectId) {
+    return ctx.db.value(sql`select collection_id from objects where id = ${objectId}`);
+}
+
+function entriesAfter(ctx, collection, change) {
+    return ctx.db.rows(sql`
+        select ${ENTRY_COLUMNS} from objects o
+        where o.collection_id = ${collection.id} and o.change > ${change} order by o.change`);
+}
+
+/**
+ * @returns {Promise<{changed: object[], removed: {id, key, change}[]} | null>} entries and tombstones (`key` is the
+ * name), or null if `since` is too long ago and the client starts afresh
+ */
+export async function changesSince(ctx, collection, since) {
+    if (since === collection.change) return {changed: [], removed: []};
+    const [removed, changed] = await Promise.all([
+        removedSince(ctx, collection.id, since),
+        entriesAfter(ctx, collection, since),
+    ]);
+    return removed && {changed, removed};
+}
+
+async function currentIndex(ctx, collection) {
+    const cache = ctx.once(createIndexCache);
+    const known = cache.get(collection.id);
+    if (known?.change === collection.change) return known;
+
+    const changes = known && (await changesSince(ctx, collection, known.change));
+    const byName = new Map(changes ? known.byName : []);
+    for (const {key} of changes?.removed ?? []) byName.delete(key);
+    for (const entry of changes?.changed ?? (await entriesAfter(ctx, collection, 0))) byName.set(entry.name, entry);
+
+    const index = {change: collection.change, byName, entries: [...byName.values()]};
+    if (mayCache(ctx)) cache.set(collection.id, index);
+    return index;
+}
+
+/** Every entry. While the collection's counter stands, this is the same array and costs no query. */
+export async function listEntries(ctx, collection) {
+    return (await currentIndex(ctx, collection)).entries;
+}
+
+/** The entries with these names, in their order; unknown names are left out. */
+export async function entriesNamed(ctx, collection, names) {
+    const {byName} = await currentIndex(ctx, collection);
+    return names.flatMap((name) => byName.get(name) ?? []);
+}
+
+/**
+ * The objects behind entries, from memory where possible; those deleted meanwhile are left out.
+ * @param {{id: string, change: number}[]} entries rows of a feature's own join with `objects` do too
+ */
+export async function readObjects(ctx, collection, entries) {
+    const cache = ctx.once(createTextCache);
+    const found = entries.map(({id, change}) => {
+        const object = cache.get(id);
+        return object?.change === change && object.collectionId === collection.id ? object : null;
+    });
+    const ids = entries.filter((_, at) => !found[at]).map(({id}) => id);
+    if (ids.length === 0) return found;
+
+    const loaded = new Map((await findObjects(ctx, collection, {ids})).map((object) => [object.id, object]));
+    if (mayCache(ctx)) loaded.forEach((object, id) => cache.set(id, object));
+    return entries.flatMap(({id}, at) => found[at] ?? loaded.get(id) ?? []);
+}
+
+/** Yields the objects behind entries (with their `size`) a few megabytes at a time, for exports and long answers. */
+export async function* readObjectsInBatches(ctx, collection, entries) {
+    let batch = [];
+    let bytes = 0;
+    for (const entry of entries) {
+        batch.push(entry);
+        bytes += entry.size + BYTES_AROUND_TEXT;
+        if (bytes < 2 * MB) continue;
+        yield await readObjects(ctx, collection, batch);
+        batch = [];
+        bytes = 0;
+    }
+    if (batch.length > 0) yield await readObjects(ctx, collection, batch);
+}
