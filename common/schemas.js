@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {isEmailAddress} from './addresses.js';
 import {MAX_NAME_LENGTH} from './limits.js';
 
 export const id = z.guid();
@@ -12,6 +13,7 @@ export const name = z
     .max(MAX_NAME_LENGTH, 'name_too_long')
     .refine((text) => !/\p{Cc}/u.test(text), 'name_characters');
 
+export const emailAddress = z.string().trim().toLowerCase().refine(isEmailAddress, 'address_format');
 export const color = z.string().regex(/^#[0-9a-fA-F]{6}$/, 'color_format');
 export const right = z.enum(['read', 'write', 'manage']);
 

@@ -6,12 +6,14 @@ import keys from './keys/feature.js';
 import mail from './mail/feature.js';
 import {openDatabase} from './storage/database.js';
 import {openDiskBlobs} from './storage/diskBlobs.js';
+import storage from './storage/feature.js';
 import {openFeed} from './storage/feed.js';
 import {migrate} from './storage/migrate.js';
+import {openS3Blobs} from './storage/s3Blobs.js';
 import {createSecrets} from './storage/secrets.js';
 import {createTimedWork} from './storage/timedWork.js';
 
-const FEATURES = [accounts, mail, keys, drive, calendar, contacts];
+const FEATURES = [storage, accounts, mail, keys, drive, calendar, contacts];
 
 /** Calls one hook of every feature that has it, in turn. docs/architecture.md lists the hooks. */
 async function callHooks(hook, ...args) {
@@ -27,7 +29,7 @@ export async function openContext({settings, clock, resolver, log}) {
     await migrate(settings.databaseUrl);
     const ctx = {settings, clock, resolver, log, callHooks};
     ctx.secrets = createSecrets(settings.secretKey);
-    ctx.blobs = await openDiskBlobs(settings.dataDir);
+    ctx.blobs = settings.s3Url ? openS3Blobs(settings) : await openDiskBlobs(settings.dataDir);
     ctx.db = openDatabase(settings, log);
     ctx.feed = await openFeed(settings.databaseUrl, log);
     ctx.timedWork = createTimedWork(

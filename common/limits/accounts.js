@@ -23,3 +23,20 @@ export const FAILED_SIGN_INS_PER_ACCOUNT = {count: 100, window: HOUR};
 export const AVAILABILITY_CHECKS = {count: 600, window: 10 * MINUTE};
 /** A sign-in that is not used for this long ends, so a forgotten device does not stay signed in. */
 export const SESSION_IDLE_TIME = 90 * DAY;
+
+/** A mailed code works this long: enough for greylisting, short for whoever finds the mail later. */
+export const CODE_LIFETIME = 20 * MINUTE;
+/** Guesses at one mailed code. */
+export const MAX_CODE_TRIES = 5;
+/** Codes of one purpose mailed for an account. With eight digits, a year of guessing wins once in 5,000 times. */
+export const CODES_PER_ACCOUNT = {count: 10, window: DAY};
+/** Password resets asked for or tried from one network address. */
+export const RESETS_PER_ADDRESS = {count: 60, window: HOUR};
+/** Wrong second-step codes for an account. Only someone who passed the first step can use them up. */
+export const FAILED_SECOND_STEPS = {count: 10, window: HOUR};
+/** App passwords of one account, one for each device or program. */
+export const MAX_APP_PASSWORDS = 100;
+/** Workspaces that one user has joined; their resources are listed whole. */
+export const MAX_WORKSPACES = 200;
+/** Members and open invitations of one workspace; each change is announced to all of them. */
+export const MAX_WORKSPACE_MEMBERS = 1000;

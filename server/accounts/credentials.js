@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {notFound} from '../../common/errors.js';
 import {MINUTE} from '../../common/units.js';
 import {publish} from '../storage/feed.js';
 import {stillSignedInSql} from '../workspaces/rights.js';
@@ -10,7 +11,7 @@ export function addCredential(ctx, userId, {kind, secretHash, name = ''}) {
     return ctx.db.row(sql`
         insert into credentials (user_id, kind, secret_hash, name, created_at)
         values (${userId}, ${kind}, ${secretHash}, ${name}, ${ctx.clock.now()})
-        returning id, name, created_at, last_used_at`);
+        returning id, name, created_at, last_used_at, false as current`);
 }
 
 export function listCredentials(ctx, actor, kind) {
@@ -39,6 +40,10 @@ export async function revokeCredentials(ctx, userId, condition = sql`true`) {
     const count = await ctx.db.run(sql`delete from credentials where user_id = ${userId} and (${condition})`);
     recheckConnections(ctx, userId);
     return count;
+}
+
+export async function revokeCredential(ctx, actor, kind, credentialId) {
+    if (!(await revokeCredentials(ctx, actor.id, sql`kind = ${kind} and id = ${credentialId}`))) throw notFound();
 }
 
 /**

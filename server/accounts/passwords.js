@@ -10,7 +10,7 @@ import {
     MAX_PASSWORD_LENGTH,
 } from '../../common/limits.js';
 import {MINUTE} from '../../common/units.js';
-import {hashToken} from '../storage/secrets.js';
+import {hashToken, withoutSpacing} from '../storage/secrets.js';
 import {attemptsSql, countAttempt, limitAttempts, networkOf, refundAttempt, tooManyAttempts} from './attempts.js';
 import {noteUse} from './credentials.js';
 
@@ -26,9 +26,6 @@ const spelling = (password) => password.normalize('NFKC');
 export async function hashPassword(password) {
     return Buffer.from(await hash(spelling(password), ARGON2));
 }
-
-/** App passwords are shown in groups, and typed with or without the separators. */
-export const hashAppPassword = (password) => hashToken(password.toLowerCase().replace(/[\s-]/g, ''));
 
 function subjectsOf(address, ip) {
     const network = networkOf(ip);
@@ -57,7 +54,7 @@ function lookUp(ctx, address, password, subjects) {
         left join lateral (
             select * from credentials
             where user_id = u.id
-                and (kind = 'password' or kind = 'app_password' and secret_hash = ${hashAppPassword(password)})
+                and (kind = 'password' or kind = 'app_password' and secret_hash = ${hashToken(withoutSpacing(password))})
             order by kind = 'password' limit 1
         ) c on true`);
 }
@@ -125,4 +122,14 @@ export async function authenticateClient(ctx, {address, password, ip}) {
         throw new Refusal(401, 'app_password_needed', 'Two-step sign-in is on: use an app password from Settings.');
     }
     return actor;
+}
+
+/** Checks the password that comes with a sensitive change. A slip here must not sign the user out. */
+export async function confirmPassword(ctx, actor, password) {
+    try {
+        // Guesses are counted by sign-in, so a stolen token gains nothing from changing its network.
+        await checkMainPassword(ctx, {address: actor.address, password, ip: actor.credentialId});
+    } catch (error) {
+        throw error.status === 401 ? forbidden('wrong_password', 'The password is wrong.') : error;
+    }
 }

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
-import {notFound, signedOut} from '../../common/errors.js';
+import {signedOut} from '../../common/errors.js';
 import {SESSION_IDLE_TIME} from '../../common/limits.js';
 import {hashToken, randomToken} from '../storage/secrets.js';
-import {addCredential, noteUse, revokeCredentials} from './credentials.js';
+import {addCredential, noteUse} from './credentials.js';
 import {getUser} from './users.js';
 
 const TOKEN_LENGTH = 43;
@@ -26,10 +26,6 @@ export async function authenticateToken(ctx, token) {
     const {lastUsedAt, ...actor} = found;
     await noteUse(ctx, actor.credentialId, lastUsedAt);
     return actor;
-}
-
-export async function endSession(ctx, actor, sessionId) {
-    if (!(await revokeCredentials(ctx, actor.id, sql`kind = 'session' and id = ${sessionId}`))) throw notFound();
 }
 
 export function forgetIdleSessions(ctx) {

@@ -4,6 +4,7 @@ import {transact} from '../storage/database.js';
 import {claimAddress} from './addresses.js';
 import {limitAttempts, networkOf} from './attempts.js';
 import {addCredential} from './credentials.js';
+import {redeemInvitationCode} from './invitationCodes.js';
 import {hashPassword} from './passwords.js';
 import {startSession} from './sessions.js';
 
@@ -13,6 +14,7 @@ export async function signUp(ctx, request, ip) {
     const secretHash = await hashPassword(request.password);
 
     return transact(ctx, async (ctx) => {
+        if (ctx.settings.signUp === 'invitation') await redeemInvitationCode(ctx, request.invitationCode);
         const address = await claimAddress(ctx, request);
         const user = await ctx.db.row(sql`
             insert into users (address, display_name, public_key, encrypted_private_key, keyring, created_at)

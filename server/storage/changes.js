@@ -2,7 +2,11 @@
 // Its items carry the change number that last touched them, and removed items leave a tombstone.
 import sql from 'sql-template-tag';
 import {notFound} from '../../common/errors.js';
+import {DAY} from '../../common/units.js';
 import {publish} from './feed.js';
+
+// A client that was away for longer syncs afresh.
+const TOMBSTONE_LIFETIME = 90 * DAY;
 
 export function createCollection(ctx, id, resourceId) {
     return ctx.db.run(sql`insert into collections (id, resource_id) values (${id}, ${resourceId})`);
@@ -65,4 +69,15 @@ export async function removedSince(ctx, collectionId, since) {
 export function watchCollection(ctx, collectionId, wake) {
     const stops = [`collection:${collectionId}`, 'reconnected'].map((topic) => ctx.feed.subscribe(topic, wake));
     return () => stops.forEach((stop) => stop());
+}
+
+/** One collection at a time, so that this never holds two of their locks. */
+export async function forgetOldTombstones(ctx) {
+    const isOld = sql`removed_at < ${new Date(ctx.clock.now() - TOMBSTONE_LIFETIME)}`;
+    for (const id of await ctx.db.column(sql`select distinct collection_id from tombstones where ${isOld}`)) {
+        await ctx.db.run(sql`
+            with gone as (delete from tombstones where collection_id = ${id} and ${isOld} returning change)
+            update collections set forgotten_change = greatest(forgotten_change, (select max(change) from gone))
+            where id = ${id}`);
+    }
 }

@@ -1,5 +1,5 @@
 import {createReadStream, createWriteStream} from 'node:fs';
-import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, open, readdir, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {MB} from '../../common/units.js';
@@ -42,12 +42,9 @@ export async function openDiskBlobs(dataDir) {
         remove: (key) => rm(fileOf(key), {force: true}),
 
         /** Every blob, and what a crash left half written, so that it is collected too. */
-        async *list() {
+        async *keys() {
             for (const folder of await readdir(root)) {
-                for (const key of await readdir(path.join(root, folder))) {
-                    const found = await stat(fileOf(key)).catch(() => null);
-                    if (found) yield {key, size: found.size};
-                }
+                if (/^[0-9a-f]{2}$/.test(folder)) yield* await readdir(path.join(root, folder));
             }
         },
     };

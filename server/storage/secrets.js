@@ -1,13 +1,24 @@
-import {createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes} from 'node:crypto';
+import {createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes, randomInt} from 'node:crypto';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+// Without the letters and digits that look alike.
+const TYPABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 /** A random URL-safe token; the default 32 characters hold 192 bits. */
 export const randomToken = (length = 32) => randomBytes(length).toString('base64url').slice(0, length);
 
 /** Random tokens cannot be guessed, so a fast hash is enough to keep them out of the database. */
 export const hashToken = (token) => createHash('sha256').update(token).digest();
+
+/** A random secret for people to type, in groups of four that hold 19 bits each. */
+export function typableSecret(groups) {
+    const group = () => Array.from({length: 4}, () => TYPABLE[randomInt(TYPABLE.length)]).join('');
+    return Array.from({length: groups}, group).join('-');
+}
+
+/** A code or secret, whatever capitals and separators it was typed with. */
+export const withoutSpacing = (typed) => typed.toLowerCase().replace(/[\s-]/g, '');
 
 /** Protects the server's own secrets with SECRET_KEY. Each `purpose` has a key of its own. */
 export function createSecrets(secretKey) {

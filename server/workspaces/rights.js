@@ -54,6 +54,15 @@ export function readableResourcesSql(actor, kind) {
         ) rated where level > 0)`;
 }
 
+/** Whether the resource's public links work: they stop when nobody who owns it has an open account. */
+export function publishableSql(resourceId) {
+    return sql`exists (
+        select from resources published
+        left join memberships team on team.workspace_id = published.workspace_id and team.joined_at is not null
+        join users publisher on publisher.id = coalesce(published.owner_user_id, team.user_id)
+        where published.id = ${resourceId} and publisher.active)`;
+}
+
 /** The resource's kind, and the ids of the users who may read it. */
 export async function findReaders(ctx, resourceId) {
     const readers = await ctx.db.rows(sql`

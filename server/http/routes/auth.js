@@ -1,7 +1,15 @@
 import * as z from 'zod';
-import {availabilityQuery, session, signInRequest, signUpRequest} from '../../../common/accounts/schemas.js';
+import {
+    availabilityQuery,
+    resetConfirmation,
+    resetRequest,
+    session,
+    signInRequest,
+    signUpRequest,
+} from '../../../common/accounts/schemas.js';
 import {isAvailable} from '../../accounts/addresses.js';
-import {endSession} from '../../accounts/sessions.js';
+import {revokeCredential} from '../../accounts/credentials.js';
+import {requestReset, resetPassword} from '../../accounts/passwordChanges.js';
 import {signIn} from '../../accounts/signIn.js';
 import {signUp} from '../../accounts/signUp.js';
 import {routesAbout} from '../describe.js';
@@ -32,5 +40,19 @@ export default async function authRoutes(app) {
         signIn(ctx, body, ip),
     );
 
-    app.post('/auth/logout', route('End this sign-in'), ({actor}) => endSession(ctx, actor, actor.credentialId));
+    app.post('/auth/logout', route('End this sign-in'), ({actor}) =>
+        revokeCredential(ctx, actor, 'session', actor.credentialId),
+    );
+
+    app.post(
+        '/auth/reset',
+        route('Mail a reset code, if the account has a recovery address', {isPublic: true, body: resetRequest}),
+        ({body, ip}) => requestReset(ctx, body.address, ip),
+    );
+
+    app.post(
+        '/auth/reset/confirm',
+        route('Set a new password with a reset code, and end every sign-in', {isPublic: true, body: resetConfirmation}),
+        ({body, ip}) => resetPassword(ctx, body, ip),
+    );
 }

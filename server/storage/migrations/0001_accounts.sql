@@ -44,10 +44,11 @@ create table second_steps (
 create table sign_in_codes (
     user_id uuid not null references users on delete cascade,
     purpose text not null check (purpose in ('confirm', 'reset', 'second_step')),
-    address text not null,
+    -- Null where the operator hands the code over.
+    address text,
     sealed_code bytea not null,
     tries integer not null default 0,
-    created_at timestamptz not null,
+    expires_at timestamptz not null,
     send_attempts integer not null default 0,
     send_at timestamptz,
     primary key (user_id, purpose)

@@ -8,11 +8,13 @@ create table memberships (
     workspace_id uuid not null references workspaces on delete cascade,
     user_id uuid not null references users on delete cascade,
     role text not null check (role in ('admin', 'member')),
+    invited_by uuid references users on delete set null,
     -- Null until the invitation is accepted.
     joined_at timestamptz,
     primary key (workspace_id, user_id)
 );
 create index on memberships (user_id);
+create index on memberships (invited_by);
 
 -- Whatever rights are granted on. A feature's own table shares the id, and is deleted with this row.
 create table resources (

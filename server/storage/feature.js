@@ -1,0 +1,12 @@
+import {HOUR} from '../../common/units.js';
+import {findMissingBlobs, removeUnreferencedBlobs} from './blobReferences.js';
+import {forgetOldTombstones} from './changes.js';
+
+export default {
+    name: 'storage',
+    timedWork: [
+        {name: 'unreferenced blobs', every: 12 * HOUR, run: removeUnreferencedBlobs},
+        {name: 'old tombstones', every: HOUR, run: forgetOldTombstones},
+    ],
+    audit: async (ctx) => (await findMissingBlobs(ctx)).map((key) => `Blob ${key} is referred to, but missing.`),
+};
