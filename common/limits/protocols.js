@@ -1,1 +1,40 @@
-export {};
+import {KB, MB, MINUTE} from '../units.js';
+
+/** Connections to one port of one server process; each costs a file descriptor and some memory. */
+export const MAX_CONNECTIONS_PER_PORT = 20_000;
+/** Connections from one network address that have not signed in. One more closes the oldest. */
+export const MAX_ANONYMOUS_CONNECTIONS = 500;
+/** IMAP or POP3 connections of one account to one process. Some clients open one for each folder. */
+export const MAX_CONNECTIONS_PER_ACCOUNT = 500;
+/** An IMAP or POP3 client has this long to sign in, however much it sends meanwhile. */
+export const MAIL_SIGN_IN_TIME = 1 * MINUTE;
+/** Silence that ends an IMAP connection. RFC 3501 §5.4 asks for at least 30 minutes. */
+export const IMAP_IDLE_TIME = 35 * MINUTE;
+/** Silence that ends a POP3 connection, as RFC 1939 §3 asks. */
+export const POP3_IDLE_TIME = 10 * MINUTE;
+/** Silence that ends an SMTP connection, as RFC 5321 §4.5.3.2.7 asks. */
+export const SMTP_IDLE_TIME = 5 * MINUTE;
+
+/** An IMAP command with its literals, apart from appended mail. It holds a list of 100,000 scattered UIDs. */
+export const MAX_IMAP_COMMAND_BYTES = 1 * MB;
+/** A POP3 command, or an IMAP command before sign-in. It holds the longest password in base64. */
+export const MAX_SHORT_COMMAND_BYTES = 8 * KB;
+/** Faulty commands in a row that end a connection: the peer speaks some other protocol. */
+export const MAX_FAULTY_COMMANDS = 50;
+/** Nesting in an IMAP search. Clients write "any of these senders" as a chain of ORs. */
+export const MAX_IMAP_SEARCH_DEPTH = 250;
+/** Keys in one IMAP search; each may be tried on every message. */
+export const MAX_IMAP_SEARCH_KEYS = 1000;
+/** Entries in one list of an IMAP command: FETCH items, header names, flags or folder patterns. */
+export const MAX_IMAP_LIST_ITEMS = 500;
+/** Messages in one APPEND, which are stored all or none. */
+export const MAX_APPEND_MESSAGES = 2000;
+/** Bytes of the messages in one APPEND together: as much as the largest single message. */
+export const MAX_APPEND_BYTES = 64 * MB;
+
+/** MIME nesting that IMAP describes. A part below it is shown as one opaque attachment. */
+export const MAX_DESCRIBED_DEPTH = 50;
+/** MIME parts of one message that IMAP describes. The last one holds the rest. */
+export const MAX_DESCRIBED_PARTS = 10_000;
+/** Header text of one message and its parts that is interpreted. The rest is still stored and served. */
+export const MAX_DESCRIBED_HEADER_BYTES = 2 * MB;

@@ -1,0 +1,39 @@
+// A Bloom filter of the runs of four characters in a message's words. It rules out nearly every message that
+// lacks a search string, and never one that has it. Stored filters depend on this hash, so it must not change.
+
+const GRAM_LENGTH = 4;
+const BITS_PER_GRAM = 5;
+const MAX_GRAMS = 30_000;
+const SPACE = 32;
+
+/** The filter that rules nothing out. */
+export const NO_FILTER = Buffer.alloc(0);
+
+/** The distinct hashes of the grams in folded text; it stops just past the most that a filter holds. */
+export function hashGrams(text) {
+    const hashes = new Set();
+    for (let at = 0, run = 0, gram = 0; at < text.length && hashes.size <= MAX_GRAMS; at++) {
+        const code = text.charCodeAt(at);
+        gram = (gram << 8) | ((code ^ (code >> 8)) & 0xff);
+        run = code > SPACE ? run + 1 : 0;
+        if (run >= GRAM_LENGTH) hashes.add(Math.imul(gram ^ (gram >>> 15), 0x9e3779b1) >>> 2);
+    }
+    return [...hashes];
+}
+
+export function buildFilter(text) {
+    const hashes = hashGrams(text);
+    if (hashes.length > MAX_GRAMS) return NO_FILTER;
+    const filter = Buffer.alloc(Math.floor((hashes.length * BITS_PER_GRAM) / 8) + 1);
+    for (const hash of hashes) filter[(hash >> 3) % filter.length] |= 1 << (hash & 7);
+    return filter;
+}
+
+/** @param {string} filter as a binary string */
+export function mayContain(filter, hashes) {
+    if (filter.length === 0) return true;
+    for (const hash of hashes) {
+        if (!(filter.charCodeAt((hash >> 3) % filter.length) & (1 << (hash & 7)))) return false;
+    }
+    return true;
+}
