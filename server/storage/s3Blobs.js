@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
-import {DOMParser} from '@xmldom/xmldom';
 import {AwsClient} from 'aws4fetch';
+import {SaxesParser} from 'saxes';
 import {MB} from '../../common/units.js';
 
 // S3's smallest part; an upload holds about two of them in memory.
@@ -46,10 +46,15 @@ export function openS3Blobs({s3Url, s3Region}) {
 
     /** Returns a function that gives the texts of the answer's elements of one name. */
     async function callForXml(...request) {
-        const document = new DOMParser().parseFromString((await (await call(...request)).text()).trim(), 'text/xml');
+        const elements = [];
+        let text;
+        const parser = new SaxesParser({xmlns: true});
+        parser.on('text', (read) => (text = read));
+        parser.on('closetag', ({local}) => elements.push({name: local, text}));
+        parser.write((await (await call(...request)).text()).trim()).close();
         // Completing an upload can fail after the status line has said 200.
-        if (document.documentElement.localName === 'Error') throw outage('The blob store reported an error.');
-        return (name) => Array.from(document.getElementsByTagName(name), (element) => element.textContent);
+        if (elements.at(-1).name === 'Error') throw outage('The blob store reported an error.');
+        return (wanted) => elements.filter(({name}) => name === wanted).map((element) => element.text);
     }
 
     async function put(key, query, body) {
