@@ -1,0 +1,44 @@
+import {tokenize} from 'linkifyjs';
+import {escapeHtml} from './escape.js';
+
+// Without these signs, a file name such as "notes.md" would count as a web address.
+const LINK_SIGN = /:\/\/|www\.|@/i;
+const MAX_LINK_LENGTH = 4096;
+const QUOTE_MARKS = /^(?:> ?){1,20}/;
+
+function linkWord(word) {
+    if (word.length > MAX_LINK_LENGTH || !LINK_SIGN.test(word)) return escapeHtml(word);
+    const pieces = tokenize(word).map((token) => {
+        const text = escapeHtml(token.toString());
+        const address = token.isLink && LINK_SIGN.test(text) ? token.toHref('https') : '';
+        if (!/^(https?:\/\/|mailto:)/i.test(address)) return text;
+        return `<a href="${escapeHtml(address)}" target="_blank" rel="noopener noreferrer">${text}</a>`;
+    });
+    return pieces.join('');
+}
+
+const linkLine = (line) => (LINK_SIGN.test(line) ? line.replace(/\S+/g, linkWord) : escapeHtml(line));
+
+/** Runs of lines that are quoted equally deep. */
+function passagesOf(text) {
+    const passages = [];
+    for (const line of text.split(/\r?\n/)) {
+        const marks = QUOTE_MARKS.exec(line)?.[0] ?? '';
+        const depth = marks.replaceAll(' ', '').length;
+        if (passages.at(-1)?.depth !== depth) passages.push({depth, lines: []});
+        passages.at(-1).lines.push(line.slice(marks.length));
+    }
+    return passages;
+}
+
+/** Plain text as HTML that needs no cleaning, with its spacing kept, its links live and its quotes marked. */
+export function textToHtml(text) {
+    let html = '';
+    let open = 0;
+    for (const {depth, lines} of passagesOf(text.trimEnd())) {
+        html += depth > open ? '<blockquote type="cite">'.repeat(depth - open) : '</blockquote>'.repeat(open - depth);
+        html += `<div style="white-space:pre-wrap;unicode-bidi:plaintext">${lines.map(linkLine).join('\n')}\n</div>`;
+        open = depth;
+    }
+    return html + '</blockquote>'.repeat(open);
+}
