@@ -23,7 +23,7 @@ class TextWriter {
 
     write(text) {
         if (!text) return;
-        if (this.gap && this.lines.length > 0 && /[^> ]/.test(this.lines.at(-1))) this.endLine();
+        if (this.gap && this.lines.length > 0 && /[^> ]/.test(this.lines.at(-1))) this.lines.push('');
         this.gap = false;
         this.line += text;
         this.spaced = text.endsWith(' ');
