@@ -1,0 +1,39 @@
+// ASCII armor for message bodies. The OpenPGP library's own takes three times as long as the encryption.
+import {toBase64} from '@exodus/bytes/base64.js';
+import {utf8Text} from '../mime/bytes.js';
+import {decodeBase64Lines, encodeBase64Lines} from '../mime/transferEncodings.js';
+
+const CRC_TABLE = Int32Array.from({length: 256}, (_, byte) => {
+    let crc = byte << 16;
+    for (let bit = 0; bit < 8; bit++) crc = (crc << 1) ^ (crc & 0x800000 ? 0x1864cfb : 0);
+    return crc;
+});
+
+// RFC 9580 §6.1 makes the checksum optional, but GnuPG 2.2 misreads some messages that lack it.
+function checksum(bytes) {
+    let crc = 0xb704ce;
+    for (let index = 0; index < bytes.length; index++) crc = (crc << 8) ^ CRC_TABLE[((crc >> 16) ^ bytes[index]) & 255];
+    return toBase64(Uint8Array.of(crc >> 16, crc >> 8, crc));
+}
+
+/** @returns the pieces of the armored message, as `joinBytes` takes them */
+export function armorMessage(bytes) {
+    return [
+        '-----BEGIN PGP MESSAGE-----\r\n\r\n',
+        encodeBase64Lines(bytes),
+        `=${checksum(bytes)}\r\n-----END PGP MESSAGE-----\r\n`,
+    ];
+}
+
+/** The packets in OpenPGP data, whether armored or not. Throws if it is neither. */
+export function packetsIn(bytes) {
+    const startsWithByteOrderMark = bytes[0] === 0xef;
+    if (bytes[0] & 0x80 && !startsWithByteOrderMark) return bytes;
+
+    const text = utf8Text(bytes);
+    // Mail programs turn the blank line into a no-break space, in any charset, or drop it.
+    const head = /-----BEGIN PGP [A-Z ]+-----(?:\s*\n[\t ]*[\w-]+:.*)*[^\w+/]*/.exec(text);
+    const start = head.index + head[0].length;
+    const data = text.slice(start, text.indexOf('-----END PGP ', start)).trimEnd();
+    return decodeBase64Lines(data.at(-5) === '=' ? data.slice(0, -5) : data);
+}

@@ -1,0 +1,34 @@
+-- The fingerprints that a user accepted, signed on their device. The server cannot change them unnoticed.
+create table pin_records (
+    user_id uuid primary key references users on delete cascade,
+    version integer not null,
+    text text not null,
+    signature text not null
+);
+
+-- The keys behind those fingerprints, so that old signatures still verify after a correspondent's key changed.
+create table pinned_keys (
+    user_id uuid not null references users on delete cascade,
+    address text not null,
+    fingerprint text not null,
+    public_key text not null,
+    primary key (user_id, address, fingerprint)
+);
+
+-- The key pairs of a shared mailbox or an encrypted folder, newest first, under a secret wrapped to each holder.
+create table shared_keyrings (
+    resource_id uuid primary key references resources on delete cascade,
+    version integer not null,
+    public_key text not null,
+    encrypted_private_keys text[] not null,
+    wrapped_secret text not null,
+    -- How many were given the secret. Fewer rows in keyring_holders means that someone left with it.
+    holder_count integer not null
+);
+
+create table keyring_holders (
+    resource_id uuid not null references shared_keyrings on delete cascade,
+    user_id uuid not null references users on delete cascade,
+    primary key (resource_id, user_id)
+);
+create index on keyring_holders (user_id);
