@@ -15,6 +15,7 @@ const url = (protocol) => z.url({protocol});
 const count = (fallback) => [z.coerce.number().int().positive().default(fallback), 'a whole number above zero'];
 const port = (fallback) => [z.coerce.number().int().min(0).max(65535).default(fallback), 'a port from 0 to 65535'];
 const text = (fallback) => [z.string().default(fallback), 'text'];
+const host = [z.literal('localhost').or(z.ipv4()).or(z.ipv6()).default('127.0.0.1'), 'an IP address'];
 const domain = z.string().toLowerCase().regex(z.regexes.domain);
 const isNetwork = (entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry);
 const networks = (fallback) => [
@@ -59,7 +60,7 @@ const SETTINGS = {
             .transform((folder) => path.resolve(folder)),
         'a folder',
     ],
-    LISTEN_HOST: [z.literal('localhost').or(z.ipv4()).or(z.ipv6()).default('127.0.0.1'), 'an IP address'],
+    LISTEN_HOST: host,
     HTTP_PORT: port(8080),
     SMTP_PORT: port(2525),
     SUBMISSION_PORT: port(2587),
@@ -68,6 +69,7 @@ const SETTINGS = {
     IMAP_TLS_PORT: port(2993),
     POP3_PORT: port(2110),
     POP3_TLS_PORT: port(2995),
+    METRICS_HOST: host,
     METRICS_PORT: port(undefined),
     TLS_CERT_FILE: pemFile,
     TLS_KEY_FILE: pemFile,

@@ -1,5 +1,6 @@
 import {openContext} from './context.js';
 import {listenHttp} from './http/listener.js';
+import {listenMetrics} from './http/metrics.js';
 import {listenImap} from './imap/listener.js';
 import {watchCertificate} from './net/certificate.js';
 import {listenPop3} from './pop3/listener.js';
@@ -8,7 +9,7 @@ import {listenSubmission} from './smtp/submission.js';
 import {StartupError} from './storage/startupError.js';
 
 // HTTP comes last, so /health answers only once every listener is up.
-const LISTENERS = [listenInbound, listenSubmission, listenImap, listenPop3, listenHttp];
+const LISTENERS = [listenInbound, listenSubmission, listenImap, listenPop3, listenMetrics, listenHttp];
 
 /**
  * Starts one server process from its parts.

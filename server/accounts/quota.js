@@ -18,7 +18,7 @@ const usedBytesSql = (userId) => sql`(
     ) paid_for,
     lateral (select sum(bytes) as bytes from collections where resource_id = paid_for.id) held)`;
 
-function storageSql(ctx, userId) {
+export function storageSql(ctx, userId) {
     return sql`
         select ${usedBytesSql(sql`payer.id`)} as used_bytes,
             coalesce(payer.quota_bytes, ${ctx.settings.quotaBytes}) as quota_bytes

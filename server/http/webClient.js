@@ -1,5 +1,7 @@
+import {existsSync} from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import {notFound} from '../../common/errors.js';
 
 const BUILD = path.join(import.meta.dirname, '../../dist/app');
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -32,6 +34,7 @@ export async function webClient(app) {
 
     for (const entrance of ['/', '/app']) app.get(entrance, (request, reply) => reply.redirect('/app/'));
     app.get('/app/*', (request, reply) => {
+        if (!existsSync(BUILD)) throw notFound('The web client is not built. Run: npm run build');
         const file = BUILT_FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
         return reply
             .header('content-security-policy', POLICY)
