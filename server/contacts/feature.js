@@ -1,1 +1,13 @@
-export default {name: 'contacts'};
+import {auditObjects} from '../objects/audit.js';
+import {createPersonalBook, KIND} from './books.js';
+import {exportFiles} from './export.js';
+import {replaceCategory} from './labels.js';
+
+export default {
+    name: 'contacts',
+    onAccountCreated: createPersonalBook,
+    onLabelRenamed: (ctx, label, oldName) => replaceCategory(ctx, label, oldName, label.name),
+    onLabelDeleted: (ctx, label) => replaceCategory(ctx, label, label.name),
+    exportFiles,
+    audit: (ctx) => auditObjects(ctx, KIND),
+};

@@ -1,0 +1,56 @@
+// One search for the server and for the app, which runs it on its own copy of the books.
+import {foldText} from '../mail/words.js';
+
+const PHONE_NUMBER = /^[+(]*\d[\d\s\p{Pd}()./]*$/u;
+// Spellings of one number differ in their country code and trunk prefix, and agree in their last digits.
+const TELLING_DIGITS = {least: 7, most: 9};
+
+function digitsOf(phone) {
+    const [number] = phone.split(/;|ext|x/i);
+    return number.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
+}
+
+function isSpellingOf(typed, number) {
+    if (number.includes(typed)) return true;
+    const shared = Math.min(typed.length, number.length, TELLING_DIGITS.most);
+    return shared >= TELLING_DIGITS.least && typed.slice(-shared) === number.slice(-shared);
+}
+
+/** What a contact is found and sorted by. Make it once, as it takes longer than many searches. */
+export function searchKeysOf({name, nickname, company, emails, phones, addresses, categories, comment}) {
+    const places = addresses.flatMap(({type: _type, ...parts}) => Object.values(parts));
+    const folded = foldText(name).replace(/^[^\p{L}\p{N}+]+/u, '');
+    return {
+        text: foldText([name, nickname, company, ...emails, ...phones, ...places, ...categories, comment].join('\n')),
+        numbers: phones.map(digitsOf).filter(Boolean),
+        // Names come first, then whatever starts with no letter.
+        order: `${/^\p{L}/u.test(folded) ? 'a' : 'b'}${folded.slice(0, 100)}`,
+    };
+}
+
+/** The heading under which a contact stands in an alphabetical list. */
+export function initialOf({order}) {
+    const [initial] = order.slice(1);
+    return order.startsWith('a') && !/\p{Script=Han}/u.test(initial) ? initial.toUpperCase() : '#';
+}
+
+/** Orders anything with a contact's `id` and its search `keys`. */
+export function inAlphabeticalOrder(a, b) {
+    if (a.keys.order !== b.keys.order) return a.keys.order < b.keys.order ? -1 : 1;
+    return a.id < b.id ? -1 : Number(a.id > b.id);
+}
+
+/** @returns {(keys) => boolean} whether a contact has every typed word, or the typed phone number */
+export function contactMatcher(typed) {
+    const query = foldText(typed.replace(/\p{Cf}/gu, '')).trim();
+    const numberMatcher = (text) => {
+        const digits = PHONE_NUMBER.test(text) && digitsOf(text);
+        return ({numbers}) => Boolean(digits) && numbers.some((number) => isSpellingOf(digits, number));
+    };
+    const words = PHONE_NUMBER.test(query) ? [query] : query.split(/[\s,]+/);
+    const matchers = words.map((word) => {
+        const hasNumber = numberMatcher(word);
+        return (keys) => keys.text.includes(word) || hasNumber(keys);
+    });
+    return (keys) => matchers.every((matches) => matches(keys));
+}

@@ -1,0 +1,37 @@
+// The fields of every card in a book, read once and kept in memory. The book's change counter says when to look
+// again, and then only the cards that changed are read.
+import {LRUCache} from 'lru-cache';
+import {inAlphabeticalOrder, searchKeysOf} from '../../common/contacts/search.js';
+import {readCard} from '../../common/contacts/vcard/read.js';
+import {parseCard} from '../../common/contacts/vcard/syntax.js';
+import {MB} from '../../common/units.js';
+import {listEntries, readObjectsInBatches} from '../objects/reading.js';
+
+// About 100,000 ordinary contacts.
+const CACHED_CHARACTERS = 40 * MB;
+
+const createCache = () => new LRUCache({maxSize: CACHED_CHARACTERS});
+
+/** A stored object without its text, and with the `fields` and search `keys` read from it. */
+export function indexCard({text, ...entry}) {
+    // Through JSON, as a slice of the text would keep all of it in memory, photo included.
+    const json = JSON.stringify(readCard(parseCard(text)));
+    const fields = JSON.parse(json);
+    return {...entry, fields, keys: searchKeysOf(fields), characters: json.length};
+}
+
+/** The book's cards, as `indexCard` gives them, in alphabetical order. */
+export async function indexedCards(ctx, book) {
+    const cache = ctx.once(createCache);
+    const known = cache.get(book.id);
+    if (known?.change === book.change) return known.cards;
+
+    const unread = new Map((await listEntries(ctx, book)).map((entry) => [entry.id, entry]));
+    const cards = known?.cards.filter(({id, change}) => unread.get(id)?.change === change && unread.delete(id)) ?? [];
+    for await (const objects of readObjectsInBatches(ctx, book, unread.values())) cards.push(...objects.map(indexCard));
+    cards.sort(inAlphabeticalOrder);
+
+    const size = cards.reduce((sum, {characters}) => sum + characters, 1);
+    cache.set(book.id, {change: book.change, cards}, {size});
+    return cards;
+}

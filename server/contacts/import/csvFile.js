@@ -1,0 +1,149 @@
+import {isUtf8} from 'node:buffer';
+import {Readable} from 'node:stream';
+import {setImmediate as breathe} from 'node:timers/promises';
+import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {parse} from 'csv-parse';
+import {editCard, newCard} from '../../../common/contacts/vcard/edit.js';
+import {spelledName} from '../../../common/contacts/vcard/read.js';
+import {escapeText, makeProperty} from '../../../common/contacts/vcard/syntax.js';
+import {invalid} from '../../../common/errors.js';
+import {KB} from '../../../common/units.js';
+import {birthdayReader, isNoDate} from './csvBirthdays.js';
+import {ADDRESS_PARTS, meaningOf, typesIn} from './csvColumns.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINES_ABOVE_HEADINGS = 20;
+const SLICE_BYTES = 64 * KB;
+// Google puts several values into one cell.
+const VALUE_SEPARATOR = ':::';
+
+/** The line with the most headings that we know, and the delimiter that splits it so. */
+function findHeadings(text) {
+    let best = {known: 0};
+    const lines = [...text.slice(0, SLICE_BYTES).matchAll(/[^\r\n]*(?:\r*\n|\r|$)/g)].slice(
+        0,
+        LINES_ABOVE_HEADINGS + 1,
+    );
+    lines.forEach(({0: line, index: start}, linesAbove) => {
+        for (const delimiter of DELIMITERS) {
+            const known = line.split(delimiter).filter((cell) => !/[,;\t|@]/.test(cell) && meaningOf(cell)).length;
+            if (known > best.known) best = {known, delimiter, start, linesAbove};
+        }
+    });
+    if (best.known > 0) return best;
+    throw invalid('contacts_file_format', 'This is neither a vCard file nor a CSV file with headings such as Name.');
+}
+
+/** The headings, then each row as `{cells, line}`, or as `{fault, line}` if it cannot be read. */
+async function* readRows(bytes, {delimiter, linesAbove}) {
+    async function* slices() {
+        for (let at = 0; at < bytes.length; at += SLICE_BYTES)
+            yield await breathe(bytes.subarray(at, at + SLICE_BYTES));
+    }
+    let broken = false;
+    const parser = parse({
+        delimiter,
+        record_delimiter: ['\r\n', '\n', '\r'],
+        relax_column_count: true,
+        relax_quotes: true,
+        ltrim: delimiter !== '\t',
+        skip_records_with_empty_values: true,
+        skip_records_with_error: true,
+        on_skip: () => void (broken = true),
+        info: true,
+    });
+    let line = linesAbove;
+    for await (const {record, info} of Readable.from(slices()).pipe(parser)) {
+        line = info.lines + linesAbove;
+        // Spreadsheets guard a number such as +49… with an apostrophe.
+        yield {cells: record.map((cell) => cell.trim().replace(/^'(?=[+=@-])/, '')), line};
+    }
+    if (broken) yield {fault: 'csv_open_quote', line: line + 1};
+}
+
+function groupProperties({name, types, parts}) {
+    const valuesOf = (part) => (parts[part] ?? '').split(VALUE_SEPARATOR).map((value) => value.trim());
+    const allTypes = [...types, ...typesIn(parts.label ?? '')];
+    const parameters = allTypes.length > 0 ? [`TYPE=${allTypes.join().toUpperCase()}`] : [];
+    if (name !== 'ADR') {
+        const values = valuesOf('value').flatMap((value) => value.split('\n'));
+        return values.filter(Boolean).map((value) => makeProperty({name, parameters, value: escapeText(value)}));
+    }
+    const inParts = Object.keys(ADDRESS_PARTS).map(valuesOf);
+    const columns = inParts.flat().some(Boolean) ? inParts : inParts.with(2, valuesOf('value'));
+    const count = Math.max(...columns.map(({length}) => length));
+    return Array.from({length: count}, (_, at) => columns.map((values) => values[at] ?? ''))
+        .filter((address) => address.some(Boolean))
+        .map((address) => makeProperty({name, parameters, value: address.map(escapeText).join(';')}));
+}
+
+function sortCells(columns, cells) {
+    const [fields, groups, others] = [{}, new Map(), []];
+    cells.forEach((cell, at) => {
+        const {heading = '', meaning} = columns[at] ?? {};
+        if (!cell) return;
+        if (meaning?.group) {
+            if (!groups.has(meaning.group)) groups.set(meaning.group, {...meaning, parts: {}});
+            const {parts} = groups.get(meaning.group);
+            parts[meaning.part] = parts[meaning.part] ? `${parts[meaning.part]}\n${cell}` : cell;
+        } else if (meaning && !fields[meaning.field]) {
+            fields[meaning.field] = cell;
+        } else {
+            others.push([heading, cell]);
+        }
+    });
+    return {fields, groups: [...groups.values()], others};
+}
+
+function categoriesIn(cell = '') {
+    // Google marks its own groups, such as "* myContacts", with a star.
+    const names = cell.split(/^\* |:::/.test(cell) ? VALUE_SEPARATOR : ';').map((name) => name.trim());
+    return names.filter((name) => name && !name.startsWith('* '));
+}
+
+function cardFromRow(columns, cells, readBirthday) {
+    const {fields, groups, others} = sortCells(columns, cells);
+    const property = (name, ...parts) =>
+        parts.some(Boolean) ? [makeProperty({name, value: parts.map((part = '') => escapeText(part)).join(';')})] : [];
+    const nameParts = [fields.family, fields.given, fields.middle, fields.prefix, fields.suffix];
+    const card = newCard([
+        ...property('FN', fields.name || spelledName(nameParts)),
+        ...property('N', ...nameParts),
+        ...property('NICKNAME', fields.nickname),
+        ...property('ORG', fields.company, ...(fields.department ? [fields.department] : [])),
+        ...property('TITLE', fields.jobTitle),
+        ...groups.flatMap(groupProperties),
+        // So that nothing in the file is lost.
+        ...others.flatMap((pair) => property('X-CSV-COLUMN', ...pair)),
+    ]);
+
+    const birthday = readBirthday(fields.birthday ?? '');
+    const unclear = !birthday && !isNoDate(fields.birthday ?? '');
+    const heading = unclear && columns.find(({meaning}) => meaning?.field === 'birthday').heading;
+    const comment = [fields.comment, unclear && `${heading}: ${fields.birthday}`].filter(Boolean).join('\n\n');
+    return {
+        card: editCard(card, {birthday, comment, categories: categoriesIn(fields.categories)}),
+        warning: unclear && 'birthday_unclear',
+    };
+}
+
+/** Yields `{card, line, fault, warning}` for each row of a CSV file, as Google, Outlook or a spreadsheet saves it. */
+export async function* readCsvFile(bytes) {
+    const text = new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
+    const layout = findHeadings(text);
+    const table = Buffer.from(text.slice(layout.start));
+
+    const rows = readRows(table, layout);
+    const {cells: headings = []} = (await rows.next()).value;
+    const columns = headings.map((heading) => ({heading, meaning: meaningOf(heading)}));
+
+    const birthdayAt = columns.findIndex(({meaning}) => meaning?.field === 'birthday');
+    const birthdays = new Set();
+    if (birthdayAt >= 0) for await (const {cells} of readRows(table, layout)) birthdays.add(cells?.[birthdayAt] ?? '');
+    const readBirthday = birthdayReader([...birthdays]);
+
+    for await (const {cells, line, fault} of rows) {
+        if (fault) yield {card: [], line, fault};
+        else if (cells.join() !== headings.join()) yield {...cardFromRow(columns, cells, readBirthday), line};
+    }
+}
