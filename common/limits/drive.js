@@ -17,10 +17,12 @@ export const DRIVE_TRASH_TIME = 30 * DAY;
 export const MAX_OBJECT_KEY_BYTES = 1 * KB;
 /** The XML of a DAV request: a multiget of 20,000 long addresses fits. */
 export const MAX_DAV_XML_BYTES = 4 * MB;
-/** Elements in that XML. */
+/** Elements and attributes in that XML. */
 export const MAX_DAV_XML_ELEMENTS = 50_000;
 /** Nesting in that XML; a calendar query needs 8 levels. */
 export const MAX_DAV_XML_DEPTH = 32;
+/** A name in that XML with its namespace; answers repeat it for every file. */
+export const MAX_DAV_XML_NAME_LENGTH = 256;
 /** Properties named in one DAV request. Apple's Calendar, which asks for most, names about 50. */
 export const MAX_DAV_PROPERTIES = 200;
 /** All that clients may note on one file or collection. */

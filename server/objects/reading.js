@@ -1,4 +1,4 @@
-// An entry is `{id, collectionId, name, uid, etag, size, change, modifiedAt}`; an object is an entry with its `text`.
+// An entry is `{id, collectionId, name, uid, etag, size, change, modifiedAt, facts}`; an object also has `text`.
 // Both are shared between requests and never change, so what is derived from one can be kept in a WeakMap.
 // The caller has checked the right by opening the collection.
 import {LRUCache} from 'lru-cache';
@@ -10,7 +10,7 @@ const CACHED_ENTRIES = 100_000;
 const CACHED_TEXT_BYTES = 24 * MB;
 const BYTES_AROUND_TEXT = 400;
 
-export const ENTRY_COLUMNS = sql`o.id, o.collection_id, o.name, o.uid, o.etag, o.size, o.change, o.modified_at`;
+export const ENTRY_COLUMNS = sql`o.id, o.collection_id, o.name, o.uid, o.etag, o.size, o.change, o.modified_at, o.facts`;
 
 const createIndexCache = () => new LRUCache({maxSize: CACHED_ENTRIES, sizeCalculation: ({byName}) => byName.size + 1});
 const createTextCache = () =>

@@ -28,7 +28,7 @@ export async function lockCollection(ctx, collection) {
     }
 }
 
-function describe(ctx, collection, {id = randomUUID(), name, uid, text}, previous) {
+function describe(ctx, collection, {id = randomUUID(), name, uid, text, facts = null}, previous) {
     if (!isStorableKey(uid) || !isStorableKey(name ?? ''))
         throw invalid('uid_too_long', 'The name or UID is too long.');
     return {
@@ -39,6 +39,7 @@ function describe(ctx, collection, {id = randomUUID(), name, uid, text}, previou
         etag: hash('sha256', text, 'base64url').slice(0, 22),
         size: Buffer.byteLength(text),
         modifiedAt: ctx.clock.now(),
+        facts,
         text,
     };
 }
@@ -50,15 +51,17 @@ async function store(ctx, collection, pairs) {
     const [ids, names, uids, etags, sizes, texts] = ['id', 'name', 'uid', 'etag', 'size', 'text'].map((field) =>
         objects.map((object) => object[field]),
     );
+    const facts = objects.map((object) => object.facts && JSON.stringify(object.facts));
     const raised = await ctx.db.row(sql`
         with raised as (${raiseChangeSql(collection.id, addedBytes)}), stored as (
-            insert into objects (collection_id, change, modified_at, id, name, uid, etag, size, text)
+            insert into objects (collection_id, change, modified_at, id, name, uid, etag, size, text, facts)
             select raised.collection_id, raised.change, ${objects[0].modifiedAt}, given.*
             from raised, unnest(${ids}::uuid[], ${names}::text[], ${uids}::text[], ${etags}::text[],
-                                ${sizes}::integer[], ${texts}::text[]) given
+                                ${sizes}::integer[], ${texts}::text[], ${facts}::jsonb[]) given
             on conflict (collection_id, name) do update set
-                (change, modified_at, uid, etag, size, text) =
-                (excluded.change, excluded.modified_at, excluded.uid, excluded.etag, excluded.size, excluded.text)
+                (change, modified_at, uid, etag, size, text, facts) =
+                (excluded.change, excluded.modified_at, excluded.uid, excluded.etag, excluded.size, excluded.text,
+                 excluded.facts)
         )
         select *, ${freeBytesSql(ctx, collection.id)} as free_bytes from raised`);
     checkSpace(raised.freeBytes, addedBytes);
@@ -90,7 +93,7 @@ export async function putObject(ctx, collection, {precondition, ...given}) {
 }
 
 /**
- * Stores a few hundred `{uid, text}` as one change, for imports. One whose UID is there already, or came earlier
+ * Stores a few hundred `{uid, text, facts}` as one change, for imports. One whose UID is there already, or came earlier
  * in the list, is left out unless its text differs and `replaces(given, existing)` says so.
  * @returns {Promise<{given, object, previous}[]>} what was stored
  */
@@ -103,7 +106,7 @@ export async function putObjects(ctx, collection, list, {replaces = () => false}
         const previous = stored.get(given.uid) ?? null;
         const existing = pairs.get(given.uid)?.object ?? previous;
         if (existing && (existing.text === given.text || !replaces(given, existing))) continue;
-        const object = describe(ctx, collection, {uid: given.uid, text: given.text}, previous);
+        const object = describe(ctx, collection, {uid: given.uid, text: given.text, facts: given.facts}, previous);
         pairs.set(given.uid, {given, object, previous});
     }
     if (pairs.size > 0) await store(ctx, collection, [...pairs.values()]);

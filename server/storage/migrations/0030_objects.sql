@@ -29,6 +29,8 @@ create table objects (
     size integer not null,
     change bigint not null,
     modified_at timestamptz not null,
+    -- The little that its feature wants to know without parsing the text.
+    facts jsonb,
     text text not null,
     unique (collection_id, name),
     unique (collection_id, uid)
