@@ -4,10 +4,10 @@ import {DAY, HOUR, KB, MB, MINUTE} from '../units.js';
 export const MIN_PASSPHRASE_LENGTH = 8;
 /** OpenPGP data once decompressed: above the largest drive file, and within what a phone can hold. */
 export const MAX_DECOMPRESSED_BYTES = 110 * MB;
-/** Layers of encryption, signing and multipart searched for OpenPGP. Real mail has up to four. */
-export const MAX_PGP_DEPTH = 8;
-/** Parts of one message, and armored blocks of one part, searched for OpenPGP. Later ones show as they are. */
-export const MAX_PGP_PARTS = 50;
+/** Layers of encryption and signing that are opened. Real mail has up to three. */
+export const MAX_PGP_LAYERS = 6;
+/** Armored blocks of one text, and keys of one message or file, that are read. Later blocks show as they are. */
+export const MAX_PGP_BLOCKS = 50;
 /** Text searched for inline PGP. Anything longer is a file, and opens as an attachment. */
 export const MAX_INLINE_PGP_BYTES = 4 * MB;
 /** Autocrypt Level 1 §3.1.1 allows a 10 KB header. A larger key is still published, and can be attached. */

@@ -1,75 +1,95 @@
-// Finds the OpenPGP layers of a message, without opening them. RFC 9787 §4 names the parts.
+// Finds the OpenPGP layers in a part from `splitMessage`, without opening them. RFC 9787 §4 has the terms.
 import {latin1toString} from '@exodus/bytes/single-byte.js';
-import {MAX_INLINE_PGP_BYTES, MAX_PGP_DEPTH, MAX_PGP_PARTS} from '../limits.js';
-import {decodedBody, headerValues, partsOf} from './entity.js';
+import {MAX_INLINE_PGP_BYTES, MAX_PGP_BLOCKS} from '../limits.js';
+import {partBytes} from './decode.js';
+import {headerOf, leavesOf} from './parts.js';
+import {STORED_HEADER} from './pgpMime.js';
 
-const BLOCK_ENDS = {MESSAGE: '-----END PGP MESSAGE-----', 'SIGNED MESSAGE': '-----END PGP SIGNATURE-----'};
+const BLOCK_ENDS = {MESSAGE: '\n-----END PGP MESSAGE-----', 'SIGNED MESSAGE': '\n-----END PGP SIGNATURE-----'};
 
-const isAttached = (entity) => /^attachment/i.test(headerValues(entity, 'content-disposition')[0]);
-const isText = (entity) => entity.type.startsWith('text/') && !isAttached(entity);
+const isShortText = ({mime, disposition, body}) =>
+    mime.startsWith('text/') && disposition !== 'attachment' && body.length <= MAX_INLINE_PGP_BYTES;
+// 0xC2 is the first byte of a no-break space in UTF-8.
 const isBlank = (text) => !/[^\s\xc2]/.test(text);
 
-/** The body with one character for each byte, since a signature covers bytes in the sender's charset. */
-const textOf = (entity) => (entity.body.length > MAX_INLINE_PGP_BYTES ? null : latin1toString(decodedBody(entity)));
+/** One character for each byte, since a signature covers the bytes of the sender's charset. */
+const rawText = async (part) => latin1toString(await partBytes(part));
 
-/** @returns {{text, blocks: {signed: boolean, start, end}[]}} the armored blocks in a plain text part */
-export function inlineBlocks(entity) {
-    const text = (entity.type === 'text/plain' && isText(entity) && textOf(entity)) || '';
+/** @returns {Promise<{text, blocks: {signed: boolean, start, end}[]}>} the armored blocks of a plain text part */
+export async function inlineBlocks(part) {
+    const isPlain = part.mime === 'text/plain' && isShortText(part);
+    const mayHaveArmor = isPlain && (part.encoding === 'base64' || latin1toString(part.body).includes('BEGIN PGP'));
+    const text = mayHaveArmor ? await rawText(part) : '';
     const beginning = /^-----BEGIN PGP (MESSAGE|SIGNED MESSAGE)-----/gm;
     const blocks = [];
-    for (let found; blocks.length < MAX_PGP_PARTS && (found = beginning.exec(text));) {
-        const ending = `\n${BLOCK_ENDS[found[1]]}`;
-        const end = text.indexOf(ending, found.index);
+    for (let found; blocks.length < MAX_PGP_BLOCKS && (found = beginning.exec(text));) {
+        const end = text.indexOf(BLOCK_ENDS[found[1]], found.index);
         if (end < 0) break;
-        beginning.lastIndex = end + ending.length;
+        beginning.lastIndex = end + BLOCK_ENDS[found[1]].length;
         blocks.push({signed: found[1] !== 'MESSAGE', start: found.index, end: beginning.lastIndex});
     }
     return {text, blocks};
 }
 
-/** Where PGP/MIME's version part stands among `parts`, with the ciphertext after it; -1 if nowhere. */
-export function versionPartIndex(parts) {
-    const isVersion = (part) => part.type === 'application/pgp-encrypted' && /^\s*(Version:|$)/i.test(textOf(part));
-    return parts.slice(0, -1).findIndex(isVersion);
+/** PGP/MIME's two parts among `parts`, as `[version, ciphertext]`; empty if they are not there. */
+export async function findEncryptedPair(parts) {
+    const index = parts.slice(0, -1).findIndex(({mime}) => mime === 'application/pgp-encrypted');
+    // Some programs give an attached .pgp file this type too.
+    const start = index >= 0 && (await rawText({...parts[index], body: parts[index].body.subarray(0, 80)}));
+    return index >= 0 && /^\s*(Version:|$)/i.test(start) ? parts.slice(index, index + 2) : [];
 }
 
-function inlineLayer(part) {
-    const {text, blocks} = inlineBlocks(part);
+async function inlineLayer(part) {
+    const {text, blocks} = await inlineBlocks(part);
     if (blocks.length !== 1) return null;
     const [{signed, start, end}] = blocks;
     if (!isBlank(text.slice(0, start) + text.slice(end))) return null;
-    return {kind: signed ? 'inline-signed' : 'inline-encrypted', part, block: text.slice(start, end)};
+    return {encrypted: !signed, part, block: text.slice(start, end)};
 }
 
-/** The OpenPGP layer that covers everything in `entity`, or null. */
-export function outerLayer(entity, depth = 0) {
-    if (entity.type === 'text/plain') return inlineLayer(entity);
-    const parts = partsOf(entity, MAX_PGP_PARTS);
-    if (parts.length === 0 || parts.length === MAX_PGP_PARTS || depth > MAX_PGP_DEPTH) return null;
+/** Exchange and Google rewrite PGP/MIME as multipart/mixed, and put an empty text part first. */
+async function withoutFiller([first, ...rest]) {
+    const isFiller = isShortText(first) && isBlank(await rawText(first));
+    return isFiller ? rest : [first, ...rest];
+}
 
-    if (entity.type === 'multipart/signed') {
-        const isSigned = parts.length === 2 && parts[1].type === 'application/pgp-signature';
-        return isSigned ? {kind: 'signed', part: parts[0], signature: parts[1]} : null;
+/**
+ * The OpenPGP layer that covers everything in `part`, or null.
+ * @returns {Promise<{encrypted: boolean, part, signature?, block?: string} | null>} `block` is inline PGP's armor
+ */
+export async function outerLayer(part) {
+    const {mime, children} = part;
+    if (children.length === 0) return inlineLayer(part);
+    if (mime === 'multipart/signed') {
+        const isOpenPgp = children.length === 2 && children[1].mime === 'application/pgp-signature';
+        return isOpenPgp ? {encrypted: false, part: children[0], signature: children[1]} : null;
     }
     // The HTML twin of inline PGP is never shown, so it cannot borrow the text's protection.
-    if (entity.type === 'multipart/alternative') return inlineLayer(parts[0]);
+    if (mime === 'multipart/alternative') return inlineLayer(children[0]);
+    if (children.length === 1) return outerLayer(children[0]);
+    if (!children.some((child) => child.mime.endsWith('encrypted'))) return null;
 
-    // Exchange and Google rewrite PGP/MIME as multipart/mixed, and add an empty text part.
-    if (!parts.some(({type}) => type.endsWith('encrypted'))) return null;
-    const filled = parts.filter((part) => !isText(part) || !isBlank(textOf(part) ?? 'long'));
-    if (filled.length === 2 && versionPartIndex(filled) === 0) return {kind: 'encrypted', part: filled[1]};
-    return filled.length === 1 ? outerLayer(filled[0], depth + 1) : null;
+    const parts = await withoutFiller(children);
+    if (parts.length === 1) return outerLayer(parts[0]);
+    const [, ciphertext] = await findEncryptedPair(parts);
+    return ciphertext && parts.length === 2 ? {encrypted: true, part: ciphertext} : null;
 }
 
-/** The entity and what it holds, parents first, each as `{entity, parts}`. Attached messages stay closed. */
-export function outline(root) {
-    const found = [];
-    function visit(entity, depth) {
-        if (found.length === MAX_PGP_PARTS) return;
-        const parts = depth < MAX_PGP_DEPTH ? partsOf(entity, MAX_PGP_PARTS) : [];
-        found.push({entity, parts});
-        for (const part of parts) visit(part, depth + 1);
+export const isMarkedStored = (root) => headerOf(root, STORED_HEADER.toLowerCase()) !== undefined;
+
+/** @returns {Promise<'end-to-end' | 'stored' | null>} by the outermost layer alone */
+export async function encryptionOf(root) {
+    if (!(await outerLayer(root))?.encrypted) return null;
+    return isMarkedStored(root) ? 'stored' : 'end-to-end';
+}
+
+export const mayHoldKey = ({mime, name}) => mime === 'application/pgp-keys' || /\.(asc|gpg|pgp|key|pub)$/i.test(name);
+
+/** Whether the message may hold anything to decrypt, verify or import. */
+export async function usesOpenPgp(root) {
+    for (const part of leavesOf(root)) {
+        if (part.mime.startsWith('application/pgp') || mayHoldKey(part)) return true;
+        if ((await inlineBlocks(part)).blocks.length > 0) return true;
     }
-    visit(root, 0);
-    return found;
+    return headerOf(root, 'autocrypt') !== undefined;
 }

@@ -1,8 +1,6 @@
 // PGP/MIME (RFC 3156) with protected headers (RFC 9788). Nothing here needs a key or the OpenPGP library.
 import {armorMessage} from '../pgp/armor.js';
 import {contentParts, writeMessage} from './build.js';
-import {headerValues, parseEntity} from './entity.js';
-import {inlineBlocks, outerLayer, outline} from './layers.js';
 import {messageHeaders} from './writeHeaders.js';
 
 export const HIDDEN_SUBJECT = '[...]';
@@ -19,38 +17,21 @@ export function buildPayload(fields) {
     return writeMessage(headers, {type, parts: contentParts(fields)});
 }
 
-/** The message that carries binary `ciphertext`, under the header `fields` that `buildMessage` takes. */
-export function wrapEncrypted(fields, ciphertext) {
-    return writeMessage(messageHeaders({...fields, subject: HIDDEN_SUBJECT}), {
+export function encryptedPart(armored) {
+    return {
         type: 'multipart/encrypted; protocol="application/pgp-encrypted"',
         parts: [
             {type: 'application/pgp-encrypted', body: 'Version: 1\r\n'},
             {
                 type: 'application/octet-stream; name="encrypted.asc"',
                 headers: [['Content-Disposition', 'inline; filename="encrypted.asc"']],
-                body: armorMessage(ciphertext),
+                body: armored,
             },
         ],
-    });
+    };
 }
 
-export const isMarkedStored = (entity) => headerValues(entity, STORED_HEADER.toLowerCase()).length > 0;
-
-/** @returns {'end-to-end' | 'stored' | null} by the outermost layer alone */
-export function encryptionOf(raw) {
-    const entity = parseEntity(raw);
-    if (!outerLayer(entity)?.kind.endsWith('encrypted')) return null;
-    return isMarkedStored(entity) ? 'stored' : 'end-to-end';
+/** The message that carries binary `ciphertext`, under the header `fields` that `buildMessage` takes. */
+export function wrapEncrypted(fields, ciphertext) {
+    return writeMessage(messageHeaders({...fields, subject: HIDDEN_SUBJECT}), encryptedPart(armorMessage(ciphertext)));
 }
-
-function showsOpenPgp({entity}) {
-    const namesKeyFile = ({name, line}) => name.startsWith('content-') && /\.(asc|gpg|pgp|key|pub)\b/i.test(line);
-    return (
-        entity.type.startsWith('application/pgp') ||
-        entity.fields.some((field) => field.name === 'autocrypt' || namesKeyFile(field)) ||
-        inlineBlocks(entity).blocks.length > 0
-    );
-}
-
-/** Whether the message may hold anything to decrypt, verify or import. */
-export const usesOpenPgp = (raw) => outline(parseEntity(raw)).some(showsOpenPgp);

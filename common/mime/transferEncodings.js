@@ -1,5 +1,5 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
-import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
+import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {utf8Bytes} from './bytes.js';
 
 const LINE_LENGTH = 76;
@@ -37,11 +37,4 @@ export function encodeQuotedPrintable(text) {
         .map((line) => line.replace(/[^\t -<>-~]|[\t ]$|^F(?=rom )/g, escapeByte))
         .map((line) => line.match(/.{1,75}$|.{73}[^=]{0,2}/g)?.join('=\r\n') ?? '')
         .join('\r\n');
-}
-
-export function decodeQuotedPrintable(text) {
-    const unescaped = text.replace(/=(?:([0-9a-f]{2})|[\t ]*\r?\n)/gi, (_, hex) =>
-        hex ? String.fromCharCode(parseInt(hex, 16)) : '',
-    );
-    return latin1fromString(unescaped);
 }

@@ -1,6 +1,8 @@
 // Keys enter and leave as armored text, so that they can cross to a worker or a server unchanged.
+import {toBase64} from '@exodus/bytes/base64.js';
 import * as openpgp from 'openpgp';
 import {normalizeAddress} from '../addresses.js';
+import {MAX_AUTOCRYPT_KEY_BYTES} from '../limits.js';
 import {HOUR, MB} from '../units.js';
 import {failAs, KeyError} from './errors.js';
 import {READING, SENDING} from './policy.js';
@@ -79,6 +81,13 @@ export async function minimalKey(armoredKey, address) {
     const user = key.users.find((user) => addressOfUser(user) === address) ?? key.users.find(({userID}) => userID);
     key.users = user ? [Object.assign(user, {otherCertifications: []})] : [];
     return key.write();
+}
+
+/** The header that announces a key, as `buildMessage` takes it; none for a key above `maxBytes`. */
+export async function autocryptHeader(armoredKey, address, maxBytes = MAX_AUTOCRYPT_KEY_BYTES) {
+    const key = await minimalKey(armoredKey, address);
+    const foldable = toBase64(key).replace(/.{1,72}/g, ' $&');
+    return key.length > maxBytes ? {} : {Autocrypt: `addr=${address}; keydata=${foldable}`};
 }
 
 /** Refuses unless the first is a public key, and the second is its private key. */

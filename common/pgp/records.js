@@ -19,8 +19,6 @@ async function signingKeyOf(armoredKey) {
     return key.getSigningKey(undefined, ANY_TIME, undefined, config).catch(() => null);
 }
 
-export const canSignRecords = async (armoredKey) => Boolean(await signingKeyOf(armoredKey));
-
 /** @returns {Promise<string | null>} null for a key that cannot sign at all */
 export async function signRecord(purpose, value, privateKey) {
     const signer = (await signingKeyOf(privateKey))?.keyPacket;
@@ -47,8 +45,18 @@ export async function verifyRecord(purpose, value, signature, publicKeys) {
     }
 }
 
-/** What the old key signs to let `next` replace an account's keys. It fits no other state of the account. */
-export const keysChangeRecord = (current, next) => [
-    'keys',
-    [current.encryptedPrivateKey, next.publicKey, next.encryptedPrivateKey, next.keyring],
+// It names the record that it replaces, so it fits no other state of the account.
+const keysChange = (current, next) => [
+    current.encryptedPrivateKey,
+    next.publicKey,
+    next.encryptedPrivateKey,
+    next.keyring,
 ];
+
+export const signKeysChange = (current, next, privateKey) => signRecord('keys', keysChange(current, next), privateKey);
+
+/** Whether the holder of the current key asked for the change. A key that cannot sign cannot be asked to. */
+export async function isKeysChangeSigned(current, next, signature) {
+    if (!(await signingKeyOf(current.publicKey))) return true;
+    return verifyRecord('keys', keysChange(current, next), signature, [current.publicKey]);
+}

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import {notFound} from '../../common/errors.js';
-import {MAX_AUTOCRYPT_KEY_BYTES} from '../../common/limits.js';
-import {minimalKey} from '../../common/pgp/keys.js';
+import {autocryptHeader} from '../../common/pgp/keys.js';
 
 /** A subquery of `(id, public_key)` for every mailbox with a key: its owner's, or a shared mailbox's own. */
 export const mailboxKeysSql = sql`(
@@ -33,10 +32,5 @@ export async function getDirectoryKey(ctx, address) {
 /** The header that tells recipients the mailbox's key, as `buildMessage` takes it. */
 export async function autocryptHeaders(ctx, mailboxId, address) {
     const publicKey = await mailboxPublicKey(ctx, mailboxId);
-    const key = publicKey && (await minimalKey(publicKey, address));
-    if (!key || key.length > MAX_AUTOCRYPT_KEY_BYTES) return {};
-    const foldable = Buffer.from(key)
-        .toString('base64')
-        .replace(/.{1,72}/g, ' $&');
-    return {Autocrypt: `addr=${address}; keydata=${foldable}`};
+    return publicKey ? autocryptHeader(publicKey, address) : {};
 }

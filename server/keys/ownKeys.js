@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import {conflict, invalid} from '../../common/errors.js';
 import {checkKeyPair} from '../../common/pgp/keys.js';
-import {canSignRecords, keysChangeRecord, verifyRecord} from '../../common/pgp/records.js';
+import {isKeysChangeSigned} from '../../common/pgp/records.js';
 import {getUser} from '../accounts/users.js';
 import {tellUser} from '../storage/feed.js';
 
@@ -22,8 +22,7 @@ export async function requireKeyPair(publicKey, privateKey) {
 export async function replaceOwnKeys(ctx, actor, {signature, ...next}) {
     await requireKeyPair(next.publicKey, next.encryptedPrivateKey);
     const current = await getUser(ctx, actor.id);
-    const isSigned = await verifyRecord(...keysChangeRecord(current, next), signature, [current.publicKey]);
-    if (!isSigned && (await canSignRecords(current.publicKey))) throw keysChanged();
+    if (!(await isKeysChangeSigned(current, next, signature))) throw keysChanged();
 
     const replaced = await ctx.db.run(sql`
         update users

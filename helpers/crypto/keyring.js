@@ -1,0 +1,109 @@
+// An account's keys as the server keeps them, a "record": `{publicKey, encryptedPrivateKey, keyring}`.
+// docs/security.md describes the format. Opened, they are `{secret, privateKeys, recovery}`, current key first.
+import {toBase32crockford} from '@exodus/bytes/base32.js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {utf8Bytes, utf8Text} from '@/common/mime/bytes';
+import {decrypt} from '@/common/pgp/decrypt';
+import {encryptToHolders} from '@/common/pgp/encrypt';
+import {failAs, KeyError} from '@/common/pgp/errors';
+import {generateKey, publicKeyOf} from '@/common/pgp/keys';
+import {protectWithSecret, unprotectIfNeeded, unprotectKey} from '@/common/pgp/privateKeys';
+import {newSalt, stretch} from './stretch';
+import {randomBytes, unwrapValue, wrapValue} from './symmetric';
+
+const VERSION = 1;
+
+const newSecret = () => toBase64(randomBytes(32));
+const unprotectAll = (armoredKeys, secret) => Promise.all(armoredKeys.map((key) => unprotectKey(key, secret)));
+const wrapToKeys = async (secret, publicKeys) => toBase64(await encryptToHolders(utf8Bytes(secret), publicKeys));
+const unwrapWithKeys = async (wrapped, privateKeys) =>
+    utf8Text((await decrypt(fromBase64(wrapped), {privateKeys})).bytes);
+
+/** 160 random bits need no stretching. Crockford's alphabet reads I and L as 1, and O as 0. */
+async function keyOfRecoveryCode(typed) {
+    const code = typed
+        .toUpperCase()
+        .replace(/[^A-Z\d]/g, '')
+        .replace(/[IL]/g, '1')
+        .replace(/O/g, '0');
+    return new Uint8Array(await crypto.subtle.digest('SHA-256', utf8Bytes(code)));
+}
+
+/**
+ * The code guards a key pair of its own, so each new secret can be wrapped to it without the code at hand.
+ * Even its public half is kept from the server, which therefore cannot wrap a secret of its own to it.
+ */
+export async function createRecovery() {
+    const code = toBase32crockford(randomBytes(20)).match(/.{4}/g).join('-');
+    const privateKey = await generateKey({name: 'Recovery'});
+    const wrappedKey = await wrapValue(await keyOfRecoveryCode(code), privateKey);
+    return {code, recovery: {wrappedKey, publicKey: await publicKeyOf(privateKey)}};
+}
+
+/** Makes the record, under a new secret: whoever knew the old one gains nothing from it. */
+export async function lockKeyring({privateKeys, recovery = null}, passphrase) {
+    const [secret, salt] = [newSecret(), newSalt()];
+    const [encryptedPrivateKey, ...retiredKeys] = await protectWithSecret(privateKeys, secret);
+    const keyring = {
+        version: VERSION,
+        salt,
+        wrappedSecret: await wrapValue(await stretch(passphrase, salt), secret),
+        retiredKeys,
+        recovery: recovery && {
+            wrappedKey: recovery.wrappedKey,
+            wrappedPublicKey: await wrapValue(fromBase64(secret), recovery.publicKey),
+            wrappedSecret: await wrapToKeys(secret, [recovery.publicKey]),
+        },
+    };
+    return {secret, record: {publicKey: await publicKeyOf(privateKeys[0]), encryptedPrivateKey, keyring}};
+}
+
+async function secretByPassphrase({salt, wrappedSecret}, passphrase) {
+    if (!passphrase) throw new KeyError('wrong_passphrase');
+    return unwrapValue(await stretch(passphrase, salt), wrappedSecret).catch(failAs('wrong_passphrase'));
+}
+
+async function secretByRecoveryCode({recovery}, code) {
+    const key = await keyOfRecoveryCode(code);
+    const privateKey = await unwrapValue(key, recovery?.wrappedKey).catch(failAs('wrong_recovery_code'));
+    return unwrapWithKeys(recovery.wrappedSecret, [privateKey]);
+}
+
+/** Opens a record with one of `passphrase`, `recoveryCode`, or the `secret` of an earlier opening. */
+export async function openKeyring({encryptedPrivateKey, keyring}, {passphrase, recoveryCode, secret}) {
+    // A key that came without a keyring is protected as GnuPG does it: by the passphrase itself, if at all.
+    if (!keyring) {
+        secret ??= passphrase;
+        return {secret, privateKeys: [await unprotectIfNeeded(encryptedPrivateKey, secret)], recovery: null};
+    }
+    if (keyring.version !== VERSION) throw new KeyError('keyring_unsupported');
+
+    secret ??= await (recoveryCode
+        ? secretByRecoveryCode(keyring, recoveryCode)
+        : secretByPassphrase(keyring, passphrase));
+    return {
+        secret,
+        privateKeys: await unprotectAll([encryptedPrivateKey, ...keyring.retiredKeys], secret),
+        recovery: keyring.recovery && {
+            wrappedKey: keyring.recovery.wrappedKey,
+            publicKey: await unwrapValue(fromBase64(secret), keyring.recovery.wrappedPublicKey),
+        },
+    };
+}
+
+/** The keys of a shared mailbox or folder, under a new secret that each of `holderKeys` unwraps. */
+export async function lockSharedKeyring(privateKeys, holderKeys) {
+    const secret = newSecret();
+    return {
+        publicKey: await publicKeyOf(privateKeys[0]),
+        encryptedPrivateKeys: await protectWithSecret(privateKeys, secret),
+        wrappedSecret: await wrapToKeys(secret, holderKeys),
+    };
+}
+
+export async function openSharedKeyring({encryptedPrivateKeys, wrappedSecret}, ownKeys) {
+    const secret = await unwrapWithKeys(wrappedSecret, ownKeys).catch(() => {
+        throw new KeyError('shared_key_not_held');
+    });
+    return unprotectAll(encryptedPrivateKeys, secret);
+}

@@ -1,0 +1,11 @@
+// Everything that the engine runs. Arguments and results are plain data, since they may cross to a worker.
+export {decrypt} from '@/common/pgp/decrypt';
+export {encryptToHolders} from '@/common/pgp/encrypt';
+export {keysInFile} from '@/common/pgp/keyFiles';
+export {describeKey, describeKeys, fingerprintOf, forgetParsedKeys, generateKey, publicKeyOf} from '@/common/pgp/keys';
+export {openMail} from '@/common/pgp/openMail';
+export {backUpKeys, isProtected, unprotectIfNeeded, withAddress} from '@/common/pgp/privateKeys';
+export {signKeysChange, signRecord, verifyRecord} from '@/common/pgp/records';
+export {createRecovery, lockKeyring, lockSharedKeyring, openKeyring, openSharedKeyring} from './keyring';
+export {readTicket, sealMail, sealProtectedMail, sealUnsentMail, startConversation} from './sealMail';
+export {sealValue, unsealValue} from './symmetric';

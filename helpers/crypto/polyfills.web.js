@@ -1,0 +1,2 @@
+// Browsers have all that polyfills.js adds to phones.
+export {};
