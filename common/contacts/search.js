@@ -16,27 +16,30 @@ function isSpellingOf(typed, number) {
     return shared >= TELLING_DIGITS.least && typed.slice(-shared) === number.slice(-shared);
 }
 
-/** What a contact is found and sorted by. Make it once, as it takes longer than many searches. */
+/** What a contact is found by. Make it once, as it takes longer than many searches. */
 export function searchKeysOf({name, nickname, company, emails, phones, addresses, categories, comment}) {
     const places = addresses.flatMap(({type: _type, ...parts}) => Object.values(parts));
-    const folded = foldText(name).replace(/^[^\p{L}\p{N}+]+/u, '');
     return {
         text: foldText([name, nickname, company, ...emails, ...phones, ...places, ...categories, comment].join('\n')),
         numbers: phones.map(digitsOf).filter(Boolean),
-        // Names come first, then whatever starts with no letter.
-        order: `${/^\p{L}/u.test(folded) ? 'a' : 'b'}${folded.slice(0, 100)}`,
     };
 }
 
-/** The heading under which a contact stands in an alphabetical list. */
-export function initialOf({order}) {
-    const [initial] = order.slice(1);
+/** What a contact is sorted by. Names come first, then whatever starts with no letter. */
+export function orderOf({name}) {
+    const folded = foldText(name.slice(0, 100)).replace(/^[^\p{L}\p{N}+]+/u, '');
+    return `${/^\p{L}/u.test(folded) ? 'a' : 'b'}${folded}`;
+}
+
+/** The heading under which an `order` stands in an alphabetical list. */
+export function initialOf(order) {
+    const [initial] = order.slice(1, 3).normalize('NFD');
     return order.startsWith('a') && !/\p{Script=Han}/u.test(initial) ? initial.toUpperCase() : '#';
 }
 
-/** Orders anything with a contact's `id` and its search `keys`. */
+/** Compares anything with a contact's `id` and `order`. */
 export function inAlphabeticalOrder(a, b) {
-    if (a.keys.order !== b.keys.order) return a.keys.order < b.keys.order ? -1 : 1;
+    if (a.order !== b.order) return a.order < b.order ? -1 : 1;
     return a.id < b.id ? -1 : Number(a.id > b.id);
 }
 

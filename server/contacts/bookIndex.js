@@ -12,12 +12,12 @@ const CACHED_CHARACTERS = 40 * MB;
 
 const createCache = () => new LRUCache({maxSize: CACHED_CHARACTERS});
 
-/** A stored object without its text, and with the `fields` and search `keys` read from it. */
+/** A stored object without its text, and with the `fields`, search `keys` and `order` read from it. */
 export function indexCard({text, ...entry}) {
     // Through JSON, as a slice of the text would keep all of it in memory, photo included.
     const json = JSON.stringify(readCard(parseCard(text)));
     const fields = JSON.parse(json);
-    return {...entry, fields, keys: searchKeysOf(fields), characters: json.length};
+    return {...entry, fields, keys: searchKeysOf(fields), order: orderOf(fields), characters: json.length};
 }
 
 /** The book's cards, as `indexCard` gives them, in alphabetical order. */

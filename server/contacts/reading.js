@@ -23,12 +23,12 @@ async function describeCards(ctx, books, cards) {
     });
 }
 
-const writeCursor = ({id, keys}) => Buffer.from(JSON.stringify([id, keys.order])).toString('base64url');
+const writeCursor = ({id, order}) => Buffer.from(JSON.stringify([id, order])).toString('base64url');
 
 function readCursor(cursor) {
     try {
         const [id, order] = JSON.parse(Buffer.from(cursor, 'base64url'));
-        return {id: String(id), keys: {order: String(order)}};
+        return {id: String(id), order: String(order)};
     } catch {
         throw invalid('invalid_cursor', 'This cursor did not come from this list.');
     }
