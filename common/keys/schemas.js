@@ -40,6 +40,7 @@ const sharedKeys = z.object({
     publicKey: armoredKey,
     encryptedPrivateKeys: z.array(armoredKey).min(1),
     wrappedSecret: z.base64(),
+    endorsements: z.array(signature),
 });
 export const sharedKeyringChange = sharedKeys.extend({holderIds: z.array(id).min(1)});
 export const sharedKeyring = z.object({

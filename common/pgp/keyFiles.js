@@ -1,5 +1,5 @@
 import * as openpgp from 'openpgp';
-import {normalizeAddress} from '../addresses.js';
+import {isEmailAddress, normalizeAddress} from '../addresses.js';
 import {MAX_ARMORED_KEY_LENGTH, MAX_KEY_RECORD_BYTES, MAX_PGP_BLOCKS} from '../limits.js';
 import {utf8Bytes, utf8Text} from '../mime/bytes.js';
 import {mayHoldKey} from '../mime/layers.js';
@@ -56,6 +56,6 @@ export async function keysOfferedBy({from, headers, attachments}) {
         ...attached
             .flat()
             .map((key) => ({...key, address: key.addresses.includes(sender) ? sender : key.addresses[0]})),
-    ].filter(({address, privateKey}) => address && !privateKey);
+    ].filter(({address, privateKey}) => isEmailAddress(address ?? '') && !privateKey);
     return [...new Map(offers.map((offer) => [`${offer.address} ${offer.fingerprint}`, offer])).values()];
 }

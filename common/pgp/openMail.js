@@ -2,7 +2,9 @@ import {splitMessage} from '../mime/parts.js';
 import {readPart} from '../mime/read.js';
 import {takeOutEmbedded} from './embedded.js';
 import {keysOfferedBy} from './keyFiles.js';
-import {unwrap} from './unwrap.js';
+import {senderOf, unwrap} from './unwrap.js';
+
+export const senderIn = async (raw) => senderOf(await splitMessage(raw));
 
 /**
  * Reads any mail, decrypting and verifying what OpenPGP it has.

@@ -2,17 +2,19 @@
 // docs/security.md describes the format. Opened, they are `{secret, privateKeys, recovery}`, current key first.
 import {toBase32crockford} from '@exodus/bytes/base32.js';
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
-import {utf8Bytes, utf8Text} from '@/common/mime/bytes';
+import {joinBytes, utf8Bytes, utf8Text} from '@/common/mime/bytes';
 import {decrypt} from '@/common/pgp/decrypt';
 import {encryptToHolders} from '@/common/pgp/encrypt';
 import {failAs, KeyError} from '@/common/pgp/errors';
-import {generateKey, publicKeyOf} from '@/common/pgp/keys';
+import {generateKey, parseKey, publicKeyOf} from '@/common/pgp/keys';
 import {protectWithSecret, unprotectIfNeeded, unprotectKey} from '@/common/pgp/privateKeys';
+import {signRecord, verifyRecord} from '@/common/pgp/records';
 import {newSalt, stretch} from './stretch';
 import {randomBytes, unwrapValue, wrapValue} from './symmetric';
 
 const VERSION = 1;
 
+const sha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
 const newSecret = () => toBase64(randomBytes(32));
 const unprotectAll = (armoredKeys, secret) => Promise.all(armoredKeys.map((key) => unprotectKey(key, secret)));
 const wrapToKeys = async (secret, publicKeys) => toBase64(await encryptToHolders(utf8Bytes(secret), publicKeys));
@@ -20,13 +22,13 @@ const unwrapWithKeys = async (wrapped, privateKeys) =>
     utf8Text((await decrypt(fromBase64(wrapped), {privateKeys})).bytes);
 
 /** 160 random bits need no stretching. Crockford's alphabet reads I and L as 1, and O as 0. */
-async function keyOfRecoveryCode(typed) {
+function keyOfRecoveryCode(typed) {
     const code = typed
         .toUpperCase()
         .replace(/[^A-Z\d]/g, '')
         .replace(/[IL]/g, '1')
         .replace(/O/g, '0');
-    return new Uint8Array(await crypto.subtle.digest('SHA-256', utf8Bytes(code)));
+    return sha256(utf8Bytes(code));
 }
 
 /**
@@ -94,8 +96,10 @@ export async function openKeyring({encryptedPrivateKey, keyring}, {passphrase, r
 /** The keys of a shared mailbox or folder, under a new secret that each of `holderKeys` unwraps. */
 export async function lockSharedKeyring(privateKeys, holderKeys) {
     const secret = newSecret();
+    const publicKey = await publicKeyOf(privateKeys[0]);
     return {
-        publicKey: await publicKeyOf(privateKeys[0]),
+        publicKey,
+        endorsements: await Promise.all(privateKeys.slice(1).map((key) => signRecord('successor', publicKey, key))),
         encryptedPrivateKeys: await protectWithSecret(privateKeys, secret),
         wrappedSecret: await wrapToKeys(secret, holderKeys),
     };
@@ -106,4 +110,16 @@ export async function openSharedKeyring({encryptedPrivateKeys, wrappedSecret}, o
         throw new KeyError('shared_key_not_held');
     });
     return unprotectAll(encryptedPrivateKeys, secret);
+}
+
+/** Whether someone who held `earlierKey` made this keyring's current key. */
+export async function succeeds({publicKey, endorsements}, earlierKey) {
+    const checks = endorsements.map((signature) => verifyRecord('successor', publicKey, signature, [earlierKey]));
+    return (await Promise.all(checks)).includes(true);
+}
+
+/** The key for what a device keeps of decrypted mail. It comes from a private key, so it is stored nowhere. */
+export async function vaultKeyOf(privateKey) {
+    const packets = (await parseKey(privateKey)).getKeys().map(({keyPacket}) => keyPacket.write());
+    return sha256(joinBytes(['letterlock vault 1', ...packets]));
 }

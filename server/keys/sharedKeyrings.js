@@ -17,7 +17,10 @@ async function describeKeyrings(ctx, actor, condition) {
     const rows = await ctx.db.rows(sql`
         select r.id as resource_id, r.workspace_id, r.name, ${rightLevelSql(actor, sql`r.id`)} as level,
             (select address from mailboxes where id = r.id),
-            k.holder_count, k.version, k.public_key, k.encrypted_private_keys, k.wrapped_secret,
+            k.holder_count,
+            case when k.version is not null then json_build_object(
+                'version', k.version, 'publicKey', k.public_key, 'encryptedPrivateKeys', k.encrypted_private_keys,
+                'wrappedSecret', k.wrapped_secret, 'endorsements', k.endorsements) end as keys,
             (
                 select json_agg(json_build_object('userId', u.id, 'address', u.address, 'holdsKey', exists (
                     select from keyring_holders where resource_id = r.id and user_id = u.id)) order by u.address)
@@ -31,10 +34,9 @@ async function describeKeyrings(ctx, actor, condition) {
         order by r.name`);
     return rows
         .filter(({level}) => level > 0)
-        .map(({level, holderCount, version, publicKey, encryptedPrivateKeys, wrappedSecret, ...resource}) => ({
+        .map(({level, holderCount, ...resource}) => ({
             ...resource,
             right: rightName(level),
-            keys: version && {version, publicKey, encryptedPrivateKeys, wrappedSecret},
             needsNewKey: resource.readers.filter(({holdsKey}) => holdsKey).length < holderCount,
         }));
 }
@@ -96,9 +98,9 @@ export async function saveKeyring(ctx, actor, resourceId, next) {
         await ctx.db.run(sql`delete from shared_keyrings where resource_id = ${resourceId}`);
         await ctx.db.run(sql`
             insert into shared_keyrings
-                (resource_id, version, public_key, encrypted_private_keys, wrapped_secret, holder_count)
+                (resource_id, version, public_key, encrypted_private_keys, wrapped_secret, endorsements, holder_count)
             values (${resourceId}, ${next.version + 1}, ${next.publicKey}, ${next.encryptedPrivateKeys},
-                    ${next.wrappedSecret}, ${holderIds.length})`);
+                    ${next.wrappedSecret}, ${next.endorsements}, ${holderIds.length})`);
         await ctx.db.run(sql`insert into keyring_holders select ${resourceId}, unnest(${holderIds}::uuid[])`);
         tellReaders(ctx, resourceId, 'keys:changed', {resourceId});
         announceResource(ctx, resource);

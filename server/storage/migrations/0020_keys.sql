@@ -22,6 +22,8 @@ create table shared_keyrings (
     public_key text not null,
     encrypted_private_keys text[] not null,
     wrapped_secret text not null,
+    -- Each earlier key's signature on the current one, so that a device can trust it without unlocking.
+    endorsements text[] not null,
     -- How many were given the secret. Fewer rows in keyring_holders means that someone left with it.
     holder_count integer not null
 );
@@ -32,3 +34,7 @@ create table keyring_holders (
     primary key (resource_id, user_id)
 );
 create index on keyring_holders (user_id);
+
+-- The name by which the Web Key Directory is asked for the address's key.
+alter table addresses add column wkd_hash text;
+create index on addresses (wkd_hash);

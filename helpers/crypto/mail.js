@@ -1,12 +1,15 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {normalizeAddress} from '@/common/addresses';
 import {utf8Bytes, utf8Text} from '@/common/mime/bytes';
+import {headerOf} from '@/common/mime/parts';
 import {buildPayload} from '@/common/mime/pgpMime';
 import {addressOf} from '@/common/mime/writeHeaders';
 import {decrypt} from '@/common/pgp/decrypt';
 import {encryptToHolders, encryptToRecipients} from '@/common/pgp/encrypt';
 import {autocryptHeader} from '@/common/pgp/keys';
+import {openMail} from '@/common/pgp/openMail';
 import {signRecord, verifyRecord} from '@/common/pgp/records';
-import {stretchPassword, TICKET_HEADER, wrapSessionKey} from './protection';
+import {ANSWER_HEADER, stretchPassword, TICKET_HEADER, wrapSessionKey} from './protection';
 import {newSalt} from './stretch';
 
 export const sealMail = (fields, keys) => encryptToRecipients(buildPayload({...fields, bcc: []}), keys);
@@ -27,7 +30,7 @@ async function writeTicket(conversation, {publicKey, signingKey}) {
 }
 
 /** The conversation in a ticket of our own; null for anything else. */
-export async function readTicket(ticket, privateKeys) {
+async function readTicket(ticket, privateKeys) {
     try {
         const {bytes} = await decrypt(fromBase64(ticket.replace(/\s/g, '')), {privateKeys});
         const {conversation, signature} = JSON.parse(utf8Text(bytes));
@@ -47,4 +50,16 @@ export async function sealProtectedMail(fields, conversation, sender) {
     const {version, hint, salt, proof, contentKey} = conversation;
     const wrappedKey = await wrapSessionKey(contentKey, sessionKey);
     return {ciphertext, protection: {version, hint, salt, proof, wrappedKey}};
+}
+
+/** As `openMail`, and finds the `conversation` of our own protected mail and of the answers to it. */
+export async function openAnyMail(raw, keys) {
+    const opened = await openMail(raw, keys);
+    const {message} = opened;
+    const ticket = headerOf(message, TICKET_HEADER.toLowerCase()) ?? headerOf(message, ANSWER_HEADER.toLowerCase());
+    const conversation =
+        ticket && opened.encryption === 'end-to-end' ? await readTicket(ticket, keys.privateKeys) : null;
+    return conversation?.addresses.includes(normalizeAddress(message.from?.address ?? ''))
+        ? {...opened, encryption: 'password', conversation}
+        : {...opened, conversation: null};
 }

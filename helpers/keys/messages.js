@@ -1,0 +1,100 @@
+import {normalizeAddress} from '@/common/addresses';
+import {protectionFault} from '@/common/keys/protection';
+import {utf8Bytes} from '@/common/mime/bytes';
+import {KeyError} from '@/common/pgp/errors';
+import {KB} from '@/common/units';
+import {run} from '@/helpers/crypto/engine';
+import {openedKeys, ownPublicKeys} from './lock';
+import {pinOnFirstUse} from './pins';
+import {findRecipientKeys, requireRecipientKeys} from './recipients';
+import {findKeyring, holderKeys, privateKeysOfKeyring, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
+import {offerKind, signatureStatus} from './trust';
+
+// Enough of a message to find its sender in. If it is not, the signature merely stays unverified.
+const HEAD_BYTES = 256 * KB;
+
+const addressesOf = (...lists) =>
+    lists.flatMap((list) => list ?? []).map((one) => normalizeAddress(one.address ?? one));
+
+async function senderKeys(account, mailboxId) {
+    const keyring = await findKeyring(account, mailboxId);
+    const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
+    const [signingKey] = keyring ? await privateKeysOfKeyring(account, keyring) : openedKeys(account).privateKeys;
+    if ((await run('describeKey', publicKey)).status !== 'ok') throw new KeyError('own_key_unusable');
+    return {publicKey, signingKey};
+}
+
+/**
+ * Signs and encrypts mail. A Bcc recipient's copy is their `keyPacket` followed by the ciphertext.
+ * @param fields as `buildMessage` takes them
+ */
+export async function sealMessage(account, fields, {mailboxId} = {}) {
+    const {publicKey, signingKey} = await senderKeys(account, mailboxId);
+    const [open, blind] = [addressesOf(fields.to, fields.cc), [...new Set(addressesOf(fields.bcc))]];
+    const keys = await requireRecipientKeys(account, [...open, ...blind]);
+    const {ciphertext, keyPackets} = await run('sealMail', fields, {
+        publicKeys: [...open.map((address) => keys.get(address)), publicKey],
+        blindKeys: blind.map((address) => keys.get(address)),
+        signingKey,
+    });
+    return {ciphertext, bccKeys: blind.map((address, index) => ({address, keyPacket: keyPackets[index]}))};
+}
+
+/** Encrypts a draft, Bcc and all, for those who write from the mailbox. It needs no passphrase. */
+export async function sealDraft(account, fields, {mailboxId} = {}) {
+    return run('sealUnsentMail', fields, await holderKeys(account, mailboxId));
+}
+
+/** Protects mail with a new `password` and `hint`, or with those of the `conversation` that `openMessage` found. */
+export async function sealWithPassword(account, fields, {mailboxId, password, hint, conversation, language}) {
+    const fault = !conversation && protectionFault({password, hint});
+    if (fault) throw new KeyError(fault.code);
+    const sender = await senderKeys(account, mailboxId);
+    const secrets = conversation ?? (await run('startConversation', password, hint));
+    const addresses = addressesOf([fields.from], fields.to, fields.cc, fields.bcc);
+    const {ciphertext, protection} = await run('sealProtectedMail', fields, {...secrets, addresses}, sender);
+    return {ciphertext, protection: {...protection, language: language?.slice(0, 2)}};
+}
+
+export async function ownKeyAttachment(account, {mailboxId} = {}) {
+    const keyring = await findKeyring(account, mailboxId);
+    const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
+    const keyId = (await run('fingerprintOf', publicKey)).slice(-16);
+    return {name: `OpenPGP_0x${keyId}.asc`, mime: 'application/pgp-keys', bytes: utf8Bytes(publicKey)};
+}
+
+async function findSender(account, raw) {
+    const address = await run('senderIn', raw.slice(0, HEAD_BYTES));
+    const [sender] = await findRecipientKeys(account, [address.slice(0, 254)]);
+    return sender;
+}
+
+async function judgeOffers(account, offers, sender) {
+    const others = offers.map(({address}) => address).filter((address) => address !== sender.address);
+    const known = [sender, ...(await findRecipientKeys(account, others))];
+    return offers.map((offer) => {
+        const kind = offerKind(
+            offer,
+            known.find(({address}) => address === offer.address),
+        );
+        return {...offer, kind};
+    });
+}
+
+/**
+ * Reads a message, with whatever OpenPGP it has. It fails as locked only if there is something to decrypt.
+ * @param {boolean} [options.verify] false skips the sender's keys, and gives no `signature` or `offeredKeys`
+ * @returns {Promise<{message, encryption, signature, offeredKeys, apart, conversation}>}
+ */
+export async function openMessage(account, raw, {mailboxId, verify = true} = {}) {
+    const sender = verify ? await findSender(account, raw) : null;
+    const publicKeys = sender?.keys.map(({publicKey}) => publicKey) ?? [];
+    const opened = await withPrivateKeys(account, mailboxId, (privateKeys) =>
+        run('openAnyMail', raw, {privateKeys, publicKeys}),
+    );
+    if (!verify) return {...opened, signature: null, offeredKeys: []};
+
+    const signature = opened.signature && {...opened.signature, status: signatureStatus(opened.signature, sender)};
+    if (signature?.status === 'verified' && !sender.pin) pinOnFirstUse(account, [sender]);
+    return {...opened, signature, offeredKeys: await judgeOffers(account, opened.offeredKeys, sender)};
+}

@@ -1,0 +1,86 @@
+// The key that the user accepted for each address: `{address, fingerprint, earlier, verified, at}`. The record is
+// signed and synced, and merged with the device's own copy, so the server can neither forge a pin nor undo one.
+import {run} from '@/helpers/crypto/engine';
+import {isUnlocked, openedKeys, ownPublicKeys} from './lock';
+import {whenOffline} from './offline';
+
+const STORED = 'keys:pins';
+const FORMAT = 1;
+const SAVE_ATTEMPTS = 4;
+
+/** `unsynced` holds the keys of pins that the server does not have yet. */
+const readLocal = (account) => account.store.get(STORED) ?? {pins: [], signature: '', unsynced: []};
+const updateLocal = (account, change) => account.store.set(STORED, {...readLocal(account), ...change});
+const byAddress = (pins) => new Map(pins.map((pin) => [pin.address, pin]));
+
+/** Of two pins for one address the later holds. */
+const merge = (...lists) => [...byAddress(lists.flat().sort((a, b) => a.at - b.at)).values()];
+
+async function pull(account) {
+    const {version, text, signature} = await account.api.get('/account/pins');
+    const isNew = signature && signature !== readLocal(account).signature;
+    if (isNew && (await run('verifyRecord', 'pins', text, signature, ownPublicKeys(account)))) {
+        updateLocal(account, {signature, pins: merge(readLocal(account).pins, JSON.parse(text).pins)});
+    }
+    return version;
+}
+
+/** @returns {Promise<Map<string, object>>} the pins by address */
+export async function loadPins(account) {
+    await pull(account).catch(whenOffline());
+    return byAddress(readLocal(account).pins);
+}
+
+/** Signs and uploads the record. */
+export async function pushPins(account, attempts = SAVE_ATTEMPTS) {
+    const version = await pull(account);
+    const {pins, unsynced} = readLocal(account);
+    const text = JSON.stringify({format: FORMAT, pins});
+    const signature = (await run('signRecord', 'pins', text, openedKeys(account).privateKeys[0])) ?? '';
+    try {
+        await account.api.put('/account/pins', {version, text, signature, keys: unsynced});
+    } catch (error) {
+        if (error.code !== 'keys_changed' || attempts === 1) throw error;
+        return pushPins(account, attempts - 1);
+    }
+    const sent = new Set(unsynced.map(({id}) => id));
+    updateLocal(account, {signature, unsynced: readLocal(account).unsynced.filter(({id}) => !sent.has(id))});
+}
+
+const syncing = new WeakMap();
+
+/** Uploads pins made while locked or offline. What fails stays on the device, for the next time. */
+export function syncPins(account) {
+    const push = () => isUnlocked(account) && readLocal(account).unsynced.length > 0 && pushPins(account);
+    syncing.set(account, Promise.allSettled([Promise.resolve(syncing.get(account)).then(push)]));
+    return syncing.get(account);
+}
+
+function savePins(account, keys, pins) {
+    const local = readLocal(account);
+    const added = keys.map(({address, fingerprint, publicKey}) => ({
+        id: crypto.randomUUID(),
+        address,
+        fingerprint,
+        publicKey,
+    }));
+    updateLocal(account, {pins: merge(local.pins, pins), unsynced: [...local.unsynced, ...added]});
+    return syncPins(account);
+}
+
+/** Pins those of `keys` whose address has no pin. At time 0, such a pin never wins over one that is synced already. */
+export async function pinOnFirstUse(account, keys) {
+    const pinned = byAddress(readLocal(account).pins);
+    const fresh = keys.filter(({address, source}) => source !== 'own' && !pinned.has(address));
+    const pins = fresh.map(({address, fingerprint}) => ({address, fingerprint, earlier: [], verified: false, at: 0}));
+    if (fresh.length > 0) await savePins(account, fresh, pins);
+}
+
+/** Records the user's own decision for a key. The one it replaces still verifies old mail. */
+export async function pinKey(account, key, {verified = false} = {}) {
+    const {address, fingerprint} = key;
+    const last = (await loadPins(account)).get(address);
+    const earlier = last ? [last.fingerprint, ...last.earlier].filter((other) => other !== fingerprint) : [];
+    const at = Math.max(Date.now(), (last?.at ?? 0) + 1);
+    await savePins(account, [key], [{address, fingerprint, earlier, verified, at}]);
+}

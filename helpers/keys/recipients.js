@@ -1,0 +1,86 @@
+// Which key stands for an address. A key here is what `describeKey` gives, with `address`, `publicKey` and its
+// `source`: own, directory, contact, or pinned (a copy kept when it was accepted).
+import {normalizeAddress} from '@/common/addresses';
+import {MAX_KEY_LOOKUP_ADDRESSES} from '@/common/limits';
+import {KeyError} from '@/common/pgp/errors';
+import {run} from '@/helpers/crypto/engine';
+import {ownPublicKeys} from './lock';
+import {whenOffline} from './offline';
+import {loadPins, pinOnFirstUse} from './pins';
+import {knownKeyrings} from './sharedKeys';
+
+const storedItem = (address) => `keys:known:${address}`;
+
+async function refreshKnownKeys(account, allAddresses) {
+    for (let start = 0; start < allAddresses.length; start += MAX_KEY_LOOKUP_ADDRESSES) {
+        const addresses = allAddresses.slice(start, start + MAX_KEY_LOOKUP_ADDRESSES);
+        const {items} = await account.api.post('/keys/lookup', {addresses});
+        for (const address of addresses) {
+            const keys = items.filter((item) => item.address === address);
+            const isSame = JSON.stringify(keys) === JSON.stringify(account.store.get(storedItem(address)) ?? []);
+            if (!isSame) account.store.set(storedItem(address), keys);
+        }
+    }
+}
+
+/** The device knows the keys of its own mailboxes better than the directory does. */
+function ownKeysFor(account, address) {
+    const keyring = knownKeyrings(account).find((shared) => shared.trusted && shared.address === address);
+    const keys = address === account.address ? ownPublicKeys(account) : keyring ? [keyring.keys.publicKey] : [];
+    return keys.map((publicKey) => ({address, source: 'own', publicKey}));
+}
+
+async function keysFor(account, address) {
+    const found = [...ownKeysFor(account, address), ...(account.store.get(storedItem(address)) ?? [])];
+    const described =
+        found.length > 0
+            ? await run(
+                  'describeKeys',
+                  found.map(({publicKey}) => publicKey),
+              )
+            : [];
+    return found.flatMap((key, index) => (described[index] ? [{...key, ...described[index]}] : []));
+}
+
+/** Copies of one key may differ in age. Revoking is final, while an expiry can be put off. */
+function bestCopy(keys, chosen) {
+    const copies = keys.filter(({fingerprint}) => fingerprint === chosen.fingerprint);
+    const withStatus = (status) => copies.find((copy) => copy.status === status);
+    return withStatus('revoked') ?? withStatus('ok') ?? chosen;
+}
+
+function choose(keys, pin) {
+    const from = (source) => keys.filter((key) => key.source === source);
+    const offered = ['own', 'directory', 'contact'].map(from).find((found) => found.length > 0);
+    if (!offered) return {status: 'missing'};
+    if (offered[0].source === 'own') return offered[0];
+
+    const pinned = offered.find(({fingerprint}) => fingerprint === pin?.fingerprint);
+    const key = bestCopy(keys, pinned ?? offered.find(({status}) => status === 'ok') ?? offered[0]);
+    return pin && !pinned && key.status === 'ok' ? {...key, status: 'changed'} : key;
+}
+
+/**
+ * The key to use for each address, with its `pin` and all `keys` known for it. Only the status `ok` encrypts;
+ * the others are missing, changed, expired, revoked and unsupported. Offline, it answers as the server last did.
+ */
+export async function findRecipientKeys(account, typedAddresses) {
+    const addresses = [...new Set(typedAddresses.map(normalizeAddress))];
+    if (addresses.length === 0) return [];
+    const [pins] = await Promise.all([loadPins(account), refreshKnownKeys(account, addresses).catch(whenOffline())]);
+    return Promise.all(
+        addresses.map(async (address) => {
+            const [keys, pin] = [await keysFor(account, address), pins.get(address) ?? null];
+            return {...choose(keys, pin), address, pin, keys};
+        }),
+    );
+}
+
+/** The public key of each address, pinned from now on. Fails, naming them, if any cannot be encrypted to. */
+export async function requireRecipientKeys(account, addresses) {
+    const recipients = await findRecipientKeys(account, addresses);
+    const blocked = recipients.filter(({status}) => status !== 'ok').map(({address}) => address);
+    if (blocked.length > 0) throw new KeyError('recipient_key', {addresses: blocked.join(', ')});
+    await pinOnFirstUse(account, recipients);
+    return new Map(recipients.map(({address, publicKey}) => [address, publicKey]));
+}

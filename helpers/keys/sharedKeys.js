@@ -1,0 +1,81 @@
+// Using the keyrings of shared mailboxes and encrypted folders. sharing.js makes and changes them.
+import {KeyError} from '@/common/pgp/errors';
+import {run} from '@/helpers/crypto/engine';
+import {isUnlocked, openedKeys, ownPublicKeys} from './lock';
+import {whenOffline} from './offline';
+
+const STORED = 'keys:keyrings';
+const trustedItem = ({resourceId}) => `keys:trusted:${resourceId}`;
+
+export const knownKeyrings = (account) => account.store.get(STORED) ?? [];
+
+export const holdsKey = (account, {readers}) => readers.some(({userId, holdsKey}) => userId === account.id && holdsKey);
+
+export const trustKeyring = (account, keyring) => account.store.set(trustedItem(keyring), keyring.keys.publicKey);
+
+/** A keyring is trusted as first seen, and after that only if the key we knew vouches for the new one. */
+async function withTrust(account, keyring) {
+    if (!keyring.keys) return {...keyring, trusted: false};
+    const known = account.store.get(trustedItem(keyring));
+    if (known === keyring.keys.publicKey) return {...keyring, trusted: true};
+    const trusted = !known || (await run('succeeds', keyring.keys, known));
+    if (trusted) trustKeyring(account, keyring);
+    return {...keyring, trusted};
+}
+
+/** The keyrings as the server has them now or, offline, as it last did. */
+export async function loadKeyrings(account) {
+    const page = await account.api.get('/keyrings').catch(whenOffline(null));
+    if (page) account.store.set(STORED, await Promise.all(page.items.map((keyring) => withTrust(account, keyring))));
+    return knownKeyrings(account);
+}
+
+/** Undefined for the account's own mailbox. */
+export async function findKeyring(account, resourceId) {
+    return resourceId && (await loadKeyrings(account)).find((keyring) => keyring.resourceId === resourceId);
+}
+
+export function publicKeyOfKeyring({keys, trusted, name}) {
+    if (!keys) throw new KeyError('shared_key_missing', {name});
+    if (!trusted) throw new KeyError('shared_key_changed', {name});
+    return keys.publicKey;
+}
+
+export async function privateKeysOfKeyring(account, keyring) {
+    if (!holdsKey(account, keyring)) throw new KeyError('shared_key_not_held');
+    const {privateKeys, shared} = openedKeys(account);
+    const {wrappedSecret} = keyring.keys;
+    if (!shared.has(wrappedSecret))
+        shared.set(wrappedSecret, await run('openSharedKeyring', keyring.keys, privateKeys));
+    return shared.get(wrappedSecret);
+}
+
+/** Whom to encrypt a draft or file to: its author, and whoever holds the key of its mailbox or folder. */
+export async function holderKeys(account, resourceId) {
+    const keyring = await findKeyring(account, resourceId);
+    return [ownPublicKeys(account)[0], ...(keyring?.keys ? [publicKeyOfKeyring(keyring)] : [])];
+}
+
+/** The account's private keys, and those it holds of the `keyrings`. */
+export async function heldKeys(account, keyrings) {
+    const held = keyrings.filter((keyring) => holdsKey(account, keyring));
+    const shared = await Promise.allSettled(held.map((keyring) => privateKeysOfKeyring(account, keyring)));
+    return [...openedKeys(account).privateKeys, ...shared.flatMap(({value = []}) => value)];
+}
+
+/**
+ * Runs `open(privateKeys)` with the keys for a mailbox or folder, for all of them without `resourceId`, and with
+ * none while locked. The server is asked only if the keys at hand do not fit.
+ */
+export async function withPrivateKeys(account, resourceId, open) {
+    if (!isUnlocked(account)) return open(undefined);
+    const concerned = (keyrings) => keyrings.filter((keyring) => !resourceId || keyring.resourceId === resourceId);
+    try {
+        return await open(await heldKeys(account, concerned(knownKeyrings(account))));
+    } catch (error) {
+        const keyrings = error.code === 'pgp_no_key' ? concerned(await loadKeyrings(account)) : [];
+        if (!keyrings.some(({keys}) => keys)) throw error;
+        if (resourceId && !holdsKey(account, keyrings[0])) throw new KeyError('shared_key_not_held');
+        return open(await heldKeys(account, keyrings));
+    }
+}

@@ -1,0 +1,61 @@
+// Making and handing on the keyrings of shared mailboxes and encrypted folders.
+import {run} from '@/helpers/crypto/engine';
+import {requestUnlock} from './lock';
+import {requireRecipientKeys} from './recipients';
+import {holdsKey, loadKeyrings, privateKeysOfKeyring, trustKeyring} from './sharedKeys';
+
+const newKeyFor = ({name, address}) => run('generateKey', {name, address});
+
+async function save(account, keyring, privateKeys, holders) {
+    const holderKeys = await requireRecipientKeys(
+        account,
+        holders.map(({address}) => address),
+    );
+    const saved = await account.api.put(`/keyrings/${keyring.resourceId}`, {
+        ...(await run('lockSharedKeyring', privateKeys, [...holderKeys.values()])),
+        version: keyring.keys?.version ?? 0,
+        holderIds: holders.map(({userId}) => userId),
+    });
+    trustKeyring(account, saved);
+}
+
+async function refresh(account) {
+    await loadKeyrings(account);
+    await account.queryClient.invalidateQueries({queryKey: ['keys']});
+}
+
+/** Makes the first key of a mailbox or folder, for everyone who may read it now. It needs no passphrase. */
+export async function createSharedKeyring(account, {resourceId}) {
+    const keyring = await account.api.get(`/keyrings/${resourceId}`);
+    await save(account, keyring, [await newKeyFor(keyring)], keyring.readers);
+    await refresh(account);
+}
+
+export const mayChange = (account, keyring) =>
+    keyring.right === 'manage' && keyring.trusted && holdsKey(account, keyring);
+
+/**
+ * Replaces each key that someone has left with, and gives the keys of what they may read to the addresses in
+ * `admit`. Nobody gets a key on the server's word alone. Asks for the passphrase only if there is something to do.
+ * @param {{admit?: string | string[], resourceId?: string}} options `resourceId` keeps it to one keyring
+ */
+export async function updateSharedKeys(account, {admit = [], resourceId} = {}) {
+    const admitted = [admit].flat();
+    const isAdmitted = (reader) => !reader.holdsKey && admitted.includes(reader.address);
+    const due = (await loadKeyrings(account))
+        .filter((keyring) => mayChange(account, keyring) && (!resourceId || keyring.resourceId === resourceId))
+        .filter(({needsNewKey, readers}) => needsNewKey || readers.some(isAdmitted));
+    if (due.length === 0 || !(await requestUnlock(account))) return;
+
+    for (const keyring of due) {
+        const earlier = await privateKeysOfKeyring(account, keyring);
+        const privateKeys = keyring.needsNewKey ? [await newKeyFor(keyring), ...earlier] : earlier;
+        await save(
+            account,
+            keyring,
+            privateKeys,
+            keyring.readers.filter((reader) => reader.holdsKey || isAdmitted(reader)),
+        );
+    }
+    await refresh(account);
+}
