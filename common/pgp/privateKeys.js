@@ -63,3 +63,13 @@ export async function withAddress(armoredKey, {name, address}) {
     key.users.push(...renamed.users);
     return key.armor();
 }
+
+/** Each key once, in the order of its first copy, with the subkeys and signatures of all its copies. */
+export async function mergeKeys(armoredKeys) {
+    const merged = new Map();
+    for (const key of await parseKeys(armoredKeys)) {
+        const earlier = merged.get(key.getFingerprint());
+        merged.set(key.getFingerprint(), earlier ? await earlier.update(key) : key);
+    }
+    return [...merged.values()].map((key) => key.armor());
+}

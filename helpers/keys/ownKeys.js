@@ -1,0 +1,63 @@
+// What Settings → Keys does to the account's own keys. Each change opens the keyring with what the user types,
+// even while unlocked, and locks it again under a new secret.
+import {utf8Bytes} from '@/common/mime/bytes';
+import {run} from '@/helpers/crypto/engine';
+import {unlock} from './lock';
+import {pushPins} from './pins';
+import {heldKeys, loadKeyrings} from './sharedKeys';
+
+/** Unlocks the keys as the server has them now. */
+export async function unlockLatest(account, credentials) {
+    await account.refreshUser();
+    return unlock(account, credentials);
+}
+
+async function changeKeys(account, credentials, change, passphrase = credentials.passphrase) {
+    const keys = await unlockLatest(account, credentials);
+    const current = account.user;
+    const {record, secret} = await run('lockKeyring', await change(keys), passphrase);
+    const signature = await run('signKeysChange', current, record, keys.privateKeys[0]);
+    const user = await account.api.put('/account/keys', {...record, signature});
+    await unlock(account, {secret}, user);
+    account.setUser(user);
+    // A device that signs in later knows only the new key, until it is unlocked.
+    if (record.publicKey !== current.publicKey) await Promise.allSettled([pushPins(account)]);
+}
+
+const identityOf = ({address, user}) => ({address, name: user.displayName});
+
+/** @param credentials the current `{passphrase}`, or the `{recoveryCode}` if that is forgotten */
+export function changePassphrase(account, credentials, newPassphrase) {
+    return changeKeys(account, credentials, ({privateKeys, recovery}) => ({privateKeys, recovery}), newPassphrase);
+}
+
+/** @param recovery from the engine's `createRecovery`; it ends any earlier code */
+export function saveRecovery(account, passphrase, recovery) {
+    return changeKeys(account, {passphrase}, ({privateKeys}) => ({privateKeys, recovery}));
+}
+
+export function replaceKey(account, passphrase) {
+    return changeKeys(account, {passphrase}, async ({privateKeys, recovery}) => ({
+        privateKeys: [await run('generateKey', identityOf(account)), ...privateKeys],
+        recovery,
+    }));
+}
+
+/** Adds unprotected private `keys` to open old mail with. With `useForNewMail` the first becomes the current key. */
+export function addKeys(account, passphrase, keys, {useForNewMail}) {
+    return changeKeys(account, {passphrase}, async ({privateKeys: [current, ...retired], recovery}) => {
+        const first = useForNewMail ? await run('withAddress', keys[0], identityOf(account)) : current;
+        return {privateKeys: await run('mergeKeys', [first, current, ...keys, ...retired]), recovery};
+    });
+}
+
+const keyFile = (name, armored) => ({name, mime: 'application/pgp-keys', bytes: utf8Bytes(armored)});
+
+export const publicKeyFile = (address, publicKey) => keyFile(`${address}.asc`, publicKey);
+
+/** Every key that the account holds, shared ones too, protected by the passphrase as GnuPG would. */
+export async function backUpKeys(account, passphrase) {
+    await unlock(account, {passphrase});
+    const privateKeys = await heldKeys(account, await loadKeyrings(account));
+    return keyFile(`${account.address}-private.asc`, await run('backUpKeys', privateKeys, passphrase));
+}
