@@ -1,0 +1,86 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {radius, space, tintOf, useColors} from './theme';
+import {Touchable} from './Touchable';
+
+const UP_TO_TOUCH_SIZE = 6;
+
+function lookOf({color, tone, selected}, colors) {
+    if (color) {
+        const tint = tintOf(color, colors);
+        return selected ? {ground: tint.solid, ink: tint.onSolid} : {ground: tint.soft, ink: tint.text};
+    }
+    const name = tone === 'info' ? 'primary' : tone;
+    if (selected) return {ground: colors[`${name}Fill`] ?? colors.primaryFill, ink: colors.onFill};
+    return {ground: colors[`${name}Soft`] ?? colors.fill, ink: colors[name] ?? colors.text};
+}
+
+/** A small pill in a user's `color` or a theme `tone`. It grows when it can be pressed or removed. */
+export function Chip({label, color, tone, icon, selected, onPress, onRemove, accessibilityLabel, style}) {
+    const {t} = useTranslation();
+    const {ground, ink} = lookOf({color, tone, selected}, useColors());
+    const large = Boolean(onPress || onRemove);
+    const face = [styles.face, large && styles.largeFace, onRemove && styles.beforeRemove];
+    const content = (
+        <>
+            {icon && <Icon name={icon} size={large ? 15 : 12} color={ink} />}
+            <Text
+                variant={large ? 'callout' : 'caption'}
+                weight="medium"
+                color={ink}
+                numberOfLines={1}
+                style={styles.label}
+            >
+                {label}
+            </Text>
+        </>
+    );
+
+    return (
+        <View style={[styles.chip, {backgroundColor: ground}, style]}>
+            {onPress ? (
+                <Touchable
+                    label={accessibilityLabel ?? label}
+                    aria-pressed={selected}
+                    accessibilityState={{selected}}
+                    hitSlop={UP_TO_TOUCH_SIZE}
+                    onPress={onPress}
+                    style={face}
+                >
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={face}>{content}</View>
+            )}
+            {onRemove && (
+                <Touchable
+                    label={t('removeNamed', {name: label})}
+                    hitSlop={UP_TO_TOUCH_SIZE}
+                    onPress={onRemove}
+                    style={styles.remove}
+                >
+                    <Icon name="close" size={16} color={ink} />
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {maxWidth: '100%', flexShrink: 1, flexDirection: 'row', borderRadius: radius.pill},
+    face: {
+        flexShrink: 1,
+        minHeight: 20,
+        paddingHorizontal: space.sm,
+        borderRadius: radius.pill,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.xs,
+    },
+    largeFace: {minHeight: 32, paddingHorizontal: space.md},
+    beforeRemove: {paddingRight: 0},
+    label: {flexShrink: 1},
+    remove: {width: 32, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,71 @@
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Button, IconButton} from './Button';
+import {Text} from './Text';
+import {space} from './theme';
+
+/** One step back; after a reload or a link from outside there is none, and `fallback` is the way up. */
+export function goBack(fallback = '/mail') {
+    if (router.canGoBack()) router.back();
+    else router.replace(fallback);
+}
+
+/** `back` is true, a function, or the address to fall back on. */
+export function Header({title, subtitle, large, back, left, actions}) {
+    const {t} = useTranslation();
+    const leave = typeof back === 'function' ? () => back() : () => goBack(back === true ? undefined : back);
+    const backIcon = Platform.OS === 'android' ? 'arrow-back' : 'chevron-back';
+    const leading = left || (back && <IconButton icon={backIcon} size={25} label={t('back')} onPress={leave} />);
+
+    return (
+        <View style={styles.header}>
+            {leading}
+            <View style={[styles.titles, !leading && styles.atGutter]}>
+                {Boolean(title) && (
+                    <Text
+                        heading={1}
+                        variant={large && !subtitle ? 'largeTitle' : 'title'}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.5}
+                        style={!large && styles.compact}
+                    >
+                        {title}
+                    </Text>
+                )}
+                {Boolean(subtitle) && (
+                    <Text variant="caption" color="muted" numberOfLines={1}>
+                        {subtitle}
+                    </Text>
+                )}
+            </View>
+            {Array.isArray(actions)
+                ? actions.filter(Boolean).map((action) => <Action key={action.label} {...action} />)
+                : actions}
+        </View>
+    );
+}
+
+function Action({label, primary, ...props}) {
+    if (props.icon && !primary) {
+        const {destructive, ...button} = props;
+        return <IconButton label={label} color={destructive ? 'error' : undefined} {...button} />;
+    }
+    return (
+        <Button
+            small
+            title={label}
+            variant={primary ? 'filled' : 'plain'}
+            style={primary && styles.primary}
+            {...props}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {minHeight: 60, padding: space.xs, flexDirection: 'row', alignItems: 'center'},
+    titles: {flex: 1, paddingHorizontal: space.xs},
+    atGutter: {paddingLeft: space.md},
+    compact: {fontSize: 18, lineHeight: 24},
+    primary: {marginLeft: space.xs, marginRight: space.md, paddingHorizontal: space.lg},
+});

@@ -1,0 +1,1 @@
+export {Sheet as Menu} from './Sheet';

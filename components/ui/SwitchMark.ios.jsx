@@ -1,0 +1,11 @@
+import {Host, Toggle} from '@expo/ui/swift-ui';
+import {labelsHidden, tint} from '@expo/ui/swift-ui/modifiers';
+import {useColors} from './theme';
+
+export function SwitchMark({on}) {
+    return (
+        <Host matchContents>
+            <Toggle isOn={on} modifiers={[labelsHidden(), tint(useColors().accent)]} />
+        </Host>
+    );
+}

@@ -1,0 +1,23 @@
+import {openSettings} from 'expo-linking';
+import i18next from 'i18next';
+import {chooseFiles, choosePhotos} from '@/helpers/files/choose';
+import {confirm} from './questions';
+
+const explainingDenial = (choose, subject) => async (options) => {
+    try {
+        return await choose(options);
+    } catch (error) {
+        if (!/PERMISSION/.test(error.code)) throw error;
+        const wantsSettings = await confirm({
+            title: i18next.t(`access.${subject}.title`),
+            message: i18next.t(`access.${subject}.message`),
+            confirmLabel: i18next.t('openSettings'),
+        });
+        if (wantsSettings) await openSettings();
+        return [];
+    }
+};
+
+/** Each takes `{multiple}`, and files also `{types}`. Nothing is picked if the user cancels or access is denied. */
+export const pickFiles = explainingDenial(chooseFiles, 'files');
+export const pickPhotos = explainingDenial(choosePhotos, 'photos');

@@ -1,0 +1,104 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {errorText} from '@/helpers/errorText';
+import {formatNumber} from '@/helpers/format';
+import {Banner} from './Banner';
+import {Dialog} from './Dialog';
+import {present} from './Presenter';
+import {ProgressBar} from './ProgressBar';
+import {Text} from './Text';
+import {space} from './theme';
+
+const MOST_LISTED = 100;
+
+/**
+ * Shows the progress of `upload({onProgress, signal})`, then its report:
+ * `{added, updated?, duplicates?, skipped: [{name, reason}], skippedCount?}`.
+ * @returns the report, or undefined if the import failed or was stopped
+ */
+export const runImport = ({title, upload}) => present(ImportDialog, {title, upload});
+
+function ImportDialog({title, upload, onDone}) {
+    const {t} = useTranslation();
+    const [attempt, setAttempt] = useState(1);
+    const [{progress = 0, report, error}, setState] = useState({});
+
+    useEffect(() => {
+        const stopper = new AbortController();
+        upload({signal: stopper.signal, onProgress: (progress) => setState((state) => ({...state, progress}))}).then(
+            (report) => setState({report}),
+            (error) => setState({error}),
+        );
+        return () => stopper.abort();
+    }, [upload, attempt]);
+
+    function retry() {
+        setState({});
+        setAttempt(attempt + 1);
+    }
+    const close = () => onDone(report);
+
+    if (report) {
+        return (
+            <Dialog
+                title={t('importing.finished')}
+                onClose={close}
+                actions={[{label: t('done'), onPress: close, primary: true}]}
+            >
+                <Report {...report} />
+            </Dialog>
+        );
+    }
+    if (error) {
+        const actions = [
+            {label: t('close'), onPress: close},
+            {label: t('retry'), onPress: retry, primary: true},
+        ];
+        return (
+            <Dialog
+                title={t('importing.failed')}
+                message={t('importing.safeToRepeat')}
+                onClose={close}
+                actions={actions}
+            >
+                <Banner rounded tone="error" message={errorText(error)} />
+            </Dialog>
+        );
+    }
+    const status = progress < 1 ? formatNumber(progress, {style: 'percent'}) : t('importing.finishing');
+    return (
+        <Dialog title={title} message={status} actions={[{label: t('cancel'), onPress: close}]}>
+            <ProgressBar value={progress} label={title} />
+        </Dialog>
+    );
+}
+
+function Report({added, updated, duplicates, skipped = [], skippedCount = skipped.length}) {
+    const {t} = useTranslation();
+    const listed = skipped.slice(0, MOST_LISTED);
+    return (
+        <View tabIndex={0} style={styles.report}>
+            <Banner rounded tone={added > 0 ? 'success' : 'info'} title={t('importing.added', {count: added})}>
+                {updated > 0 && <Text variant="footnote">{t('importing.updated', {count: updated})}</Text>}
+                {duplicates > 0 && <Text variant="footnote">{t('importing.duplicates', {count: duplicates})}</Text>}
+            </Banner>
+            {skippedCount > 0 && (
+                <Banner rounded tone="warning" title={t('importing.skipped', {count: skippedCount})}>
+                    {listed.map(({name, reason}, index) => (
+                        <Text key={index} variant="footnote">
+                            {name ? t('importing.reason', {name, reason: errorText(reason)}) : errorText(reason)}
+                        </Text>
+                    ))}
+                    {skippedCount > listed.length && (
+                        <Text variant="footnote">{t('importing.more', {count: skippedCount - listed.length})}</Text>
+                    )}
+                </Banner>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    report: {gap: space.sm},
+});

@@ -1,0 +1,23 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import {launchImageLibraryAsync} from 'expo-image-picker';
+import {fileFrom} from './files';
+
+// In a browser the pickers hand over the File itself.
+const toFiles = ({assets}) =>
+    (assets ?? []).map(({file, uri, name, fileName, mimeType}) =>
+        fileFrom(file ?? {uri, name: name ?? fileName, mime: mimeType}),
+    );
+
+export async function chooseFiles({multiple = false, types = '*/*'} = {}) {
+    return toFiles(await getDocumentAsync({multiple, type: types, base64: false}));
+}
+
+export async function choosePhotos({multiple = false} = {}) {
+    const options = {
+        mediaTypes: 'images',
+        allowsMultipleSelection: multiple,
+        // JPEG, since few recipients can open an iPhone's HEIC.
+        preferredAssetRepresentationMode: 'compatible',
+    };
+    return toFiles(await launchImageLibraryAsync(options));
+}

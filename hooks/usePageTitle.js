@@ -1,0 +1,2 @@
+/** Only a browser has page titles. */
+export function usePageTitle() {}

@@ -1,0 +1,4 @@
+/** Keyboard shortcuts belong to the browser. */
+export function useShortcuts() {}
+
+export const activeShortcuts = () => [];
