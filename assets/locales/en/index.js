@@ -1,0 +1,13 @@
+export {default as auth} from './auth.json';
+export {default as calendar} from './calendar.json';
+export {default as clients} from './clients.json';
+export {default as common} from './common.json';
+export {default as compose} from './compose.json';
+export {default as contacts} from './contacts.json';
+export {default as drive} from './drive.json';
+export {default as keys} from './keys.json';
+export {default as mail} from './mail.json';
+export {default as protected} from './protected.json';
+export {default as rules} from './rules.json';
+export {default as settings} from './settings.json';
+export {default as workspaces} from './workspaces.json';

@@ -1,0 +1,110 @@
+import debounce from 'lodash.debounce';
+import {OFFLINE_CACHE} from '@/common/limits';
+import {KB, SECOND} from '@/common/units';
+import {isGone} from '../api/errors';
+import {decodeJson, encodeJson} from '../storage/json';
+import {STALE_TIME} from './queryClient';
+
+const INDEX = 'offlineCache.v1';
+const BLOBS = 'answer-';
+// The first screen waits for the latest small answers only, so a full cache does not slow the start.
+const AT_START = {answers: 48, bytesEach: 256 * KB};
+const BATCH = 32;
+const KEPT_PAGES = 6;
+
+const isKept = ({meta, queryKey}) => meta?.persist !== false && queryKey[0] !== 'decrypted';
+const newestFirst = (index) => Object.entries(index).sort(([, one], [, other]) => other.updatedAt - one.updatedAt);
+
+function encode({state: {data}, meta}) {
+    if (data instanceof Uint8Array) return data;
+    if (!data?.pageParams) return encodeJson(data);
+    const pages = meta?.keptPages ?? KEPT_PAGES;
+    return encodeJson({pages: data.pages.slice(0, pages), pageParams: data.pageParams.slice(0, pages)});
+}
+
+/**
+ * Keeps a query client's answers in the account's encrypted storage, each by itself, so that a change costs
+ * only its own size. Storage that fails or is full costs nothing but the offline copy.
+ * @returns `{restored, save, stop}` once the latest answers are back; `restored` settles when all are
+ */
+export async function keepOffline(queryClient, {store, blobs, exclusively}, limits = OFFLINE_CACHE) {
+    const cache = queryClient.getQueryCache();
+    const unsaved = new Set();
+    const touched = new Set();
+    let restoring = false;
+    let stopped = false;
+
+    async function restore([hash, {queryKey, blob, isBytes, updatedAt}]) {
+        const bytes = await blobs.get(blob);
+        if (!bytes || stopped || touched.has(hash)) return;
+        const data = isBytes ? bytes : decodeJson(bytes);
+        restoring = true;
+        // Whatever happened while the app was closed went unheard, so nothing comes back as fresh.
+        queryClient.setQueryData(queryKey, data, {updatedAt: Math.min(updatedAt, Date.now() - STALE_TIME)});
+        restoring = false;
+    }
+
+    function makeRoom(index) {
+        let bytes = 0;
+        newestFirst(index).forEach(([hash, {size}], position) => {
+            bytes += size;
+            if (position < limits.answers && bytes <= limits.bytes) return;
+            const query = cache.get(hash);
+            if (query?.getObserversCount() > 0) return;
+            bytes -= size;
+            delete index[hash];
+            if (query) cache.remove(query);
+        });
+    }
+
+    async function write() {
+        await store.refresh();
+        const index = {...store.get(INDEX)};
+        for (const hash of [...unsaved]) {
+            unsaved.delete(hash);
+            delete index[hash];
+            const query = cache.get(hash);
+            if (query?.state.data === undefined || !isKept(query)) continue;
+            const {queryKey, state} = query;
+            const bytes = encode(query);
+            const entry = {queryKey, blob: BLOBS + crypto.randomUUID(), size: bytes.length};
+            await blobs.put(entry.blob, bytes);
+            index[hash] = {...entry, isBytes: bytes === state.data, updatedAt: state.dataUpdatedAt};
+        }
+        makeRoom(index);
+        await store.set(INDEX, index);
+        const listed = new Set(Object.values(index).map(({blob}) => blob));
+        for (const blob of await blobs.keys(BLOBS)) if (!listed.has(blob)) await blobs.remove(blob);
+    }
+
+    const save = () => exclusively(INDEX, write).catch(() => {});
+    const saveSoon = debounce(save, 150, {maxWait: SECOND});
+
+    const unsubscribe = cache.subscribe(({type, action, query}) => {
+        const changesData = type === 'removed' || action?.type === 'success' || isGone(action?.error);
+        if (!changesData || restoring || !isKept(query)) return;
+        unsaved.add(query.queryHash);
+        touched.add(query.queryHash);
+        saveSoon();
+    });
+
+    async function restoreInBatches(entries) {
+        for (let at = 0; at < entries.length && !stopped; at += BATCH) {
+            await Promise.allSettled(entries.slice(at, at + BATCH).map(restore));
+        }
+    }
+
+    const stored = newestFirst(store.get(INDEX) ?? {});
+    const first = stored.filter(([, {size}]) => size <= AT_START.bytesEach).slice(0, AT_START.answers);
+    await Promise.allSettled(first.map(restore));
+
+    return {
+        restored: restoreInBatches(stored.filter((entry) => !first.includes(entry))),
+        save,
+        stop() {
+            stopped = true;
+            unsubscribe();
+            saveSoon.cancel();
+        },
+    };
+}

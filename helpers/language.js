@@ -1,0 +1,38 @@
+import {getLocales} from 'expo-localization';
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import * as english from '@/assets/locales/en';
+import {setLocale} from './format';
+
+/** The device store's key for the language that the user chose; without one the app follows the device. */
+export const CHOSEN_LANGUAGE = 'language';
+
+export const LANGUAGES = {
+    en: {name: 'English', load: async () => english},
+    fr: {name: 'Français', load: () => import('@/assets/locales/fr')},
+    de: {name: 'Deutsch', load: () => import('@/assets/locales/de')},
+};
+
+i18next.use(initReactI18next).init({
+    resources: {en: {...english}},
+    lng: 'en',
+    fallbackLng: 'en',
+    ns: [...new Set(['common', ...Object.keys(english)])],
+    defaultNS: 'common',
+    fallbackNS: 'common',
+    initAsync: false,
+    // React Native never reads text as markup.
+    interpolation: {escapeValue: false},
+});
+
+export async function applyLanguage(chosen) {
+    const wanted = getLocales();
+    const language = [chosen, ...wanted.map(({languageCode}) => languageCode), 'en'].find((code) => code in LANGUAGES);
+    const texts = await LANGUAGES[language].load();
+    for (const namespace of i18next.options.ns) i18next.addResourceBundle(language, namespace, texts[namespace]);
+
+    // The device's region sets the clock and the order of a date, whichever language names the months.
+    const {regionCode} = wanted.find(({languageCode}) => languageCode === language) ?? wanted[0];
+    setLocale(/^[A-Z]{2}$/.test(regionCode) ? `${language}-${regionCode}` : language);
+    await i18next.changeLanguage(language);
+}

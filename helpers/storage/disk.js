@@ -1,0 +1,85 @@
+import {Directory, File, Paths} from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import {createMMKV, deleteMMKV} from 'react-native-mmkv';
+import {createLocks} from '../turns';
+
+// The background check runs while the phone is locked. No backup carries these to another device.
+const KEYCHAIN = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY};
+
+const randomText = (bytes) => btoa(String.fromCharCode(...crypto.getRandomValues(new Uint8Array(bytes))));
+
+const secret = (key) => ({
+    get: () => SecureStore.getItemAsync(key, KEYCHAIN),
+    set: (text) => SecureStore.setItemAsync(key, text, KEYCHAIN),
+    remove: () => SecureStore.deleteItemAsync(key, KEYCHAIN),
+});
+
+const toFileName = (key) => key.replace(/[^a-z0-9-]/g, (sign) => `_${sign.charCodeAt(0)}_`);
+const fromFileName = (name) => name.replace(/_(\d+)_/g, (_match, code) => String.fromCharCode(code));
+
+function removeIfThere(entry) {
+    if (entry.exists) entry.delete();
+}
+
+/** A phone's part of a storage space: encrypted MMKV and a folder, with their keys and the token in the keychain. */
+export async function openDisk(name) {
+    const home = new Directory(Paths.document, name);
+    const keys = secret(`${name}.keys`);
+    const token = secret(`${name}.token`);
+    let wiped = false;
+
+    async function destroy() {
+        await Promise.all([keys.remove(), token.remove()]);
+        deleteMMKV(name);
+        removeIfThere(home);
+    }
+
+    if (!(await keys.get())) {
+        // Files restored from a backup came without their keys.
+        await destroy();
+        // MMKV takes a key of at most 32 characters.
+        await keys.set(JSON.stringify({version: 1, values: randomText(24), blobs: randomText(32)}));
+    }
+    const own = JSON.parse(await keys.get());
+    const mmkv = createMMKV({id: name, encryptionKey: own.values, encryptionType: 'AES-256'});
+    const blobKey = Uint8Array.from(atob(own.blobs), (letter) => letter.charCodeAt(0));
+
+    const [blobs, files] = ['blobs', 'files'].map((part) => new Directory(home, part));
+    for (const folder of [blobs, files]) folder.create({intermediates: true, idempotent: true});
+    const at = (folder, key) => new File(folder, toFileName(key));
+
+    return {
+        key: await crypto.subtle.importKey('raw', blobKey, {name: 'AES-GCM'}, false, ['encrypt', 'decrypt']),
+        token,
+        values: {
+            readAll: () => new Map(mmkv.getAllKeys().map((key) => [key, JSON.parse(mmkv.getString(key))])),
+            put: (key, value) => mmkv.set(key, JSON.stringify(value)),
+            remove: (key) => mmkv.remove(key),
+        },
+        blobs: {
+            put(key, bytes) {
+                // Being killed half way leaves the old bytes whole.
+                const unfinished = new File(home, 'unfinished');
+                unfinished.create({overwrite: true});
+                unfinished.write(bytes);
+                return unfinished.move(at(blobs, key), {overwrite: true});
+            },
+            get: (key) => (at(blobs, key).exists ? at(blobs, key).bytes() : undefined),
+            remove: (key) => removeIfThere(at(blobs, key)),
+            keys: () => blobs.list().map((file) => fromFileName(file.name)),
+        },
+        files: {
+            put: (key, {uri}) => new File(uri).copy(at(files, key)),
+            get: (key) => ({uri: at(files, key).uri}),
+            remove: (key) => removeIfThere(at(files, key)),
+        },
+        // The app and its background task share one JavaScript engine, so nobody else writes here.
+        onOutsideChange() {},
+        exclusively: createLocks(),
+        isWiped: () => wiped,
+        wipe() {
+            wiped = true;
+            return destroy();
+        },
+    };
+}

@@ -1,0 +1,79 @@
+import {deleteDB, openDB} from 'idb';
+import {decodeJson, encodeJson} from './json';
+import {seal, unseal} from './sealing';
+
+const TABLES = ['secrets', 'values', 'blobs', 'files'];
+
+async function findOrMakeKey(db) {
+    const fresh = await crypto.subtle.generateKey({name: 'AES-GCM', length: 256}, false, ['encrypt', 'decrypt']);
+    const {store, done} = db.transaction('secrets', 'readwrite');
+    const known = await store.get('key');
+    await Promise.all([known ?? store.put(fresh, 'key'), done]);
+    return known ?? fresh;
+}
+
+/** A browser's part of a storage space: an IndexedDB database that its tabs share, under a key that cannot be exported. */
+export async function openDisk(name) {
+    const otherTabs = new BroadcastChannel(name);
+    let wiped = false;
+
+    function letGo() {
+        wiped = true;
+        otherTabs.close();
+        db.close();
+    }
+
+    const db = await openDB(name, 1, {
+        upgrade: (created) => TABLES.forEach((table) => created.createObjectStore(table)),
+        blocking: letGo,
+    });
+    const key = await findOrMakeKey(db);
+    const open = async (sealed) => sealed && decodeJson(await unseal(key, sealed));
+
+    async function changeValues(change) {
+        if (wiped) return;
+        const {store, done} = db.transaction('values', 'readwrite');
+        await Promise.all([change(store), done]);
+        if (!wiped) otherTabs.postMessage('changed');
+    }
+
+    return {
+        key,
+        token: {
+            get: async () => open(await db.get('secrets', 'token')),
+            set: async (token) => db.put('secrets', await seal(key, encodeJson(token)), 'token'),
+        },
+        values: {
+            async readAll() {
+                const {store} = db.transaction('values');
+                const [names, sealed] = await Promise.all([store.getAllKeys(), store.getAll()]);
+                const values = await Promise.all(sealed.map(open));
+                return new Map(names.map((id, index) => [id, values[index]]));
+            },
+            async put(id, value) {
+                const sealed = await seal(key, encodeJson(value));
+                await changeValues((store) => store.put(sealed, id));
+            },
+            remove: (id) => changeValues((store) => store.delete(id)),
+        },
+        blobs: {
+            put: (id, bytes) => db.put('blobs', bytes, id),
+            get: (id) => db.get('blobs', id),
+            remove: (id) => db.delete('blobs', id),
+            keys: () => db.getAllKeys('blobs'),
+        },
+        files: {
+            // A picked File only points at the original, which may be changed or gone by the time it is sent.
+            put: async (id, {blob}) => db.put('files', await new Response(blob.stream()).blob(), id),
+            get: async (id) => ({blob: await db.get('files', id)}),
+            remove: (id) => db.delete('files', id),
+        },
+        onOutsideChange: (listener) => otherTabs.addEventListener('message', listener),
+        exclusively: (lock, work) => navigator.locks.request(`${name} ${lock}`, work),
+        isWiped: () => wiped,
+        wipe() {
+            letGo();
+            return deleteDB(name);
+        },
+    };
+}

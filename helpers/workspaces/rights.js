@@ -1,0 +1,23 @@
+import {workspaceQuery, workspacesQuery} from './queries';
+
+const SHARED_WITH_ME = 'sharedResourceIds';
+
+/**
+ * Compares what is shared with the user now with what was before, however long the device was away. If anything
+ * was taken from them, every cached answer goes or is fetched again, since any of them may hold a part of it.
+ */
+export async function catchUpOnRights(account) {
+    const {queryClient, store, offlineCache} = account;
+    const fetchNow = (query) => queryClient.fetchQuery({...query, staleTime: 0});
+
+    const joined = (await fetchNow(workspacesQuery(account))).filter((workspace) => workspace.joined);
+    const details = await Promise.all(joined.map(({id}) => fetchNow(workspaceQuery(account, id))));
+    const shared = new Set(details.flatMap(({resources}) => resources.map(({id}) => id)));
+
+    if (store.get(SHARED_WITH_ME)?.some((id) => !shared.has(id))) {
+        await offlineCache.restored;
+        queryClient.removeQueries({predicate: (query) => query.getObserversCount() === 0});
+        await Promise.all([queryClient.invalidateQueries(), offlineCache.save()]);
+    }
+    await store.set(SHARED_WITH_ME, [...shared]);
+}

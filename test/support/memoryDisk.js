@@ -1,0 +1,53 @@
+import {createEmitter} from '../../helpers/emitter.js';
+import {createLocks} from '../../helpers/turns.js';
+
+const tableOf = (map) => ({
+    put: (key, value) => void map.set(key, value),
+    get: (key) => map.get(key),
+    remove: (key) => void map.delete(key),
+    keys: () => [...map.keys()],
+});
+
+const createContents = () => ({
+    key: crypto.subtle.generateKey({name: 'AES-GCM', length: 256}, false, ['encrypt', 'decrypt']),
+    values: new Map(),
+    blobs: new Map(),
+    files: new Map(),
+    changes: createEmitter(),
+    exclusively: createLocks(),
+});
+
+/** A device's storage in memory. Opening a name again finds what was left there, as a restart or a second tab does. */
+export function createMemoryDisk() {
+    const spaces = new Map();
+
+    async function openDisk(name) {
+        if (!spaces.has(name)) spaces.set(name, createContents());
+        const contents = spaces.get(name);
+        const {values, changes} = contents;
+        const disk = {
+            key: await contents.key,
+            token: {get: () => contents.token, set: (token) => void (contents.token = token)},
+            values: {
+                readAll: () => new Map([...values].map(([key, json]) => [key, JSON.parse(json)])),
+                put(key, value) {
+                    values.set(key, JSON.stringify(value));
+                    changes.emit(disk);
+                },
+                remove(key) {
+                    values.delete(key);
+                    changes.emit(disk);
+                },
+            },
+            blobs: tableOf(contents.blobs),
+            files: tableOf(contents.files),
+            onOutsideChange: (listener) => changes.subscribe((writer) => writer !== disk && listener()),
+            exclusively: contents.exclusively,
+            isWiped: () => spaces.get(name) !== contents,
+            wipe: () => void spaces.delete(name),
+        };
+        return disk;
+    }
+
+    return {openDisk, spaces};
+}
