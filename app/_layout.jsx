@@ -1,0 +1,2 @@
+export {default as ErrorBoundary} from '@/components/shell/CrashScreen';
+export {default} from '@/components/shell/Root';

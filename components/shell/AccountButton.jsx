@@ -1,0 +1,48 @@
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar, radius, showActions, space, Touchable} from '@/components/ui';
+import {switchAccount} from '@/helpers/accounts/accounts';
+import {useAccounts, useCurrentAccount} from '@/hooks/useAccount';
+import {goToInbox} from './navigation';
+import {confirmSignOut} from './signOut';
+
+export default function AccountButton() {
+    const {t} = useTranslation('settings');
+    const accounts = useAccounts();
+    const current = useCurrentAccount();
+
+    const actions = [
+        ...accounts.map((account) => ({
+            icon: 'person-circle-outline',
+            label: account.address,
+            selected: account === current,
+            onPress() {
+                switchAccount(account.id);
+                goToInbox();
+            },
+        })),
+        {icon: 'person-add-outline', label: t('addAccount'), onPress: () => router.push('/sign-in')},
+        {
+            icon: 'log-out-outline',
+            label: t('signOut.action'),
+            destructive: true,
+            onPress: () => confirmSignOut(current),
+        },
+    ];
+
+    return (
+        <Touchable
+            label={t('accounts')}
+            aria-haspopup="dialog"
+            onPress={() => showActions({title: t('accounts'), actions})}
+            style={styles.button}
+        >
+            <Avatar name={current.user.displayName || current.address} size={36} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {padding: space.xs, borderRadius: radius.pill},
+});

@@ -1,0 +1,14 @@
+import {useIsCurrentAccount} from '@/hooks/useAccount';
+import AppShortcuts from './AppShortcuts';
+import ShellServices from './ShellServices';
+
+/** What runs for each signed-in account whichever screen is open. */
+export default function AccountServices() {
+    const isCurrent = useIsCurrentAccount();
+    return (
+        <>
+            <ShellServices />
+            {isCurrent && <AppShortcuts />}
+        </>
+    );
+}

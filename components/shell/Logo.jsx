@@ -1,0 +1,5 @@
+import {Image} from 'react-native';
+
+export default function Logo({size}) {
+    return <Image aria-hidden source={require('@/assets/images/logo.png')} style={{width: size, height: size}} />;
+}

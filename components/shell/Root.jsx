@@ -1,0 +1,78 @@
+import {useFonts} from 'expo-font';
+import {SplashScreen} from 'expo-router';
+import {StatusBar} from 'expo-status-bar';
+import {lazy, Suspense, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {EmptyState} from '@/components/ui';
+import {KeyboardProvider} from '@/components/ui/keyboard';
+import {Presenter} from '@/components/ui/Presenter';
+import {Snackbar} from '@/components/ui/Snackbar';
+import {startApp} from '@/helpers/start';
+import {useAccounts} from '@/hooks/useAccount';
+import AccountScope from './AccountScope';
+import GestureRoot from './GestureRoot';
+import RootStack from './RootStack';
+
+const AccountServices = lazy(() => import('./AccountServices'));
+
+const FONTS = {
+    'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
+    'Inter-Medium': require('@/assets/fonts/Inter-Medium.ttf'),
+    'Inter-SemiBold': require('@/assets/fonts/Inter-SemiBold.ttf'),
+};
+
+SplashScreen.preventAutoHideAsync();
+
+export default function Root() {
+    const {t} = useTranslation();
+    const accounts = useAccounts();
+    const [start, setStart] = useState('pending');
+    const [fontsLoaded, fontError] = useFonts(
+        Object.fromEntries(Object.entries(FONTS).map(([name, uri]) => [name, {uri, display: 'swap'}])),
+    );
+    // A browser swaps a font in when it arrives, and a phone does not.
+    const ready = start !== 'pending' && (Platform.OS === 'web' || fontsLoaded || Boolean(fontError));
+
+    useEffect(() => {
+        if (start !== 'pending') return;
+        startApp().then(
+            () => setStart('done'),
+            () => setStart('failed'),
+        );
+    }, [start]);
+
+    useEffect(() => {
+        if (ready) SplashScreen.hideAsync();
+    }, [ready]);
+
+    if (!ready) return null;
+    if (start === 'failed') {
+        const retry = {label: t('retry'), onPress: () => setStart('pending')};
+        return (
+            <EmptyState
+                icon="alert-circle-outline"
+                title={t('noStorage.title')}
+                message={t('noStorage.message')}
+                action={retry}
+            />
+        );
+    }
+    return (
+        <GestureRoot>
+            <KeyboardProvider>
+                <StatusBar style="auto" />
+                <RootStack />
+                {accounts.map((account) => (
+                    <AccountScope key={account.id} account={account}>
+                        <Suspense>
+                            <AccountServices />
+                        </Suspense>
+                    </AccountScope>
+                ))}
+                <Presenter />
+                <Snackbar />
+            </KeyboardProvider>
+        </GestureRoot>
+    );
+}

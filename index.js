@@ -1,0 +1,2 @@
+import '@/helpers/crypto/polyfills';
+import 'expo-router/entry';

@@ -1,0 +1,35 @@
+/* global self, caches, fetch, setTimeout, RELEASE */
+// Lets the web client start with no network. It holds the client's own files, and never sees the API's answers.
+// build.js defines RELEASE as {id, page, files}.
+const CACHE_PREFIX = 'letterlock-client-';
+const CACHE = CACHE_PREFIX + RELEASE.id;
+const PAGE_PATIENCE = 1500;
+
+async function dropOlderReleases() {
+    const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
+    await Promise.all(older.map((name) => caches.delete(name)));
+    await self.clients.claim();
+}
+
+// The server's page comes first, so that a new release reaches users at their next load.
+async function loadPage(request) {
+    const fromServer = fetch(request);
+    const timeUp = new Promise((resolve) => setTimeout(resolve, PAGE_PATIENCE));
+    const answer = await Promise.race([fromServer.catch(() => {}), timeUp]);
+    if (answer?.status < 500) return answer;
+    return (await caches.match(RELEASE.page, {cacheName: CACHE, ignoreVary: true})) ?? fromServer;
+}
+
+const loadFile = async (request) => (await caches.match(request, {ignoreVary: true})) ?? fetch(request);
+
+self.addEventListener('install', (event) => {
+    event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll([RELEASE.page, ...RELEASE.files])));
+});
+
+self.addEventListener('activate', (event) => event.waitUntil(dropOlderReleases()));
+
+self.addEventListener('fetch', (event) => {
+    const {request} = event;
+    if (request.method !== 'GET' || !request.url.startsWith(self.registration.scope)) return;
+    event.respondWith(request.mode === 'navigate' ? loadPage(request) : loadFile(request));
+});
