@@ -29,7 +29,7 @@ export default defineConfig([
         files: ['protected/**', 'test/{browser,support,interop}/**', 'bench/**'],
         languageOptions: {globals: globals.browser},
     },
-    {files: ['public/**'], languageOptions: {globals: globals.serviceworker}},
+    {files: ['web/serviceWorker.js'], languageOptions: {globals: globals.serviceworker}},
     {files: ['test/phone/**'], languageOptions: {globals: globals.jest}},
     {
         rules: {

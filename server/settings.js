@@ -88,8 +88,8 @@ const SETTINGS = {
     S3_REGION: text('us-east-1'),
 };
 
-function isLoopback(host) {
-    return host === 'localhost' || ipaddr.process(host).range() === 'loopback';
+export function isLoopback(host) {
+    return host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
 }
 
 /**
