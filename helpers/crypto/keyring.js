@@ -1,6 +1,5 @@
 // An account's keys as the server keeps them, a "record": `{publicKey, encryptedPrivateKey, keyring}`.
 // docs/security.md describes the format. Opened, they are `{secret, privateKeys, recovery}`, current key first.
-import {toBase32crockford} from '@exodus/bytes/base32.js';
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {joinBytes, utf8Bytes, utf8Text} from '@/common/mime/bytes';
 import {decrypt} from '@/common/pgp/decrypt';
@@ -9,6 +8,7 @@ import {failAs, KeyError} from '@/common/pgp/errors';
 import {generateKey, parseKey, publicKeyOf} from '@/common/pgp/keys';
 import {protectWithSecret, unprotectIfNeeded, unprotectKey} from '@/common/pgp/privateKeys';
 import {signRecord, verifyRecord} from '@/common/pgp/records';
+import {newRecoveryCode, normalizeRecoveryCode} from './recoveryCode';
 import {newSalt, stretch} from './stretch';
 import {randomBytes, unwrapValue, wrapValue} from './symmetric';
 
@@ -21,22 +21,15 @@ const wrapToKeys = async (secret, publicKeys) => toBase64(await encryptToHolders
 const unwrapWithKeys = async (wrapped, privateKeys) =>
     utf8Text((await decrypt(fromBase64(wrapped), {privateKeys})).bytes);
 
-/** 160 random bits need no stretching. Crockford's alphabet reads I and L as 1, and O as 0. */
-function keyOfRecoveryCode(typed) {
-    const code = typed
-        .toUpperCase()
-        .replace(/[^A-Z\d]/g, '')
-        .replace(/[IL]/g, '1')
-        .replace(/O/g, '0');
-    return sha256(utf8Bytes(code));
-}
+// The code is random, and needs no stretching.
+const keyOfRecoveryCode = (typed) => sha256(utf8Bytes(normalizeRecoveryCode(typed)));
 
 /**
  * The code guards a key pair of its own, so each new secret can be wrapped to it without the code at hand.
  * Even its public half is kept from the server, which therefore cannot wrap a secret of its own to it.
  */
 export async function createRecovery() {
-    const code = toBase32crockford(randomBytes(20)).match(/.{4}/g).join('-');
+    const code = newRecoveryCode();
     const privateKey = await generateKey({name: 'Recovery'});
     const wrappedKey = await wrapValue(await keyOfRecoveryCode(code), privateKey);
     return {code, recovery: {wrappedKey, publicKey: await publicKeyOf(privateKey)}};
@@ -80,7 +73,7 @@ export async function openKeyring({encryptedPrivateKey, keyring}, {passphrase, r
     }
     if (keyring.version !== VERSION) throw new KeyError('keyring_unsupported');
 
-    secret ??= await (recoveryCode
+    secret ??= await (recoveryCode !== undefined
         ? secretByRecoveryCode(keyring, recoveryCode)
         : secretByPassphrase(keyring, passphrase));
     return {

@@ -9,3 +9,4 @@ export {signKeysChange, signRecord, verifyRecord} from '@/common/pgp/records';
 export * from './keyring';
 export * from './mail';
 export {sealValue, unsealValue} from './symmetric';
+export {checkEncryption} from './selfCheck';

@@ -15,8 +15,8 @@ export async function readKeys(source) {
 export const readPublicKey = async (source) => (await readKeys(source))[0].publicKey;
 
 /** Stores a correspondent's key on their contact, and makes it the one trusted for their address. */
-export async function importKey(account, key, name = key.name) {
-    await saveKeyOnContact(account, {address: key.address, name, publicKey: key.publicKey});
+export async function importKey(account, key, name) {
+    await saveKeyOnContact(account, {address: key.address, name: name || key.name, publicKey: key.publicKey});
     await pinKey(account, key);
 }
 

@@ -77,10 +77,11 @@ export async function pinOnFirstUse(account, keys) {
 }
 
 /** Records the user's own decision for a key. The one it replaces still verifies old mail. */
-export async function pinKey(account, key, {verified = false} = {}) {
+export async function pinKey(account, key, choice = {}) {
     const {address, fingerprint} = key;
     const last = (await loadPins(account)).get(address);
     const earlier = last ? [last.fingerprint, ...last.earlier].filter((other) => other !== fingerprint) : [];
+    const {verified = last?.fingerprint === fingerprint && last.verified} = choice;
     const at = Math.max(Date.now(), (last?.at ?? 0) + 1);
     await savePins(account, [key], [{address, fingerprint, earlier, verified, at}]);
 }

@@ -59,3 +59,21 @@ export async function updateSharedKeys(account, {admit = [], resourceId} = {}) {
     }
     await refresh(account);
 }
+
+/** For a keyring that was started afresh, and that the old key therefore does not vouch for. */
+export function acceptKeyring(account, keyring) {
+    trustKeyring(account, keyring);
+    return refresh(account);
+}
+
+/** @returns {'create' | 'restart' | 'accept' | 'wait' | 'replace' | 'admit' | null} what is next for this user */
+export function needOf(account, keyring) {
+    const {keys, readers, right} = keyring;
+    if (!keys) return right === 'manage' ? 'create' : null;
+    if (right === 'manage' && !readers.some((reader) => reader.holdsKey)) return 'restart';
+    if (!keyring.trusted) return 'accept';
+    if (!holdsKey(account, keyring)) return 'wait';
+    if (right !== 'manage') return null;
+    if (keyring.needsNewKey) return 'replace';
+    return readers.every((reader) => reader.holdsKey) ? null : 'admit';
+}

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isEmailAddress, normalizeAddress} from '@/common/addresses';
+import {KeyError} from '@/common/pgp/errors';
+import {EmptyState, Fab, List, ListRow, QueryState, Screen, SearchBar} from '@/components/ui';
+import {readKeys} from '@/helpers/keys/importing';
+import {usePins} from '@/hooks/keys/useKeyLists';
+import {useAccount} from '@/hooks/useAccount';
+import {acceptKey} from './correspondentActions';
+import {shortFingerprint} from './Fingerprint';
+import {keySources} from './keyFileActions';
+import KeyStatusChip from './KeyStatusChip';
+import {showKey} from './showKey';
+
+const renderPin = ({item: pin}) => (
+    <ListRow
+        icon="key-outline"
+        title={pin.address}
+        subtitle={shortFingerprint(pin.fingerprint)}
+        mark={<KeyStatusChip of={{status: 'ok', pin}} />}
+        lines={1}
+        chevron
+        onPress={() => showKey(pin.address)}
+    />
+);
+
+/** The keys that the user has accepted, and the way to add one by hand. */
+export default function PeopleScreen() {
+    const {t} = useTranslation('keys');
+    const account = useAccount();
+    const query = usePins();
+    const [search, setSearch] = useState('');
+
+    async function importKeys(bytes) {
+        const keys = (await readKeys(bytes)).flatMap((key) =>
+            key.addresses.filter(isEmailAddress).map((address) => ({...key, address})),
+        );
+        if (keys.length === 0) throw new KeyError('key_without_address');
+        for (const key of keys) await acceptKey(account, key);
+    }
+
+    const empty = search ? (
+        <EmptyState title={t('nothingFound')} />
+    ) : (
+        <EmptyState icon="key-outline" title={t('people.empty')} message={t('people.emptyMessage')} />
+    );
+    return (
+        <Screen plain title={t('people.title')}>
+            <SearchBar value={search} onChange={setSearch} placeholder={t('search')} />
+            <QueryState query={query}>
+                {(pins) => (
+                    <List
+                        data={pins.filter(({address}) => address.includes(normalizeAddress(search)))}
+                        keyExtractor={({address}) => address}
+                        renderItem={renderPin}
+                        onRefresh={query.refetch}
+                        empty={empty}
+                        fabSpace
+                    />
+                )}
+            </QueryState>
+            <Fab icon="add" label={t('offer.import')} actions={keySources(importKeys)} />
+        </Screen>
+    );
+}

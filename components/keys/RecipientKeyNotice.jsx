@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@/components/ui';
+import {useRecipientKeys} from '@/hooks/keys/useRecipientKeys';
+import {useAccount} from '@/hooks/useAccount';
+import {reviewChangedKey} from './correspondentActions';
+
+const BLOCKING = ['missing', 'changed', 'expired', 'revoked', 'unsupported'];
+
+/** Names every recipient whom mail cannot be encrypted to, and why. */
+export default function RecipientKeyNotice({addresses}) {
+    const {t} = useTranslation('keys');
+    const account = useAccount();
+    const recipients = useRecipientKeys(addresses).data ?? [];
+
+    return BLOCKING.map((status) => {
+        const blocked = recipients.filter((recipient) => recipient.status === status);
+        if (blocked.length === 0) return null;
+        const review = {label: t('change.review'), onPress: () => reviewChangedKey(account, blocked[0])};
+        return (
+            <Banner
+                key={status}
+                tone="error"
+                icon="key-outline"
+                title={t(`blocked.${status}.title`, {addresses: blocked.map(({address}) => address).join(', ')})}
+                message={t(`blocked.${status}.message`)}
+                action={status === 'changed' && review}
+            />
+        );
+    });
+}

@@ -1,0 +1,31 @@
+import {useEffect} from 'react';
+import {syncPins} from '@/helpers/keys/pins';
+import {mayChange, updateSharedKeys} from '@/helpers/keys/sharing';
+import {useAccount} from '@/hooks/useAccount';
+import {useRealtime} from '@/hooks/useRealtime';
+import {useKeyrings} from './useKeyLists';
+import {useLock} from './useLock';
+
+/** Keeps keys and pins current, and replaces a shared key as soon as someone has left with it. */
+export function useKeySync() {
+    const account = useAccount();
+    const {unlocked} = useLock();
+    const keyrings = useKeyrings().data;
+    const refresh = () => account.queryClient.invalidateQueries({queryKey: ['keys']});
+
+    useRealtime('keys:changed', refresh);
+    useRealtime('rights:changed', refresh);
+    useRealtime('resources:changed', ({kind}) => kind === 'mailbox' && refresh());
+    useRealtime('changed', ({kind}) => kind === 'address_book' && refresh());
+    useRealtime('connect', () => syncPins(account).then(refresh));
+
+    useEffect(() => {
+        if (unlocked) syncPins(account);
+    }, [account, unlocked]);
+
+    const isDue = unlocked && keyrings?.some((keyring) => keyring.needsNewKey && mayChange(account, keyring));
+    useEffect(() => {
+        // If it fails, SharedKeyNotice stays up, and its button says why.
+        if (isDue) Promise.allSettled([updateSharedKeys(account)]);
+    }, [account, isDue]);
+}
