@@ -1,0 +1,80 @@
+// Changes to which occurrences a series has. Each takes a draft (see `draftOf`) and changes its components.
+import {DAY, SECOND} from '../units.js';
+import {occurrenceAt} from './occurrences.js';
+import {joinRule, splitRule} from './repeats.js';
+import {Rule} from './rules.js';
+import {readTime, RECURRENCE_PROPERTIES, timeProperty} from './series.js';
+import {formatIcalTime, momentInSeries, timeAt, utcTime} from './times.js';
+
+export function setTimes(component, start, end) {
+    const [startLine, endLine] = [timeProperty('DTSTART', start), timeProperty('DTEND', end)];
+    // Outlook believes its own all-day mark over the times.
+    if (!start.isDate) component.update('X-MICROSOFT-CDO-ALLDAYEVENT', (line) => line.withValue('FALSE'));
+    component.remove('DURATION').put(startLine);
+    // RFC 5545 §3.8.2.2 wants an end to be later than the start.
+    return startLine.value === endLine.value ? component.remove('DTEND') : component.put(endLine);
+}
+
+/** One occurrence as a component that stands by itself, apart from the series. */
+export function occurrenceComponent(series, {instance, key, from, to}) {
+    const component = instance.component.clone().remove(...RECURRENCE_PROPERTIES);
+    if (instance.key !== key) setTimes(component, timeAt(instance.start, from), timeAt(instance.start, to));
+    return component.put(timeProperty('RECURRENCE-ID', timeAt(series.keyKind, key)));
+}
+
+/** The component that speaks for this occurrence alone; it is added if there is none yet. */
+export function overrideAt(draft, key) {
+    if (draft.overrides.has(key)) return draft.overrides.get(key).component;
+    const component = occurrenceComponent(draft, occurrenceAt(draft, key));
+    draft.calendar.children.push(component);
+    return component;
+}
+
+export function dropInstances(draft, unwanted) {
+    const components = new Set(draft.instances.filter(unwanted).map(({component}) => component));
+    draft.calendar.children = draft.calendar.children.filter((child) => !components.has(child));
+}
+
+export function excludeAt(draft, key) {
+    dropInstances(draft, (instance) => instance.key === key);
+    draft.master?.component.properties.push(timeProperty('EXDATE', timeAt(draft.keyKind, key)));
+}
+
+function keepExceptions(draft, wanted) {
+    dropInstances(draft, ({key}) => key !== null && !wanted(key));
+    for (const name of ['RDATE', 'EXDATE']) {
+        draft.master?.component.update(name, (line) => {
+            const keyOf = (text) => momentInSeries(draft.keyKind, readTime(draft.calendar, line, text.split('/')[0]));
+            const kept = line.list.filter((text) => wanted(keyOf(text)));
+            return kept.length > 0 ? line.withValue(kept.join()) : [];
+        });
+    }
+}
+
+/** UNTIL as RFC 5545 wants it for a series of `start`'s kind: in UTC if that has a zone. */
+export const formatUntil = (start, moment) => formatIcalTime(start.zone ? utcTime(moment) : timeAt(start, moment));
+
+/** Removes the occurrence with this key and all later ones. */
+export function endBefore(draft, key) {
+    keepExceptions(draft, (other) => other < key);
+    const start = draft.keyKind;
+    const UNTIL = formatUntil(start, key - (start.isDate ? DAY : SECOND));
+    draft.master?.component.update('RRULE', (line) => {
+        const endsSooner = new Rule(line.value, start).lastWall < timeAt(start, key).wall;
+        return endsSooner ? line : line.withValue(joinRule({...splitRule(line.value), COUNT: null, UNTIL}));
+    });
+}
+
+/** Removes the occurrences before the one with this key. */
+export function startFrom(draft, key) {
+    keepExceptions(draft, (other) => other >= key);
+    const {component, start, from, to} = draft.master;
+    const first = timeAt(start, key);
+    setTimes(component, first, timeAt(start, key + to - from));
+    component.update('RRULE', (line) => {
+        const parts = splitRule(line.value);
+        if (!(parts.COUNT > 0)) return line;
+        const passed = new Rule(line.value, start).between(start.wall, first.wall - 1).length;
+        return line.withValue(joinRule({...parts, COUNT: Math.max(1, parts.COUNT - passed)}));
+    });
+}
