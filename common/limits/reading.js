@@ -1,4 +1,4 @@
-import {MB} from '../units.js';
+import {KB, MB} from '../units.js';
 
 /** Multiparts inside multiparts. Real mail reaches about six; attached messages are not opened and do not count. */
 export const MAX_MIME_DEPTH = 100;
@@ -14,3 +14,7 @@ export const MAX_INLINE_IMAGE_BYTES = 10 * MB;
 export const MAX_FRAME_IMAGE_BYTES = 40 * MB;
 /** Two lines of a list row on a wide screen. */
 export const SNIPPET_LENGTH = 200;
+/** The text of one encrypted message that the device's search covers: some 70 pages. */
+export const MAX_INDEXED_LENGTH = 200 * KB;
+/** On mobile data, larger encrypted messages are downloaded only when they are opened. */
+export const MAX_METERED_INDEXING_BYTES = 1 * MB;

@@ -1,0 +1,114 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+import {contentIdsIn} from '@/common/html/remote';
+import {MAX_INLINE_IMAGE_BYTES} from '@/common/limits';
+import {MB} from '@/common/units';
+import {IN_MEMORY} from '@/helpers/accounts/queryClient';
+import {fileFromBytes} from '@/helpers/files/files';
+import {openMessage} from '@/helpers/keys/messages';
+import {isSealed, revisionOf} from './rows';
+
+// Above this size, plain mail is not downloaded whole only to look at its Autocrypt header.
+const SMALL_MESSAGE = 1 * MB;
+const NEVER_STALE = {staleTime: Infinity, structuralSharing: false};
+const DECRYPTED = {...IN_MEMORY, ...NEVER_STALE};
+
+const contentKey = (message, name) => ['mailContent', message.id, revisionOf(message), name];
+const attachmentPath = (message, {id}) => `/messages/${message.id}/attachments/${id}`;
+
+/** Whether the device must read the message's bytes itself, to decrypt them or to judge a signature or a key. */
+export const needsOpening = (message) =>
+    isSealed(message) ||
+    (message.usesOpenPgp &&
+        (message.size <= SMALL_MESSAGE || /multipart\/signed|pgp-keys|-----BEGIN PGP/i.test(JSON.stringify(message))));
+
+const rawQuery = ({api}, message, onProgress) => ({
+    queryKey: contentKey(message, 'raw'),
+    queryFn: () => api.getBytes(`/messages/${message.id}/raw`, {onProgress}),
+    ...NEVER_STALE,
+});
+
+function picturesAmong(parts, html) {
+    const shown = contentIdsIn(html);
+    return parts.filter((part) => shown.has(part.contentId) && part.size <= MAX_INLINE_IMAGE_BYTES);
+}
+
+/** A message's content as the server read it. */
+export function servedContent(message) {
+    const {subject, bodyHtml: html, attachments: files, inlineImages, names} = message;
+    const people = (addresses) => addresses.map((address) => ({address, name: names[address] ?? ''}));
+    const [to, cc, bcc, replyTo] = [message.to, message.cc, message.bcc, message.replyTo].map(people);
+    return {
+        subject,
+        html,
+        to,
+        cc,
+        bcc,
+        replyTo,
+        files,
+        pictures: picturesAmong([...inlineImages, ...files], html),
+        opened: null,
+    };
+}
+
+/** The same as the device reads it. What is shown is then exactly what a signature was checked against. */
+export const openedContentQuery = (account, message, onProgress) => ({
+    queryKey: ['decrypted', ...contentKey(message, 'opened')],
+    async queryFn() {
+        const raw = await account.queryClient.fetchQuery(rawQuery(account, message, onProgress));
+        const opened = await openMessage(account, raw, {mailboxId: message.mailboxId});
+        const [inner, outer] = [opened.message, servedContent(message)];
+        if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
+
+        const {bodyHtml} = await import('@/common/html/body');
+        const html = bodyHtml(inner);
+        const people = ['to', 'cc', 'bcc', 'replyTo'].map((key) => [
+            key,
+            inner[key].length > 0 ? inner[key] : outer[key],
+        ]);
+        return {
+            ...Object.fromEntries(people),
+            subject: inner.subject,
+            html,
+            files: inner.attachments.filter(({inline}) => !inline),
+            pictures: picturesAmong(inner.attachments, html),
+            opened,
+        };
+    },
+    ...DECRYPTED,
+});
+
+/** @throws `keys_locked` for encrypted mail while the keys are locked */
+export async function loadContent(account, message) {
+    return needsOpening(message)
+        ? account.queryClient.fetchQuery(openedContentQuery(account, message))
+        : servedContent(message);
+}
+
+/** One of a content's `files` or `pictures`, as a file on the device. */
+export async function attachmentFile(account, message, part, {onProgress} = {}) {
+    const {name, mime, bytes} = part;
+    return bytes
+        ? fileFromBytes({name, mime, bytes})
+        : account.api.download(attachmentPath(message, part), {name, mime, onProgress});
+}
+
+/** The `data:` addresses of a content's pictures, by Content-ID. */
+export function picturesQuery({api}, message, {pictures}) {
+    const decrypted = pictures.some(({bytes}) => bytes);
+    async function embed(picture) {
+        const bytes = picture.bytes ?? (await api.getBytes(attachmentPath(message, picture)));
+        return [picture.contentId, `data:${encodeURI(picture.mime)};base64,${toBase64(bytes)}`];
+    }
+    return {
+        queryKey: [...(decrypted ? ['decrypted'] : []), ...contentKey(message, 'pictures')],
+        queryFn: async () => Object.fromEntries(await Promise.all(pictures.map(embed))),
+        enabled: pictures.length > 0,
+        ...(decrypted ? DECRYPTED : NEVER_STALE),
+    };
+}
+
+/** Removes from the device what it kept of messages that no longer exist. */
+export function forgetMessages({queryClient}, ids) {
+    const gone = new Set(ids);
+    queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey.some((part) => gone.has(part))});
+}

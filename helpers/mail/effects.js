@@ -1,0 +1,67 @@
+// What a change does to the answers that the device holds, so that it shows at once, offline too.
+import {findFolder} from './folders';
+import {fits, idsOf, newestFirst, unreadIn} from './rows';
+
+/** The fields that the server sets for a change: snoozed mail waits in the Archive, and a move wakes it. */
+export function effectOf(change, folders) {
+    if (change.folderId) return {...change, snoozedUntil: null};
+    if (change.snoozedUntil === undefined) return change;
+    return {...change, folderId: findFolder(folders, change.snoozedUntil ? 'archive' : 'inbox').id};
+}
+
+export function changedMessage(message, {addLabelIds = [], removeLabelIds = [], ...fields}) {
+    const labelIds = [...new Set([...message.labelIds, ...addLabelIds])].filter((id) => !removeLabelIds.includes(id));
+    return {...message, ...fields, labelIds};
+}
+
+export function changedRow(row, effect) {
+    const changed = changedMessage(row, effect);
+    if (!row.thread || effect.read === undefined) return changed;
+    return {...changed, thread: {...row.thread, unread: Number(!effect.read)}};
+}
+
+/** A conversation of which only some messages change stays in its list. */
+function partlyChangedRow(row, count, ids, effect) {
+    const unread = {true: Math.max(0, unreadIn(row) - count), false: Math.max(1, unreadIn(row))}[effect.read];
+    const shown = ids.has(row.id) && !effect.folderId ? changedMessage(row, effect) : row;
+    return {...shown, thread: {...row.thread, unread: unread ?? unreadIn(row)}};
+}
+
+/** @param {{filter: object, folders: object[]}} list says which rows stay */
+export function changedRows(rows, ids, effect, {filter, folders}) {
+    return rows.flatMap((row) => {
+        const count = idsOf(row).filter((id) => ids.has(id)).length;
+        if (count === 0) return row;
+        if (count < idsOf(row).length) return partlyChangedRow(row, count, ids, effect);
+        const changed = changedRow(row, effect);
+        return fits(changed, filter, folders) ? changed : [];
+    });
+}
+
+/** Puts rows that a list does not have yet on the pages where they belong. */
+export function withArrivals(pages, arrivals, {threads}) {
+    const identify = (row) => (threads ? row.threadId : row.id);
+    const listed = new Set(pages.flatMap(({items}) => items.map(identify)));
+    let waiting = arrivals.filter((row) => !listed.has(identify(row)));
+    return pages.map((page) => {
+        const end = page.nextCursor ? page.items.at(-1)?.listedAt : '';
+        const added = waiting.filter((row) => row.listedAt >= end);
+        waiting = waiting.filter((row) => !(row.listedAt >= end));
+        return added.length > 0 ? {...page, items: [...page.items, ...added].sort(newestFirst)} : page;
+    });
+}
+
+export function recountedFolders(folders, rows, effect) {
+    const counted = new Map(folders.map((folder) => [folder.id, {...folder}]));
+    const count = (row, sign) => {
+        const folder = counted.get(row.folderId);
+        if (!folder || row.purged) return;
+        folder.total = Math.max(0, folder.total + sign * idsOf(row).length);
+        folder.unread = Math.max(0, folder.unread + sign * unreadIn(row));
+    };
+    for (const row of rows) {
+        count(row, -1);
+        count(changedRow(row, effect), 1);
+    }
+    return [...counted.values()];
+}

@@ -1,0 +1,138 @@
+import {createStore} from 'zustand/vanilla';
+import {MAX_METERED_INDEXING_BYTES} from '@/common/limits';
+import {changedMessage} from '../effects';
+import {newestFirst, revisionOf} from '../rows';
+import {matcherFor} from '../search';
+import {readContent} from './decrypting';
+import {note, updateListing} from './listing';
+import {openShards} from './shards';
+
+const AT_ONCE = 4;
+const SAVE_EVERY = 200;
+
+const isLarge = ({size}) => size > MAX_METERED_INDEXING_BYTES;
+const smallAndNewFirst = (one, other) => isLarge(one) - isLarge(other) || newestFirst(one, other);
+const isPassing = (error) => error.code === 'keys_locked' || error.status === 0 || error.status >= 500;
+
+/**
+ * The subjects, snippets and words of an account's encrypted mail. It is in memory only between `open` and `close`,
+ * which follow the lock. Its `state` has the progress of reading, and an `edition` that rises with each change.
+ */
+function createIndex(account) {
+    const state = createStore(() => ({edition: 0, done: 0, total: 0}));
+    let session = null;
+    let metered = false;
+
+    const announce = (progress) => state.setState(({edition}) => ({edition: edition + 1, ...progress}));
+
+    async function read({shards, unreadable}, summary) {
+        try {
+            const content = await readContent(account, summary);
+            const current = shards.entries.get(summary.id)?.summary;
+            if (current && revisionOf(current) === revisionOf(summary)) shards.set({summary: current, content});
+        } catch (error) {
+            if (isPassing(error)) throw error;
+            // Opening the message says why. It is tried again after the next unlock, when its key may be there.
+            unreadable.add(summary.id);
+        }
+    }
+
+    async function readWaiting(current) {
+        const {shards, unreadable, shown} = current;
+        const isUnread = (entry) => entry && !entry.content && !unreadable.has(entry.summary.id);
+        const waiting = [...shards.entries.values()]
+            .filter((entry) => isUnread(entry) && !(metered && isLarge(entry.summary)))
+            .map(({summary}) => summary)
+            .sort((one, other) => shown.has(other.id) - shown.has(one.id) || smallAndNewFirst(one, other));
+        shown.clear();
+
+        for (let at = 0; at < waiting.length && session === current && !current.hasNews;) {
+            const batch = waiting.slice(at, at + (waiting.slice(at, at + AT_ONCE).some(isLarge) ? 1 : AT_ONCE));
+            await Promise.all(batch.map((summary) => read(current, summary)));
+            at += batch.length;
+            announce({done: shards.entries.size - waiting.length + at, total: shards.entries.size});
+            if (at % SAVE_EVERY < batch.length) await shards.save();
+        }
+    }
+
+    async function work(current) {
+        try {
+            current.shards ??= await openShards(account);
+            while (session === current && current.hasNews) {
+                current.hasNews = false;
+                for (const row of current.shown.values()) note(current.shards, row);
+                announce();
+                if (current.isBehind) {
+                    current.isBehind = false;
+                    await updateListing(account, current.shards);
+                }
+                await readWaiting(current);
+                await current.shards.save();
+            }
+        } catch {
+            // Offline, locked meanwhile, or out of room: what is in memory serves, and the next wake goes on.
+            current.isBehind = true;
+        }
+        current.working = null;
+        announce({done: 0, total: 0});
+    }
+
+    function wake() {
+        session.hasNews = true;
+        session.working ??= Promise.resolve(session).then(work);
+        return session.working;
+    }
+
+    const previewOf = (row) => session?.shards?.entries.get(row.id)?.content?.preview;
+
+    return {
+        state,
+        previewOf,
+        /** Settles once everything is read. */
+        open() {
+            session = {shards: null, unreadable: new Set(), shown: new Map(), isBehind: true};
+            return wake();
+        },
+        close() {
+            session = null;
+            announce({done: 0, total: 0});
+        },
+        /** Looks for changes on the server. */
+        update() {
+            if (!session) return;
+            session.isBehind = true;
+            return wake();
+        },
+        /** On a metered network, large messages wait. */
+        setMetered(isMetered) {
+            metered = isMetered;
+        },
+        /** Reads a row that is on the screen before all others. */
+        prefer(row) {
+            if (!session || session.unreadable.has(row.id)) return;
+            session.shown.set(row.id, row);
+            wake();
+        },
+        showChange(ids, effect) {
+            const entries = [...ids].map((id) => session?.shards?.entries.get(id)).filter(Boolean);
+            for (const entry of entries) session.shards.set({...entry, summary: changedMessage(entry.summary, effect)});
+            if (entries.length > 0) wake();
+        },
+        /** The summaries of a mailbox's messages that match what was typed. */
+        search(mailboxId, typed) {
+            const matches = matcherFor(typed);
+            const found = [];
+            for (const {summary, content} of session?.shards?.entries.values() ?? []) {
+                if (content && summary.mailboxId === mailboxId && matches(summary, content.terms)) found.push(summary);
+            }
+            return found;
+        },
+    };
+}
+
+const indexes = new WeakMap();
+
+export function encryptedIndexOf(account) {
+    if (!indexes.has(account)) indexes.set(account, createIndex(account));
+    return indexes.get(account);
+}

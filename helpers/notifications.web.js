@@ -1,0 +1,31 @@
+import {createEmitter} from '@/helpers/emitter';
+
+const taps = createEmitter();
+// Safari on phones has notifications only for pages on the home screen.
+const {Notification} = globalThis;
+
+const stateOf = (permission = 'unavailable') => (permission === 'default' ? 'undetermined' : permission);
+
+export const notificationPermission = async () => stateOf(Notification?.permission);
+
+export const requestNotificationPermission = async () => stateOf(await Notification?.requestPermission());
+
+export async function showNotification({id, title, body, data}) {
+    if (Notification?.permission !== 'granted') return;
+    const options = {body, tag: id, data};
+    try {
+        const notification = new Notification(title, options);
+        notification.onclick = () => {
+            window.focus();
+            notification.close();
+            taps.emit(data);
+        };
+    } catch {
+        // Browsers on phones show notifications only through the service worker, which posts a tap back.
+        await (await navigator.serviceWorker.getRegistration())?.showNotification(title, options);
+    }
+}
+
+globalThis.navigator?.serviceWorker?.addEventListener('message', ({data}) => data.tapped && taps.emit(data.tapped));
+
+export const onNotificationTap = taps.subscribe;
