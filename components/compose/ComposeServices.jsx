@@ -1,0 +1,25 @@
+import '@/helpers/compose/outbox';
+import {useQuery} from '@tanstack/react-query';
+import {dropIfOutdated} from '@/helpers/compose/drafts';
+import {draftRecords} from '@/helpers/compose/localDrafts';
+import {correspondentsQuery} from '@/helpers/compose/suggestions';
+import {useAccount, useIsCurrentAccount} from '@/hooks/useAccount';
+import {useRealtime} from '@/hooks/useRealtime';
+import ShareReceiver from './ShareReceiver';
+
+/** Brings the queue its handlers for drafts and mail, and keeps what compose needs offline current. */
+export default function ComposeServices() {
+    const account = useAccount();
+    useQuery(correspondentsQuery(account));
+
+    const checkDrafts = (isAffected) =>
+        Promise.all(
+            draftRecords(account)
+                .filter(isAffected)
+                .map((record) => dropIfOutdated(account, record)),
+        );
+    useRealtime('connect', () => checkDrafts(() => true));
+    useRealtime('changed', ({collectionIds}) => checkDrafts(({place}) => collectionIds.includes(place.folderId)));
+
+    return useIsCurrentAccount() && <ShareReceiver />;
+}

@@ -1,0 +1,35 @@
+import {createTurns} from '@/helpers/turns';
+import {saveDraft} from './drafts';
+import {draftRecord} from './localDrafts';
+import {recipientsIn} from './recipients';
+
+export function hasContent({to, cc, bcc, subject, html, quote, attachments}) {
+    const texts = [subject, html.replace(/<[^>]*>/g, ''), quote];
+    return texts.some((text) => text.trim()) || [...[to, cc, bcc].flatMap(recipientsIn), ...attachments].length > 0;
+}
+
+/** Saves what `read()` gives whenever asked, if it has changed, and never after the draft was sent or discarded. */
+export function createAutosave(account, read, files) {
+    const inTurn = createTurns();
+    let saved = JSON.stringify(read());
+    let ended = false;
+
+    async function saveIfChanged() {
+        const current = JSON.stringify(read());
+        const draft = JSON.parse(current);
+        if (ended || current === saved || !(hasContent(draft) || draftRecord(account, draft.id))) return;
+        await saveDraft(account, draft, files);
+        saved = current;
+    }
+
+    return {
+        save: () => inTurn(saveIfChanged),
+        /** Runs what sends or discards the draft. If that fails, saving goes on. */
+        end: (work) =>
+            inTurn(async () => {
+                const result = await work();
+                ended = true;
+                return result;
+            }),
+    };
+}

@@ -1,0 +1,113 @@
+// The ways into compose. Each gives `{draft, files}`.
+import {conflict} from '@/common/errors';
+import {mailingListsQuery} from '@/helpers/contacts/queries';
+import {discardFile, readBytes} from '@/helpers/files/files';
+import {decryptBytes} from '@/helpers/keys/bytes';
+import {openMessage} from '@/helpers/keys/messages';
+import {attachmentFile, loadContent} from '@/helpers/mail/content';
+import {messageQuery} from '@/helpers/mail/queries';
+import {answerDraft, SECURITY} from './answers';
+import {editorHtml} from './body';
+import {holdAttachment, newDraft} from './draft';
+import {draftFromMessage} from './draftMessage';
+import {dropIfOutdated, findRecord} from './drafts';
+import {noteDraft, readCopy} from './localDrafts';
+import {readMailto} from './mailto';
+import {parseRecipients} from './recipients';
+import {findSender, loadMailboxes} from './senders';
+import {takeShared} from './shared';
+import {whenUnlocked} from './unlocking';
+
+async function beginAnswer(account, kind, messageId) {
+    const message = await account.queryClient.ensureQueryData(messageQuery(account, messageId));
+    const content = await loadContent(account, message);
+    const draft = answerDraft(kind, {message, content, mailboxes: await loadMailboxes(account)});
+
+    const files = new Map();
+    async function carry(part, contentId) {
+        const file = await attachmentFile(account, message, part);
+        const bytes = await readBytes(file).finally(() => discardFile(file));
+        return holdAttachment(files, {...part, contentId, bytes});
+    }
+    const pictures = content.pictures.map((picture) => carry(picture, picture.contentId));
+    // Offline, a reply does without the pictures of its quote; a forward would lack its point.
+    const carried =
+        kind === 'forward'
+            ? [...pictures, ...content.files.map((file) => carry(file))]
+            : pictures.map((picture) => picture.catch(() => []));
+    return {draft: {...draft, attachments: (await Promise.all(carried)).flat()}, files};
+}
+
+async function fetchDraft(account, id) {
+    const stored = await account.api.get(`/messages/${id}`);
+    if (stored.status !== 'draft') throw conflict('already_sent');
+    const {mailboxId, folderId, draftVersion} = stored;
+    const raw = await account.api.getBytes(`/messages/${id}/raw`);
+    const {message, encryption} = await openMessage(account, raw, {mailboxId, verify: false});
+
+    const {signature: _signature, ...sender} = await findSender(account, mailboxId, [message.from?.address]);
+    const {draft, files, uploads} = await draftFromMessage(message, {
+        ...sender,
+        // These are for a message whose sending was cancelled; a draft of ours says them itself.
+        bcc: stored.bcc.map((address) => ({name: stored.names[address] ?? '', address})),
+        security: SECURITY[encryption] ?? 'plain',
+        hint: stored.protectedHint ?? '',
+    });
+    for (const upload of uploads) {
+        const ciphertext = await account.api.getBytes(`/attachments/${encodeURIComponent(upload.id)}`);
+        files.set(upload.id, await decryptBytes(account, ciphertext, {resourceId: mailboxId}));
+    }
+    return {
+        draft: {...draft, attachments: [...draft.attachments, ...uploads]},
+        files,
+        record: {
+            place: {id, mailboxId, folderId, version: draftVersion ?? 0},
+            uploads: Object.fromEntries(uploads.map((upload) => [upload.id, upload.id])),
+        },
+    };
+}
+
+async function resumeDraft(account, id) {
+    if (findRecord(account, id)) await dropIfOutdated(account, findRecord(account, id));
+    const known = findRecord(account, id);
+    if (known?.row) return readCopy(account, known);
+
+    const {draft, files, record} = await fetchDraft(account, id);
+    const draftId = known?.id ?? draft.id;
+    await noteDraft(account, draftId, record);
+    return {draft: {...draft, id: draftId}, files};
+}
+
+async function membersOf(account, listId) {
+    const lists = listId ? await account.queryClient.ensureQueryData(mailingListsQuery(account)) : [];
+    return lists.find(({id}) => id === listId)?.memberEmails ?? [];
+}
+
+async function beginNew(account, {mailbox, mailto = '', to = '', list, shared}) {
+    const linked = readMailto(mailto);
+    const sender = await findSender(account, mailbox);
+    const {text = linked.text, subject = linked.subject, offered, unsaved} = takeShared(shared) ?? {};
+    if (unsaved) return unsaved;
+    const draft = newDraft({
+        ...sender,
+        to: [...linked.to, ...parseRecipients([to, ...(await membersOf(account, list))].join(';'))],
+        cc: linked.cc,
+        bcc: linked.bcc,
+        subject,
+        html: editorHtml(text),
+    });
+    return {draft, files: new Map(), offered};
+}
+
+/**
+ * @param params the route's: one of `draft`, `reply`, `replyAll` and `forward` with a message's id, or for a new
+ *   message any of `mailbox`, `to`, `list`, `mailto` and `shared`
+ * @returns `{draft, files}`, and as `offered` the files that another app shared
+ */
+export function beginDraft(account, params) {
+    const kind = ['reply', 'replyAll', 'forward'].find((name) => params[name]);
+    return whenUnlocked(account, () => {
+        if (params.draft) return resumeDraft(account, params.draft);
+        return kind ? beginAnswer(account, kind, params[kind]) : beginNew(account, params);
+    });
+}

@@ -1,0 +1,40 @@
+// The HTML of a message is what was typed, the signature and the quote. The last two are marked, so that a draft or
+// a cancelled message can be taken apart again.
+import {decode} from 'html-entities';
+import {escapeHtml} from '@/common/html/escape';
+import {withRemoteContent} from '@/common/html/remote';
+
+const SIGNATURE = '<div class="letterlock-signature"><br>-- <br>';
+const QUOTE = '<div class="letterlock-quote"><br>';
+const END = '</div>';
+
+const linesOf = (text) => text.split(/\r\n?|\n/).map(escapeHtml);
+
+/** Plain text as the editor's paragraphs. */
+export const editorHtml = (text) => (text ? `<p>${linesOf(text).join('</p><p>')}</p>` : '');
+
+/** Mail programs put space around paragraphs and drop empty ones, so each line of the editor becomes a `div`. */
+export function joinBody({html, signature, quote}) {
+    return [
+        html.replaceAll('<p></p>', '<p><br></p>').replace(/<(\/?)p>/g, '<$1div>'),
+        signature && SIGNATURE + linesOf(signature.replace(/^-- ?\r?\n/, '')).join('<br>') + END,
+        quote && QUOTE + withRemoteContent(quote) + END,
+    ].join('');
+}
+
+function cutAt(html, mark) {
+    const at = html.indexOf(mark);
+    return at < 0 ? [html, ''] : [html.slice(0, at), html.slice(at + mark.length, html.lastIndexOf(END))];
+}
+
+/** Undoes `joinBody`. Anyone can encrypt to the user's key, so the parts are cleaned like any other mail. */
+export async function splitBody(body) {
+    const {cleanHtml} = await import('@/common/html/clean');
+    const [own, quote] = cutAt(body, QUOTE);
+    const [html, signature] = cutAt(own, SIGNATURE);
+    return {
+        html: cleanHtml(html).replace(/<div><br ?\/?><\/div>/g, '<p></p>'),
+        signature: decode(signature.replaceAll('<br>', '\n')),
+        quote: cleanHtml(quote),
+    };
+}

@@ -1,0 +1,128 @@
+// Drafts reach the server through the offline queue, and only encrypted: Encrypt may be switched on at any time.
+import {toBase64} from '@exodus/bytes/base64.js';
+import {isGone} from '@/helpers/api/errors';
+import {encryptBytes} from '@/helpers/keys/bytes';
+import {sealDraft} from '@/helpers/keys/messages';
+import {refreshMail} from '@/helpers/mail/queries';
+import {registerQueueHandler} from '@/helpers/queue/handlers';
+import {draftFields} from './draftMessage';
+import {draftRecord, draftRecords, forgetCopy, keepCopy, noteDraft} from './localDrafts';
+import {OPAQUE_FILE, uploadBytes} from './uploads';
+
+const saveEntryId = (draftId) => `save-${draftId}`;
+const newPlace = (mailboxId, id = crypto.randomUUID()) => ({id, mailboxId, version: 0});
+
+/** The record of a draft, by its id on the server. */
+export const findRecord = (account, id) => draftRecords(account).find(({place}) => place.id === id);
+
+/** Where the draft belongs on the server. Under another From it moves to that mailbox, and leaves the old one. */
+export async function settlePlace(account, {id, mailboxId}) {
+    const {place} = draftRecord(account, id) ?? {};
+    if (place?.mailboxId === mailboxId) return place;
+    if (place) await account.queue.add('draft:delete', {id: place.id});
+    const fresh = newPlace(mailboxId, place ? undefined : id);
+    await noteDraft(account, id, {place: fresh, uploads: {}});
+    return fresh;
+}
+
+async function queueUploads(account, {id: draftId, mailboxId, attachments}, files) {
+    const earlier = draftRecord(account, draftId).uploads;
+    const uploads = {};
+    for (const {id} of attachments) {
+        uploads[id] = earlier[id] ?? crypto.randomUUID();
+        if (earlier[id]) continue;
+        const bytes = await encryptBytes(account, files.get(id), {resourceId: mailboxId});
+        await account.queue.add(
+            'draft:attach',
+            {draftId, attachmentId: id, mailboxId},
+            {id: uploads[id], parts: {bytes}},
+        );
+    }
+    await noteDraft(account, draftId, {uploads});
+    for (const [id, uploadId] of Object.entries(earlier)) if (!uploads[id]) await account.queue.remove(uploadId);
+    return attachments.map((attachment) => ({...attachment, id: uploads[attachment.id]}));
+}
+
+/** Settles once the draft is safe on this device. */
+export async function saveDraft(account, draft, files) {
+    const {id: draftId, mailboxId, thread} = draft;
+    const place = await settlePlace(account, draft);
+    const edition = crypto.randomUUID();
+    await noteDraft(account, draftId, {unsavedEdition: edition});
+    await keepCopy(account, draft, files);
+
+    const uploads = await queueUploads(account, draft, files);
+    const ciphertext = await sealDraft(account, draftFields(draft, place.id, uploads), {mailboxId});
+    const request = {mailboxId, uploadIds: uploads.map(({id}) => id), inReplyTo: thread.inReplyTo};
+    await account.queue.add(
+        'draft:save',
+        {draftId, edition, place, request},
+        {id: saveEntryId(draftId), parts: {ciphertext}},
+    );
+}
+
+/** Drops all that this device has of a draft, and whatever of it still waits for the server. */
+export async function forgetDraft(account, draftId) {
+    const waiting = account.queue.entries('draft:').filter(({payload}) => payload.draftId === draftId);
+    for (const {id} of waiting.reverse()) await account.queue.remove(id);
+    await forgetCopy(account, draftId);
+}
+
+/** @param id as the server and the list of drafts know it */
+export async function discardDraft(account, id) {
+    const record = findRecord(account, id);
+    if (record) await forgetDraft(account, record.id);
+    await account.queue.add('draft:delete', {id});
+}
+
+/** Drops this device's copy if the draft was since changed, sent or deleted elsewhere. */
+export async function dropIfOutdated(account, record) {
+    if (record.unsavedEdition || !record.row) return;
+    const isOutdated = await account.api
+        .get(`/messages/${record.place.id}`)
+        .then(
+            ({draftVersion, folderId}) => draftVersion !== record.place.version || folderId !== record.place.folderId,
+            isGone,
+        );
+    if (isOutdated && draftRecord(account, record.id) === record) await forgetCopy(account, record.id);
+}
+
+registerQueueHandler('draft:attach', {
+    run: (account, {mailboxId}, {id, parts, signal, onProgress}) =>
+        uploadBytes(account, {id, mailboxId, ...OPAQUE_FILE, ...parts}, {signal, onProgress}),
+    // The next save tries again.
+    onFailed: (account, {draftId}) => draftRecord(account, draftId) && noteDraft(account, draftId, {uploads: {}}),
+});
+
+registerQueueHandler('draft:save', {
+    async run(account, {draftId, edition, request, ...queued}, {parts, signal}) {
+        // An earlier save may have raised the version since this one was queued.
+        const currentRecord = () =>
+            [draftRecord(account, draftId)].find((record) => record?.place.mailboxId === request.mailboxId);
+        const ciphertext = toBase64(parts.ciphertext);
+        const put = ({id, version}) =>
+            account.api.put(`/drafts/${id}`, {...request, baseVersion: version, ciphertext}, {signal});
+
+        const saved = await put((currentRecord() ?? queued).place).catch((error) =>
+            // Another device has sent it, but not with these changes.
+            error.code === 'already_sent' ? put(newPlace()) : Promise.reject(error),
+        );
+        const record = currentRecord();
+        const place = {id: saved.id, mailboxId: saved.mailboxId, version: saved.draftVersion, folderId: saved.folderId};
+        if (record)
+            await noteDraft(account, draftId, {
+                place,
+                ...(record.unsavedEdition === edition && {unsavedEdition: null}),
+            });
+        refreshMail(account);
+    },
+});
+
+registerQueueHandler('draft:delete', {
+    async run(account, {id}, {signal}) {
+        await account.api.delete(`/drafts/${id}`, {signal}).catch((error) => {
+            if (!isGone(error) && error.code !== 'already_sent') throw error;
+        });
+        refreshMail(account);
+    },
+});

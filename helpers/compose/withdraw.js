@@ -1,0 +1,69 @@
+import {wrapEncrypted} from '@/common/mime/pgpMime';
+import {isGone} from '@/helpers/api/errors';
+import {openMessage} from '@/helpers/keys/messages';
+import {refreshMail} from '@/helpers/mail/queries';
+import {splitBody} from './body';
+import {holdAttachment, newDraft} from './draft';
+import {draftFromMessage} from './draftMessage';
+import {discardDraft, saveDraft} from './drafts';
+import {noteDraft} from './localDrafts';
+import {mayHaveArrived, removeFromOutbox, SEND} from './outbox';
+import {findSender} from './senders';
+import {whenUnlocked} from './unlocking';
+
+async function draftOfEntry(account, {id, payload: {request, uploads, row}}) {
+    const parts = await account.queue.readParts(id);
+    const {mailboxId, to, cc, bcc, inReplyTo, references, answersId, forwardsId, ciphertext, protection} = request;
+    const {signature: _signature, ...sender} = await findSender(account, mailboxId, [request.from]);
+    const fields = {id, ...sender, to, cc, bcc, thread: {inReplyTo, references, answersId, forwardsId}};
+
+    if (ciphertext) {
+        const raw = wrapEncrypted({from: request.from}, parts[ciphertext.id]);
+        const {message} = await whenUnlocked(account, () => openMessage(account, raw, {mailboxId, verify: false}));
+        const security = protection ? {security: 'protected', hint: protection.hint} : {security: 'encrypted'};
+        return draftFromMessage(message, {...fields, ...security});
+    }
+    const files = new Map();
+    const attachments = uploads.map((upload) => holdAttachment(files, {...upload, bytes: parts[upload.id]}));
+    const content = {subject: request.subject, ...(await splitBody(request.bodyHtml)), attachments};
+    return {draft: newDraft({...fields, ...content, sourceEncryption: row.encrypted ? 'stored' : null}), files};
+}
+
+const findWaiting = (account, id) => account.queue.entries(SEND).find((entry) => entry.id === id);
+
+/**
+ * Keeps a message from leaving. It fails if the server may have the message and cannot be asked.
+ * @returns {Promise<boolean>} whether the server had it, and has made a draft of it
+ */
+async function stopSending(account, id) {
+    // A cancellation could overtake the request that is under way.
+    if (mayHaveArrived(account, id) && findWaiting(account, id)?.status === 'running') await account.queue.flush();
+    const isWaiting = Boolean(findWaiting(account, id));
+    let arrived = !isWaiting || mayHaveArrived(account, id);
+    try {
+        if (arrived) await account.api.post(`/messages/${id}/cancel`);
+    } catch (error) {
+        if (!isWaiting || !isGone(error)) throw error;
+        arrived = false;
+    }
+    await removeFromOutbox(account, id);
+    refreshMail(account);
+    return arrived;
+}
+
+/** Makes a draft again of a message that has not left yet, whether it waits on this device or on the server. */
+export async function withdrawMail(account, id) {
+    const entry = findWaiting(account, id);
+    // While this reads it, the queue may send it and remove its parts.
+    const recovered =
+        entry &&
+        (await draftOfEntry(account, entry).catch((error) => findWaiting(account, id) && Promise.reject(error)));
+    if (await stopSending(account, id)) return;
+    await noteDraft(account, id, {place: entry.payload.place});
+    await saveDraft(account, recovered.draft, recovered.files);
+}
+
+export async function discardMail(account, id) {
+    await stopSending(account, id);
+    await discardDraft(account, id);
+}

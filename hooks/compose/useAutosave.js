@@ -1,0 +1,56 @@
+import {router, useNavigation} from 'expo-router';
+import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
+import {SECOND} from '@/common/units';
+import {createAutosave} from '@/helpers/compose/autosave';
+import {draftRecord} from '@/helpers/compose/localDrafts';
+import {holdShared} from '@/helpers/compose/shared';
+import {errorText} from '@/helpers/errorText';
+import {reportFailure, showSnackbar} from '@/helpers/notices';
+import {useAccount} from '@/hooks/useAccount';
+
+const SAVE_EVERY = 10 * SECOND;
+
+/** Saves the form's draft every ten seconds, when the app goes to the background, and on leaving. */
+export function useAutosave(form, files) {
+    const {t} = useTranslation('compose');
+    const account = useAccount();
+    const navigation = useNavigation();
+    const [autosave] = useState(() => createAutosave(account, form.getValues, files));
+    const readRecord = () => draftRecord(account, form.getValues('id'));
+    const record = useSyncExternalStore(account.store.subscribe, readRecord);
+
+    const saveOnLeaving = useEffectEvent(async () => {
+        const unsaved = {draft: form.getValues(), files};
+        try {
+            await autosave.save();
+            if (readRecord()?.row) showSnackbar(t('draftSaved'));
+        } catch (error) {
+            const reopen = () => router.push({pathname: '/compose', params: {shared: holdShared({unsaved})}});
+            showSnackbar(t('draftNotSaved', {reason: errorText(error)}), {
+                action: {label: t('reopen'), onPress: reopen},
+                duration: 30 * SECOND,
+            });
+        }
+    });
+
+    useEffect(() => {
+        const save = () => reportFailure(autosave.save);
+        const timer = setInterval(save, SAVE_EVERY);
+        const watching = AppState.addEventListener('change', (state) => state !== 'active' && save());
+        return () => {
+            clearInterval(timer);
+            watching.remove();
+            saveOnLeaving();
+        };
+    }, [autosave]);
+
+    // So that a reload comes back to this draft.
+    const draftId = record?.row && record.place.id;
+    useEffect(() => {
+        if (draftId) navigation.replaceParams({draft: draftId});
+    }, [navigation, draftId]);
+
+    return {autosave, record};
+}
