@@ -10,6 +10,8 @@ export const MAX_FILE_NAME_LENGTH = 255;
 export const MAX_DRIVE_DEPTH = 64;
 /** Earlier versions of one file; a program that saves every minute would otherwise fill the quota. */
 export const MAX_FILE_VERSIONS = 50;
+/** Files and folders in one copy, which is one transaction. Empty ones cost no quota, so only this bounds it. */
+export const MAX_COPIED_ITEMS = 100_000;
 /** How long the drive's trash keeps what was deleted. */
 export const DRIVE_TRASH_TIME = 30 * DAY;
 
@@ -29,5 +31,7 @@ export const MAX_DAV_PROPERTIES = 200;
 export const MAX_DAV_PROPERTY_BYTES = 64 * KB;
 /** A lock that its client does not refresh ends after this, so a crashed program blocks nobody for long. */
 export const MAX_DAV_LOCK_TIME = 1 * HOUR;
+/** How a client describes itself in a lock: a name or an address, as XML. */
+export const MAX_DAV_LOCK_OWNER_LENGTH = 2 * KB;
 /** Locks that one user holds in one drive; a client takes one for each open document. */
 export const MAX_DAV_LOCKS = 1000;

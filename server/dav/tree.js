@@ -5,6 +5,7 @@ import {notFound} from '../../common/errors.js';
 import calendars from './caldav/home.js';
 import contacts from './carddav/home.js';
 import {Principal, principalProperties, Signpost} from './discovery.js';
+import files from './files/tree.js';
 import {Vacancy} from './node.js';
 import {objectTree} from './objects/tree.js';
 
@@ -14,7 +15,7 @@ const principals = {
     resolve: (session, path) => (path.length > 0 ? new Vacancy(session) : Principal.open(session, PROPERTIES)),
 };
 
-const TREES = [principals, ...[calendars, contacts].filter(Boolean).map(objectTree)];
+const TREES = [principals, files, ...[calendars, contacts].filter(Boolean).map(objectTree)];
 const PROPERTIES = principalProperties(TREES);
 
 /** The value of the DAV header. */

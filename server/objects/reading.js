@@ -5,19 +5,15 @@ import {LRUCache} from 'lru-cache';
 import sql from 'sql-template-tag';
 import {MB} from '../../common/units.js';
 import {removedSince} from '../storage/changes.js';
+import {currentIndex, mayCache} from '../storage/namedIndex.js';
 
-const CACHED_ENTRIES = 100_000;
 const CACHED_TEXT_BYTES = 24 * MB;
 const BYTES_AROUND_TEXT = 400;
 
 export const ENTRY_COLUMNS = sql`o.id, o.collection_id, o.name, o.uid, o.etag, o.size, o.change, o.modified_at, o.facts`;
 
-const createIndexCache = () => new LRUCache({maxSize: CACHED_ENTRIES, sizeCalculation: ({byName}) => byName.size + 1});
 const createTextCache = () =>
     new LRUCache({maxSize: CACHED_TEXT_BYTES, sizeCalculation: ({size}) => size + BYTES_AROUND_TEXT});
-
-// What a transaction sees may yet be rolled back.
-const mayCache = (ctx) => Boolean(ctx.db.pool);
 
 /** The objects with these `ids`, `names` or `uids`, straight from the database, in no order. */
 export function findObjects(ctx, collection, {ids, names, uids}) {
@@ -57,29 +53,26 @@ export async function changesSince(ctx, collection, since) {
     return removed && {changed, removed};
 }
 
-async function currentIndex(ctx, collection) {
-    const cache = ctx.once(createIndexCache);
-    const known = cache.get(collection.id);
-    if (known?.change === collection.change) return known;
-
-    const changes = known && (await changesSince(ctx, collection, known.change));
-    const byName = new Map(changes ? known.byName : []);
-    for (const {key} of changes?.removed ?? []) byName.delete(key);
-    for (const entry of changes?.changed ?? (await entriesAfter(ctx, collection, 0))) byName.set(entry.name, entry);
-
-    const index = {change: collection.change, byName, entries: [...byName.values()]};
-    if (mayCache(ctx)) cache.set(collection.id, index);
-    return index;
+function indexOf(ctx, collection) {
+    return currentIndex(ctx, {
+        key: collection.id,
+        change: collection.change,
+        loadAll: () => entriesAfter(ctx, collection, 0),
+        async changesSince(since) {
+            const changes = await changesSince(ctx, collection, since);
+            return changes && {changed: changes.changed, removed: changes.removed.map(({key}) => key)};
+        },
+    });
 }
 
 /** Every entry. While the collection's counter stands, this is the same array and costs no query. */
 export async function listEntries(ctx, collection) {
-    return (await currentIndex(ctx, collection)).entries;
+    return (await indexOf(ctx, collection)).entries;
 }
 
 /** The entries with these names, in their order; unknown names are left out. */
 export async function entriesNamed(ctx, collection, names) {
-    const {byName} = await currentIndex(ctx, collection);
+    const {byName} = await indexOf(ctx, collection);
     return names.flatMap((name) => byName.get(name) ?? []);
 }
 

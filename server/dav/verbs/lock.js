@@ -25,7 +25,7 @@ function take(node, body, request, guard) {
 
 // RFC 4918 §9.10.2.
 function refresh(node, request, {lockTokens}) {
-    const held = node.locks.find(({token}) => lockTokens.includes(token));
+    const held = node.exists && node.locks.find(({token}) => lockTokens.includes(token));
     if (!held) throw preconditionFailed('Name the lock to refresh in the If header.');
     return node.refreshLock(held.token, durationOf(request));
 }
