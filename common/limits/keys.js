@@ -1,4 +1,4 @@
-import {DAY, HOUR, KB, MB, MINUTE} from '../units.js';
+import {DAY, GB, HOUR, KB, MB, MINUTE} from '../units.js';
 
 /** The shortest passphrase, and the shortest password of a protected message. */
 export const MIN_PASSPHRASE_LENGTH = 8;
@@ -29,3 +29,7 @@ export const PROTECTED_LIFETIME = 30 * DAY;
 export const PROTECTED_ATTEMPTS = {count: 5, window: 15 * MINUTE};
 /** Answers through one link: a lively conversation, but no way to fill the sender's mailbox. */
 export const PROTECTED_ANSWERS = {count: 20, window: DAY};
+/** An answer's ciphertext: the most attachments, encoded, and a long text. */
+export const MAX_PROTECTED_ANSWER_BYTES = 40 * MB;
+/** What one mailbox has behind working links. It outlives the Sent copies, so the quota does not cover it. */
+export const MAX_PROTECTED_BYTES = 5 * GB;

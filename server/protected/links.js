@@ -1,7 +1,8 @@
 // The sender's side of password-protected mail.
 import sql from 'sql-template-tag';
-import {notFound} from '../../common/errors.js';
-import {PROTECTED_LIFETIME} from '../../common/limits.js';
+import {notFound, tooLarge} from '../../common/errors.js';
+import {MAX_PROTECTED_BYTES, PROTECTED_LIFETIME} from '../../common/limits.js';
+import {messageIdOf} from '../../common/mail/sendSchemas.js';
 import {storeContent} from '../storage/content.js';
 import {transact} from '../storage/database.js';
 import {hashToken, randomToken} from '../storage/secrets.js';
@@ -13,6 +14,15 @@ export function stateOfLink(ctx, {revoked, expiresAt}) {
     return expiresAt > ctx.clock.now() ? 'open' : 'expired';
 }
 
+async function requireRoom(ctx, mailboxId, addedBytes) {
+    const held = await ctx.db.value(
+        sql`select sum(size)::bigint from protected_messages where mailbox_id = ${mailboxId}`,
+    );
+    if (held + addedBytes > MAX_PROTECTED_BYTES) {
+        throw tooLarge('protected_storage_full', 'Too much is waiting behind links. Revoke some, or let them expire.');
+    }
+}
+
 /**
  * Keeps the ciphertext, and gives each recipient a link of their own. Call it in the transaction of the send,
  * which has checked the right. The links' time runs from `sendAt`.
@@ -21,23 +31,25 @@ export function stateOfLink(ctx, {revoked, expiresAt}) {
 export async function protectMessage(ctx, actor, message) {
     const {messageId, mailboxId, from, recipients, ciphertext, protection, sendAt} = message;
     const {version, hint, salt, proof, wrappedKey, language} = protection;
-    const expiresAt = new Date((sendAt ?? ctx.clock.now()).getTime() + PROTECTED_LIFETIME);
+    const date = new Date(sendAt ?? ctx.clock.now());
+    const expiresAt = new Date(date.getTime() + PROTECTED_LIFETIME);
+    await requireRoom(ctx, mailboxId, ciphertext.length);
     const {size, inlineBytes, objectKey} = await storeContent(ctx, ciphertext);
     const tokens = recipients.map(() => randomToken());
 
-    await withdrawProtectedMessage(ctx, messageId);
     await ctx.db.run(sql`
-        insert into protected_messages (id, mailbox_id, sender_id, sender_name, sender_address, version, hint, salt,
+        insert into protected_messages (id, mailbox_id, sender_name, sender_address, version, hint, salt,
             expires_at, proof_hash, wrapped_key, size, inline_bytes, object_key)
-        values (${messageId}, ${mailboxId}, ${actor.id}, ${from.name ?? ''}, ${from.address}, ${version}, ${hint},
+        values (${messageId}, ${mailboxId}, ${from.name ?? ''}, ${from.address}, ${version}, ${hint},
             ${salt}, ${expiresAt}, ${hashToken(proof)}, ${wrappedKey}, ${size}, ${inlineBytes}, ${objectKey})`);
     await ctx.db.run(sql`
         insert into protected_links (message_id, address, token_hash)
         select ${messageId}, * from unnest(${recipients}::text[], ${tokens.map(hashToken)}::bytea[])`);
 
+    const notice = {from, messageId: messageIdOf(messageId, from.address), date, expiresAt, language};
     const notices = recipients.map((address, index) => ({
         address,
-        raw: buildNotice(ctx, {from, to: address, token: tokens[index], expiresAt, language}),
+        raw: buildNotice(ctx, {...notice, to: address, token: tokens[index]}),
     }));
     return {expiresAt, notices};
 }

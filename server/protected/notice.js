@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {splitAddress} from '../../common/addresses.js';
 import {buildMessage} from '../../common/mime/build.js';
 
 const WORDS = {
@@ -30,14 +28,13 @@ const WORDS = {
 };
 
 /** The mail that a recipient gets in place of the message: who wrote, and the link. */
-export function buildNotice(ctx, {from, to, token, expiresAt, language}) {
+export function buildNotice(ctx, {from, to, messageId, date, token, expiresAt, language}) {
     const {subject, lines} = WORDS[language]({
         name: from.name || from.address,
         sender: from.name ? `${from.name} (${from.address})` : from.address,
         link: `${ctx.settings.publicUrl}/m/${token}`,
         day: expiresAt.toLocaleDateString(language, {dateStyle: 'long', timeZone: 'UTC'}),
     });
-    const messageId = `${randomUUID()}@${splitAddress(from.address).domain}`;
     const text = `${lines.join('\n\n')}\n`;
-    return Buffer.from(buildMessage({from, to, subject, text, messageId, date: ctx.clock.now()}));
+    return Buffer.from(buildMessage({from, to, subject, text, messageId, date}));
 }

@@ -2,7 +2,6 @@ create table protected_messages (
     -- The id of the Sent copy. Its links go on working when that is deleted.
     id uuid primary key,
     mailbox_id uuid not null references resources on delete cascade,
-    sender_id uuid not null references users on delete cascade,
     sender_name text not null,
     sender_address text not null,
     version integer not null,
@@ -17,7 +16,6 @@ create table protected_messages (
     object_key text
 );
 create index on protected_messages (mailbox_id);
-create index on protected_messages (sender_id);
 create index on protected_messages (expires_at) where proof_hash is not null;
 
 create table protected_links (
