@@ -1,7 +1,7 @@
 // The fields of every card in a book, read once and kept in memory. The book's change counter says when to look
 // again, and then only the cards that changed are read.
 import {LRUCache} from 'lru-cache';
-import {inAlphabeticalOrder, searchKeysOf} from '../../common/contacts/search.js';
+import {inAlphabeticalOrder, orderOf, searchKeysOf} from '../../common/contacts/search.js';
 import {readCard} from '../../common/contacts/vcard/read.js';
 import {parseCard} from '../../common/contacts/vcard/syntax.js';
 import {MB} from '../../common/units.js';
