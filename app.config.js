@@ -7,14 +7,19 @@ export default ({config}) => ({
     ...config,
     name: 'Letterlock',
     slug: 'letterlock',
-    scheme: ['letterlock', 'mailto'],
+    scheme: 'letterlock',
     icon: './assets/images/icon.png',
     userInterfaceStyle: 'automatic',
-    ios: {bundleIdentifier: APP_ID, supportsTablet: true},
+    ios: {bundleIdentifier: APP_ID, supportsTablet: true, scheme: 'mailto'},
     android: {
         package: APP_ID,
         // Nothing on the device is of use without its keystore, and all of it comes back from the server.
         allowBackup: false,
+        intentFilters: ['VIEW', 'SENDTO'].map((action) => ({
+            action,
+            data: {scheme: 'mailto'},
+            category: ['DEFAULT', 'BROWSABLE'],
+        })),
         adaptiveIcon: {
             foregroundImage: './assets/images/mark.png',
             monochromeImage: './assets/images/mark.png',

@@ -1,3 +1,4 @@
+import KeysServices from '@/components/keys/KeysServices';
 import {useIsCurrentAccount} from '@/hooks/useAccount';
 import AppShortcuts from './AppShortcuts';
 import ShellServices from './ShellServices';
@@ -8,6 +9,7 @@ export default function AccountServices() {
     return (
         <>
             <ShellServices />
+            <KeysServices />
             {isCurrent && <AppShortcuts />}
         </>
     );

@@ -14,7 +14,7 @@ const MOST_LISTED = 100;
 
 /**
  * Shows the progress of `upload({onProgress, signal})`, then its report:
- * `{added, updated?, duplicates?, skipped: [{name, reason}], skippedCount?}`.
+ * `{added, updated?, duplicates?, skipped: [{name, reason}], skippedCount?, warnings?: [{name, reason}]}`.
  * @returns the report, or undefined if the import failed or was stopped
  */
 export const runImport = ({title, upload}) => present(ImportDialog, {title, upload});
@@ -74,28 +74,35 @@ function ImportDialog({title, upload, onDone}) {
     );
 }
 
-function Report({added, updated, duplicates, skipped = [], skippedCount = skipped.length}) {
+function Report({added, updated, duplicates, warnings = [], skipped = [], skippedCount = skipped.length}) {
     const {t} = useTranslation();
-    const listed = skipped.slice(0, MOST_LISTED);
     return (
         <View tabIndex={0} style={styles.report}>
             <Banner rounded tone={added > 0 ? 'success' : 'info'} title={t('importing.added', {count: added})}>
                 {updated > 0 && <Text variant="footnote">{t('importing.updated', {count: updated})}</Text>}
                 {duplicates > 0 && <Text variant="footnote">{t('importing.duplicates', {count: duplicates})}</Text>}
             </Banner>
-            {skippedCount > 0 && (
-                <Banner rounded tone="warning" title={t('importing.skipped', {count: skippedCount})}>
-                    {listed.map(({name, reason}, index) => (
-                        <Text key={index} variant="footnote">
-                            {name ? t('importing.reason', {name, reason: errorText(reason)}) : errorText(reason)}
-                        </Text>
-                    ))}
-                    {skippedCount > listed.length && (
-                        <Text variant="footnote">{t('importing.more', {count: skippedCount - listed.length})}</Text>
-                    )}
-                </Banner>
-            )}
+            <Problems title={t('importing.skipped', {count: skippedCount})} problems={skipped} count={skippedCount} />
+            <Problems title={t('importing.warnings')} problems={warnings} count={warnings.length} />
         </View>
+    );
+}
+
+function Problems({title, problems, count}) {
+    const {t} = useTranslation();
+    if (count === 0) return null;
+    const listed = problems.slice(0, MOST_LISTED);
+    return (
+        <Banner rounded tone="warning" title={title}>
+            {listed.map(({name, reason}, index) => (
+                <Text key={index} variant="footnote">
+                    {name ? t('importing.reason', {name, reason: errorText(reason)}) : errorText(reason)}
+                </Text>
+            ))}
+            {count > listed.length && (
+                <Text variant="footnote">{t('importing.more', {count: count - listed.length})}</Text>
+            )}
+        </Banner>
     );
 }
 

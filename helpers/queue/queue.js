@@ -57,6 +57,7 @@ export function createQueue(account, space) {
         /** Also cancels the work if it is under way. */
         remove: (id) => inTurn(() => entries.get(id) && entries.remove(entries.get(id))),
         retry: (id) => inTurn(() => entries.get(id) && entries.setError(entries.get(id), undefined)),
+        readParts: (id) => entries.readParts(entries.get(id)),
         entries(prefix) {
             listing ??= entries.all().map(describe);
             return prefix ? listing.filter(({kind}) => kind.startsWith(prefix)) : listing;

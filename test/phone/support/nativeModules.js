@@ -1,0 +1,50 @@
+// Stand-ins for the native code that jest-expo does not replace itself.
+import {webcrypto} from 'node:crypto';
+import 'react-native-gesture-handler/jestSetup';
+import './network';
+
+Object.defineProperty(globalThis, 'crypto', {value: webcrypto, configurable: true});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({__esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock')}));
+jest.mock('react-native-webview', () => ({__esModule: true, default: 'WebView', WebView: 'WebView'}));
+jest.mock('react-native-quick-crypto', () => ({}));
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-network', () => ({addNetworkStateListener: jest.fn()}));
+
+jest.mock('expo-constants', () => {
+    const actual = jest.requireActual('expo-constants');
+    const expoConfig = {scheme: 'letterlock', version: '1.0.0', extra: {serverUrl: 'https://letterlock.test'}};
+    return {...actual, __esModule: true, default: {...actual.default, expoConfig}};
+});
+
+jest.mock('expo-secure-store', () => {
+    const keychain = new Map();
+    return {
+        ...jest.requireActual('expo-secure-store'),
+        keychain,
+        canUseBiometricAuthentication: jest.fn(() => false),
+        getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+        setItemAsync: jest.fn(async (key, value) => {
+            if (!/^[\w.-]+$/.test(key) || value.length > 2048) throw new Error(`The keychain would refuse ${key}.`);
+            keychain.set(key, value);
+        }),
+        deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+    };
+});
+
+// Without sizes FlashList never stops measuring.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({x: 0, y: 0, width: 390, height: 800}),
+    measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 800}),
+    measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 60}),
+}));
+
+jest.mock('@/helpers/api/realtime', () => ({createRealtime: () => ({on: () => () => {}, close() {}})}));
