@@ -9,12 +9,13 @@ const policy = (allowRemote) =>
     `default-src 'none'; style-src 'unsafe-inline'; img-src data:${allowRemote ? ' https: http:' : ''}; ` +
     `base-uri 'none'; form-action 'none'`;
 
-const styleSheet = (colors, fontSize) => `
-html { background: ${colors.surface}; -webkit-text-size-adjust: none; text-size-adjust: none; }
+const styleSheet = (colors, {fontSize = 16, fitted = false}) => `
+html { background: ${colors.surface}; overflow: ${fitted ? 'hidden' : 'auto'};
+    -webkit-text-size-adjust: none; text-size-adjust: none; }
 html, body { height: auto !important; min-height: 0 !important; min-width: 0 !important; margin: 0 !important; }
 body { padding: 0 !important; color: ${colors.text}; overflow-wrap: break-word;
     font: ${fontSize}px/1.45 -apple-system, system-ui, "Segoe UI", Roboto, sans-serif; }
-main { display: flow-root; box-sizing: border-box; padding: 12px 16px; }
+main { display: flow-root; box-sizing: border-box; padding: 12px 16px; transform-origin: 0 0; }
 main > :first-child, main > div > p:first-child { margin-top: 0; }
 a { color: ${colors.link}; overflow-wrap: anywhere; }
 a:not([href]) { color: inherit; }
@@ -34,10 +35,11 @@ summary::before { content: "•••"; padding: 0 9px; border-radius: 9px; back
  * @param {string} html from `cleanHtml` or `bodyHtml`
  * @param {object} options
  * @param {Record<string, string>} [options.images] `data:` addresses of inline pictures, by Content-ID
+ * @param {boolean} [options.fitted] whether the frame is sized to its content, and so never scrolls
  * @param {string} [options.quoteLabel] names the control that unfolds earlier mail; without it nothing is folded
  */
 export function frameDocument(html, options = {}) {
-    const {images = {}, allowRemote = false, colors = PAPER, dark = false, quoteLabel, fontSize = 16} = options;
+    const {images = {}, allowRemote = false, colors = PAPER, dark = false, quoteLabel} = options;
     const themed = dark ? forDarkSurface(html, colors.surface) : html;
     let body = themed ?? html;
     if (quoteLabel) body = foldQuotes(body, quoteLabel);
@@ -48,6 +50,6 @@ export function frameDocument(html, options = {}) {
 <meta http-equiv="x-dns-prefetch-control" content="off">
 <meta name="referrer" content="no-referrer">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<style>${styleSheet(themed === null ? PAPER : colors, fontSize)}</style>
+<style>${styleSheet(themed === null ? PAPER : colors, options)}</style>
 </head><body><main dir="auto">${withInlineImages(body, images)}</main></body></html>`;
 }

@@ -42,7 +42,7 @@ function showChange(account, {mailboxId, folders, rows, ids, effect}) {
             ...page,
             items: changedRows(page.items, ids, effect, {filter, folders}),
         }));
-        const arrivals = filter.q ? [] : changed.filter((row) => fits(row, filter, folders));
+        const arrivals = filter.q || 'read' in effect ? [] : changed.filter((row) => fits(row, filter, folders));
         return {...data, pages: withArrivals(pages, arrivals, filter)};
     });
     rewrite(queryClient, ['mail', 'conversation', mailboxId], (messages) =>

@@ -50,7 +50,20 @@ export function servedContent(message) {
     };
 }
 
-/** The same as the device reads it. What is shown is then exactly what a signature was checked against. */
+/** The subject, body and files of what `readMessage` gave. */
+export async function readContent(read) {
+    const {bodyHtml} = await import('@/common/html/body');
+    const {subject, attachments} = read;
+    const html = bodyHtml(read);
+    return {
+        subject,
+        html,
+        files: attachments.filter(({inline}) => !inline),
+        pictures: picturesAmong(attachments, html),
+    };
+}
+
+/** A message's content as the device reads it. What is shown is then exactly what a signature was checked against. */
 export const openedContentQuery = (account, message, onProgress) => ({
     queryKey: ['decrypted', ...contentKey(message, 'opened')],
     async queryFn() {
@@ -59,20 +72,12 @@ export const openedContentQuery = (account, message, onProgress) => ({
         const [inner, outer] = [opened.message, servedContent(message)];
         if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
 
-        const {bodyHtml} = await import('@/common/html/body');
-        const html = bodyHtml(inner);
+        // Only some programs repeat the recipients inside the encryption.
         const people = ['to', 'cc', 'bcc', 'replyTo'].map((key) => [
             key,
             inner[key].length > 0 ? inner[key] : outer[key],
         ]);
-        return {
-            ...Object.fromEntries(people),
-            subject: inner.subject,
-            html,
-            files: inner.attachments.filter(({inline}) => !inline),
-            pictures: picturesAmong(inner.attachments, html),
-            opened,
-        };
+        return {...Object.fromEntries(people), ...(await readContent(inner)), opened};
     },
     ...DECRYPTED,
 });
@@ -100,7 +105,11 @@ export function picturesQuery({api}, message, {pictures}) {
         return [picture.contentId, `data:${encodeURI(picture.mime)};base64,${toBase64(bytes)}`];
     }
     return {
-        queryKey: [...(decrypted ? ['decrypted'] : []), ...contentKey(message, 'pictures')],
+        queryKey: [
+            ...(decrypted ? ['decrypted'] : []),
+            ...contentKey(message, 'pictures'),
+            pictures.map(({contentId, size}) => [contentId, size]),
+        ],
         queryFn: async () => Object.fromEntries(await Promise.all(pictures.map(embed))),
         enabled: pictures.length > 0,
         ...(decrypted ? DECRYPTED : NEVER_STALE),

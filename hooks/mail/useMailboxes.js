@@ -8,6 +8,8 @@ const NONE = [];
 
 export const useMailboxes = () => useQuery(mailboxesQuery(useAccount()));
 
+export const useMailbox = (mailboxId) => useMailboxes().data?.find(({id}) => id === mailboxId);
+
 export const useFolders = (mailboxId) => useQuery(foldersQuery(useAccount(), mailboxId)).data ?? NONE;
 
 /** `{account, mailbox}` for each mailbox of each account on this device. */

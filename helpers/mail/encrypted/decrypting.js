@@ -3,7 +3,7 @@ import {openMessage} from '@/helpers/keys/messages';
 import {termsOf} from '../search';
 
 /** What a list shows of an encrypted message, and the words that find it. */
-export async function readContent(account, summary) {
+export async function readForIndex(account, summary) {
     const raw = await account.api.getBytes(`/messages/${summary.id}/raw`);
     const [{message}, {bodyText, snippetOf}] = await Promise.all([
         openMessage(account, raw, {mailboxId: summary.mailboxId, verify: false}),

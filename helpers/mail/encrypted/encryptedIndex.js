@@ -3,7 +3,7 @@ import {MAX_METERED_INDEXING_BYTES} from '@/common/limits';
 import {changedMessage} from '../effects';
 import {newestFirst, revisionOf} from '../rows';
 import {matcherFor} from '../search';
-import {readContent} from './decrypting';
+import {readForIndex} from './decrypting';
 import {note, updateListing} from './listing';
 import {openShards} from './shards';
 
@@ -27,7 +27,7 @@ function createIndex(account) {
 
     async function read({shards, unreadable}, summary) {
         try {
-            const content = await readContent(account, summary);
+            const content = await readForIndex(account, summary);
             const current = shards.entries.get(summary.id)?.summary;
             if (current && revisionOf(current) === revisionOf(summary)) shards.set({summary: current, content});
         } catch (error) {

@@ -1,0 +1,52 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {WebView} from 'react-native-webview';
+
+// The page's policy forbids every script of its own; one that the app injects is exempt.
+const FIT_AND_MEASURE = `
+const main = document.querySelector('main');
+function fit() {
+    main.style.width = main.style.transform = '';
+    const scale = Math.min(1, main.clientWidth / main.scrollWidth);
+    if (scale < 1) Object.assign(main.style, {width: 100 / scale + '%', transform: 'scale(' + scale + ')'});
+    window.ReactNativeWebView.postMessage(String(Math.ceil(main.getBoundingClientRect().height)));
+}
+new ResizeObserver(fit).observe(document.body);
+true;`;
+
+// With a narrower list the library would itself hand other addresses to the system.
+const EVERY_ORIGIN = ['*'];
+
+export default function BodyFrame({page, title, onLink}) {
+    const [height, setHeight] = useState(80);
+    const source = useMemo(() => ({html: page}), [page]);
+
+    function mayLoad({url}) {
+        if (url !== 'about:blank') onLink(url);
+        return url === 'about:blank';
+    }
+
+    return (
+        <View style={{height}}>
+            <WebView
+                aria-label={title}
+                source={source}
+                originWhitelist={EVERY_ORIGIN}
+                onShouldStartLoadWithRequest={mayLoad}
+                injectedJavaScript={FIT_AND_MEASURE}
+                onMessage={({nativeEvent}) => setHeight(Number(nativeEvent.data) || height)}
+                setSupportMultipleWindows={false}
+                allowsLinkPreview={false}
+                dataDetectorTypes={['none']}
+                scrollEnabled={false}
+                textZoom={100}
+                incognito
+                style={styles.clear}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    clear: {backgroundColor: 'transparent'},
+});

@@ -1,0 +1,33 @@
+import {openURL} from 'expo-linking';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {frameDocument} from '@/common/html/frame';
+import {useColors} from '@/components/ui';
+import {reportFailure} from '@/helpers/notices';
+import {useAccount} from '@/hooks/useAccount';
+import BodyFrame from './BodyFrame';
+import {compose} from './navigation';
+
+/**
+ * Cleaned HTML, as tall as its content and no wider than the screen.
+ * @param {Record<string, string>} [props.images] `data:` addresses by Content-ID
+ */
+export default function MessageBody({html, images, allowRemote, foldsQuotes}) {
+    const {t} = useTranslation('mail');
+    const account = useAccount();
+    const colors = useColors();
+    const {fontScale} = useWindowDimensions();
+    const quoteLabel = foldsQuotes ? t('quotedText') : undefined;
+    const page = useMemo(() => {
+        const look = {colors: {...colors, link: colors.primary}, dark: colors.isDark, fontSize: 16 * fontScale};
+        return frameDocument(html, {images, allowRemote, quoteLabel, fitted: true, ...look});
+    }, [html, images, allowRemote, quoteLabel, colors, fontScale]);
+
+    function follow(address) {
+        if (/^mailto:/i.test(address)) compose(account, {mailto: address});
+        else if (/^(https?|tel):/i.test(address)) reportFailure(() => openURL(address));
+    }
+
+    return <BodyFrame page={page} title={t('messageText')} onLink={follow} />;
+}

@@ -1,0 +1,121 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {HAIRLINE, Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
+import {messageQuery} from '@/helpers/mail/queries';
+import {usePreview} from '@/hooks/mail/usePreview';
+import {asActions, commandsFor} from '../commands';
+import Swipeable from '../Swipeable';
+import RowFace, {spokenRow, TEXT_INSET} from './RowFace';
+import {reportFailure} from '@/helpers/notices';
+
+/** What a screen reader on a phone offers in place of the swipes. */
+function spokenActions(commands) {
+    const actions = asActions(...Object.values(commands));
+    return {
+        accessibilityActions: actions.map(({label}) => ({name: label, label})),
+        onAccessibilityAction: ({nativeEvent}) =>
+            reportFailure(actions.find(({label}) => label === nativeEvent.actionName).onPress),
+    };
+}
+
+/** `ticked` is undefined unless the list is in selection mode. */
+function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
+    useTranslation('mail');
+    const colors = useColors();
+    const preview = usePreview(row.account, row);
+    const [direction, setDirection] = useState(0);
+    const [hoveredId, setHoveredId] = useState(null);
+    const selecting = ticked !== undefined;
+
+    const commands = selecting ? {} : commandsFor([row]);
+    const {archive, move, remove, toggleRead} = commands;
+    const leftward = (swipeSetting === 'archive' && archive) || move || remove;
+    const run = (command) => command && (() => reportFailure(command.onPress));
+    const prefetch = () =>
+        !selecting && !row.onDevice && row.account.queryClient.prefetchQuery(messageQuery(row.account, row.id));
+
+    return (
+        <View
+            style={styles.row}
+            onPointerMove={({nativeEvent}) => nativeEvent.pointerType === 'mouse' && setHoveredId(row.id)}
+            onPointerLeave={() => setHoveredId(null)}
+        >
+            {direction < 0 && leftward && (
+                <SwipeHint
+                    command={leftward}
+                    color={leftward === remove ? colors.errorFill : colors.successFill}
+                    side={styles.atRight}
+                />
+            )}
+            {direction > 0 && toggleRead && <SwipeHint command={toggleRead} color={colors.primaryFill} />}
+            <Swipeable
+                onSwipeLeft={run(leftward)}
+                onSwipeRight={run(toggleRead)}
+                slidesOut={leftward === archive}
+                onDrag={setDirection}
+            >
+                <Touchable
+                    role={selecting ? 'checkbox' : 'button'}
+                    label={spokenRow(row, preview)}
+                    checked={ticked}
+                    selected={isOpen || undefined}
+                    onPressIn={prefetch}
+                    onPress={() => (selecting ? onTick(row) : onOpen(row))}
+                    onLongPress={remove ? () => onTick(row) : undefined}
+                    style={{backgroundColor: ticked || (isOpen && !selecting) ? colors.primarySoft : colors.surface}}
+                    {...(Platform.OS !== 'web' && spokenActions(commands))}
+                >
+                    <RowFace row={row} preview={preview} ticked={ticked} />
+                    <View style={[styles.divider, {backgroundColor: colors.divider}]} />
+                </Touchable>
+                {hoveredId === row.id && direction === 0 && remove && (
+                    <View style={[styles.underMouse, {backgroundColor: colors.raised}]}>
+                        {asActions(archive, remove, toggleRead).map((action) => (
+                            <IconButton
+                                key={action.label}
+                                size={18}
+                                color="muted"
+                                tabIndex={-1}
+                                style={styles.mouseButton}
+                                {...action}
+                            />
+                        ))}
+                    </View>
+                )}
+            </Swipeable>
+        </View>
+    );
+}
+
+export default memo(MessageRow);
+
+function SwipeHint({command, color, side}) {
+    return (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind, side, {backgroundColor: color}]}>
+            <View style={styles.hint}>
+                <Icon name={command.icon} color="onFill" />
+                <Text variant="caption" weight="semibold" color="onFill">
+                    {command.label}
+                </Text>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {overflow: 'hidden'},
+    divider: {position: 'absolute', left: TEXT_INSET, right: 0, bottom: 0, height: HAIRLINE},
+    behind: {paddingHorizontal: space.xl, justifyContent: 'center', alignItems: 'flex-start'},
+    atRight: {alignItems: 'flex-end'},
+    hint: {alignItems: 'center', gap: space.xs},
+    underMouse: {
+        position: 'absolute',
+        top: 5,
+        right: space.sm,
+        flexDirection: 'row',
+        borderRadius: radius.control,
+        boxShadow: '0 1px 4px rgba(0, 0, 0, 0.22)',
+    },
+    mouseButton: {width: 34, height: 30, borderRadius: radius.control},
+});

@@ -1,0 +1,112 @@
+import {StyleSheet, View} from 'react-native';
+import {LabelChips} from '@/components/labels';
+import AccountScope from '@/components/shell/AccountScope';
+import {Avatar, Chip, Icon, space, Text, useColors} from '@/components/ui';
+import {formatListDate} from '@/helpers/format';
+import {isOutgoing, unreadIn} from '@/helpers/mail/rows';
+import {correspondentsOf, sealOf, senderOf, STAR_COLOR, statusOf, subjectOf, t} from '../wording';
+
+const GUTTER = 22;
+const AVATAR = 40;
+export const TEXT_INSET = GUTTER + AVATAR + space.md;
+
+const hasAttachments = (shown) => shown.hasAttachments ?? shown.attachmentIds.length > 0;
+
+/** A row in the order in which it is best heard. */
+export function spokenRow(row, preview) {
+    const shown = {...row, ...preview};
+    const parts = [
+        unreadIn(row) > 0 && t('unread'),
+        correspondentsOf(shown),
+        subjectOf(row, preview),
+        row.thread?.count > 1 && t('messageCount', {count: row.thread.count}),
+        statusOf(row)?.label,
+        sealOf(row)?.label,
+        hasAttachments(shown) && t('hasAttachments'),
+        row.starred && t('views.starred'),
+        formatListDate(row.listedAt),
+        shown.snippet,
+    ];
+    return parts.filter(Boolean).join(', ');
+}
+
+/** `preview` is what the device has decrypted of the row. */
+export default function RowFace({row, preview, ticked}) {
+    const colors = useColors();
+    const shown = {...row, ...preview};
+    const unread = unreadIn(row) > 0;
+    const correspondents = correspondentsOf(shown);
+    const seal = sealOf(row);
+    const status = statusOf(row);
+
+    return (
+        <View style={styles.face}>
+            {unread && <View style={[styles.dot, {backgroundColor: colors.accent}]} />}
+            {ticked === undefined ? (
+                <Avatar name={isOutgoing(row) ? correspondents.split(', ')[0] : senderOf(row)} size={AVATAR} />
+            ) : (
+                <Icon
+                    name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
+                    size={28}
+                    color={ticked ? 'accent' : 'faint'}
+                    style={styles.tick}
+                />
+            )}
+            <View style={styles.texts}>
+                <View style={styles.line}>
+                    <Text numberOfLines={1} weight={unread ? 'semibold' : 'medium'} style={styles.shrinks}>
+                        {correspondents}
+                    </Text>
+                    {row.thread?.count > 1 && (
+                        <Text variant="footnote" color="muted">
+                            {row.thread.count}
+                        </Text>
+                    )}
+                    <Text variant="footnote" color={unread ? 'primary' : 'muted'} style={styles.date}>
+                        {formatListDate(row.listedAt)}
+                    </Text>
+                </View>
+                <View style={styles.line}>
+                    {seal && <Icon name={seal.icon} size={14} color={seal.color} label={seal.label} />}
+                    <Text
+                        variant="callout"
+                        numberOfLines={1}
+                        weight={unread ? 'semibold' : 'regular'}
+                        style={styles.fills}
+                    >
+                        {subjectOf(row, preview)}
+                    </Text>
+                    {row.answered && <Icon name="arrow-undo" size={14} color="faint" />}
+                    {hasAttachments(shown) && <Icon name="attach" size={17} color="muted" />}
+                    {row.starred && <Icon name="star" size={14} color={STAR_COLOR} />}
+                </View>
+                <View style={styles.line}>
+                    <Text variant="callout" color="muted" numberOfLines={1} style={styles.fills}>
+                        {shown.snippet || (!preview && seal?.label)}
+                    </Text>
+                    {Boolean(row.snoozedUntil) && (
+                        <Chip icon="time-outline" tone="warning" label={formatListDate(row.snoozedUntil)} />
+                    )}
+                    {row.labelIds.length > 0 && (
+                        <AccountScope account={row.account}>
+                            <LabelChips scope="mail" labelIds={row.labelIds} most={2} style={styles.labels} />
+                        </AccountScope>
+                    )}
+                    {status && <Chip {...status} />}
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    face: {paddingVertical: 11, paddingLeft: GUTTER, paddingRight: space.lg, gap: space.md, flexDirection: 'row'},
+    dot: {position: 'absolute', left: 7, top: 26.5, width: 9, height: 9, borderRadius: 4.5},
+    tick: {width: AVATAR, lineHeight: AVATAR, textAlign: 'center'},
+    texts: {flex: 1, gap: 1},
+    line: {minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 5},
+    shrinks: {flexShrink: 1},
+    fills: {flex: 1},
+    date: {marginLeft: 'auto', paddingLeft: space.xs, flexShrink: 0},
+    labels: {flexWrap: 'nowrap', maxWidth: '60%'},
+});

@@ -1,0 +1,47 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasRemoteContent} from '@/common/html/remote';
+import {Banner, Loading, showError} from '@/components/ui';
+import {picturesQuery, readContent} from '@/helpers/mail/content';
+import {useAccount} from '@/hooks/useAccount';
+import MessageBody from '../MessageBody';
+import Attachments from './Attachments';
+
+// What a forward quotes is its whole point.
+const FORWARD = /^\s*(fwd?|wg|tr)\s*:/i;
+
+/** The body and files of `content`, which is all of `message` or a part of it. */
+export default function Content({message, content}) {
+    const {t} = useTranslation('mail');
+    const {data: images} = useQuery(picturesQuery(useAccount(), message, content));
+    const [allowRemote, setAllowRemote] = useState(false);
+    const {html, subject, files} = content;
+    const load = {label: t('loadImages'), onPress: () => setAllowRemote(true)};
+
+    return (
+        <>
+            {!allowRemote && hasRemoteContent(html) && (
+                <Banner tone="neutral" icon="eye-off-outline" message={t('imagesBlocked')} action={load} />
+            )}
+            {html !== '' && (
+                <MessageBody
+                    html={html}
+                    images={images}
+                    allowRemote={allowRemote}
+                    foldsQuotes={!FORWARD.test(subject)}
+                />
+            )}
+            {files.length > 0 && <Attachments message={message} files={files} />}
+        </>
+    );
+}
+
+/** @param props.part what `readMessage` made of a piece that was decrypted by itself */
+export function ContentOfPart({message, part}) {
+    const [content, setContent] = useState(null);
+    useEffect(() => {
+        readContent(part).then(setContent, showError);
+    }, [part]);
+    return content ? <Content message={message} content={content} /> : <Loading />;
+}

@@ -1,0 +1,18 @@
+import {useQuery} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
+import {needsOpening, openedContentQuery, servedContent} from '@/helpers/mail/content';
+import {isSealed} from '@/helpers/mail/rows';
+import {useLock} from '@/hooks/keys/useLock';
+import {useAccount} from '@/hooks/useAccount';
+
+/** What a message says. Plain mail has its `content` at once; encrypted mail once it is downloaded and unlocked. */
+export function useContent(message) {
+    const account = useAccount();
+    const {unlocked} = useLock();
+    const [progress, setProgress] = useState(0);
+    const locked = isSealed(message) && !unlocked;
+    const enabled = useMemo(() => !locked && needsOpening(message), [locked, message]);
+    const {data, error, refetch} = useQuery({...openedContentQuery(account, message, setProgress), enabled});
+    const served = useMemo(() => (isSealed(message) ? undefined : servedContent(message)), [message]);
+    return {content: locked ? undefined : (data ?? served), locked, error, progress, retry: refetch};
+}

@@ -1,0 +1,18 @@
+import {useEffect, useRef} from 'react';
+import {allows} from '@/common/workspaces/rights';
+import {markRead} from '@/helpers/mail/actions';
+import {reportFailure} from '@/helpers/notices';
+import {useAccount} from '@/hooks/useAccount';
+import {useMailbox} from './useMailboxes';
+
+/** Marks the message of `query` as read when it is opened. If it is marked as unread afterwards, that holds. */
+export function useMarkAsRead({data: message, isFetching}) {
+    const account = useAccount();
+    const canWrite = allows(useMailbox(message?.mailboxId)?.right, 'write');
+    const settled = useRef(false);
+    useEffect(() => {
+        if (settled.current || !canWrite) return;
+        settled.current = !message.read || !isFetching;
+        if (!message.read) reportFailure(() => markRead([{...message, account}], true));
+    }, [account, message, isFetching, canWrite]);
+}
