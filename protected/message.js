@@ -1,5 +1,6 @@
 import {toBase64} from '@exodus/bytes/base64.js';
-import {bodyHtml} from '@/common/html/body';
+import {cleanHtml} from '@/common/html/clean';
+import {escapeHtml} from '@/common/html/escape';
 import {frameDocument} from '@/common/html/frame';
 import {hasRemoteContent} from '@/common/html/remote';
 import {readMessage} from '@/common/mime/read';
@@ -7,6 +8,12 @@ import {decrypt} from '@/common/pgp/decrypt';
 import {showAnswerForm} from './answer';
 import {locale, personText, t} from './texts';
 import {download, listFiles, show} from './view';
+
+/** Our own mail has one text, so the reader of everyone else's, with its weight, can stay out of this page. */
+function bodyOf({sections: [section]}) {
+    const {html, text} = section.alternatives?.[0][0] ?? section;
+    return cleanHtml(html ?? `<div style="white-space: pre-wrap">${escapeHtml(text)}</div>`);
+}
 
 function showBody(frame, html, attachments) {
     const pictures = attachments.filter(({contentId}) => contentId);
@@ -26,7 +33,7 @@ function showBody(frame, html, attachments) {
 export async function showMessage(ciphertext, sessionKey, link) {
     const {bytes} = await decrypt(ciphertext, {sessionKey});
     const message = await readMessage(bytes);
-    const html = bodyHtml(message);
+    const html = bodyOf(message);
     const subject = message.subject || t('noSubject');
     const recipients = [...message.to, ...message.cc].map(({address}) => address).join(', ') || link.address;
     const date = message.date?.toLocaleString(locale, {dateStyle: 'long', timeStyle: 'short'});

@@ -32,7 +32,7 @@ export function packetsIn(bytes) {
 
     const text = utf8Text(bytes);
     // Mail programs turn the blank line into a no-break space, in any charset, or drop it.
-    const head = /-----BEGIN PGP [A-Z ]+-----(?:\s*\n[\t ]*[\w-]+:.*)*[^\w+/]*/.exec(text);
+    const head = /-----BEGIN PGP [A-Z ]+-----(?:\s*[\r\n][\t ]*[\w-]+:.*)*[^\w+/]*/.exec(text);
     const start = head.index + head[0].length;
     const data = text.slice(start, text.indexOf('-----END PGP ', start)).trimEnd();
     return decodeBase64Lines(data.at(-5) === '=' ? data.slice(0, -5) : data);
