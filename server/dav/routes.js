@@ -1,6 +1,5 @@
 import {notFound} from '../../common/errors.js';
 import {toRefusal} from '../http/errors.js';
-import {inviteBodiesOnDemand} from '../http/expectContinue.js';
 import {checkConditions} from './conditions.js';
 import {noParent, notAllowed, sendDavRefusal, withCondition} from './errors.js';
 import {Vacancy} from './node.js';
@@ -60,7 +59,6 @@ async function serve(request, reply) {
 
 /** WebDAV, CalDAV and CardDAV, and the addresses at which clients look for them. */
 export async function davRoutes(app) {
-    inviteBodiesOnDemand(app.server);
     // Each verb reads the body itself, once the user and the limit are known.
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', (request, body, done) => done(null));

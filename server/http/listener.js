@@ -6,6 +6,7 @@ import {MINUTE, SECOND} from '../../common/units.js';
 import {davRoutes} from '../dav/routes.js';
 import {api} from './api.js';
 import {sendRefusal, toRefusal} from './errors.js';
+import {inviteBodiesOnDemand} from './expectContinue.js';
 import {timeRequests} from './metrics.js';
 import {serveRealtime} from './realtime.js';
 import {webClient} from './webClient.js';
@@ -31,6 +32,7 @@ export async function listenHttp(ctx) {
     if (servesTls) certificate.onReload((options) => app.server.setSecureContext(options));
     for (const method of DAV_METHODS) app.addHttpMethod(method, {hasBody: true});
     app.decorate('ctx', ctx);
+    inviteBodiesOnDemand(app.server);
     timeRequests(ctx, app);
     app.setErrorHandler(refuse);
     app.setNotFoundHandler((request, reply) => sendRefusal(reply, notFound('There is no such route.')));

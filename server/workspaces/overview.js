@@ -1,6 +1,7 @@
 // What the workspace screens show.
 import sql from 'sql-template-tag';
 import {RIGHTS} from '../../common/workspaces/rights.js';
+import {inTrashSql} from '../drive/sharedFolders.js';
 import {requireRole, rightLevelSql} from './rights.js';
 
 const rightNameSql = (level) => sql`(${RIGHTS}::text[])[${level}]`;
@@ -40,7 +41,7 @@ function listResources(ctx, actor, workspaceId) {
     return ctx.db.rows(sql`
         with rated as materialized (
             select id, kind, name, parent_id, ${rightLevelSql(actor, sql`r.id`)} as level
-            from resources r where workspace_id = ${workspaceId}
+            from resources r where workspace_id = ${workspaceId} and not ${inTrashSql(sql`r.id`)}
         )
         select id, kind, name, parent_id, ${rightNameSql(sql`level`)} as "right"
         from rated where level > 0 order by kind, lower(name)`);
