@@ -8,8 +8,8 @@ export const MAX_MESSAGE_BYTES = 64 * MB;
 export const MAX_MAIL_UPLOAD_BYTES = 45 * MB;
 /** The JSON of a message or draft. Its attachments travel apart, but quoted newsletters and pasted images do not. */
 export const MAX_MAIL_JSON_BYTES = 16 * MB;
-/** The header of a message: 10,000 named recipients fit, and Postfix cuts a field off at a tenth of this. */
-export const MAX_MAIL_HEADER_BYTES = 1 * MB;
+/** Mail that one process holds in memory while it arrives. Past this, senders are asked to try again. */
+export const MAX_ARRIVING_BYTES = 8 * MAX_MESSAGE_BYTES;
 /** Files attached to one message that we build. */
 export const MAX_ATTACHMENTS = 500;
 /** Recipients of one message: two full mailing lists, and as many as Postfix takes. */

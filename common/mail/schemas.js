@@ -53,6 +53,7 @@ const attachment = z.object({
     mime: z.string(),
     size: z.int(),
     contentId: z.string().nullable(),
+    inline: z.boolean().describe('The body shows it'),
 });
 
 export const messageSummary = z.object({
@@ -72,6 +73,7 @@ export const messageSummary = z.object({
     snippet: z.string(),
     size: z.int(),
     attachmentIds: z.array(z.string()),
+    hasAttachments: z.boolean().describe('Besides the pictures that the body shows'),
     encrypted: z.boolean(),
     storedEncrypted: z.boolean().describe('Encrypted by this server, so not end to end'),
     protected: z.boolean(),
@@ -83,7 +85,7 @@ export const messageSummary = z.object({
     answered: z.boolean(),
     forwarded: z.boolean(),
     labelIds: z.array(id),
-    sentAt: z.string(),
+    sentAt: z.date(),
     receivedAt: z.date(),
     listedAt: z.date().describe('What lists are sorted by'),
     snoozedUntil: z.date().nullable(),
@@ -101,10 +103,10 @@ export const messageSummary = z.object({
 });
 
 export const message = messageSummary.extend({
-    bodyHtml: z.string().describe('Cleaned HTML, or for encrypted mail the armored ciphertext'),
-    hasRemoteContent: z.boolean(),
+    bodyHtml: z.string().describe('Cleaned HTML, or the armored ciphertext of encrypted mail up to 1 MB'),
     attachments: z.array(attachment),
-    inlineImages: z.array(attachment),
+    headers: z.string(),
+    usesOpenPgp: z.boolean().describe('It may hold something to decrypt, verify or import'),
     replyTo: z.array(z.string()),
     inReplyTo: z.string().nullable(),
     references: z.array(z.string()),
@@ -122,7 +124,7 @@ export const messageQuery = z.object({
         .optional(),
     q: z.string().max(1000, 'search_too_long').default(''),
     labelId: id.optional(),
-    encrypted: z.stringbool().default(false).describe('Only encrypted mail'),
+    encrypted: z.stringbool().default(false).describe('Only encrypted mail; across folders, in Trash and Spam too'),
     threads: z.stringbool().default(false).describe("Only each conversation's newest message in the folder"),
     utcOffset: z.coerce.number().int().min(-1440).max(1440).default(0).describe('Minutes, for before: and after:'),
     cursor: z.string().optional(),

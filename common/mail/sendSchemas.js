@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {isEmailAddress, splitAddress} from '../addresses.js';
+import {protection} from '../keys/schemas.js';
 import {MAX_ATTACHMENTS, MAX_RECIPIENTS, MAX_SUBJECT_LENGTH} from '../limits.js';
 import {id} from '../schemas.js';
 import {instant} from './schemas.js';
@@ -41,7 +42,8 @@ export const sendRequest = z.object({
         .describe('Uploads that `bodyHtml` shows by `cid:`'),
 
     encrypted: z.boolean().optional().describe('Without `ciphertext`: `bodyHtml` is an armored OpenPGP message'),
-    protected: z.literal(false, 'protect_on_device').optional(),
+    protected: z.boolean().optional(),
+    protection: protection.optional().describe('With `ciphertext`: each recipient gets a link in place of the message'),
     ciphertext: z
         .object({
             id: id.describe('The upload of a binary OpenPGP message to To, Cc and the sender'),

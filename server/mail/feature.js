@@ -1,1 +1,32 @@
-export default {name: 'mail'};
+import {HOUR, SECOND} from '../../common/units.js';
+import {forgetOldArrivals} from './arrival/deliver.js';
+import {forgetOldNotices, sendVacationReplies, VACATION_WORK} from './arrival/vacation.js';
+import {createMailbox} from './mailboxes/mailboxes.js';
+import {announceRenamedLabel, takeLabelOff} from './organising/labelChanges.js';
+import {wakeSnoozedMail} from './organising/snooze.js';
+import {deliverDueMail} from './sending/delivery.js';
+import {checkDkimKeys} from './sending/dkim.js';
+import {DELIVERY_WORK} from './sending/queue.js';
+import {withdrawAllWaiting} from './sending/secondThoughts.js';
+import {dropOldUploads} from './sending/uploads.js';
+import {auditMail} from './store/audit.js';
+import {forgetOldFlagChanges} from './store/flags.js';
+
+export default {
+    name: 'mail',
+    timedWork: [
+        {name: DELIVERY_WORK, every: SECOND, run: deliverDueMail},
+        {name: VACATION_WORK, every: 5 * SECOND, run: sendVacationReplies},
+        {name: 'snoozed mail', every: 5 * SECOND, run: wakeSnoozedMail},
+        {name: 'old arrivals', every: HOUR, run: forgetOldArrivals},
+        {name: 'old flag changes', every: 6 * HOUR, run: forgetOldFlagChanges},
+        {name: 'old mail uploads', every: HOUR, run: dropOldUploads},
+        {name: 'old vacation notices', every: HOUR, run: forgetOldNotices},
+    ],
+    onStart: checkDkimKeys,
+    onAccountCreated: (ctx, actor) => createMailbox(ctx, actor, {address: actor.address}),
+    onAccountClosed: withdrawAllWaiting,
+    onLabelRenamed: announceRenamedLabel,
+    onLabelDeleted: takeLabelOff,
+    audit: auditMail,
+};

@@ -43,6 +43,7 @@ create table mail_contents (
     thread_id uuid not null,
     -- What a list shows.
     summary jsonb not null,
+    attachments jsonb not null,
     -- What search finds; see server/mail/store/searchTerms.js.
     terms tsvector not null,
     status text not null check (status in ('draft', 'queued', 'sent', 'failed', 'received')),
@@ -87,6 +88,7 @@ create table messages (
     folder_id uuid not null,
     content_id bigint not null references mail_contents on delete cascade,
     change bigint not null,
+    sent_at timestamptz not null,
     received_at timestamptz not null,
     -- Its place in a list: when it was received, or came back from a snooze.
     listed_at timestamptz not null,
@@ -132,11 +134,11 @@ create table sealed_copies (
     primary key (content_id, sealed_copy)
 );
 
--- Files and ciphertext on their way into a message, or held by a draft. Booked on the mailbox's own collection.
+-- Files and ciphertext on their way into a message or held by a draft, sealed. Booked on the mailbox's own collection.
 create table mail_uploads (
     id uuid primary key,
     mailbox_id uuid not null references mailboxes on delete cascade,
-    name text not null,
+    sealed_name bytea not null,
     mime text not null,
     size integer not null,
     inline_bytes bytea,
@@ -180,6 +182,8 @@ create table blocked_senders (
 create table vacation_notices (
     mailbox_id uuid not null references mailboxes on delete cascade,
     address text not null,
+    -- The address or alias that answers.
+    author text not null,
     noticed_at timestamptz not null,
     sealed_mail bytea,
     send_at timestamptz,

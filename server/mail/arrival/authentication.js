@@ -1,0 +1,84 @@
+// Checks DKIM, SPF and DMARC, and says whether a message belongs in Spam.
+import {setTimeout as sleep} from 'node:timers/promises';
+import {domainToASCII} from 'node:url';
+import ipaddr from 'ipaddr.js';
+import {authenticate} from 'mailauth';
+import {splitAddress} from '../../../common/addresses.js';
+import {Refusal} from '../../../common/errors.js';
+import {headerOf} from '../../../common/mime/parts.js';
+import {SECOND} from '../../../common/units.js';
+import {dkimRecord, inSlices} from '../sending/dkim.js';
+
+// For all the look-ups of one message together.
+const DNS_PATIENCE = 8 * SECOND;
+// SpamAssassin's and rspamd's verdicts.
+const FILTER_HEADERS = ['x-spam', 'x-spam-flag', 'x-spam-status'];
+
+const dnsError = (code) => Object.assign(new Error(code), {code});
+const domainOf = (address) => domainToASCII(splitAddress(address).domain).replace(/\.$/, '');
+
+function isTrustedRelay({trustedRelays}, ip) {
+    const client = ipaddr.process(ip);
+    return trustedRelays.some((entry) => {
+        const [network, bits] = entry.includes('/') ? ipaddr.parseCIDR(entry) : [ipaddr.process(entry)];
+        return network.kind() === client.kind() && client.match(network, bits ?? client.toByteArray().length * 8);
+    });
+}
+
+/** Our own keys never come from DNS, and mail from our own domains needs nothing else from it. */
+async function createResolver(ctx, ownDomain) {
+    const own = ownDomain && (await dkimRecord(ctx, ownDomain));
+    let deadline;
+    return async (name, type) => {
+        if (own?.name === name.toLowerCase()) return [[own.value]];
+        if (own) throw dnsError('ENOTFOUND');
+        deadline ??= sleep(DNS_PATIENCE, null, {ref: false});
+        return (await Promise.race([deadline, ctx.resolver(name, type)])) ?? Promise.reject(dnsError('ETIMEOUT'));
+    };
+}
+
+function isSignedByUs({dkim}, domain) {
+    const vouches = ({signingDomain, status}) => signingDomain === domain && status.result === 'pass';
+    return dkim.fromFields === 1 && dkim.results.some(vouches);
+}
+
+function failsPolicy({dkim, spf, dmarc}) {
+    // RFC 7489 §6.6.1: a second author would otherwise get a message past the first one's policy.
+    if (dkim.fromFields > 1 || new Set(dkim.headerFrom.map(domainOf)).size > 1) return true;
+    if (dmarc?.status?.result !== 'fail' || !['quarantine', 'reject'].includes(dmarc.policy)) return false;
+
+    const mightHavePassed = ({status, signingDomain, domain = signingDomain}) =>
+        status.result === 'temperror' && `.${domain}`.endsWith(`.${dmarc.domain}`);
+    if ([spf, ...dkim.results].some(mightHavePassed)) {
+        throw new Refusal(503, 'dns_failure', "The sender's DNS records could not be read. Try again later.");
+    }
+    return true;
+}
+
+/**
+ * @param {{ip: string, helo: string, sender: string}} client who is connected, and the envelope sender
+ * @returns {Promise<{headers: string, spamReason: 'forged' | 'policy' | 'filter' | null}>} `headers` record the results
+ */
+export async function checkAuthenticity(ctx, client, raw, envelope) {
+    const {mailDomains, publicUrl} = ctx.settings;
+    const isOurs = (domain) => mailDomains.includes(domain);
+    const ownDomain = [domainOf(envelope.from?.address ?? '')].find(isOurs);
+    const viaRelay = isTrustedRelay(ctx.settings, client.ip);
+
+    const results = await authenticate(inSlices(raw), {
+        // The relay has written the real client's address into the topmost Received header.
+        ...(viaRelay && headerOf(envelope, 'received') ? {trustReceived: true, sender: client.sender} : client),
+        mta: new URL(publicUrl).hostname,
+        resolver: await createResolver(ctx, ownDomain),
+        disableArc: true,
+        disableBimi: true,
+    });
+    const claimedDomain = ownDomain ?? results.dkim.headerFrom.map(domainOf).find(isOurs);
+    const isMarked = ({key, value}) => FILTER_HEADERS.includes(key) && /^(yes|true)\b/i.test(value);
+
+    let spamReason = null;
+    if (claimedDomain && !isSignedByUs(results, claimedDomain)) spamReason = 'forged';
+    else if (!claimedDomain && failsPolicy(results)) spamReason = 'policy';
+    else if (viaRelay && envelope.headers.some(isMarked)) spamReason = 'filter';
+    return {headers: results.headers, spamReason};
+}

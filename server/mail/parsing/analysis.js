@@ -1,0 +1,61 @@
+import {bodyText, snippetOf} from '../../../common/html/toText.js';
+import {MAX_SEARCHED_LENGTH, MAX_SUBJECT_LENGTH} from '../../../common/limits.js';
+import {wordsOf} from '../../../common/mail/words.js';
+import {decodeText} from '../../../common/mime/decode.js';
+import {encryptionOf} from '../../../common/mime/layers.js';
+import {readMessage} from '../../../common/mime/read.js';
+import {describeStructure} from '../structure/describe.js';
+import {readBounceReport} from './bounceReport.js';
+import {hashContent} from './rawText.js';
+import {storable, summarize} from './summary.js';
+
+const textOfPeople = (people) => people.map(({name, address}) => `${name} ${address}`).join(' ');
+
+function describeAttachment({id, name, mime, size, contentId, inline}) {
+    const short = (text) => text && storable(text, MAX_SUBJECT_LENGTH);
+    return {id, name: short(name), mime: short(mime), size, contentId: short(contentId), inline};
+}
+
+function searchableWords(message, text, attachments) {
+    const from = textOfPeople(message.from ? [message.from] : []);
+    const to = textOfPeople([...message.to, ...message.cc, ...message.bcc]);
+    const all = [from, to, message.subject, ...attachments.map(({name}) => name), text].join(' ');
+    const wordsIn = (field) => wordsOf(field.slice(0, MAX_SEARCHED_LENGTH));
+    return {from: wordsIn(from), to: wordsIn(to), subject: wordsIn(message.subject), words: wordsIn(all)};
+}
+
+function readCalendars({attachments}) {
+    const isCalendar = ({mime, name}) => mime === 'text/calendar' || /\.ics$/i.test(name);
+    return Promise.all(
+        attachments.filter(isCalendar).map(async ({parameters, bytes}) => ({
+            method: parameters.method?.toUpperCase() ?? null,
+            text: await decodeText(bytes, parameters.charset),
+        })),
+    );
+}
+
+/** Everything that we derive from a message's bytes, in one reading. Refuses a message past the limits of MIME. */
+export async function analyseMessage(raw) {
+    const message = await readMessage(raw);
+    const encryption = await encryptionOf(message.root);
+    const text = encryption ? '' : bodyText(message);
+    const attachments = encryption ? [] : message.attachments.map(describeAttachment);
+    const summary = summarize(message, {snippet: snippetOf(text), attachments, encryption});
+    const {from, to, cc, bcc, subject, date, messageId, inReplyTo, references, headers} = message;
+    const imap = describeStructure(raw);
+    return {
+        envelope: {from, to, cc, bcc, subject, date, messageId, inReplyTo, references, headers},
+        summary,
+        attachments,
+        searchable: {
+            ...searchableWords(message, text, attachments),
+            hasAttachment: summary.hasAttachments,
+            encrypted: summary.encrypted,
+        },
+        contentHash: hashContent(raw),
+        // A copy, so that the header does not keep the whole message in memory.
+        imap: {...imap, header: Buffer.from(imap.header)},
+        calendars: await readCalendars(message),
+        bounce: await readBounceReport(message),
+    };
+}

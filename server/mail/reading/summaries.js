@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+import {ANSWERED, FLAGGED, FORWARDED, SEEN} from '../store/flagBits.js';
+
+/** For `messages m` joined to `mail_contents c`. */
+export const SUMMARY_COLUMNS = sql`
+    m.id, c.mailbox_id, m.folder_id, c.thread_id, m.size, m.flags, m.label_ids, m.sent_at, m.received_at, m.listed_at,
+    m.snoozed_until, c.summary, c.status, c.draft_version, case when c.send_attempts = 0 then c.send_at end as send_at`;
+
+/** Looks up the content of each row of `m`, and keeps the planner from starting at the contents. */
+export const WITH_CONTENT = sql`cross join lateral (select * from mail_contents where id = m.content_id offset 0) c`;
+
+/** The other way round: finds the messages of each row of `c`. */
+export const WITH_MESSAGES = sql`cross join lateral (select * from messages where content_id = c.id offset 0) m`;
+
+const WITHOUT_NOTES = {
+    deliveredTo: null,
+    spamReason: null,
+    protected: false,
+    protectedHint: null,
+    protectedExpiresAt: null,
+};
+
+export function presentSummary(ctx, {summary, flags, sendAt, ...columns}) {
+    return {
+        ...WITHOUT_NOTES,
+        ...summary,
+        ...columns,
+        read: Boolean(flags & SEEN),
+        starred: Boolean(flags & FLAGGED),
+        answered: Boolean(flags & ANSWERED),
+        forwarded: Boolean(flags & FORWARDED),
+        sendAt: sendAt > ctx.clock.now() ? sendAt : null,
+    };
+}

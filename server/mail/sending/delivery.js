@@ -1,0 +1,112 @@
+// Hands queued messages to the relay. A message's row stays locked while it is on its way, so that no other process
+// sends it too, and a crash frees it at once.
+import {setTimeout as sleep} from 'node:timers/promises';
+import sql from 'sql-template-tag';
+import {SECOND} from '../../../common/units.js';
+import {readContent} from '../../storage/content.js';
+import {transact} from '../../storage/database.js';
+import {offload} from '../parsing/offload.js';
+import {withoutFields} from '../parsing/rawText.js';
+import {lockMailbox} from '../store/bookkeeping.js';
+import {announceStatus} from '../store/locate.js';
+import {reportFailure} from './failureReport.js';
+import {unsealCopy} from './queue.js';
+import {nextAttemptAt, sendThroughRelay} from './relay.js';
+
+// Each message on its way holds a database connection.
+const SHARE_OF_CONNECTIONS = 0.3;
+// A run ends after this long so that the server can stop; the next one goes on.
+const RUN_TIME = 5 * SECOND;
+const IDLE_PAUSE = 50;
+
+const isBcc = (name) => name === 'bcc' || name === 'resent-bcc';
+
+/** Each mailbox's mail leaves in order, and a suspended account's waits. */
+const dueSql = (ctx) => sql`
+    select c.id, c.mailbox_id, c.envelope_from, c.sent_by, c.send_attempts from mail_contents c
+    where c.status = 'queued' and c.send_at <= ${ctx.clock.now()}
+        and c.id = any(array(
+            select distinct on (mailbox_id) id from mail_contents
+            where status = 'queued' and send_at <= ${ctx.clock.now()} order by mailbox_id, send_at, id))
+        and not exists (
+            select from resources r join users u on u.id = r.owner_user_id
+            where r.id = c.mailbox_id and u.suspended_at is not null offset 0)
+    order by c.send_at, c.id limit 1`;
+
+async function bytesFor(ctx, contentId, {sealedCopy, keyPacket}) {
+    const source = sealedCopy ? sql`sealed_copies where sealed_copy = ${sealedCopy} and` : sql`mail_bytes where`;
+    const content = await ctx.db.row(sql`select inline_bytes, object_key from ${source} content_id = ${contentId}`);
+    const raw = withoutFields(await (sealedCopy ? unsealCopy : readContent)(ctx, content), isBcc);
+    return keyPacket ? offload(ctx, raw.length, 'addKeyPacket', raw, keyPacket) : raw;
+}
+
+/** One SMTP transaction, for the recipients who get the same bytes. */
+async function attemptCopy(ctx, message, copy) {
+    try {
+        const raw = await bytesFor(ctx, message.id, copy);
+        return await sendThroughRelay(ctx, {from: message.envelopeFrom, to: copy.addresses, raw});
+    } catch (err) {
+        ctx.log.error({err, contentId: message.id}, 'could not read a queued message');
+        return copy.addresses.map((address) => ({address, sent: false, reason: 'The server could not read it.'}));
+    }
+}
+
+async function recordAttempt(ctx, message, results) {
+    const failures = results.filter(({sent}) => !sent);
+    const retryAt = failures.length > 0 ? nextAttemptAt(ctx, message.sendAttempts + 1) : null;
+    await lockMailbox(ctx, message.mailboxId);
+    // A quick bounce may have come in meanwhile, and stands.
+    await ctx.db.run(sql`
+        update message_recipients r
+        set status = case when result.sent then 'sent' else ${retryAt ? 'queued' : 'failed'} end, reason = result.reason
+        from json_to_recordset(${JSON.stringify(results)}) result (address text, sent boolean, reason text)
+        where r.content_id = ${message.id} and r.address = result.address and r.status = 'queued'`);
+    const statuses = await ctx.db.column(
+        sql`select distinct status from message_recipients where content_id = ${message.id}`,
+    );
+    const status = ['queued', 'failed'].find((worst) => statuses.includes(worst)) ?? 'sent';
+    await ctx.db.run(sql`
+        with copies as (delete from sealed_copies where content_id = ${message.id} and ${failures.length === 0})
+        update mail_contents set status = ${status}, send_at = ${retryAt}, send_attempts = send_attempts + 1
+        where id = ${message.id}`);
+    if (failures.length > 0 && !retryAt && message.sentBy === 'smtp') await reportFailure(ctx, message, failures);
+    await announceStatus(ctx, message);
+}
+
+async function attempt(ctx, message) {
+    const copies = await ctx.db.rows(sql`
+        select sealed_copy, key_packet, array_agg(address order by address) as addresses from message_recipients
+        where content_id = ${message.id} and status = 'queued' group by 1, 2 order by 1, 2 nulls first`);
+    const results = [];
+    for (const copy of copies) results.push(...(await attemptCopy(ctx, message, copy)));
+
+    await recordAttempt(ctx, message, results);
+}
+
+async function deliverNext(ctx, lanes) {
+    if (!(await ctx.db.row(dueSql(ctx)))) return false;
+    return transact(ctx, async (ctx) => {
+        const message = await ctx.db.row(sql`${dueSql(ctx)} for no key update of c skip locked`);
+        if (!message) return false;
+        lanes.busy++;
+        await attempt(ctx, message).finally(() => lanes.busy--);
+        return true;
+    });
+}
+
+export async function deliverDueMail(ctx) {
+    const end = performance.now() + RUN_TIME;
+    const lanes = {busy: 0};
+    // An idle lane stays while another is busy, so that nobody's mail waits behind a slow message.
+    async function runLane() {
+        while (performance.now() < end || lanes.busy > 0) {
+            if (await deliverNext(ctx, lanes)) continue;
+            if (lanes.busy === 0) return;
+            await sleep(IDLE_PAUSE);
+        }
+    }
+    const count = Math.max(1, Math.floor(ctx.settings.databaseConnections * SHARE_OF_CONNECTIONS));
+    const outcomes = await Promise.allSettled(Array.from({length: count}, runLane));
+    const failed = outcomes.find(({status}) => status === 'rejected');
+    if (failed) throw failed.reason;
+}
