@@ -61,8 +61,7 @@ export function meaningOf(heading) {
 
     const [, kind, number, rest] = /^(email|phone|website|address)(\d+)(.+)$/.exec(text) ?? [];
     const labelPart = {type: 'label', label: 'label', value: 'value', formatted: 'value'}[rest];
-    // Outlook's "E-mail 2 Type" is no label, and lacks the dash of Google's "E-mail 2 - Type".
-    if (kind && /\d\s*-/.test(heading)) {
+    if (labelPart || kind === 'address') {
         const part = labelPart ?? keyMatching(ADDRESS_PARTS, rest);
         return part ? {name: NUMBERED[kind], group: kind + number, part, types: []} : null;
     }

@@ -142,8 +142,10 @@ export async function* readCsvFile(bytes) {
     if (birthdayAt >= 0) for await (const {cells} of readRows(table, layout)) birthdays.add(cells?.[birthdayAt] ?? '');
     const readBirthday = birthdayReader([...birthdays]);
 
+    // Joined files repeat their headings, and some have ruled lines.
+    const holdsData = (cells) => cells.join() !== headings.join() && /[\p{L}\p{N}]/u.test(cells.join());
     for await (const {cells, line, fault} of rows) {
         if (fault) yield {card: [], line, fault};
-        else if (cells.join() !== headings.join()) yield {...cardFromRow(columns, cells, readBirthday), line};
+        else if (holdsData(cells)) yield {...cardFromRow(columns, cells, readBirthday), line};
     }
 }

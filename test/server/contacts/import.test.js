@@ -105,10 +105,19 @@ test("German Outlook's CSV is read", async () => {
     ]);
 });
 
+test('headings may be spelled another way, and ruled lines are no contacts', async () => {
+    const {contacts} = await importFile('first_name|e_mail_1_value\n---|---\nBo|bo@a.example\n');
+    assert.deepEqual(
+        contacts.map((contact) => pick(contact, 'name', 'emails')),
+        [['Bo', ['bo@a.example']]],
+    );
+});
+
 test('the order of day and month comes from the file, and is never guessed', async () => {
     const importDates = (other) => importFile(`Name,Birthday\nA,6/5/1984\nB,${other}\n`);
     assert.equal((await importDates('1/20/1981')).contacts[0].birthday, '1984-06-05');
     assert.equal((await importDates('20/1/1981')).contacts[0].birthday, '1984-05-06');
+    assert.equal((await importDates('"April 12, 1990"')).contacts[1].birthday, '1990-04-12');
     const {contacts, report} = await importDates('0/0/00');
     assert.deepEqual(pick(contacts[0], 'birthday', 'comment'), [null, 'Birthday: 6/5/1984']);
     assert.deepEqual(report.warnings, [{name: 'A', reason: 'birthday_unclear'}]);

@@ -1,0 +1,18 @@
+import {refreshContacts, refreshMailingLists} from '@/helpers/contacts/queries';
+import {useContacts, useMailingLists} from '@/hooks/contacts/useContacts';
+import {useAccount} from '@/hooks/useAccount';
+import {useRealtime} from '@/hooks/useRealtime';
+
+/** Keeps the device's copy of the books and mailing lists current, so that both are there offline. */
+export default function ContactsServices() {
+    const account = useAccount();
+    useContacts();
+    useMailingLists();
+
+    const ifOfBooks = ({kind}) => kind === 'address_book' && refreshContacts(account);
+    useRealtime('changed', ifOfBooks);
+    useRealtime('resources:changed', ifOfBooks);
+    useRealtime('mailing-lists:changed', () => refreshMailingLists(account));
+    useRealtime('connect', () => Promise.all([refreshContacts(account), refreshMailingLists(account)]));
+    return null;
+}
