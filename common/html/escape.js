@@ -1,7 +1,7 @@
-import {encode} from 'html-entities';
+import {escapeUTF8} from 'entities/escape';
 
 /** Makes text safe between tags and inside a quoted attribute. */
-export const escapeHtml = (text) => encode(text, {mode: 'specialChars'});
+export const escapeHtml = (text) => escapeUTF8(text ?? '');
 
 /** The tags and style sheets of cleaned HTML, where `<` and `>` stand nowhere else. */
 export const MARKUP = /<style>[^<]*|<[^>]*>/g;

@@ -1,4 +1,3 @@
-import {forDarkSurface} from './dark.js';
 import {foldQuotes} from './quotes.js';
 import {withInlineImages, withRemoteContent} from './remote.js';
 
@@ -35,12 +34,13 @@ summary::before { content: "•••"; padding: 0 9px; border-radius: 9px; back
  * @param {string} html from `cleanHtml` or `bodyHtml`
  * @param {object} options
  * @param {Record<string, string>} [options.images] `data:` addresses of inline pictures, by Content-ID
+ * @param {Function} [options.recolor] `forDarkSurface`, when `colors` are dark
  * @param {boolean} [options.fitted] whether the frame is sized to its content, and so never scrolls
  * @param {string} [options.quoteLabel] names the control that unfolds earlier mail; without it nothing is folded
  */
 export function frameDocument(html, options = {}) {
-    const {images = {}, allowRemote = false, colors = PAPER, dark = false, quoteLabel} = options;
-    const themed = dark ? forDarkSurface(html, colors.surface) : html;
+    const {images = {}, allowRemote = false, colors = PAPER, recolor, quoteLabel} = options;
+    const themed = recolor ? recolor(html, colors.surface) : html;
     let body = themed ?? html;
     if (quoteLabel) body = foldQuotes(body, quoteLabel);
     if (allowRemote) body = withRemoteContent(body);

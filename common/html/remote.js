@@ -3,7 +3,7 @@
  * first attribute, and behind an empty `data:` address in CSS. So it is harmless wherever it is put, and showing
  * the pictures needs no second cleaning.
  */
-import {decode} from 'html-entities';
+import {decodeHTMLAttribute} from 'entities/decode';
 import {MAX_FRAME_IMAGE_BYTES} from '../limits.js';
 import {MARKUP} from './escape.js';
 
@@ -20,7 +20,7 @@ export const withRemoteContent = (html) =>
 
 /** RFC 2392: a `cid:` address is a Content-ID with URL escapes. */
 const contentIdAt = (address) =>
-    decode(address).replace(/%([0-7][\da-f])/gi, (_, code) => String.fromCharCode(parseInt(code, 16)));
+    decodeHTMLAttribute(address).replace(/%([0-7][\da-f])/gi, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
 /** The Content-IDs of the parts that `html` shows as pictures. */
 export const contentIdsIn = (html) =>

@@ -2,6 +2,7 @@ import {openURL} from 'expo-linking';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {forDarkSurface} from '@/common/html/dark';
 import {frameDocument} from '@/common/html/frame';
 import {useColors} from '@/components/ui';
 import {reportFailure} from '@/helpers/notices';
@@ -20,7 +21,11 @@ export default function MessageBody({html, images, allowRemote, foldsQuotes}) {
     const {fontScale} = useWindowDimensions();
     const quoteLabel = foldsQuotes ? t('quotedText') : undefined;
     const page = useMemo(() => {
-        const look = {colors: {...colors, link: colors.primary}, dark: colors.isDark, fontSize: 16 * fontScale};
+        const look = {
+            colors: {...colors, link: colors.primary},
+            recolor: colors.isDark && forDarkSurface,
+            fontSize: 16 * fontScale,
+        };
         return frameDocument(html, {images, allowRemote, quoteLabel, fitted: true, ...look});
     }, [html, images, allowRemote, quoteLabel, colors, fontScale]);
 

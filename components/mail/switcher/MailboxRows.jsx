@@ -1,14 +1,16 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
+import ExpiredNotice from '@/components/auth/ExpiredNotice';
 import {Avatar} from '@/components/ui';
 import {useEveryMailbox} from '@/hooks/mail/useMailboxes';
-import {useAccount} from '@/hooks/useAccount';
+import {useAccount, useExpiredAccounts} from '@/hooks/useAccount';
 import {VIEW_ICONS} from '../wording';
 import {SwitcherHeading, SwitcherRow} from './SwitcherRow';
 
 export default function MailboxRows({place, onOpen, onLeave}) {
     const {t} = useTranslation('mail');
     const current = useAccount();
+    const expired = useExpiredAccounts();
     const everyMailbox = useEveryMailbox();
     // Two accounts may share a mailbox.
     const unreadByMailbox = new Map(everyMailbox.map(({mailbox}) => [mailbox.id, mailbox.unread]));
@@ -49,6 +51,13 @@ export default function MailboxRows({place, onOpen, onLeave}) {
                     unread={mailbox.unread}
                     selected={!showsAll && account === current && mailbox.id === place.mailbox.id}
                     onPress={() => onOpen({mailbox: mailbox.id}, account)}
+                />
+            ))}
+            {expired.map((account) => (
+                <ExpiredNotice
+                    key={account.id}
+                    account={account}
+                    action={{label: t('signInAgain'), onPress: addAccount}}
                 />
             ))}
         </>

@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {Parser} from 'htmlparser2';
 import {cleanHtml} from '../../../common/html/clean.js';
+import {forDarkSurface} from '../../../common/html/dark.js';
 import {frameDocument} from '../../../common/html/frame.js';
 import {textToHtml} from '../../../common/html/fromText.js';
 import {foldQuotes} from '../../../common/html/quotes.js';
@@ -13,7 +14,10 @@ import {MB} from '../../../common/units.js';
 import {remoteContent} from '../../support/remoteContent.js';
 
 const SEEDED = {seed: 21, numRuns: 400};
-const DARK = {dark: true, colors: {surface: '#1C1C1E', text: '#FFF', link: '#4AF', muted: '#999', border: '#333'}};
+const DARK = {
+    recolor: forDarkSurface,
+    colors: {surface: '#1C1C1E', text: '#FFF', link: '#4AF', muted: '#999', border: '#333'},
+};
 const REMOTE = remoteContent('https://example.org');
 
 function assertInertCss(css) {
