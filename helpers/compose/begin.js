@@ -1,11 +1,13 @@
 // The ways into compose. Each gives `{draft, files}`.
 import {conflict} from '@/common/errors';
+import {isGone} from '@/helpers/api/errors';
 import {mailingListsQuery} from '@/helpers/contacts/queries';
 import {discardFile, readBytes} from '@/helpers/files/files';
 import {decryptBytes} from '@/helpers/keys/bytes';
 import {openMessage} from '@/helpers/keys/messages';
 import {attachmentFile, loadContent} from '@/helpers/mail/content';
 import {messageQuery} from '@/helpers/mail/queries';
+import {showError} from '@/helpers/notices';
 import {answerDraft, SECURITY} from './answers';
 import {editorHtml} from './body';
 import {holdAttachment, newDraft} from './draft';
@@ -38,6 +40,17 @@ async function beginAnswer(account, kind, messageId) {
     return {draft: {...draft, attachments: (await Promise.all(carried)).flat()}, files};
 }
 
+/** One that never arrived, as when the storage was full, does not keep the text from opening. */
+async function fetchUpload(account, mailboxId, {id, name}, files) {
+    try {
+        const ciphertext = await account.api.getBytes(`/attachments/${encodeURIComponent(id)}`);
+        files.set(id, await decryptBytes(account, ciphertext, {resourceId: mailboxId}));
+    } catch (error) {
+        if (!isGone(error)) throw error;
+        showError({code: 'draft_attachment_lost', details: {name}});
+    }
+}
+
 async function fetchDraft(account, id) {
     const stored = await account.api.get(`/messages/${id}`);
     if (stored.status !== 'draft') throw conflict('already_sent');
@@ -46,17 +59,19 @@ async function fetchDraft(account, id) {
     const {message, encryption} = await openMessage(account, raw, {mailboxId, verify: false});
 
     const {signature: _signature, ...sender} = await findSender(account, mailboxId, [message.from?.address]);
-    const {draft, files, uploads} = await draftFromMessage(message, {
+    const {
+        draft,
+        files,
+        uploads: listed,
+    } = await draftFromMessage(message, {
         ...sender,
         // These are for a message whose sending was cancelled; a draft of ours says them itself.
         bcc: stored.bcc.map((address) => ({name: stored.names[address] ?? '', address})),
         security: SECURITY[encryption] ?? 'plain',
         hint: stored.protectedHint ?? '',
     });
-    for (const upload of uploads) {
-        const ciphertext = await account.api.getBytes(`/attachments/${encodeURIComponent(upload.id)}`);
-        files.set(upload.id, await decryptBytes(account, ciphertext, {resourceId: mailboxId}));
-    }
+    for (const upload of listed) await fetchUpload(account, mailboxId, upload, files);
+    const uploads = listed.filter((upload) => files.has(upload.id));
     return {
         draft: {...draft, attachments: [...draft.attachments, ...uploads]},
         files,

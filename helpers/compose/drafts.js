@@ -121,7 +121,7 @@ registerQueueHandler('draft:save', {
 registerQueueHandler('draft:delete', {
     async run(account, {id}, {signal}) {
         await account.api.delete(`/drafts/${id}`, {signal}).catch((error) => {
-            if (!isGone(error) && error.code !== 'already_sent') throw error;
+            if (!isGone(error)) throw error;
         });
         refreshMail(account);
     },

@@ -102,7 +102,10 @@ registerQueueHandler(SEND, {
         const {id, signal} = work;
         if (!mayHaveArrived(account, id)) await uploadAll(account, payload, work);
         await account.store.set(postedKey(id), true);
-        await account.api.post('/messages', {...payload.request, id, delaySeconds: delayOf(payload)}, {signal});
+        const request = {...payload.request, id, delaySeconds: delayOf(payload)};
+        await account.api.post('/messages', request, {signal}).catch((error) => {
+            if (error.code !== 'already_sent') throw error;
+        });
         account.queryClient.invalidateQueries({queryKey: correspondentsQuery(account).queryKey});
         // So that its row is in Sent before it leaves the Outbox.
         await refreshMail(account);
