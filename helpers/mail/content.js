@@ -27,14 +27,18 @@ const rawQuery = ({api}, message, onProgress) => ({
     ...NEVER_STALE,
 });
 
-function picturesAmong(parts, html) {
+/** `files` are listed below the body and `pictures` shown in it. A photo between two texts is both. */
+function sortParts(parts, html) {
     const shown = contentIdsIn(html);
-    return parts.filter((part) => shown.has(part.contentId) && part.size <= MAX_INLINE_IMAGE_BYTES);
+    return {
+        files: parts.filter(({inline}) => !inline),
+        pictures: parts.filter((part) => shown.has(part.contentId) && part.size <= MAX_INLINE_IMAGE_BYTES),
+    };
 }
 
 /** A message's content as the server read it. */
 export function servedContent(message) {
-    const {subject, bodyHtml: html, attachments: files, inlineImages, names} = message;
+    const {subject, bodyHtml: html, attachments, names} = message;
     const people = (addresses) => addresses.map((address) => ({address, name: names[address] ?? ''}));
     const [to, cc, bcc, replyTo] = [message.to, message.cc, message.bcc, message.replyTo].map(people);
     return {
@@ -44,8 +48,7 @@ export function servedContent(message) {
         cc,
         bcc,
         replyTo,
-        files,
-        pictures: picturesAmong([...inlineImages, ...files], html),
+        ...sortParts(attachments, html),
         opened: null,
     };
 }
@@ -58,8 +61,7 @@ export async function readContent(read) {
     return {
         subject,
         html,
-        files: attachments.filter(({inline}) => !inline),
-        pictures: picturesAmong(attachments, html),
+        ...sortParts(attachments, html),
     };
 }
 

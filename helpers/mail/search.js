@@ -31,8 +31,8 @@ export function matcherFor(typed) {
         (search.read === undefined || summary.read === search.read) &&
         (!search.starred || summary.starred) &&
         (!search.hasAttachment || terms.hasAttachment) &&
-        (!before || summary.listedAt < before) &&
-        (!after || summary.listedAt >= after) &&
+        (!before || summary.sentAt < before) &&
+        (!after || summary.sentAt >= after) &&
         wanted.every(([field, beginning]) => terms[field].includes(beginning));
 }
 

@@ -13,7 +13,7 @@ export function useUnsentRows(view, mailboxId) {
         () =>
             (unsent ?? [])
                 .filter((row) => view === 'outbox' || row.mailboxId === mailboxId)
-                .map((row) => ({names: {}, labelIds: [], attachmentIds: [], ...row, account, onDevice: true})),
+                .map((row) => ({names: {}, labelIds: [], ...row, account, onDevice: true})),
         [unsent, view, mailboxId, account],
     );
 }

@@ -10,8 +10,6 @@ const GUTTER = 22;
 const AVATAR = 40;
 export const TEXT_INSET = GUTTER + AVATAR + space.md;
 
-const hasAttachments = (shown) => shown.hasAttachments ?? shown.attachmentIds.length > 0;
-
 /** A row in the order in which it is best heard. */
 export function spokenRow(row, preview) {
     const shown = {...row, ...preview};
@@ -22,7 +20,7 @@ export function spokenRow(row, preview) {
         row.thread?.count > 1 && t('messageCount', {count: row.thread.count}),
         statusOf(row)?.label,
         sealOf(row)?.label,
-        hasAttachments(shown) && t('hasAttachments'),
+        shown.hasAttachments && t('hasAttachments'),
         row.starred && t('views.starred'),
         formatListDate(row.listedAt),
         shown.snippet,
@@ -77,7 +75,7 @@ export default function RowFace({row, preview, ticked}) {
                         {subjectOf(row, preview)}
                     </Text>
                     {row.answered && <Icon name="arrow-undo" size={14} color="faint" />}
-                    {hasAttachments(shown) && <Icon name="attach" size={17} color="muted" />}
+                    {shown.hasAttachments && <Icon name="attach" size={17} color="muted" />}
                     {row.starred && <Icon name="star" size={14} color={STAR_COLOR} />}
                 </View>
                 <View style={styles.line}>
