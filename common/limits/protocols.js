@@ -27,14 +27,13 @@ export const MAX_IMAP_SEARCH_DEPTH = 250;
 export const MAX_IMAP_SEARCH_KEYS = 1000;
 /** Entries in one list of an IMAP command: FETCH items, header names, flags or folder patterns. */
 export const MAX_IMAP_LIST_ITEMS = 500;
-/** Messages in one APPEND, which are stored all or none. */
+/** Messages in one APPEND. They are stored all or none, so together they may be as large as one message. */
 export const MAX_APPEND_MESSAGES = 2000;
-/** Bytes of the messages in one APPEND together: as much as the largest single message. */
-export const MAX_APPEND_BYTES = 64 * MB;
 
-/** MIME nesting that IMAP describes. A part below it is shown as one opaque attachment. */
-export const MAX_DESCRIBED_DEPTH = 50;
-/** MIME parts of one message that IMAP describes. The last one holds the rest. */
-export const MAX_DESCRIBED_PARTS = 10_000;
-/** Header text of one message and its parts that is interpreted. The rest is still stored and served. */
-export const MAX_DESCRIBED_HEADER_BYTES = 2 * MB;
+/** MIME parts that IMAP describes, counting those of attached messages. The last one holds the rest. */
+export const MAX_DESCRIBED_PARTS = 20_000;
+
+/** Indexes of open folders in one process: about three million messages. The least used are read again. */
+export const FOLDER_INDEX_MEMORY = 128 * MB;
+/** Messages, and the answers derived from them, that one process keeps for IMAP and POP3. */
+export const MAIL_CACHE_MEMORY = {content: 64 * MB, derived: 96 * MB};

@@ -1,10 +1,26 @@
 import {SMTPServer} from 'smtp-server';
-import {MAX_MESSAGE_BYTES, SMTP_IDLE_TIME} from '../../common/limits.js';
+import {MAX_MESSAGE_BYTES, MAX_RECIPIENTS, SMTP_IDLE_TIME} from '../../common/limits.js';
 import {SECOND} from '../../common/units.js';
 import {createAdmission} from './admission.js';
 import {bindPorts} from './ports.js';
+import {asRefusal, plainText} from './refusals.js';
 
 const STOP_PATIENCE = 2 * SECOND;
+const TRY_AGAIN = 451;
+
+/** Turns `work(subject, session)` into a handler. A refusal gets the reply that `replies` has for its status. */
+export function answering(ctx, replies, work) {
+    return (subject, session, done) =>
+        work(subject, session).then(
+            (result) => done(null, result),
+            (error) => {
+                const refusal = asRefusal(ctx, error);
+                done(
+                    Object.assign(new Error(plainText(refusal)), {responseCode: replies[refusal.status] ?? TRY_AGAIN}),
+                );
+            },
+        );
+}
 
 /**
  * Listens for SMTP with our certificate and limits.
@@ -20,6 +36,7 @@ export async function listenSmtp(ctx, protocol, {disabledCommands = [], ...optio
         const smtp = new SMTPServer({
             name: new URL(settings.publicUrl).hostname,
             size: MAX_MESSAGE_BYTES,
+            maxRecipients: MAX_RECIPIENTS,
             socketTimeout: SMTP_IDLE_TIME,
             closeTimeout: STOP_PATIENCE,
             greetingDelay: 0,

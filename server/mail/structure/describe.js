@@ -1,7 +1,7 @@
 import {MB} from '../../../common/units.js';
 import {buildFilter, NO_FILTER} from './grams.js';
 import {readParts} from './parts.js';
-import {rangeText, textRanges} from './text.js';
+import {textRanges} from './text.js';
 
 const VERSION = 1;
 // More text than this is rare, and is read at each search instead of holding up the arrival.
@@ -10,7 +10,7 @@ const MAX_FILTERED_BYTES = 1 * MB;
 function filterOf(raw, root) {
     const ranges = textRanges(root);
     if (ranges.reduce((sum, {start, end}) => sum + end - start, 0) > MAX_FILTERED_BYTES) return NO_FILTER;
-    return buildFilter(ranges.map((range) => rangeText(range, raw.subarray(range.start, range.end))).join('\n'));
+    return buildFilter(ranges.map(({start, end, decode}) => decode(raw.subarray(start, end), true)).join('\n'));
 }
 
 /**

@@ -1,4 +1,4 @@
-import {MAX_DESCRIBED_DEPTH, MAX_DESCRIBED_HEADER_BYTES, MAX_DESCRIBED_PARTS} from '../../../common/limits.js';
+import {MAX_DESCRIBED_PARTS, MAX_HEADER_BYTES, MAX_MIME_DEPTH} from '../../../common/limits.js';
 import {readEnvelope} from './envelope.js';
 import {fieldValue, findBody, splitFields} from './headers.js';
 import {parameterOf, readParameterized} from './parameters.js';
@@ -36,7 +36,7 @@ function describeContent(fields, defaultType) {
 class PartReader {
     #raw;
     #partsLeft = MAX_DESCRIBED_PARTS;
-    #headerBytesLeft = MAX_DESCRIBED_HEADER_BYTES;
+    #headerBytesLeft = MAX_HEADER_BYTES;
     #counted = {offset: 0, lines: 0};
 
     constructor(raw) {
@@ -79,7 +79,7 @@ class PartReader {
     #readInside(part, depth) {
         const isMultipart = part.type === 'multipart';
         if (!isMultipart && !(part.type === 'message' && part.subtype === 'rfc822')) return {};
-        if (depth > MAX_DESCRIBED_DEPTH || this.#partsLeft-- <= 0) return OPAQUE;
+        if (depth > MAX_MIME_DEPTH || this.#partsLeft-- <= 0) return OPAQUE;
         if (!isMultipart) return {message: this.read({start: part.body, end: part.end, depth, isMessage: true})};
 
         const boundary = parameterOf(part, 'boundary');

@@ -1,0 +1,56 @@
+// RFC 3501 §6.3.11, with several messages as in RFC 3502 and APPENDUID as in RFC 4315 §3.
+import {buffer} from 'node:stream/consumers';
+import {tooLarge} from '../../../common/errors.js';
+import {MAX_APPEND_MESSAGES, MAX_MESSAGE_BYTES} from '../../../common/limits.js';
+import {MB} from '../../../common/units.js';
+import {appendMessages} from '../../mail/store/append.js';
+import {storeContent} from '../../storage/content.js';
+import {checkRight} from '../../workspaces/rights.js';
+import {no} from '../failures.js';
+import {findLabels, readFlags} from '../flags.js';
+import {FolderTree, readPath} from '../folderTree.js';
+import {readDateTime} from '../syntax/dates.js';
+import {formatSet} from '../syntax/sequenceSet.js';
+
+async function readMessage(ctx, reader, folder, room) {
+    const {mask = 0, keywords = []} = reader.sees(' (') ? await readFlags(reader.space()) : {};
+    const receivedAt = reader.sees(' "') ? readDateTime(reader.space()) : ctx.clock.now();
+    const {size, chunks} = reader.space().literal();
+    if (size > room) throw tooLarge('message_too_large', `One APPEND can carry ${MAX_MESSAGE_BYTES / MB} MB.`);
+    // RFC 3502 §6.3.11: this is how a client calls the whole command off.
+    if (size === 0) throw no('CANNOT', 'A message cannot be empty.');
+    // Mail that is to be encrypted stays in memory until it is, so that its text never reaches the blob store.
+    const bytes = folder.encryptIncoming ? {raw: await buffer(chunks)} : {content: await storeContent(ctx, chunks)};
+    return {flags: mask, keywords, receivedAt, size, ...bytes};
+}
+
+export default {
+    state: 'signedIn',
+
+    async parse(reader, session) {
+        const path = await readPath(reader);
+        // Looked up now, so that a client which waits to be asked does not send its mail in vain.
+        const folder = (await FolderTree.load(session)).requireFolder(path, 'TRYCREATE');
+        checkRight(folder.level, 'write');
+
+        const messages = [];
+        let room = MAX_MESSAGE_BYTES;
+        do {
+            if (messages.length === MAX_APPEND_MESSAGES) {
+                throw no('LIMIT', `One APPEND can carry ${MAX_APPEND_MESSAGES} messages.`);
+            }
+            messages.push(await readMessage(session.ctx, reader, folder, room));
+            room -= messages.at(-1).size;
+        } while (!reader.atEnd);
+        return {folder, messages};
+    },
+
+    async run({ctx, actor, selection}, {folder, messages}) {
+        const allKeywords = messages.flatMap(({keywords}) => keywords);
+        const labelIdsOf = await findLabels(ctx, actor, folder, allKeywords, {create: true});
+        const labelled = messages.map(({keywords, ...message}) => ({...message, labelIds: labelIdsOf(keywords)}));
+        const {uidValidity, uids} = await appendMessages(ctx, actor, folder.id, labelled);
+        if (selection?.folder.id === folder.id) await selection.catchUpAfterChange();
+        return `[APPENDUID ${uidValidity} ${formatSet(uids)}] Stored.`;
+    },
+};

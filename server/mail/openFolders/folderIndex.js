@@ -1,0 +1,129 @@
+import {firstAtLeast} from './sortedLists.js';
+
+const COLUMNS = {
+    uids: Int32Array,
+    flags: Int32Array,
+    sizes: Int32Array,
+    changes: Float64Array,
+    contentIds: Float64Array,
+    receivedAt: Float64Array,
+};
+const RECORD_BYTES = 36;
+const LABELLED_BYTES = 150;
+
+/** The column without the ascending `dropped` positions, and with `added` new ones at its end. */
+function resize(column, dropped, added) {
+    const Type = column.constructor;
+    const length = column.length - dropped.length + added;
+    const fits = dropped.length === 0 && length * Type.BYTES_PER_ELEMENT <= column.buffer.byteLength;
+    if (fits) return new Type(column.buffer, 0, length);
+
+    const resized = new Type(length + (length >> 3) + 16).subarray(0, length);
+    let from = 0;
+    for (const [earlier, position] of [...dropped, column.length].entries()) {
+        if (position > from) resized.set(column.subarray(from, position), from - earlier);
+        from = position + 1;
+    }
+    return resized;
+}
+
+/**
+ * A folder as of one change: a typed array for each of COLUMNS, in UID order. A message's place in them is its
+ * position. An index never gains or loses a message, so a command can work on one while the folder moves on;
+ * only flags and labels may run ahead, since a later index shares its memory.
+ */
+export class FolderIndex {
+    change = 0;
+    uidNext = 1;
+    /** The names of each labelled message's labels, by UID. */
+    labels = new Map();
+    /** Every label name that has been seen here. */
+    labelNames = new Set();
+
+    constructor(id) {
+        this.id = id;
+        for (const [name, Type] of Object.entries(COLUMNS)) this[name] = new Type(0);
+    }
+
+    get count() {
+        return this.uids.length;
+    }
+
+    get bytesHeld() {
+        return (this.uids.buffer.byteLength / 4) * RECORD_BYTES + this.labels.size * LABELLED_BYTES;
+    }
+
+    /** -1 if there is no such message. */
+    positionOf(uid) {
+        const position = firstAtLeast(this.uids, uid);
+        return this.uids[position] === uid ? position : -1;
+    }
+
+    /** The positions of those of the ascending `uids` that are here. */
+    positionsOf(uids) {
+        const positions = new Int32Array(uids.length);
+        let count = 0;
+        for (let at = 0, position = -1; at < uids.length; at++) {
+            position = this.uids[position + 1] === uids[at] ? position + 1 : this.positionOf(uids[at]);
+            if (position >= 0) positions[count++] = position;
+        }
+        return positions.subarray(0, count);
+    }
+
+    /** The positions of the messages that arrived or changed after `change`. */
+    changedSince(change) {
+        const {changes} = this;
+        const positions = [];
+        for (let at = 0; at < changes.length; at++) if (changes[at] > change) positions.push(at);
+        return new Int32Array(positions);
+    }
+
+    #copy(fields) {
+        return Object.assign(new FolderIndex(this.id), this, fields);
+    }
+
+    /**
+     * The next index. Only the newest index of a folder may be advanced.
+     * @param {Buffer} delta.records the new and changed messages in UID order, as big-endian COLUMNS
+     * @param {Record<number, string[]>} delta.labels the label names of those that have any
+     */
+    advance({change, uidNext, records, labels, removedUids}) {
+        const dropped = this.positionsOf(new Int32Array(removedUids).sort());
+        let added = 0;
+        for (let at = 0; at < records.length; at += RECORD_BYTES) if (records.readInt32BE(at) >= this.uidNext) added++;
+
+        const next = this.#copy({change, uidNext});
+        for (const name of Object.keys(COLUMNS)) next[name] = resize(this[name], dropped, added);
+        for (const uid of removedUids) next.labels.delete(uid);
+
+        // From the last to the first, so that the new UIDs are in place before any other is looked up.
+        for (let at = records.length - RECORD_BYTES, end = next.count; at >= 0; at -= RECORD_BYTES) {
+            const uid = records.readInt32BE(at);
+            next.#put(uid >= this.uidNext ? --end : next.positionOf(uid), records, at, labels[uid]);
+        }
+        return next;
+    }
+
+    #put(position, records, at, labelNames) {
+        const uid = (this.uids[position] = records.readInt32BE(at));
+        this.flags[position] = records.readInt32BE(at + 4);
+        this.sizes[position] = records.readInt32BE(at + 8);
+        this.changes[position] = records.readDoubleBE(at + 12);
+        this.contentIds[position] = records.readDoubleBE(at + 20);
+        this.receivedAt[position] = records.readDoubleBE(at + 28);
+        if (labelNames) this.labels.set(uid, labelNames);
+        else this.labels.delete(uid);
+        labelNames?.forEach((name) => this.labelNames.add(name));
+    }
+
+    /** As `advance`, where the next change is known to have done nothing but this to these messages. */
+    advanceFlags(uids, {add = 0, remove = 0}) {
+        const next = this.#copy({change: this.change + 1});
+        for (const uid of uids) {
+            const position = next.positionOf(uid);
+            next.flags[position] = (next.flags[position] & ~remove) | add;
+            next.changes[position] = next.change;
+        }
+        return next;
+    }
+}

@@ -1,0 +1,107 @@
+// The indexes of open folders, shared by all connections of a process. None is used before the folder's change
+// counter has been read, so they are right whichever process made a change, and whether or not we heard of it.
+import {LRUCache} from 'lru-cache';
+import sql from 'sql-template-tag';
+import {notFound} from '../../../common/errors.js';
+import {FOLDER_INDEX_MEMORY} from '../../../common/limits.js';
+import {KB} from '../../../common/units.js';
+import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
+import {changeFlags} from '../store/flags.js';
+import {FolderIndex} from './folderIndex.js';
+
+const OVERHEAD_BYTES = 2 * KB;
+
+const createIndexes = () => ({
+    newest: new LRUCache({
+        maxSize: FOLDER_INDEX_MEMORY,
+        sizeCalculation: (index) => Math.min(index.bytesHeld + OVERHEAD_BYTES, FOLDER_INDEX_MEMORY),
+    }),
+    loading: new Map(),
+});
+
+// One statement, so that all of it is as of the same change.
+function readDelta(ctx, {id, change, uidNext}) {
+    return ctx.db.row(sql`
+        select c.change, c.forgotten_change, f.uid_next, touched.*,
+            to_json(array(
+                select unnest(item_keys)::integer from tombstones
+                where ${uidNext}::integer > 1 and collection_id = c.id and change > ${change}
+            )) as removed_uids
+        from collections c join mail_folders f using (id),
+        lateral (
+            select
+                coalesce(string_agg(
+                    int4send(uid) || int4send(flags) || int4send(size) || float8send(m.change)
+                        || float8send(content_id) || float8send(round(date_part('epoch', received_at) * 1000)),
+                    '' order by uid), '') as records,
+                coalesce(
+                    json_object_agg(uid, array(select name from labels where id = any(label_ids)))
+                        filter (where label_ids <> '{}'),
+                    '{}') as labels
+            from (
+                select * from messages where folder_id = c.id and uid >= ${uidNext}
+                union all
+                select known.*
+                from (
+                    select distinct unnest(uids) as uid from flag_changes
+                    where ${uidNext}::integer > 1 and folder_id = c.id and change > ${change}
+                ) flagged,
+                lateral (select * from messages where folder_id = c.id and uid = flagged.uid offset 0) known
+                where flagged.uid < ${uidNext}
+            ) m
+        ) touched
+        where c.id = ${id}`);
+}
+
+async function loadNext(ctx, index) {
+    const delta = await readDelta(ctx, index);
+    if (!delta) throw notFound();
+    if (index.change > 0 && index.change < delta.forgottenChange) return loadNext(ctx, new FolderIndex(index.id));
+    return index.advance(delta);
+}
+
+/** The folder's index as of `change` or later. The caller has just checked the right and read the counter. */
+export async function indexAsOf(ctx, folderId, change) {
+    const {newest, loading} = ctx.once(createIndexes);
+    let index = newest.get(folderId);
+    while (!index || index.change < change) {
+        if (!loading.has(folderId)) {
+            const load = loadNext(ctx, newest.get(folderId) ?? new FolderIndex(folderId)).then((next) => {
+                newest.set(folderId, next);
+                return next;
+            });
+            loading.set(
+                folderId,
+                load.finally(() => loading.delete(folderId)),
+            );
+        }
+        index = await loading.get(folderId);
+    }
+    return index;
+}
+
+/** @returns {Promise<{index: FolderIndex, right: string}>} the folder as it is now, if the actor may read it */
+export async function readFolder(ctx, actor, folderId) {
+    const {change, level} = await ctx.db.row(sql`
+        select c.change, ${rightLevelSql(actor, sql`c.resource_id`)} as level
+        from (select) always left join collections c on c.id = ${folderId}`);
+    return {right: checkRight(level, 'read'), index: await indexAsOf(ctx, folderId, change)};
+}
+
+/**
+ * As `changeFlags`, for an open folder.
+ * @returns {Promise<{index: FolderIndex, changed: Int32Array}>} the folder afterwards, and the positions that differ
+ */
+export async function storeFlags(ctx, actor, folderId, uids, edit) {
+    const done = await changeFlags(ctx, actor, folderId, Array.from(uids), edit);
+
+    // If this was the very next change, there is no need to read it back.
+    const {newest, loading} = ctx.once(createIndexes);
+    const before = loading.has(folderId) ? null : newest.get(folderId);
+    const editsLabels = edit.setLabelIds || edit.addLabelIds?.length || edit.removeLabelIds?.length;
+    if (done.uids.length > 0 && !editsLabels && before?.change === done.change - 1) {
+        newest.set(folderId, before.advanceFlags(done.uids, edit));
+    }
+    const index = await indexAsOf(ctx, folderId, done.change);
+    return {index, changed: index.positionsOf(done.uids)};
+}

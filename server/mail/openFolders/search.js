@@ -1,0 +1,123 @@
+// Searches one folder as IMAP does. A query is a tree of `{kind, ...}` nodes: see FILTERS.
+// Each node narrows an ascending Int32Array of positions, so a costly test runs only on what the cheap ones left.
+import {writtenDay} from '../structure/days.js';
+import {hashGrams, mayContain} from '../structure/grams.js';
+import {fieldValue, splitFields} from '../structure/headers.js';
+import {foldText, headerText, textRanges} from '../structure/text.js';
+import {isAmong, keep, without} from './sortedLists.js';
+import {takeTurns} from './turns.js';
+import {chunksOf, CONTENT, headerView, readBatches, STRUCTURE} from './views.js';
+
+const COSTS = {header: 1, sent: 1, and: 2, or: 2, not: 2, body: 3, text: 3};
+
+const GRAMS = {key: 'grams', columns: 'grams', derive: (grams) => grams.toString('latin1')};
+const HEADER_TEXT = headerView('header text', headerText);
+
+/** The folded values of the fields of one name, each after a line feed; so it is empty only if there is none. */
+const fieldText = (name) =>
+    headerView(`text of ${name}`, (header) => {
+        const fields = splitFields(header).filter((field) => field.name === name);
+        return ['', ...fields.map((field) => headerText(fieldValue(field)))].join('\n');
+    });
+
+/** Those that pass `first`, and of the others those that pass `second`. */
+async function either(positions, first, second) {
+    const others = without(positions, await first(positions));
+    return without(positions, without(others, await second(others)));
+}
+
+async function keepByView({ctx, index, isAbandoned}, positions, view, test) {
+    const kept = [];
+    for await (const batch of readBatches(ctx, index, positions, [view])) {
+        const [values] = batch.values;
+        for (let at = 0; at < values.length; at++) {
+            if (values[at] !== undefined && test(values[at], batch.positions[at])) kept.push(batch.positions[at]);
+        }
+        if (isAbandoned()) break;
+    }
+    return new Int32Array(kept);
+}
+
+async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
+    for (const {start, end, decode, isHeader} of textRanges(JSON.parse(structure))) {
+        if (isHeader && !withHeaders) continue;
+        let text = '';
+        let left = end - start;
+        for await (const chunk of chunksOf(ctx, content, start, end)) {
+            left -= chunk.length;
+            text = text.slice(-wanted.length) + decode(chunk, left === 0);
+            if (text.includes(wanted)) return true;
+        }
+    }
+    return false;
+}
+
+async function keepByBody(search, positions, wanted, withHeaders) {
+    if (wanted === '') return positions;
+    const hashes = hashGrams(wanted);
+    const candidates = await keepByView(search, positions, GRAMS, (filter) => mayContain(filter, hashes));
+
+    const kept = [];
+    for await (const batch of readBatches(search.ctx, search.index, candidates, [CONTENT, STRUCTURE])) {
+        for (const [at, position] of batch.positions.entries()) {
+            const [content, structure] = batch.values.map((values) => values[at]);
+            const message = content && structure && {content, structure};
+            if (message && (await bodyContains(search.ctx, message, wanted, withHeaders))) kept.push(position);
+        }
+        if (search.isAbandoned()) break;
+    }
+    return new Int32Array(kept);
+}
+
+const within = (value, {from = -Infinity, below = Infinity}) => value >= from && value < below;
+
+const FILTERS = {
+    async and(search, positions, {queries}) {
+        let kept = positions;
+        for (const query of queries.toSorted((a, b) => (COSTS[a.kind] ?? 0) - (COSTS[b.kind] ?? 0))) {
+            kept = await filter(search, kept, query);
+        }
+        return kept;
+    },
+    or: (search, positions, {queries}) =>
+        either(positions, ...queries.map((query) => (some) => filter(search, some, query))),
+    not: async (search, positions, {query}) => without(positions, await filter(search, positions, query)),
+    uids: ({index}, positions, {list}) => keep(positions, isAmong(index.positionsOf(list()))),
+
+    flag: ({index: {flags}}, positions, {bit, isSet}) => keep(positions, (at) => ((flags[at] & bit) !== 0) === isSet),
+    label: ({index}, positions, {matches}) => keep(positions, (at) => index.labels.get(index.uids[at])?.some(matches)),
+    change: ({index}, positions, range) => keep(positions, (at) => within(index.changes[at], range)),
+    size: ({index}, positions, range) => keep(positions, (at) => within(index.sizes[at], range)),
+    received: ({index}, positions, range) => keep(positions, (at) => within(index.receivedAt[at], range)),
+    sent: (search, positions, range) =>
+        keepByView(search, positions, fieldText('date'), (value, at) =>
+            within(writtenDay(value) ?? search.index.receivedAt[at], range),
+        ),
+
+    header(search, positions, {name, text}) {
+        const wanted = foldText(text) || '\n';
+        return keepByView(search, positions, fieldText(name.toLowerCase()), (value) => value.includes(wanted));
+    },
+    body: (search, positions, {text}) => keepByBody(search, positions, foldText(text), false),
+    text(search, positions, {text}) {
+        const wanted = foldText(text);
+        return either(
+            positions,
+            (some) => keepByView(search, some, HEADER_TEXT, (header) => header.includes(wanted)),
+            (some) => keepByBody(search, some, wanted, true),
+        );
+    },
+};
+
+async function filter(search, positions, query) {
+    await search.letOthersIn();
+    return FILTERS[query.kind](search, positions, query);
+}
+
+/**
+ * The positions that match, out of those given.
+ * @param {() => boolean} options.isAbandoned ends a long search early, once nobody waits for its answer
+ */
+export function searchFolder(ctx, index, {positions, query, isAbandoned}) {
+    return filter({ctx, index, isAbandoned, letOthersIn: takeTurns()}, positions, query);
+}
