@@ -1,4 +1,5 @@
 import {useLocalSearchParams} from 'expo-router';
+import {useMemo} from 'react';
 import {SYSTEM_FOLDERS, VIEWS} from '@/common/mail/schemas';
 import {findFolder} from '@/helpers/mail/folders';
 import {useLabels} from '@/hooks/labels/useLabels';
@@ -21,7 +22,12 @@ export function usePlace(mailboxes) {
     const exists = NAMED.includes(params.folder) || folders.length === 0 || findFolder(folders, params.folder);
     const key = label ? 'all' : (exists && params.folder) || 'inbox';
     const view = label ? 'label' : NAMED.includes(key) ? key : 'folder';
+    const address = useMemo(
+        () => ({mailbox: params.mailbox, folder: params.folder, label: params.label}),
+        [params.mailbox, params.folder, params.label],
+    );
     return {
+        params: address,
         id: `${mailbox.id} ${label?.id ?? key}`,
         mailbox,
         folders,

@@ -10,9 +10,10 @@ import {useSwipeSetting} from '@/hooks/mail/usePreferences';
 import {useRows} from '@/hooks/mail/useRows';
 import {useSelection} from '@/hooks/mail/useSelection';
 import {useAccount} from '@/hooks/useAccount';
+import {useAndroidBack} from '@/hooks/useAndroidBack';
 import {useDebounced} from '@/hooks/useDebounced';
 import {useShortcuts} from '@/hooks/useShortcuts';
-import {compose} from '../navigation';
+import {compose, goToList} from '../navigation';
 import {browsingHeader, selectingHeader} from './headers';
 import ListNotices from './ListNotices';
 import {ListEnd, NoRows} from './ListStates';
@@ -43,10 +44,10 @@ export default function MessageList({place, openId, onOpenDrawer}) {
             if (row.status === 'draft' && canWrite) return compose(row.account, {draft: row.id});
             if (row.onDevice) return openOutboxRow(row.account, row);
             const owner = {account: row.account === account ? undefined : row.account.id};
-            if (wide) router.setParams({message: row.id, ...owner});
+            if (wide) router.navigate({pathname: '/mail', params: {...place.params, message: row.id, ...owner}});
             else router.navigate({pathname: '/message/[id]', params: {id: row.id, ...owner}});
         },
-        [account, wide, canWrite],
+        [account, wide, canWrite, place.params],
     );
     const write = () => compose(account, {mailbox: place.mailbox.id});
 
@@ -65,6 +66,9 @@ export default function MessageList({place, openId, onOpenDrawer}) {
     ]);
 
     const {ids: tickedIds, toggle} = selection;
+    const toInbox = place.view !== 'inbox' && (() => goToList(account, {mailbox: place.mailbox.id}));
+    useAndroidBack(tickedIds ? selection.end : search.text ? () => setSearch({...search, text: ''}) : toInbox);
+
     const renderItem = useCallback(
         ({item}) => (
             <MessageRow
