@@ -19,7 +19,7 @@ function createMetrics(ctx) {
         idle: pool.idleCount,
         waiting: pool.waitingCount,
     }));
-    gauge('mail_recipients', 'Recipients of mail that has not left, across all processes', 'state', () =>
+    gauge('queued_messages', 'Messages that have not left, across all processes', 'state', () =>
         ctx.callHooks('countWaitingMail', ctx).then(
             (counts) => Object.assign({}, ...counts),
             () => ({}),
