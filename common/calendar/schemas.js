@@ -127,6 +127,10 @@ export const eventWithDelivery = event.extend({
     undelivered: z.array(z.object({email: z.string(), reason: z.string()})),
 });
 
+export const comingReminder = event
+    .pick({id: true, title: true, location: true, allDay: true, start: true, end: true, recurrenceId: true})
+    .extend({dueAt: z.string()});
+
 // In a query string, the plus of an offset that was not escaped arrives as a space.
 const edge = z
     .string()

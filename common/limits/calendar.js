@@ -38,3 +38,5 @@ export const MAX_INVITATIONS_PER_MAIL = 10;
 export const MAX_EVENT_FILTER_TESTS = 100;
 /** Occurrences behind one answer about free and busy time: two years of a very full calendar. */
 export const MAX_BUSY_PERIODS = 100_000;
+/** Reminders of one account that a phone schedules ahead. iOS keeps the 64 soonest of an app. */
+export const SCHEDULED_REMINDERS = 50;

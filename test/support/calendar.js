@@ -1,5 +1,10 @@
+import assert from 'node:assert/strict';
 import {ALL_TIME, eachOccurrence, spellStart} from '../../common/calendar/occurrences.js';
 import {parseSeries} from '../../common/calendar/series.js';
+import {buildMessage} from '../../common/mime/build.js';
+import {partText} from '../../common/mime/decode.js';
+import {leavesOf} from '../../common/mime/parts.js';
+import {readMessage} from '../../common/mime/read.js';
 
 export const vevent = (...lines) => ['BEGIN:VEVENT', ...lines.flat(), 'END:VEVENT'];
 
@@ -51,3 +56,26 @@ export async function listEvents({api}, query = {}) {
 
 export const importFile = ({api}, calendar, bytes) =>
     api.upload(`/calendars/${calendar.id}/import`, {name: 'events.ics', mime: 'text/calendar', bytes});
+
+/** Takes the next mail to an outside address, and returns its sender, subject, method and iCalendar lines. */
+export async function takeMeetingMail(server, address) {
+    const {from, subject, root} = await readMessage((await server.relay.takeMailTo(address)).raw);
+    const part = leavesOf(root).find(({mime}) => mime === 'text/calendar');
+    return {from: from.address, subject, method: part.parameters.method, lines: unfolded(await partText(part))};
+}
+
+/** Delivers an iMIP message from outside. */
+export function receiveMeetingMail(server, {from, to, method, headers}, ...events) {
+    const calendar = {method, text: ics(`METHOD:${method}`, ...events)};
+    const fields = {from, to: [to], subject: `Meeting ${method}`, text: 'See the calendar part.', headers, calendar};
+    const raw = buildMessage({...fields, date: new Date(), messageId: `${crypto.randomUUID()}@outside.example`});
+    return server.receive({from, to: [to], raw: Buffer.from(raw)});
+}
+
+export function assertHasLines(lines, ...expected) {
+    assert.deepEqual(
+        expected.filter((line) => !lines.includes(line)),
+        [],
+        lines.join('\n'),
+    );
+}

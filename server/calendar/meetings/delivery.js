@@ -1,0 +1,55 @@
+import {randomUUID} from 'node:crypto';
+import sql from 'sql-template-tag';
+import {countRecipients} from '../../mail/sending/dailyLimit.js';
+import {nextAttemptAt, sendThroughRelay} from '../../mail/sending/relay.js';
+import {wakeWork} from '../../storage/timedWork.js';
+import {sendDue} from '../dueMail.js';
+import {noticeAsMail} from './notices.js';
+
+export const MEETING_MAIL = 'meeting mail';
+
+/** Notes on each participant what they have yet to be told, in the transaction that changes the event. */
+export async function noteUnsent(ctx, actor, eventId, letters) {
+    for (const {sender, address, organizes, notices} of letters) {
+        const from = {name: sender.name, address};
+        const lists = new Set([...notices.values()].filter((list) => list.length > 0));
+        for (const list of lists) {
+            const recipients = [...notices.keys()].filter((recipient) => notices.get(recipient) === list);
+            const unsent = list.map((notice) => ({...notice, id: randomUUID(), from, date: ctx.clock.now()}));
+            await countRecipients(ctx, actor.id, recipients.length * list.length);
+            await ctx.db.run(sql`
+                insert into meeting_participants as p (event_id, sender_id, role, unsent, send_at, address)
+                select ${eventId}, ${sender.id}, ${organizes ? 'attendee' : 'organizer'}, ${JSON.stringify(unsent)},
+                    ${ctx.clock.now()}, unnest(${recipients}::text[])
+                on conflict (event_id, sender_id, address) do update set
+                    unsent = p.unsent || excluded.unsent, role = excluded.role, failure = null,
+                    send_at = coalesce(p.send_at, excluded.send_at)`);
+            wakeWork(ctx, MEETING_MAIL);
+        }
+    }
+}
+
+async function sendOldest(ctx, {id, address, attempts, unsent: [notice]}) {
+    const raw = noticeAsMail({...notice, id: `${notice.id}.${id}`}, address);
+    const [{sent, reason}] = await sendThroughRelay(ctx, {from: notice.from.address, to: [address], raw});
+    const retryAt = !sent && nextAttemptAt(ctx, attempts);
+    const outcome = retryAt
+        ? sql`send_at = ${retryAt}`
+        : sql`unsent = unsent - 0, attempts = 0, failure = ${sent ? null : reason},
+              send_at = case when jsonb_array_length(unsent) > 1 then ${ctx.clock.now()}::timestamptz end`;
+    await ctx.db.run(
+        sql`update meeting_participants set ${outcome} where id = ${id} and unsent->0->>'id' = ${notice.id}`,
+    );
+}
+
+export async function sendMeetingMail(ctx) {
+    await sendDue(ctx, sql`meeting_participants`, sendOldest);
+    await ctx.db.run(sql`delete from meeting_participants where event_id is null and send_at is null`);
+}
+
+/** Those whom the latest mail about the event did not reach. */
+export function undeliveredOf(ctx, eventId) {
+    return ctx.db.rows(sql`
+        select address as email, failure as reason from meeting_participants
+        where event_id = ${eventId} and failure is not null order by address`);
+}

@@ -1,0 +1,56 @@
+// A notice is what someone is to be told of a meeting: `{news, text}`, where `text` is an iTIP message (RFC 5546).
+import {newCalendar} from '../../../common/calendar/component.js';
+import {ownOccurrence} from '../../../common/calendar/occurrences.js';
+import {parseSeries} from '../../../common/calendar/series.js';
+import {buildMessage} from '../../../common/mime/build.js';
+import {splitAddress} from '../../../common/addresses.js';
+import {describeOccurrence, describeTime, titleOf} from '../wording.js';
+import {stampOf} from './versions.js';
+
+/** The SEQUENCE that attendees last got with the whole series, where ours has risen since. */
+export const INVITED_SEQUENCE = 'X-LETTERLOCK-INVITED-SEQUENCE';
+/** On an ATTENDEE, the DTSTAMP of the reply that gave their answer. */
+export const REPLY_STAMP = 'x-letterlock-reply-stamp';
+
+const OWN_PARAMS = ['schedule-agent', 'schedule-status', 'schedule-force-send', REPLY_STAMP];
+
+const NEWS = {
+    invitation: {method: 'REQUEST', subject: 'Invitation', deed: 'invites you to this event'},
+    update: {method: 'REQUEST', subject: 'Updated invitation', deed: 'has changed this event'},
+    cancellation: {method: 'CANCEL', subject: 'Cancelled', deed: 'has cancelled this event'},
+    accepted: {method: 'REPLY', subject: 'Accepted', deed: 'has accepted this invitation'},
+    declined: {method: 'REPLY', subject: 'Declined', deed: 'has declined this invitation'},
+    tentative: {method: 'REPLY', subject: 'Tentative', deed: 'may attend this event'},
+};
+
+function withoutOwnParams(line) {
+    const own = OWN_PARAMS.filter((name) => line.params[name]);
+    return own.length > 0 ? line.withParams(Object.fromEntries(own.map((name) => [name, null]))) : line;
+}
+
+/** @param {Component[]} components copies of those of the series that the notice is about */
+export function makeNotice(news, series, components, now) {
+    for (const component of components) {
+        component.children = component.children.filter(({name}) => name !== 'VALARM');
+        component.remove(INVITED_SEQUENCE).set('DTSTAMP', stampOf(now));
+        component.update('ATTENDEE', withoutOwnParams).update('ORGANIZER', withoutOwnParams);
+    }
+    const calendar = newCalendar([...series.calendar.childrenNamed('VTIMEZONE'), ...components]);
+    return {news, text: calendar.add('METHOD', NEWS[news].method).toString()};
+}
+
+/** A waiting notice as iMIP mail (RFC 6047). The same notice always gives the same bytes. */
+export function noticeAsMail({id, news, text, from, date}, to) {
+    const {method, subject, deed} = NEWS[news];
+    const series = parseSeries(text);
+    const occurrence = ownOccurrence(series.instances[0]);
+    return buildMessage({
+        from,
+        to: [to],
+        date: new Date(date),
+        messageId: `${id}@${splitAddress(from.address).domain}`,
+        subject: `${subject}: ${titleOf(occurrence)}, ${describeTime(occurrence)}`,
+        text: `${from.name || from.address} ${deed}${series.repeat ? ', which repeats' : ''}.\n\n${describeOccurrence(occurrence)}\n`,
+        calendar: {method, text},
+    });
+}

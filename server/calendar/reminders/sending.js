@@ -1,0 +1,57 @@
+import sql from 'sql-template-tag';
+import {parseSeries} from '../../../common/calendar/series.js';
+import {nextAttemptAt} from '../../mail/sending/relay.js';
+import {sendServiceMail} from '../../mail/sending/serviceMail.js';
+import {collectionIdOf, findObject} from '../../objects/reading.js';
+import {lockCollection} from '../../objects/writing.js';
+import {transact} from '../../storage/database.js';
+import {sendDue} from '../dueMail.js';
+import {localZoneOf} from '../timeline.js';
+import {describeOccurrence, describeTime, titleOf} from '../wording.js';
+import {occurrenceStarting, planReminders} from './planning.js';
+import {readersOf, remindedAmong} from './recipients.js';
+
+/** Plans the reminder after this one, and returns the event as it now stands, or null if it is gone. */
+function planFollowing(ctx, {eventId, userId, dueAt}) {
+    return transact(ctx, async (ctx) => {
+        const calendar = {id: await collectionIdOf(ctx, eventId)};
+        if (!calendar.id) return null;
+        await lockCollection(ctx, calendar);
+        const object = await findObject(ctx, calendar, {id: eventId});
+        if (!object) return null;
+        const series = parseSeries(object.text);
+        await planReminders(ctx, calendar, [{id: eventId, series, userId}], {notBefore: dueAt});
+        return {calendar, series, localZone: await localZoneOf(ctx, calendar)};
+    });
+}
+
+async function mailReminder(ctx, row, {calendar, series, localZone}) {
+    const occurrence = occurrenceStarting(series, row.start);
+    if (!occurrence?.instance.reminder || row.endsAt <= ctx.clock.now()) return [];
+    const mail = {
+        subject: `Reminder: ${titleOf(occurrence)}, ${describeTime(occurrence, localZone)}`,
+        text: describeOccurrence(occurrence, localZone),
+        date: row.firstTriedAt,
+    };
+    const recipients = remindedAmong(await readersOf(ctx, calendar), occurrence, row.userId);
+    const key = `reminder ${row.eventId} ${row.start} ${Number(row.firstTriedAt)}`;
+    return Promise.all(recipients.map(({address}) => sendServiceMail(ctx, {...mail, to: address, key})));
+}
+
+async function remind(ctx, claimed) {
+    const event = await planFollowing(ctx, claimed);
+    const thisRow = sql`event_id = ${claimed.eventId} and start = ${claimed.start}`;
+    const row = await ctx.db.row(sql`
+        update reminded_occurrences set first_tried_at = coalesce(first_tried_at, ${ctx.clock.now()})
+        where ${thisRow} returning *`);
+    if (!event || !row) return;
+
+    const results = await mailReminder(ctx, row, event);
+    await ctx.db.run(sql`
+        update reminded_occurrences set
+            send_at = ${results.every(({sent}) => sent) ? null : nextAttemptAt(ctx, row.attempts)},
+            sent_at = coalesce(sent_at, ${results.some(({sent}) => sent) ? ctx.clock.now() : null})
+        where ${thisRow}`);
+}
+
+export const sendReminders = (ctx) => sendDue(ctx, sql`reminded_occurrences`, remind);

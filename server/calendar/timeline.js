@@ -1,0 +1,61 @@
+// Which of a calendar's objects can lie in a range, and what they say. Both are kept in memory beside the
+// object store's entries, so they are as current as the calendar's change counter.
+import {LRUCache} from 'lru-cache';
+import sql from 'sql-template-tag';
+import {spanOf} from '../../common/calendar/occurrences.js';
+import {parseSeries} from '../../common/calendar/series.js';
+import {namedZone} from '../../common/calendar/zones.js';
+import {KB, MB} from '../../common/units.js';
+import {listEntries, readObjectsInBatches} from '../objects/reading.js';
+import {createPace} from './pace.js';
+
+const createSeriesCache = () => new LRUCache({maxSize: 64 * MB, sizeCalculation: ({size}) => 4 * size + 4 * KB});
+
+/** The zone in which the calendar's all-day events and floating times take place. */
+export async function localZoneOf(ctx, calendar) {
+    return namedZone((await ctx.db.value(sql`select time_zone from calendars where id = ${calendar.id}`)) ?? 'UTC');
+}
+
+/**
+ * What is stored beside an object, so that a month's view reads only those that can be in it.
+ * To-dos and journals have no span, and count as being in any range.
+ */
+export const factsOf = (series) => ({
+    kind: series.kind,
+    once: !series.recurs,
+    ...(series.kind === 'VEVENT' && spanOf(series)),
+});
+
+/** The entries of a kind that may have an occurrence in the range. */
+export async function entriesNear(ctx, calendar, {kind = 'VEVENT', from = -Infinity, to = Infinity}) {
+    const entries = await listEntries(ctx, calendar);
+    return entries.filter(({facts}) => !(facts.from >= to || facts.to <= from) && facts.kind === kind);
+}
+
+/**
+ * Calls `visit` with each entry and its `series`, in no order, and lets other requests run in between.
+ * Entries that were deleted meanwhile are left out.
+ */
+export async function forEachEvent(ctx, calendar, entries, visit) {
+    const cache = ctx.once(createSeriesCache);
+    const pace = createPace();
+    const unread = [];
+    for (const entry of entries) {
+        const known = cache.get(entry.id);
+        if (known?.change === entry.change && known.collectionId === entry.collectionId) visit(known);
+        else unread.push(entry);
+        if (pace.isDue()) await pace.rest();
+    }
+    for await (const objects of readObjectsInBatches(ctx, calendar, unread)) {
+        for (const {text, ...entry} of objects) {
+            const event = {...entry, series: parseSeries(text)};
+            cache.set(entry.id, event);
+            visit(event);
+            if (pace.isDue()) await pace.rest();
+        }
+    }
+}
+
+export async function forEachEventNear(ctx, calendar, range, visit) {
+    await forEachEvent(ctx, calendar, await entriesNear(ctx, calendar, range), visit);
+}

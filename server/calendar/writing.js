@@ -1,0 +1,92 @@
+// The way into a calendar for one event, from the API, CalDAV and mail alike. Call these inside `transact`;
+// the caller has checked the right.
+import {parseSeries, readSeries} from '../../common/calendar/series.js';
+import {tooLarge} from '../../common/errors.js';
+import {MAX_EVENT_BYTES} from '../../common/limits.js';
+import {MB} from '../../common/units.js';
+import {findObject} from '../objects/reading.js';
+import {lockCollection, moveObject, putObject, removeObject} from '../objects/writing.js';
+import {noteUnsent} from './meetings/delivery.js';
+import {scheduleChange} from './meetings/scheduling.js';
+import {hasReminder, planReminders} from './reminders/planning.js';
+import {factsOf} from './timeline.js';
+
+export function checkEventSize(text) {
+    if (Buffer.byteLength(text) > MAX_EVENT_BYTES) {
+        throw tooLarge('event_too_large', `An event can take up at most ${MAX_EVENT_BYTES / MB} MB.`);
+    }
+}
+
+/** Plans the reminders of events that were just stored, given as `{object, previous, series}`. */
+export function remindOf(ctx, userId, calendar, stored, options) {
+    const reminding = stored.filter(({series, previous}) => hasReminder(series) || /VALARM/i.test(previous?.text));
+    return planReminders(
+        ctx,
+        calendar,
+        reminding.map(({object, series}) => ({id: object.id, series, userId})),
+        options,
+    );
+}
+
+/** RFC 6638 §3.2.10: like the ETag, but an answer that arrives does not change it. */
+export const scheduleTagOf = ({facts, etag}) => facts.scheduleTag ?? etag;
+
+/** Stores an event and tells nobody. `id`, `name` and `precondition` are as `putObject` takes them. */
+export async function storeEvent(
+    ctx,
+    userId,
+    calendar,
+    {series, text = String(series.calendar), scheduleTag, ...options},
+) {
+    checkEventSize(text);
+    const facts = {...factsOf(series), scheduleTag};
+    const stored = await putObject(ctx, calendar, {...options, uid: series.uid, text, facts});
+    if (stored.object !== stored.previous) await remindOf(ctx, userId, calendar, [{...stored, series}]);
+    return stored;
+}
+
+/**
+ * Stores a user's version of an event, and tells those whom the change concerns.
+ * `splitFrom` is the id of the event whose later occurrences a new one takes over.
+ */
+export async function saveEvent(ctx, actor, calendar, {series, text, name, splitFrom, ...options}) {
+    await lockCollection(ctx, calendar);
+    const previous = await findObject(ctx, calendar, name ? {name} : {uid: series.uid});
+    const before = previous && parseSeries(previous.text);
+    if (!before?.organizer && !series.organizer)
+        return storeEvent(ctx, actor.id, calendar, {...options, series, text, name});
+
+    const given = String(series.calendar);
+    const letters = await scheduleChange(ctx, actor, calendar, {
+        eventId: previous?.id ?? splitFrom,
+        before,
+        after: series,
+    });
+    const event = given === String(series.calendar) ? {series, text} : {series: readSeries(series.calendar)};
+    const stored = await storeEvent(ctx, actor.id, calendar, {...options, ...event, name});
+    await noteUnsent(ctx, actor, stored.object.id, letters);
+    return stored;
+}
+
+/** Deletes the event with this `id` or `name`. An organiser thereby cancels it; an attendee declines, if `replies`. */
+export async function removeEvent(ctx, actor, calendar, {replies = true, precondition, ...key}) {
+    await lockCollection(ctx, calendar);
+    const object = await findObject(ctx, calendar, key);
+    if (object) {
+        const change = {eventId: object.id, before: parseSeries(object.text), after: null};
+        const letters = await scheduleChange(ctx, actor, calendar, change);
+        await noteUnsent(
+            ctx,
+            actor,
+            object.id,
+            letters.filter(({organizes}) => organizes || replies),
+        );
+    }
+    return removeObject(ctx, calendar, {...key, precondition});
+}
+
+export async function moveEvent(ctx, actor, from, to, options) {
+    const object = await moveObject(ctx, from, to, options);
+    await planReminders(ctx, to, [{id: object.id, series: parseSeries(object.text), userId: actor.id}]);
+    return object;
+}

@@ -1,0 +1,276 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {tag, xmlDocument} from '../../../server/dav/xml.js';
+import {assertHasLines, ics, listEvents, takeMeetingMail, unfolded, vevent, vtimezone} from '../../support/calendar.js';
+import {createDavClient} from '../../support/dav.js';
+import {startTestServer} from '../../support/server.js';
+import {createTeam} from '../../support/workspaces.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+
+async function signUp(local) {
+    const account = await server.signUp(local);
+    const dav = createDavClient(server.url, account);
+    const home = `/dav/calendars/${account.address}/`;
+    const request = (method, path, body, headers) => dav.request(method, home + path, {body, headers});
+    return {
+        ...account,
+        dav,
+        home,
+        request,
+        put: (path, body, headers) => request('PUT', path, body, {'content-type': 'text/calendar', ...headers}),
+    };
+}
+const [ada, ben] = [await signUp('ada'), await signUp('ben')];
+
+const range = (name, start, end) => tag(name, '', {start: `${start}T000000Z`, ...(end && {end: `${end}T000000Z`})});
+const named =
+    (element) =>
+    (name, ...inner) =>
+        tag(element, inner.join(''), {name});
+const [component, property, parameter] = ['C:comp-filter', 'C:prop-filter', 'C:param-filter'].map(named);
+
+function query(filter, data = '') {
+    const body = tag('D:prop', tag('C:calendar-data', data)) + tag('C:filter', component('VCALENDAR', filter));
+    return ada.dav.report(`${ada.home}work/`, 'C:calendar-query', body);
+}
+const found = async (filter) => (await query(filter)).map(({name}) => name).sort();
+
+const OBJECTS = {
+    weekly: ics(
+        vtimezone('W. Europe Standard Time', 1),
+        vevent(
+            'UID:weekly',
+            'DTSTART;TZID=W. Europe Standard Time:20310317T090000',
+            'DURATION:PT1H',
+            'RRULE:FREQ=WEEKLY',
+            'SUMMARY:Stand-up',
+            'BEGIN:VALARM',
+            'ACTION:EMAIL',
+            'TRIGGER:-P1D',
+            'END:VALARM',
+        ),
+        vevent(
+            'UID:weekly',
+            'RECURRENCE-ID:20310324T080000Z',
+            'DTSTART:20310326T080000Z',
+            'DTEND:20310326T090000Z',
+            'SUMMARY:Moved',
+        ),
+    ),
+    once: ics(
+        vevent(
+            'UID:once',
+            'DTSTART:20310326T083000Z',
+            'DTEND:20310326T100000Z',
+            'x-odd;B="1":é',
+            'ATTENDEE;ROLE=CHAIR:mailto:a@b.example',
+        ),
+    ),
+    holiday: ics(vevent('UID:holiday', 'DTSTART;VALUE=DATE:20310328', 'TRANSP:TRANSPARENT')),
+    chore: ics('BEGIN:VTODO', 'UID:chore', 'DUE:20310327T120000Z', 'X-APPLE-SORT-ORDER:7', 'END:VTODO').replaceAll(
+        '\r',
+        '',
+    ),
+};
+
+test('MKCALENDAR and PROPPATCH set the name and colour that the app shows', async () => {
+    const properties = tag('D:displayname', 'Work') + tag('I:calendar-color', '#FF2968FF');
+    assert.equal(
+        (await ada.request('MKCALENDAR', 'work/', xmlDocument('C:mkcalendar', tag('D:set', tag('D:prop', properties)))))
+            .status,
+        201,
+    );
+    await ada.dav.proppatch(
+        `${ada.home}personal/`,
+        tag('I:calendar-color', '#112233') + tag('C:calendar-timezone', ics(vtimezone('Europe/Rome', 1))),
+    );
+    const {items} = await ada.api.get('/calendars');
+    assert.deepEqual(
+        items.map(({name, color, timeZone}) => [name, color, timeZone]),
+        [
+            ['Personal', '#112233', 'Europe/Rome'],
+            ['Work', '#FF2968', null],
+        ],
+    );
+    const listed = await ada.dav.propfind(ada.home, ['I:calendar-color', 'C:calendar-timezone'], 1);
+    assert.deepEqual(
+        listed.slice(1).map(({name}) => name),
+        ['personal', 'work', 'inbox', 'outbox'],
+    );
+    assert.match(listed[1].props['C:calendar-timezone'], /TZID:Europe\/Rome/);
+});
+
+test('events and to-dos come back byte for byte, and bad data is refused with the reason', async () => {
+    for (const [name, text] of Object.entries(OBJECTS)) {
+        const {status, headers} = await ada.put(`work/${name}`, text);
+        const read = await ada.request('GET', `work/${name}`);
+        assert.deepEqual([status, read.text, read.headers.get('etag')], [201, text, headers.get('etag')]);
+    }
+    assert.equal((await listEvents(ada, {to: '2031-03-18'}))[0].reminderMinutes, 24 * 60);
+    const refused = await ada.put(
+        'work/bad',
+        ics(vevent('UID:bad', 'DTSTART:20310101T000000Z', 'RRULE:FREQ=SECONDLY')),
+    );
+    assert.match(`${refused.status} ${refused.text}`, /^403 .*valid-calendar-data.*times a day/s);
+    assert.match((await ada.put('work/twin', OBJECTS.once)).text, /no-uid-conflict/);
+});
+
+test('a query finds objects by kind, time, text, parameter and alarm', async () => {
+    const during = (...days) => range('C:time-range', ...days);
+    const cases = [
+        [component('VEVENT'), ['holiday', 'once', 'weekly']],
+        [component('VEVENT', during('20310324', '20310325')), []],
+        [component('VEVENT', during('20310326', '20310328')), ['once', 'weekly']],
+        [component('VEVENT', during('20310328', '20310329')), ['holiday']],
+        [component('VEVENT', during('20990101')), ['weekly']],
+        [component('VEVENT', property('SUMMARY', tag('C:text-match', 'MOVED'))), ['weekly']],
+        [
+            component('VEVENT', property('UID', tag('C:text-match', 'once', {'negate-condition': 'yes'}))),
+            ['holiday', 'weekly'],
+        ],
+        [component('VEVENT', property('ATTENDEE', parameter('ROLE', tag('C:text-match', 'chair')))), ['once']],
+        [component('VEVENT', component('VALARM', during('20310330', '20310331'))), ['weekly']],
+        [component('VEVENT', component('VALARM', during('20310331', '20310401'))), []],
+        [component('VTODO', property('COMPLETED', tag('C:is-not-defined')), during('20310327', '20310328')), ['chore']],
+        [component('VTODO', during('20310328')), []],
+    ];
+    for (const [filter, names] of cases) assert.deepEqual(await found(filter), names, filter);
+    await assert.rejects(found(component('VEVENT', tag('C:time-range', '', {start: 'now'}))), {text: /valid-filter/});
+});
+
+test('expansion gives each occurrence in UTC, and too many are refused', async () => {
+    const weekly = component('VEVENT', property('RRULE'));
+    const [{props}] = await query(weekly, range('C:expand', '20310320', '20310401'));
+    assert.deepEqual(
+        unfolded(props['C:calendar-data']).filter((line) => /^(DTSTART|RECURRENCE-ID|RRULE|TZID)/.test(line)),
+        [
+            'RECURRENCE-ID:20310324T080000Z',
+            'DTSTART:20310326T080000Z',
+            'DTSTART:20310331T070000Z',
+            'RECURRENCE-ID:20310331T070000Z',
+        ],
+    );
+
+    const part = named('C:comp')('VCALENDAR', named('C:comp')('VTODO', named('C:prop')('UID')));
+    assert.deepEqual(unfolded((await query(component('VTODO'), part))[0].props['C:calendar-data']), [
+        'BEGIN:VCALENDAR',
+        'BEGIN:VTODO',
+        'UID:chore',
+        'END:VTODO',
+        'END:VCALENDAR',
+    ]);
+
+    await ada.put('work/hourly', ics(vevent('UID:hourly', 'DTSTART:20310101T000000Z', 'RRULE:FREQ=HOURLY')));
+    await assert.rejects(
+        query(
+            component('VEVENT', property('UID', tag('C:text-match', 'hourly'))),
+            range('C:expand', '20310101', '21310101'),
+        ),
+        {text: /max-instances/},
+    );
+    await ada.request('DELETE', 'work/hourly');
+});
+
+test("free-busy joins overlapping events, leaves out transparent ones, and keeps others' time private", async () => {
+    const busy = ['FREEBUSY;FBTYPE=BUSY:20310326T080000Z/20310326T100000Z'];
+    const {text} = await ada.request(
+        'REPORT',
+        'work/',
+        xmlDocument('C:free-busy-query', range('C:time-range', '20310320', '20310330')),
+        {depth: '1'},
+    );
+    assert.deepEqual(text.match(/^FREEBUSY.*Z/gm), busy);
+
+    const question = ics(
+        'METHOD:REQUEST',
+        'BEGIN:VFREEBUSY',
+        'DTSTART:20310320T000000Z',
+        'DTEND:20310330T000000Z',
+        `ATTENDEE:mailto:${ada.address}`,
+        'END:VFREEBUSY',
+    );
+    assert.deepEqual((await ada.request('POST', 'outbox/', question)).text.match(/^FREEBUSY.*Z/gm), busy);
+    assert.match((await ben.request('POST', 'outbox/', question)).text, /3\.8;No authority/);
+});
+
+test('an edit in the app syncs, with the other properties kept and the reminder as an EMAIL alarm', async () => {
+    const {syncToken} = await ada.dav.sync(`${ada.home}work/`);
+    const {id} = (await listEvents(ada, {to: '2031-04-01'})).find(({uid}) => uid === 'once');
+    await ada.api.patch(`/events/${id}`, {reminderMinutes: 15});
+    assert.deepEqual(
+        (await ada.dav.sync(`${ada.home}work/`, syncToken)).map(({name}) => name),
+        ['once'],
+    );
+    assertHasLines(
+        unfolded((await ada.request('GET', 'work/once')).text),
+        ...unfolded(OBJECTS.once),
+        'ACTION:EMAIL',
+        'TRIGGER:-PT15M',
+    );
+});
+
+test('a shared calendar shows its privileges, and follows a change of rights', async () => {
+    const team = await createTeam(ada, [ben]);
+    const {id} = await ada.api.post('/calendars', {name: 'Team', workspaceId: team.id});
+    for (const [right, status, mayWrite] of [
+        ['read', 403, false],
+        ['write', 201, true],
+    ]) {
+        await team.grant(ben, id, right);
+        const [{elements}] = await ben.dav.propfind(`${ben.home}${id}/`, ['D:current-user-privilege-set']);
+        assert.equal(JSON.stringify(elements).includes('D:write'), mayWrite);
+        assert.equal((await ben.put(`${id}/chore`, OBJECTS.chore)).status, status);
+    }
+    await team.remove(ben);
+    assert.equal((await ben.request('GET', `${id}/chore`)).status, 404);
+});
+
+test("a meeting made in a phone's calendar invites, is answered from another, and is cancelled", async () => {
+    const olga = 'olga@outside.example';
+    const meeting = (organizer, summary = 'Lunch') =>
+        ics(
+            vevent(
+                `UID:by ${organizer}`,
+                'DTSTAMP:20300101T000000Z',
+                'DTSTART:20300505T120000Z',
+                `SUMMARY:${summary}`,
+                `ORGANIZER:mailto:${organizer}`,
+                `ATTENDEE:mailto:${ben.address}`,
+                `ATTENDEE:mailto:${olga}`,
+                'ATTENDEE;SCHEDULE-AGENT=CLIENT:mailto:told@outside.example',
+            ),
+        );
+    await ada.put('personal/not-mine', meeting(ben.address));
+    const created = await ada.put('personal/lunch', meeting(ada.address));
+    await server.advance(0);
+    assert.equal((await takeMeetingMail(server, olga)).from, ada.address);
+    assert.deepEqual(server.relay.outside, []);
+
+    const [, {name}] = await ben.dav.propfind(`${ben.home}personal/`, ['D:getetag'], 1);
+    const invitation = unfolded((await ben.request('GET', `personal/${name}`)).text).join('\r\n');
+    await ben.put(
+        `personal/${name}`,
+        invitation.replace('NEEDS-ACTION', 'ACCEPTED').replace('SUMMARY', 'SEQUENCE:5\r\nSUMMARY'),
+    );
+    await server.advance(0);
+
+    const tagged = {'if-schedule-tag-match': created.headers.get('schedule-tag')};
+    assert.equal((await ada.put('personal/lunch', meeting(ada.address, 'Brunch'), tagged)).status, 204);
+    assert.equal((await ada.put('personal/lunch', meeting(ada.address), tagged)).status, 412);
+    assertHasLines(
+        unfolded((await ada.request('GET', 'personal/lunch')).text),
+        `ATTENDEE;PARTSTAT=ACCEPTED:mailto:${ben.address}`,
+    );
+    await server.advance(0);
+    assert.deepEqual(
+        (await listEvents(ben)).map(({title, myStatus}) => [title, myStatus]),
+        [['Brunch', 'accepted']],
+    );
+
+    await takeMeetingMail(server, olga);
+    await ada.request('DELETE', 'personal/lunch');
+    await server.advance(0);
+    assert.deepEqual([(await takeMeetingMail(server, olga)).method, await listEvents(ben)], ['CANCEL', []]);
+});
