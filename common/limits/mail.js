@@ -1,4 +1,4 @@
-import {DAY, GB, HOUR, KB, MB, SECOND} from '../units.js';
+import {DAY, KB, MB, SECOND} from '../units.js';
 
 /** Attachments of one message together, counted on the files as attached. Most providers take no more. */
 export const MAX_ATTACHMENT_BYTES = 25 * MB;
@@ -42,6 +42,4 @@ export const MAX_BLOCKED_SENDERS = 10_000;
 /** Aliases of one mailbox. */
 export const MAX_ALIASES = 30;
 /** New aliases and shared mailboxes of one user. An address is taken for good, so nobody may hoard them. */
-export const NEW_ADDRESSES = {count: 50, window: 24 * HOUR};
-/** An uploaded zip of mail, which waits on disk because its index comes last. An mbox has no such limit. */
-export const MAX_MAIL_ZIP_BYTES = 50 * GB;
+export const NEW_ADDRESSES = {count: 50, window: DAY};

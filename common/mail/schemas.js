@@ -154,3 +154,11 @@ export const mailChanges = z.object({
 });
 
 export const correspondent = z.object({address: z.string(), name: z.string()});
+
+export const mailImportFields = z.object({folder: z.union([z.enum(SYSTEM_FOLDERS), id]).default('inbox')});
+export const mailImportReport = z.object({
+    imported: z.int(),
+    skipped: z.int().describe('Messages that the mailbox had already, or that the file marks as deleted'),
+    failed: z.int(),
+    problems: z.array(z.object({name: z.string(), code: z.string(), reason: z.string()})).describe('The first 100'),
+});

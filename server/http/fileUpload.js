@@ -42,10 +42,11 @@ export async function withUploadedFile(request, schema, work) {
         const name = (part.filename ?? '').replace(/%(22|0D|0A)/g, decodeURIComponent);
         return await work({name, mime: part.mimetype, chunks: chunksOf(part), fields});
     } catch (error) {
-        // A client that is still sending reads the refusal only when it is done.
-        request.raw.unpipe().resume();
         throw request.raw.readableAborted || /multipart data|Boundary not found/.test(error.message)
             ? brokeOff()
             : error;
+    } finally {
+        // A client that is still sending reads the answer only when it is done.
+        request.raw.unpipe().resume();
     }
 }

@@ -11,6 +11,7 @@ import {withdrawAllWaiting} from './sending/secondThoughts.js';
 import {dropOldUploads} from './sending/uploads.js';
 import {auditMail} from './store/audit.js';
 import {forgetOldFlagChanges} from './store/flags.js';
+import {exportMail} from './transfer/export.js';
 
 export default {
     name: 'mail',
@@ -28,5 +29,6 @@ export default {
     onAccountClosed: withdrawAllWaiting,
     onLabelRenamed: announceRenamedLabel,
     onLabelDeleted: takeLabelOff,
+    exportFiles: exportMail,
     audit: auditMail,
 };

@@ -71,3 +71,12 @@ export async function auditAndStop(server) {
     await server.stop();
     assert.deepEqual(faults, []);
 }
+
+/** A message whose text lies inside `depth` multiparts. */
+export function nestedMail(depth) {
+    const levels = Array.from(
+        {length: depth},
+        (_, n) => `Content-Type: multipart/mixed; boundary=b${n}x\r\n\r\n--b${n}x\r\n`,
+    );
+    return `Subject: Nested\r\n${levels.join('')}\r\nDeep down\r\n`;
+}

@@ -5,6 +5,8 @@ import {
     folder,
     mailbox,
     mailboxChanges,
+    mailImportFields,
+    mailImportReport,
     newFolder,
     newSharedMailbox,
 } from '../../../common/mail/schemas.js';
@@ -20,7 +22,9 @@ import {
     updateMailbox,
 } from '../../mail/mailboxes/mailboxes.js';
 import {emptyFolder, markFolderRead} from '../../mail/organising/actions.js';
+import {importMail} from '../../mail/transfer/import.js';
 import {routesAbout} from '../describe.js';
+import {withUploadedFile} from '../fileUpload.js';
 
 const route = routesAbout('Mailboxes');
 
@@ -91,6 +95,22 @@ export default async function mailboxRoutes(app) {
 
     app.post('/folders/:id/read', route('Mark all of a folder read', {params: idParams}), ({actor, params}) =>
         markFolderRead(ctx, actor, params.id),
+    );
+
+    app.post(
+        '/mailboxes/:id/import',
+        route('Import an mbox, an .eml file or a zip of them', {
+            params: idParams,
+            upload: mailImportFields,
+            answer: mailImportReport,
+        }),
+        (request) => {
+            // A zip is read only once it is all here, and the connection is silent meanwhile.
+            request.raw.once('end', () => request.socket.setTimeout(0));
+            return withUploadedFile(request, mailImportFields, (upload) =>
+                importMail(ctx, request.actor, request.params.id, upload),
+            );
+        },
     );
 
     app.get(

@@ -25,7 +25,7 @@ export const alreadySent = () => conflict('already_sent', 'This message has alre
  */
 export async function findById(ctx, id, mailboxId) {
     const message = await ctx.db.row(sql`
-        select m.id, m.folder_id, c.mailbox_id, c.status, c.digest, c.draft_version, c.upload_ids
+        select m.id, m.folder_id, c.mailbox_id, c.status, c.draft_digest, c.draft_version, c.upload_ids
         from messages m join mail_contents c on c.id = m.content_id where m.id = ${id}`);
     return (
         message ??
@@ -57,14 +57,13 @@ export async function saveDraft(ctx, actor, draftId, {mailboxId, baseVersion, ci
     const headers = {from: {name, address}, date: ctx.clock.now(), messageId: messageIdOf(draftId, address), inReplyTo};
     const raw = await offload(ctx, bytes.length, 'wrapEncrypted', headers, bytes);
     await requireSpace(ctx, mailbox.id, raw.length);
-    // Of the ciphertext alone, so that a repeated request is known although its Date differs.
     const digest = derivedId(mailbox.id, draftId, hash('sha256', bytes));
-    const entry = {...(await prepareMessage(ctx, mailbox, raw)), digest, flags: SEEN | DRAFT};
+    const entry = {...(await prepareMessage(ctx, mailbox, raw)), flags: SEEN | DRAFT};
 
     return transact(ctx, async (ctx) => {
         const current = await lockId(ctx, draftId, mailbox.id);
         if (current && current.status !== 'draft') throw alreadySent();
-        if (current?.digest === digest) return getSummary(ctx, actor, draftId);
+        if (current?.draftDigest === digest) return getSummary(ctx, actor, draftId);
 
         const conflicts = current && (current.draftVersion ?? 0) !== baseVersion;
         const id = conflicts ? digest : draftId;
@@ -74,7 +73,8 @@ export async function saveDraft(ctx, actor, draftId, {mailboxId, baseVersion, ci
         const drafts = pickFolder(await lockMailbox(ctx, mailbox.id), 'drafts');
         const {contentIds} = await insertMessages(ctx, drafts, [{...entry, id}]);
         await ctx.db.run(sql`
-            update mail_contents set draft_version = ${baseVersion + 1}, upload_ids = ${uploadIds}
+            update mail_contents
+            set draft_version = ${baseVersion + 1}, draft_digest = ${digest}, upload_ids = ${uploadIds}
             where id = ${contentIds[0]}`);
         return getSummary(ctx, actor, id);
     });

@@ -38,6 +38,7 @@ export async function prepareMessage(ctx, mailbox, raw, known = {}) {
         ...threadingOf(mailbox.id, analysis.envelope, digest),
         ...imap,
         digest,
+        encryptedDigest: wasEncrypted ? contentDigest(ctx, mailbox.id, stored.analysis.contentHash) : null,
         summary,
         attachments,
         terms: storedTerms(mailbox.id, searchable),
@@ -57,6 +58,7 @@ export async function insertMessages(ctx, folder, entries) {
     const given = columnsOf(rows, {
         id: ['uuid', (row) => row.id],
         digest: ['uuid', (row) => row.digest],
+        encrypted_digest: ['uuid', (row) => row.encryptedDigest],
         message_key: ['uuid', (row) => row.messageKey],
         ancestor_keys: ['text', (row) => `{${row.ancestorKeys}}`],
         root_key: ['uuid', (row) => row.rootKey],
@@ -85,9 +87,10 @@ export async function insertMessages(ctx, folder, entries) {
         picked as (select ${TOTALS} from given),
         ${enterSql(folder.id)},
         contents as (
-            insert into mail_contents (id, mailbox_id, digest, message_key, thread_id, summary, attachments, terms, status)
-            select content_id, resource_id, digest, message_key, thread_id, summary::jsonb, attachments::jsonb,
-                terms::tsvector, ${STATUS_BY_FOLDER[folder.system] ?? 'received'}
+            insert into mail_contents (
+                id, mailbox_id, digest, encrypted_digest, message_key, thread_id, summary, attachments, terms, status)
+            select content_id, resource_id, digest, encrypted_digest, message_key, thread_id, summary::jsonb,
+                attachments::jsonb, terms::tsvector, ${STATUS_BY_FOLDER[folder.system] ?? 'received'}
             from given, entered),
         stored as (
             insert into mail_bytes (content_id, size, object_key, structure, header, grams, inline_bytes)

@@ -41,6 +41,8 @@ create table mail_contents (
     digest uuid not null,
     message_key uuid not null,
     thread_id uuid not null,
+    -- Where we encrypted it, `digest` is of what came in and this is of what an export gives out.
+    encrypted_digest uuid,
     -- What a list shows.
     summary jsonb not null,
     attachments jsonb not null,
@@ -50,6 +52,8 @@ create table mail_contents (
 
     -- Only for drafts that the app saved.
     draft_version integer,
+    -- Of the ciphertext alone, so that a repeated save is known although its Date differs.
+    draft_digest uuid,
     upload_ids uuid[],
 
     -- Only for mail that we send.
@@ -60,6 +64,7 @@ create table mail_contents (
 ) with (toast_tuple_target = 8160);
 create index on mail_contents (mailbox_id);
 create index on mail_contents (digest);
+create index on mail_contents (encrypted_digest) where encrypted_digest is not null;
 create index on mail_contents (message_key);
 create index on mail_contents (thread_id);
 create index on mail_contents (send_at, id) where status = 'queued';

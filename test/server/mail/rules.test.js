@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {readMessage} from '../../../common/mime/read.js';
+import {DAY} from '../../../common/units.js';
+import {auditAndStop, OUTSIDER, signUpForMail} from '../../support/mail.js';
+import {startTestServer} from '../../support/server.js';
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => auditAndStop(server));
+
+test('every matching rule acts, the first move wins, and only unread mail is announced', async () => {
+    const {api, path, receive, list, subjects} = await signUpForMail(server, 'ada');
+    const announced = [];
+    server.ctx.feed.subscribe(
+        'readers',
+        ({event, payload}) => event === 'mail:new' && announced.push(payload.messageId),
+    );
+    const folder = await api.post(`${path}/folders`, {name: 'Garden'});
+    const label = await api.post('/labels', {scope: 'mail', name: 'Money'});
+    const addRule = (actions, ...conditions) => api.post(`${path}/rules`, {conditions, actions});
+    await addRule({folderId: folder.id, markRead: true}, {field: 'list', test: 'is', value: 'garden.lists.example'});
+    await addRule({labelIds: [label.id]}, {field: 'subject', value: 'recu'});
+    await addRule({trash: true}, {field: 'sender', value: '@ads.example'}, {field: 'recipient', value: 'ada@'});
+
+    await receive({subject: 'Reçu', from: 'x@ads.example', headers: {'List-Id': 'Garden <garden.lists.example>'}});
+    await receive({subject: 'Buy', from: 'x@ADS.example'});
+    await receive({subject: 'Plain'});
+    const [sorted] = await list(folder.id);
+    assert.deepEqual([sorted.read, sorted.labelIds], [true, [label.id]]);
+    assert.deepEqual([await subjects('trash'), await subjects()], [['Buy'], ['Plain']]);
+    assert.deepEqual(announced, [(await list())[0].id]);
+
+    await api.delete(`/messages/${sorted.id}`);
+    await api.delete(`/folders/${folder.id}`);
+    await api.delete(`/labels/${label.id}`);
+    await receive({subject: 'Reçu 2', headers: {'List-Id': '<garden.lists.example>'}});
+    assert.deepEqual(await subjects(), ['Reçu 2', 'Plain']);
+    const [first, second] = (await api.get(`${path}/rules`)).items;
+    assert.deepEqual([first.actions.folderId, second.actions.labelIds], [null, []]);
+});
+
+test("a blocked sender's mail goes to Spam until they are unblocked", async () => {
+    const {api, path, receive, list} = await signUpForMail(server, 'ben');
+    await api.put(`${path}/blocked/${OUTSIDER.toUpperCase()}`);
+    await receive();
+    assert.deepEqual([await list(), (await list('spam'))[0].spamReason], [[], 'blocked']);
+    await api.delete(`${path}/blocked/${OUTSIDER}`);
+    await receive();
+    assert.equal((await list()).length, 1);
+});
+
+test('a vacation reply goes to people only, once a week, and only while away', async () => {
+    const {api, path, receive, address} = await signUpForMail(server, 'cleo');
+    const endsAt = new Date(server.clock.now().getTime() + 10 * DAY);
+    await api.put(`${path}/vacation`, {enabled: true, text: 'Back soon.', endsAt});
+    async function repliesTo(...messages) {
+        for (const message of messages) await receive(message);
+        await server.advance(0);
+        return server.relay.outside.splice(0);
+    }
+
+    const unanswered = await repliesTo(
+        {sender: ''},
+        {sender: 'owner-garden@lists.example'},
+        {to: 'someone@else.example'},
+        {headers: {'Auto-Submitted': 'auto-replied'}},
+        {headers: {Precedence: 'bulk'}},
+        {headers: {'List-Unsubscribe': '<mailto:x@lists.example>'}},
+        {headers: {'X-Spam': 'Yes'}},
+    );
+    assert.deepEqual(unanswered, []);
+
+    const [reply, ...more] = await repliesTo(
+        {subject: 'Lunch?', messageId: 'lunch@x', replyTo: 'not@here.example'},
+        {},
+    );
+    assert.deepEqual([reply.from, reply.to, more], ['', [OUTSIDER], []]);
+    const {subject, inReplyTo, from} = await readMessage(reply.raw);
+    assert.deepEqual([subject, inReplyTo, from.address], ['Auto: Lunch?', '<lunch@x>', address]);
+    assert.match(String(reply.raw), /^DKIM-Signature.*Auto-Submitted: auto-replied/s);
+
+    await server.advance(8 * DAY);
+    assert.equal((await repliesTo({})).length, 1);
+    await server.advance(8 * DAY);
+    assert.deepEqual(await repliesTo({}), []);
+});
