@@ -5,6 +5,7 @@ import {foldText} from '../../common/mail/words.js';
 import {createCollection} from '../storage/changes.js';
 import {transact} from '../storage/database.js';
 import {createResource} from '../workspaces/resources.js';
+import {checkRight} from '../workspaces/rights.js';
 import {changeItems, raiseItemChange} from './changes.js';
 import {findChild, pathIdsOf} from './items.js';
 import {requireUnlocked} from './lockRules.js';
@@ -47,6 +48,8 @@ export function createDrive(ctx, actor, fields) {
 export function createFolder(ctx, actor, {parentId, onConflict, ...fields}, guard = {}) {
     if (fields.workspaceId && !parentId) return createDrive(ctx, actor, fields);
     return changeItems(ctx, actor, [{id: parentId ?? 'root', needs: 'write', kind: 'folder'}], async (ctx, parent) => {
+        // Only a manager can give the folder its key.
+        if (fields.encrypted && !parent.keyFolderId) checkRight(parent.level, 'manage');
         const existing = await findChild(ctx, parent, fields.name);
         if (existing?.isFolder && onConflict === 'reuse' && (existing.keyFolderId || !fields.encrypted))
             return existing.id;

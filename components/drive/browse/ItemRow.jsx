@@ -1,0 +1,146 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LabelChips} from '@/components/labels';
+import {Divider, Icon, IconButton, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
+import {isFolder, mayWrite, nameOf} from '@/helpers/drive/items';
+import {canShare, saveFile, shareFile} from '@/helpers/files/handOver';
+import {formatListDate, formatSize} from '@/helpers/format';
+import {useAccount} from '@/hooks/useAccount';
+import {handOver} from '../actions/handOver';
+import {showItemMenu} from '../actions/menus';
+import ItemTile from '../ItemTile';
+
+export const TILE = 40;
+export const NAME_INSET = space.lg + TILE + space.md;
+
+/** The widths of a table's columns, which its heading shares. */
+export const columns = StyleSheet.create({
+    date: {width: 132},
+    size: {width: 92},
+    buttons: {width: (canShare ? 3 : 2) * TOUCH},
+});
+
+/**
+ * @param props.checked undefined unless the list is selecting
+ * @param props.asTable whether there is room for columns
+ */
+function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
+    const {t} = useTranslation('drive');
+    const colors = useColors();
+    const selecting = checked !== undefined;
+    const date = formatListDate(item.updatedAt);
+    const size = isFolder(item) ? '' : formatSize(item.size);
+    const facts = [!asTable && size, !asTable && date, item.workspaceName ?? item.folderName].filter(Boolean);
+
+    return (
+        <View style={[styles.row, (checked ?? isOpen) && {backgroundColor: colors.primarySoft}]}>
+            <Touchable
+                role={selecting ? 'checkbox' : 'button'}
+                checked={checked}
+                onPress={() => (selecting ? onToggle(item) : onOpen(item))}
+                onLongPress={() => onToggle(item)}
+                style={[styles.main, asTable && styles.denser]}
+            >
+                <ItemTile item={item} size={TILE} />
+                <View style={styles.texts}>
+                    <View style={styles.line}>
+                        <Text numberOfLines={1} ellipsizeMode="middle" style={styles.shrinks}>
+                            {nameOf(item)}
+                        </Text>
+                        {Boolean(item.keyFolderId) && (
+                            <Icon name="lock-closed" size={13} color="success" label={t('encrypted.title')} />
+                        )}
+                        {Boolean(item.publicToken) && (
+                            <Icon name="link" size={16} color="primary" label={t('link.has')} />
+                        )}
+                        {asTable && (
+                            <LabelChips scope="drive" labelIds={item.labelIds} most={3} style={styles.labels} />
+                        )}
+                    </View>
+                    {facts.length > 0 && (
+                        <View style={styles.line}>
+                            <Text variant="footnote" color="muted" numberOfLines={1} style={styles.facts}>
+                                {facts.join(' · ')}
+                            </Text>
+                            {!asTable && (
+                                <LabelChips scope="drive" labelIds={item.labelIds} most={1} style={styles.labels} />
+                            )}
+                        </View>
+                    )}
+                </View>
+                {asTable && (
+                    <Text variant="callout" color="muted" numberOfLines={1} style={columns.date}>
+                        {date}
+                    </Text>
+                )}
+                {asTable && (
+                    <Text variant="callout" color="muted" numberOfLines={1} style={columns.size}>
+                        {size}
+                    </Text>
+                )}
+                {selecting && (
+                    <View style={[styles.tick, asTable && columns.buttons]}>
+                        <Icon
+                            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+                            size={24}
+                            color={checked ? 'primary' : 'faint'}
+                        />
+                    </View>
+                )}
+            </Touchable>
+            {!selecting && <Buttons item={item} asTable={asTable} />}
+            <Divider style={styles.divider} />
+        </View>
+    );
+}
+
+function Buttons({item, asTable}) {
+    const {t} = useTranslation('drive');
+    const account = useAccount();
+    const name = nameOf(item);
+    const isFile = !isFolder(item);
+    const pass = (receive) => () => handOver(account, [item], receive);
+
+    // A narrow row has room for one of Share and Download; its menu has both.
+    return (
+        <View style={[styles.buttons, asTable && columns.buttons]}>
+            {isFile && canShare && (
+                <IconButton icon="share-outline" size={21} label={t('shareNamed', {name})} onPress={pass(shareFile)} />
+            )}
+            {isFile && (asTable || !canShare) && (
+                <IconButton
+                    icon="download-outline"
+                    size={21}
+                    label={t('downloadNamed', {name})}
+                    onPress={pass(saveFile)}
+                />
+            )}
+            {(isFile || mayWrite(item)) && (
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    size={20}
+                    color="muted"
+                    label={t('actionsFor', {name})}
+                    onPress={() => showItemMenu(account, item)}
+                />
+            )}
+        </View>
+    );
+}
+
+export default memo(ItemRow);
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', paddingRight: space.xs},
+    main: {flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingVertical: 10},
+    denser: {paddingVertical: 7},
+    texts: {flex: 1, paddingLeft: space.md, paddingRight: space.xs, gap: 1},
+    line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20},
+    shrinks: {flexShrink: 1},
+    facts: {maxWidth: '100%'},
+    labels: {flexWrap: 'nowrap', overflow: 'hidden'},
+    buttons: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+    tick: {alignItems: 'flex-end', paddingHorizontal: 10},
+    divider: {position: 'absolute', left: NAME_INSET, right: 0, bottom: 0},
+});

@@ -1,0 +1,2 @@
+/** Phones pick files, not whole folders. */
+export const chooseFolder = null;

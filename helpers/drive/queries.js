@@ -1,0 +1,85 @@
+import {IN_MEMORY} from '../accounts/queryClient';
+
+const listingKey = (folderId) => ['drive', 'listing', folderId];
+const PAGED = {initialPageParam: undefined, getNextPageParam: ({nextCursor}) => nextCursor};
+
+function applyChanges(items, changed, removedIds) {
+    if (changed.length + removedIds.length === 0) return items;
+    const outdated = new Set([...removedIds, ...changed.map(({id}) => id)]);
+    return [...items.filter(({id}) => !outdated.has(id)), ...changed];
+}
+
+/** All that is in a folder. With a `known` listing only the changes travel. */
+export async function loadListing({api}, folderId, known) {
+    const first = await api.get('/files', {params: {folderId, since: known?.syncToken}});
+    const {syncToken, removedIds} = first;
+    let {items, nextCursor: cursor} = first;
+    if (removedIds) return {items: applyChanges(known.items, items, removedIds), syncToken};
+    while (cursor) {
+        const page = await api.get('/files', {params: {folderId, cursor}});
+        items = applyChanges(items, page.items, []);
+        cursor = page.nextCursor;
+    }
+    return {items, syncToken};
+}
+
+export const listingQuery = (account, folderId) => ({
+    queryKey: listingKey(folderId),
+    queryFn: () => loadListing(account, folderId, account.queryClient.getQueryData(listingKey(folderId))),
+    // Unchanged items keep their identity already.
+    structuralSharing: false,
+});
+
+export const subfoldersQuery = ({api}, folderId) => ({
+    queryKey: ['drive', 'subfolders', folderId],
+    queryFn: async () => (await api.get('/files', {params: {folderId, kind: 'folder'}})).items,
+});
+
+/** An item as a listing on this device has it: without its `path`, but at once and offline. */
+export function listedItem({queryClient}, id) {
+    const tops = queryClient.getQueryData(['drive', 'top']);
+    if (id === 'root') return tops?.[0];
+    const listings = queryClient.getQueriesData({queryKey: ['drive', 'listing']}).map(([, data]) => data?.items);
+    for (const items of [tops, ...listings]) {
+        const item = items?.find((each) => each.id === id);
+        if (item) return item;
+    }
+}
+
+export const itemQuery = ({api}, id) => ({
+    queryKey: ['drive', 'item', id],
+    queryFn: () => api.get(`/files/${encodeURIComponent(id)}/details`),
+});
+
+/** The user's own drive, then the folders that are shared with them. */
+export const topFoldersQuery = ({api}) => ({
+    queryKey: ['drive', 'top'],
+    queryFn: async () => (await api.get('/drive/folders')).items,
+});
+
+export const versionsQuery = ({api}, id) => ({
+    queryKey: ['drive', 'versions', id],
+    queryFn: async () => (await api.get(`/files/${id}/versions`)).items,
+    ...IN_MEMORY,
+});
+
+export const searchQuery = ({api}, filter) => ({
+    queryKey: ['drive', 'search', filter],
+    queryFn: ({pageParam: cursor, signal}) => api.get('/drive/search', {params: {...filter, cursor}, signal}),
+    ...PAGED,
+    ...IN_MEMORY,
+});
+
+export const trashQuery = ({api}) => ({
+    queryKey: ['drive', 'trash'],
+    queryFn: ({pageParam: cursor}) => api.get('/drive/trash', {params: {cursor}}),
+    ...PAGED,
+});
+
+export const storageQuery = ({api}) => ({queryKey: ['drive', 'storage'], queryFn: () => api.get('/account/storage')});
+
+/** Loads again what shows of the drive; given `folderIds`, of the listings only theirs. */
+export function refreshDrive({queryClient}, folderIds) {
+    const predicate = ({queryKey: [, what, id]}) => what !== 'listing' || id === 'root' || (folderIds?.has(id) ?? true);
+    return queryClient.invalidateQueries({queryKey: ['drive'], predicate});
+}

@@ -1,0 +1,2 @@
+/** Dragging files in belongs to the browser. */
+export const useFileDrop = () => false;
