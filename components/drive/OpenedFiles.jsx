@@ -1,6 +1,7 @@
 import {Fragment, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import SecurityStrip from '@/components/keys/SecurityStrip';
 import {Banner, IconButton, ListRow, Sheet, space} from '@/components/ui';
 import {errorText} from '@/helpers/errorText';
 import {fileFromBytes} from '@/helpers/files/files';
@@ -42,7 +43,7 @@ export default function OpenedFiles({files, onDone}) {
 
 function OpenedFile({file, isAlone}) {
     const {t} = useTranslation('drive');
-    const {name, mime, size, bytes} = file;
+    const {name, mime, size, bytes, signature} = file;
     const pass = (receive) => () => handOverOnce(fileFromBytes({name, mime, bytes}), receive);
     const buttons = (
         <>
@@ -52,6 +53,7 @@ function OpenedFile({file, isAlone}) {
     );
     return (
         <>
+            <SecurityStrip signature={signature} address={signature?.address} />
             <ListRow
                 left={<ItemTile item={file} />}
                 title={name}
