@@ -18,10 +18,10 @@ export const typedItemName = z
 export const folderId = z.union([id, z.literal('root')]);
 
 export const uploadFields = z.object({
-    folderId: folderId.default('root'),
+    folderId: folderId.optional(),
     /** Repeating an upload with the same id stores nothing new. */
     id: id.optional(),
-    name: z.string().superRefine(checkName).optional(),
+    name: z.string().optional(),
     onConflict: z.enum(['keepBoth', 'replace']).default('keepBoth'),
 });
 
