@@ -7,9 +7,9 @@ import {Touchable} from './Touchable';
 
 /**
  * `right` lies beside the part that is pressed, so it may hold buttons; `mark` is an icon's name or a node inside it.
- * `lines` cuts the texts, which otherwise wrap.
+ * `lines` cuts the texts, which otherwise wrap. `adds` sets apart the row that adds to its list.
  */
-export function ListRow({right, onPress, href, selected, style, ...props}) {
+export function ListRow({right, onPress, href, selected, adds, style, ...props}) {
     const colors = useColors();
     const {
         title,
@@ -25,7 +25,7 @@ export function ListRow({right, onPress, href, selected, style, ...props}) {
         ...touch
     } = props;
     const press = href ? () => router.push(href) : onPress;
-    const tone = destructive ? 'error' : undefined;
+    const tone = destructive ? 'error' : adds ? 'primary' : undefined;
 
     const content = (
         <>
