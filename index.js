@@ -1,2 +1,3 @@
 import '@/helpers/crypto/polyfills';
+import '@/helpers/mail/backgroundCheck';
 import 'expo-router/entry';

@@ -1,4 +1,4 @@
-/* global self, caches, fetch, setTimeout, RELEASE */
+/* global RELEASE */
 // Lets the web client start with no network. It holds the client's own files, and never sees the API's answers.
 // build.js defines RELEASE as {id, page, files}.
 const CACHE_PREFIX = 'letterlock-client-';
@@ -27,6 +27,19 @@ self.addEventListener('install', (event) => {
 });
 
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderReleases()));
+
+async function openNotified(data) {
+    const [tab] = await self.clients.matchAll({type: 'window'});
+    if (!tab) return self.clients.openWindow(`.${data.href}`);
+    tab.postMessage({tapped: data});
+    return tab.focus();
+}
+
+// On Android a browser shows notifications only through a service worker.
+self.addEventListener('notificationclick', (event) => {
+    event.notification.close();
+    event.waitUntil(openNotified(event.notification.data));
+});
 
 self.addEventListener('fetch', (event) => {
     const {request} = event;

@@ -1,1 +1,1 @@
-export {default} from '@/components/settings/PrivacyScreen';
+export {default} from '@/components/settings/SettingsScreen';

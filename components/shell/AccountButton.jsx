@@ -2,9 +2,8 @@ import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar, radius, showActions, space, Touchable} from '@/components/ui';
-import {switchAccount} from '@/helpers/accounts/accounts';
 import {useAccounts, useCurrentAccount} from '@/hooks/useAccount';
-import {goToInbox} from './navigation';
+import {showAccount} from './navigation';
 import {confirmSignOut} from './signOut';
 
 export default function AccountButton() {
@@ -17,10 +16,7 @@ export default function AccountButton() {
             icon: 'person-circle-outline',
             label: account.address,
             selected: account === current,
-            onPress() {
-                switchAccount(account.id);
-                goToInbox();
-            },
+            onPress: () => showAccount(account),
         })),
         {icon: 'person-add-outline', label: t('addAccount'), onPress: () => router.push('/sign-in')},
         {

@@ -1,4 +1,7 @@
+import ComposeServices from '@/components/compose/ComposeServices';
+import ContactsServices from '@/components/contacts/ContactsServices';
 import KeysServices from '@/components/keys/KeysServices';
+import MailServices from '@/components/mail/MailServices';
 import {useIsCurrentAccount} from '@/hooks/useAccount';
 import AppShortcuts from './AppShortcuts';
 import ShellServices from './ShellServices';
@@ -10,6 +13,9 @@ export default function AccountServices() {
         <>
             <ShellServices />
             <KeysServices />
+            <MailServices />
+            <ComposeServices />
+            <ContactsServices />
             {isCurrent && <AppShortcuts />}
         </>
     );

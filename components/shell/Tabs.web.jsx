@@ -8,9 +8,24 @@ import TabButtons from './TabButtons';
 const OPTIONS = {headerShown: false};
 const drawBar = (props) => <Bar {...props} />;
 
+/** Going to another folder of the open tab is a step that Back can undo; the tab router would overwrite the last one. */
+const withStepsInsideTabs = (router) => ({
+    getStateForAction(state, action, options) {
+        const next = router.getStateForAction(state, action, options);
+        const placeIn = ({routes, index}) => JSON.stringify(routes[index].params ?? {});
+        const isStep = action.type === 'NAVIGATE' && next?.index === state.index && placeIn(next) !== placeIn(state);
+        return isStep ? {...next, history: [...state.history, next.history.at(-1)]} : next;
+    },
+});
+
 export default function Tabs() {
     return (
-        <PageTabs screenOptions={OPTIONS} backBehavior="fullHistory" tabBar={drawBar}>
+        <PageTabs
+            screenOptions={OPTIONS}
+            backBehavior="fullHistory"
+            tabBar={drawBar}
+            UNSTABLE_router={withStepsInsideTabs}
+        >
             {TABS.map(({name}) => (
                 <PageTabs.Screen key={name} name={name} />
             ))}

@@ -1,4 +1,5 @@
 import {router} from 'expo-router';
+import {switchAccount} from '@/helpers/accounts/accounts';
 
 export const TABS = [
     {name: 'mail', icon: 'mail', sf: {default: 'envelope', selected: 'envelope.fill'}},
@@ -16,6 +17,7 @@ const TAB_OF_ROUTE = {
     compose: 'mail',
     event: 'calendar',
     contact: 'contacts',
+    'mailing-list': 'contacts',
     workspaces: 'settings',
     privacy: 'settings',
 };
@@ -36,4 +38,9 @@ export function goToTab(name) {
 export function goToInbox() {
     if (router.canDismiss()) router.dismissAll();
     router.replace('/mail');
+}
+
+export function showAccount({id}) {
+    goToInbox();
+    switchAccount(id);
 }

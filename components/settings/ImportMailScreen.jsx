@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MINUTE} from '@/common/units';
+import {allows} from '@/common/workspaces/rights';
+import {Button, ListRow, pickFiles, QueryState, runImport, Screen, Section, Select} from '@/components/ui';
+import {useFolders, useMailboxes} from '@/hooks/mail/useMailboxes';
+import {useAccount} from '@/hooks/useAccount';
+import About from './About';
+
+const SOURCES = {gmail: 'Gmail', thunderbird: 'Thunderbird', apple: 'Apple Mail'};
+// A zip can be read only once all of it has arrived, so the answer may come long after the last byte.
+const PATIENCE = 60 * MINUTE;
+
+export default function ImportMailScreen() {
+    const {t} = useTranslation('settings');
+    return (
+        <Screen scroll title={t('importMail.title')} back="/settings">
+            <About>{t('importMail.about')}</About>
+            <QueryState query={useMailboxes()}>
+                {(mailboxes) => <Importer mailboxes={mailboxes.filter(({right}) => allows(right, 'write'))} />}
+            </QueryState>
+            <Section title={t('importMail.from')}>
+                {Object.entries(SOURCES).map(([key, name]) => (
+                    <ListRow key={key} title={name} subtitle={t(`importMail.${key}`)} />
+                ))}
+            </Section>
+        </Screen>
+    );
+}
+
+function Importer({mailboxes}) {
+    const {t} = useTranslation('settings');
+    const {api} = useAccount();
+    const [{mailboxId, folder}, setPlace] = useState({mailboxId: mailboxes[0].id});
+    const folders = useFolders(mailboxId).map(({id, name, system}) => ({
+        value: id,
+        label: t(`mail:folders.${system}`, name),
+    }));
+
+    async function chooseAndImport() {
+        const [file] = await pickFiles();
+        if (!file) return;
+        async function upload(watching) {
+            const report = await api.upload(`/mailboxes/${mailboxId}/import`, {
+                file,
+                params: {folder},
+                patience: PATIENCE,
+                ...watching,
+            });
+            return {
+                added: report.imported,
+                duplicates: report.skipped,
+                skippedCount: report.failed,
+                skipped: report.problems,
+            };
+        }
+        await runImport({title: file.name, upload});
+    }
+
+    return (
+        <>
+            <Section title={t('importMail.into')}>
+                <Select
+                    row
+                    label={t('importMail.mailbox')}
+                    value={mailboxId}
+                    options={mailboxes.map(({id, address}) => ({value: id, label: address}))}
+                    onChange={(id) => setPlace({mailboxId: id})}
+                />
+                <Select
+                    row
+                    label={t('importMail.folder')}
+                    value={folder}
+                    options={[{value: undefined, label: t('importMail.automatic')}, ...folders]}
+                    onChange={(id) => setPlace({mailboxId, folder: id})}
+                />
+            </Section>
+            <Button icon="document-outline" title={t('importMail.choose')} onPress={chooseAndImport} />
+        </>
+    );
+}
