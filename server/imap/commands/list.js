@@ -1,7 +1,7 @@
 // LIST and LSUB (RFC 3501 §6.3.8 and §6.3.9), with the options of RFC 5258, RFC 5819 and RFC 6154, and XLIST.
 import {takeTurns} from '../../mail/openFolders/turns.js';
 import {bad} from '../failures.js';
-import {FolderTree, formatPath, pathKey} from '../folderTree.js';
+import {FolderTree, formatPath} from '../folderTree.js';
 import {matchesPattern} from '../syntax/patterns.js';
 import {decodeUtf7} from '../syntax/strings.js';
 import {readStatusItems, reportStatus} from './status.js';
@@ -18,7 +18,7 @@ const hasBelow = (node, test) => node.children.some((child) => test(child) || ha
 
 async function readPattern(reader) {
     const pattern = await reader.text();
-    return pathKey(decodeUtf7(pattern) ?? pattern);
+    return (decodeUtf7(pattern) ?? pattern).normalize();
 }
 
 async function readPatterns(reader) {
@@ -44,12 +44,18 @@ async function parse(reader) {
     return {patterns, selectors, isRecursive, returns};
 }
 
+// RFC 3501 §5.1: only INBOX is the same in any case.
+function isMatch(path, pattern) {
+    const spelled = /^INBOX(\/|$)/.test(path) ? pattern.replace(/^[a-z]+/i, (start) => start.toUpperCase()) : pattern;
+    return matchesPattern(path.normalize(), spelled);
+}
+
 async function findMatches(session, patterns) {
     const letOthersIn = takeTurns();
     const matches = new Set();
     for (const node of (await FolderTree.load(session)).nodes) {
         for (const pattern of patterns) {
-            if (matchesPattern(pathKey(node.path), pattern)) matches.add(node);
+            if (isMatch(node.path, pattern)) matches.add(node);
             await letOthersIn();
         }
         if (session.connection.isClosed) break;

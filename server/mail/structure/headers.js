@@ -13,7 +13,7 @@ export function findBody(raw, start = 0) {
     return raw.length;
 }
 
-/** The fields of a header in order: each lower-case `name`, and its whole `text` with folding and line end. */
+/** A header's fields in order: the lower-case `name`, empty for a stray line, and the `text` with its line ends. */
 export function splitFields(header) {
     const fields = [];
     for (let start = 0, end = 0; start < header.length; start = end) {
@@ -21,8 +21,8 @@ export function splitFields(header) {
         while (header[end] === ' ' || header[end] === '\t');
 
         const text = header.slice(start, end);
-        const colon = text.indexOf(':');
-        if (colon > 0) fields.push({name: text.slice(0, colon).trimEnd().toLowerCase(), text});
+        const name = text.slice(0, Math.max(text.indexOf(':'), 0));
+        if (text !== '\r\n' && text !== '\n') fields.push({name: name.trimEnd().toLowerCase(), text});
     }
     return fields;
 }

@@ -105,8 +105,14 @@ function commandMaker(random, folders) {
             () => `${on('STORE')} ${pick('', '+', '-')}FLAGS${pick('', '.SILENT')} ${flags()}`,
             () => `${pick('', 'UID ')}SEARCH ${key()}`,
             () => `${pick('', 'UID ')}SEARCH RETURN (${pick('', 'MIN MAX', 'COUNT ALL')}) ${key()} ${key()}`,
-            () => `${on(pick('COPY', 'MOVE'))} ${pick(folders[1], folders[1], 'Missing')}`,
-            () => pick('EXPUNGE', on('EXPUNGE', true), `STATUS ${folders[1]} (MESSAGES UNSEEN UIDNEXT)`),
+            () => `${on(pick('COPY', 'MOVE'))} ${folders[1]}`,
+            () =>
+                pick(
+                    'EXPUNGE',
+                    'MOVE 1 Missing',
+                    on('EXPUNGE', true),
+                    `STATUS ${folders[1]} (MESSAGES UNSEEN UIDNEXT)`,
+                ),
         )();
     };
 }
