@@ -7,6 +7,7 @@ const MESSAGE = '{urn:letterlock}message';
 export const violated = (status, condition, message, inner) =>
     new Refusal(status, 'dav_condition', message, {condition: tag(condition, inner)});
 
+export const brokeOff = () => new Refusal(400, 'upload_incomplete', 'The request broke off. Nothing was changed.');
 export const notAllowed = () => new Refusal(405, 'not_allowed', 'This method does not work on this resource.');
 export const noParent = () => new Refusal(409, 'no_parent', 'The collection that should hold this does not exist.');
 export const preconditionFailed = (message = 'The resource is not in the state that the request expects.') =>

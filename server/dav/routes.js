@@ -1,7 +1,7 @@
 import {notFound} from '../../common/errors.js';
 import {toRefusal} from '../http/errors.js';
 import {checkConditions} from './conditions.js';
-import {noParent, notAllowed, sendDavRefusal, withCondition} from './errors.js';
+import {brokeOff, noParent, notAllowed, sendDavRefusal, withCondition} from './errors.js';
 import {Vacancy} from './node.js';
 import {requirePath} from './paths.js';
 import {signInAndResolve} from './signIn.js';
@@ -65,7 +65,8 @@ export async function davRoutes(app) {
     app.setErrorHandler((error, request, reply) => {
         // A client that is still sending reads the refusal only when it is done.
         request.raw.resume();
-        return sendDavRefusal(reply, withCondition(toRefusal(app.ctx, error)));
+        const refusal = request.raw.readableAborted ? brokeOff() : toRefusal(app.ctx, error);
+        return sendDavRefusal(reply, withCondition(refusal));
     });
 
     for (const url of ['/dav', '/dav/*']) app.route({url, method: METHODS, handler: serve}).options(url, options);

@@ -1,4 +1,4 @@
-import {showSnackbar} from '@/components/ui';
+import {confirm, showSnackbar} from '@/components/ui';
 import {nameOf} from '@/helpers/drive/items';
 import {t} from '@/helpers/drive/texts';
 import {presentFor} from '../dialogs';
@@ -19,11 +19,11 @@ export async function pickFromDrive(account) {
 }
 
 /** Asks for a folder, and queues for it the files that `loadFiles()` then gives. */
-export async function saveToDrive(account, loadFiles) {
-    const folder = await presentFor(account, DrivePicker, {
-        title: t('picker.saveTitle'),
-        confirmLabel: t('picker.save'),
-    });
-    if (folder && (await uploadFiles(account, folder, await loadFiles())))
-        showSnackbar(t('savingTo', {name: nameOf(folder)}));
+export async function saveToDrive(account, loadFiles, {wasEncrypted = false} = {}) {
+    const title = t('picker.saveTitle');
+    const folder = await presentFor(account, DrivePicker, {title, confirmLabel: t('picker.save')});
+    if (!folder) return;
+    const decrypts = wasEncrypted && !folder.keyFolderId;
+    if (decrypts && !(await confirm({title, message: t('moving.decrypts'), confirmLabel: t('continue')}))) return;
+    if (await uploadFiles(account, folder, await loadFiles())) showSnackbar(t('savingTo', {name: nameOf(folder)}));
 }

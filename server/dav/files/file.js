@@ -1,9 +1,8 @@
-import {invalid} from '../../../common/errors.js';
 import {admitUpload, receiveContent, saveFile, saveNewFile} from '../../drive/files.js';
 import {createFolder} from '../../drive/folders.js';
 import {lockNewFile} from '../../drive/locks.js';
 import {readFile} from '../../drive/versions.js';
-import {notAllowed, violated} from '../errors.js';
+import {brokeOff, notAllowed, violated} from '../errors.js';
 import {Vacancy} from '../node.js';
 import {encodeSegment} from '../paths.js';
 import {clientTime, ITEM_PROPERTIES, ItemNode} from './item.js';
@@ -14,9 +13,7 @@ async function upload({ctx, actor}, save, folder, name, {headers, raw}, guard) {
     const modifiedAt = headers['x-oc-mtime'] ? clientTime(headers['x-oc-mtime']) : undefined;
     await admitUpload(ctx, folder, {name, size});
     const {etag} = await receiveContent(ctx, raw, (content) => {
-        if (size >= 0 && content.size !== size) {
-            throw invalid('upload_incomplete', `${content.size} of ${size} bytes arrived. Nothing was changed.`);
-        }
+        if (size >= 0 && content.size !== size) throw brokeOff();
         // curl and several libraries name a form whatever they send.
         const mime = headers['content-type']?.replace('application/x-www-form-urlencoded', '');
         return save(ctx, actor, folder, {name, mime, content, modifiedAt, onConflict: 'replace'}, guard);
