@@ -1,5 +1,6 @@
 import ComposeServices from '@/components/compose/ComposeServices';
 import ContactsServices from '@/components/contacts/ContactsServices';
+import DriveServices from '@/components/drive/DriveServices';
 import KeysServices from '@/components/keys/KeysServices';
 import MailServices from '@/components/mail/MailServices';
 import {useIsCurrentAccount} from '@/hooks/useAccount';
@@ -16,6 +17,7 @@ export default function AccountServices() {
             <MailServices />
             <ComposeServices />
             <ContactsServices />
+            <DriveServices />
             {isCurrent && <AppShortcuts />}
         </>
     );
