@@ -1,0 +1,54 @@
+import {memo, useDeferredValue} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius, space, Touchable} from '@/components/ui';
+import {startOfMonth, WEEK, weekOf} from '@/helpers/calendar/days';
+import {firstWeekday} from '@/helpers/calendar/firstWeekday';
+import {useToday} from '@/hooks/calendar/useClock';
+import DayNumber from './DayNumber';
+import WeekdayName from './WeekdayName';
+
+// Always six weeks, so that what lies below it does not jump from month to month.
+const WEEKS = [0, 1, 2, 3, 4, 5];
+
+const Weeks = memo(function Weeks({chosen, onChoose}) {
+    const today = useToday();
+    const month = startOfMonth(chosen);
+    const firstWeek = weekOf(month, firstWeekday());
+    const cell = (day, place) => (
+        <Touchable key={place} tabIndex={-1} onPress={() => onChoose(day)} style={styles.cell}>
+            <DayNumber
+                day={day}
+                size={28}
+                isToday={day === today}
+                isChosen={day === chosen}
+                isFaint={startOfMonth(day) !== month}
+            />
+        </Touchable>
+    );
+    return (
+        <View aria-hidden style={styles.month}>
+            <View style={styles.week}>
+                {firstWeek.map((day, place) => (
+                    <WeekdayName key={place} day={day} form="narrow" style={styles.name} />
+                ))}
+            </View>
+            {WEEKS.map((week) => (
+                <View key={week} style={styles.week}>
+                    {firstWeek.map((day, place) => cell(day + week * WEEK, place))}
+                </View>
+            ))}
+        </View>
+    );
+});
+
+/** A shortcut for the pointer, drawn after the main view. Keyboards and screen readers have the month view. */
+export default function MiniMonth({day, onChoose}) {
+    return <Weeks chosen={useDeferredValue(day)} onChoose={onChoose} />;
+}
+
+const styles = StyleSheet.create({
+    month: {padding: space.md, paddingTop: space.xs},
+    week: {flexDirection: 'row'},
+    name: {flex: 1, paddingBottom: space.xs},
+    cell: {flex: 1, aspectRatio: 1, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+});

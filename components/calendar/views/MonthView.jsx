@@ -1,0 +1,68 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {HAIRLINE, Touchable, useColors} from '@/components/ui';
+import {startOfMonth, weeksOfMonth} from '@/helpers/calendar/days';
+import {firstWeekday} from '@/helpers/calendar/firstWeekday';
+import {layOutBars} from '@/helpers/calendar/layout';
+import {formatDay} from '@/helpers/calendar/wording';
+import {useToday} from '@/hooks/calendar/useClock';
+import Bars, {laneHeightFor} from './Bars';
+import DayNumber from './DayNumber';
+import WeekdayName from './WeekdayName';
+
+const NAMES_HEIGHT = 24;
+const NUMBER_HEIGHT = 29;
+
+export default function MonthView({day: chosen, items, size, onOpenDay}) {
+    const colors = useColors();
+    const today = useToday();
+    const weeks = weeksOfMonth(chosen, firstWeekday());
+    const columnWidth = size.width / 7;
+    const laneHeight = laneHeightFor(columnWidth, useWindowDimensions().fontScale);
+    const room = (size.height - NAMES_HEIGHT) / weeks.length - NUMBER_HEIGHT;
+    const lanes = Math.max(1, Math.floor(room / laneHeight));
+    const ruled = {borderColor: colors.divider};
+
+    const cell = (day, place) => (
+        <Touchable
+            key={place}
+            label={formatDay(day)}
+            onPress={() => onOpenDay(day)}
+            style={[styles.cell, place > 0 && styles.divided, ruled]}
+        >
+            <DayNumber
+                day={day}
+                size={24}
+                isToday={day === today}
+                isFaint={startOfMonth(day) !== startOfMonth(chosen)}
+            />
+        </Touchable>
+    );
+
+    return (
+        <>
+            <View style={styles.names}>
+                {weeks[0].map((day, place) => (
+                    <WeekdayName key={place} day={day} style={styles.fill} />
+                ))}
+            </View>
+            {weeks.map((days, place) => (
+                <View key={place} style={[styles.week, ruled]}>
+                    {days.map(cell)}
+                    <Bars
+                        layout={layOutBars(items, days, lanes)}
+                        top={NUMBER_HEIGHT}
+                        {...{days, items, lanes, columnWidth, laneHeight}}
+                    />
+                </View>
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: {flex: 1},
+    names: {height: NAMES_HEIGHT, flexDirection: 'row', alignItems: 'center'},
+    week: {flex: 1, flexDirection: 'row', borderTopWidth: HAIRLINE, overflow: 'hidden'},
+    cell: {width: `${100 / 7}%`, alignItems: 'center', paddingTop: 3},
+    divided: {borderLeftWidth: HAIRLINE},
+});

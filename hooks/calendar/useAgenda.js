@@ -1,0 +1,47 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {itemsOf} from '@/helpers/calendar/agenda';
+import {spellMonth, startOfMonth} from '@/helpers/calendar/days';
+import {agendaQuery, refreshCalendars} from '@/helpers/calendar/queries';
+import {useAccount} from '../useAccount';
+import {useCalendars, useLayers} from './useCalendars';
+
+const NONE = [];
+const LOOK_AHEAD_DELAY = 150;
+const prepared = new WeakMap();
+
+function prepare(pages, shown) {
+    if (!pages) return NONE;
+    if (prepared.get(pages)?.shown !== shown) prepared.set(pages, {shown, items: itemsOf(pages, shown)});
+    return prepared.get(pages).items;
+}
+
+/** The items around the month of `day`. The months beside it are made ready, so that turning to them is instant. */
+export function useAgenda(day) {
+    const account = useAccount();
+    const {shown} = useLayers();
+    const first = startOfMonth(day);
+    const agenda = useQuery(agendaQuery(account, spellMonth(first)));
+    const missing = [agenda, useCalendars()].filter(({data}) => !data);
+    const isLoaded = missing.length === 0;
+
+    useEffect(() => {
+        if (!isLoaded) return;
+        const timer = setTimeout(async () => {
+            for (const step of [1, -1]) {
+                const query = agendaQuery(account, spellMonth(startOfMonth(first, step)));
+                await account.queryClient.prefetchQuery(query);
+                prepare(account.queryClient.getQueryData(query.queryKey), shown);
+            }
+        }, LOOK_AHEAD_DELAY);
+        return () => clearTimeout(timer);
+    }, [account, first, isLoaded, shown]);
+
+    const error = missing.find((query) => query.error)?.error;
+    return {
+        items: prepare(agenda.data, shown),
+        isLoading: !isLoaded && !error,
+        error,
+        refresh: () => refreshCalendars(account),
+    };
+}
