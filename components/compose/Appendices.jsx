@@ -79,7 +79,7 @@ export default function Appendices({form, files}) {
 }
 
 const styles = StyleSheet.create({
-    appendices: {paddingHorizontal: space.lg, gap: space.lg},
-    line: {flexDirection: 'row', alignItems: 'center', marginRight: -space.md},
+    appendices: {gap: space.lg},
+    line: {flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.xs},
     text: {flex: 1},
 });

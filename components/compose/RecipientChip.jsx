@@ -5,7 +5,8 @@ import {describeRecipient, isDeliverable} from '@/helpers/compose/recipients';
 const LOOKS = {
     notAnAddress: {tone: 'error', icon: 'alert-circle'},
     hasNoKey: {tone: 'error', icon: 'lock-open'},
-    hasKey: {tone: 'info', icon: 'lock-closed'},
+    // A lock would say that the message is encrypted, which is the switch's to say.
+    hasKey: {tone: 'info', icon: 'key'},
 };
 
 // A name that looks like an address could pass for the real one.

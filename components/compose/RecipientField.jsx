@@ -1,7 +1,7 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View} from 'react-native';
-import {BareInput, Chip, space, VERBATIM} from '@/components/ui';
+import {Platform, Pressable, StyleSheet} from 'react-native';
+import {BareInput, Chip, space, TOUCH, VERBATIM} from '@/components/ui';
 import {
     afterTyping,
     describeRecipient,
@@ -89,7 +89,7 @@ export default function RecipientField({
     return (
         <>
             <HeaderLine label={!standalone && label} {...{error, focused, right}}>
-                <View style={styles.chips}>
+                <Pressable accessible={false} tabIndex={-1} onPress={() => input.current.focus()} style={styles.chips}>
                     {shown.length < chosen.length && (
                         <Chip
                             label={t('moreRecipients', {count: chosen.length - shown.length})}
@@ -121,11 +121,11 @@ export default function RecipientField({
                         enterKeyHint="next"
                         autoComplete="off"
                         inputMode={INPUT_MODE}
-                        style={styles.input}
+                        style={[styles.input, typed && styles.inUse]}
                         {...VERBATIM}
                         {...combobox.inputProps}
                     />
-                </View>
+                </Pressable>
             </HeaderLine>
             <Suggestions combobox={combobox} onChoose={choose} />
         </>
@@ -133,6 +133,14 @@ export default function RecipientField({
 }
 
 const styles = StyleSheet.create({
-    chips: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, paddingVertical: space.sm},
-    input: {flexBasis: 72, minWidth: 72, minHeight: 44, marginVertical: -6, padding: 0},
+    chips: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 6,
+        paddingVertical: space.sm,
+        cursor: 'auto',
+    },
+    input: {flexBasis: 12, minHeight: TOUCH, marginVertical: -6, padding: 0},
+    inUse: {flexBasis: 150},
 });

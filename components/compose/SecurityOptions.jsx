@@ -46,12 +46,17 @@ export default function SecurityOptions({form, addresses, lacksKeys, onChanged})
                     onPress={() => toggle('protected')}
                 />
             </View>
-            {security === 'encrypted' &&
-                (lacksKeys ? <RecipientKeyNotice addresses={addresses} /> : note(t('encryptNote')))}
+            {lacksKeys && (
+                <View style={styles.notice}>
+                    <RecipientKeyNotice addresses={addresses} />
+                </View>
+            )}
+            {security === 'encrypted' && !lacksKeys && note(t('encryptNote'))}
             {security === 'protected' && conversation && note(t('samePasswordNote', {hint: conversation.hint}))}
             {security === 'protected' && !conversation && (
                 <>
-                    <Field form={form} name="password" label={t('password')} secret autoComplete="new-password" />
+                    {/* So that no password manager takes it for that of the account. */}
+                    <Field form={form} name="password" label={t('password')} secret autoComplete="one-time-code" />
                     <Field form={form} name="hint" label={t('hint')} autoComplete="off" />
                     {note(t('protectNote'))}
                 </>
@@ -94,5 +99,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 6,
     },
+    notice: {borderRadius: radius.control, overflow: 'hidden'},
     shrinks: {flexShrink: 1},
 });

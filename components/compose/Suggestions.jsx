@@ -44,7 +44,7 @@ export default function Suggestions({combobox: {options, highlighted, listId, id
                     lines={1}
                     mark={
                         option.address &&
-                        hasKey(option) && <Icon name="lock-closed" size={16} color="success" label={t('hasKey')} />
+                        hasKey(option) && <Icon name="key" size={16} color="primary" label={t('hasKey')} />
                     }
                     onPress={() => onChoose(option)}
                 />

@@ -27,10 +27,10 @@ function fileTooLarge() {
     return tooLarge('contacts_file_too_large', message, limits);
 }
 
-async function readFile(stream) {
+async function readFile(upload) {
     const chunks = [];
     let size = 0;
-    for await (const chunk of stream.iterator({destroyOnReturn: false})) {
+    for await (const chunk of upload) {
         if ((size += chunk.length) > MAX_CONTACT_IMPORT_BYTES) throw fileTooLarge();
         chunks.push(chunk);
     }
@@ -92,13 +92,13 @@ function uidChooser() {
 }
 
 /** Imports a vCard or CSV file. What is stored stays if the import breaks off, and a second run adds the rest. */
-export async function importContacts(ctx, actor, bookId, stream) {
+export async function importContacts(ctx, actor, bookId, upload) {
     const book = await openBook(ctx, actor, bookId, 'write');
     const report = {added: 0, updated: 0, duplicates: 0, skipped: [], warnings: []};
     const chooseUid = uidChooser();
     let [batch, bytes, count] = [[], 0, 0];
 
-    for await (const {card, line, fault, warning} of await readFile(stream)) {
+    for await (const {card, line, fault, warning} of await readFile(upload)) {
         if (++count > MAX_BOOK_CONTACTS) throw fileTooLarge();
         if (count % BATCH.cards === 0) await breathe();
         const fields = readCard(card);

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {addressBook, bookChanges, contactImportReport, newAddressBook} from '../../../common/contacts/schemas.js';
-import {invalid} from '../../../common/errors.js';
 import {idParams, pageOf, wholePage} from '../../../common/schemas.js';
 import {createBook, deleteBook, describeBook, listBooks, renameBook} from '../../contacts/books.js';
 import {exportBook} from '../../contacts/export.js';
@@ -8,8 +7,10 @@ import {importContacts} from '../../contacts/import/importContacts.js';
 import {bookChangesSince} from '../../contacts/reading.js';
 import {routesAbout} from '../describe.js';
 import {asDownload} from '../download.js';
+import {withUploadedFile} from '../fileUpload.js';
 
 const route = routesAbout('Address books');
+const NO_FIELDS = z.object({});
 
 export default async function addressBookRoutes(app) {
     const {ctx} = app;
@@ -48,12 +49,11 @@ export default async function addressBookRoutes(app) {
 
     app.post(
         '/address-books/:id/import',
-        route('Import a vCard or CSV file', {params: idParams, upload: z.object({}), answer: contactImportReport}),
-        async (request) => {
-            const upload = await request.file({limits: {fileSize: Infinity}});
-            if (!upload) throw invalid('file_missing', 'Send the file in a multipart field named "file".');
-            return importContacts(ctx, request.actor, request.params.id, upload.file);
-        },
+        route('Import a vCard or CSV file', {params: idParams, upload: NO_FIELDS, answer: contactImportReport}),
+        (request) =>
+            withUploadedFile(request, NO_FIELDS, ({chunks}) =>
+                importContacts(ctx, request.actor, request.params.id, chunks),
+            ),
     );
 
     app.get(
