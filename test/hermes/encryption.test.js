@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
+import {test} from 'node:test';
+import * as openpgp from 'openpgp';
+import {openMail} from '../../common/pgp/openMail.js';
+import {MB} from '../../common/units.js';
+import {openKeyring} from '../../helpers/crypto/keyring.js';
+import {startPhone} from './phone.js';
+
+const {bodyHtml, createKeyring, run, wrapEncrypted, work, Bytes} = startPhone();
+const passphrase = 'pâté en croûte';
+const record = await createKeyring({address: 'ada@letterlock.test', name: 'Ada', passphrase});
+const {privateKeys} = await run('openKeyring', record, {passphrase});
+const keys = {privateKeys, publicKeys: [record.publicKey], signingKey: privateKeys[0]};
+
+test('a keyring made on a phone opens in a browser', async () => {
+    assert.equal((await openKeyring(record, {passphrase})).privateKeys[0], privateKeys[0]);
+});
+
+test('the encryption check passes', async () => {
+    const results = [...(await run('checkEncryption'))];
+    assert.equal(results.length, 7);
+    assert.deepEqual(
+        results.filter(({passed}) => !passed),
+        [],
+    );
+});
+
+test('mail is sealed and opened, and native code does the cipher and the base64 of its attachment', async () => {
+    const file = randomBytes(2 * MB);
+    const before = {...work};
+    const fields = {
+        subject: 'Grüße',
+        html: '<p>東京<script>x</script></p>',
+        attachments: [{name: 'é.bin', bytes: new Bytes(file)}],
+    };
+    const raw = wrapEncrypted({}, (await run('sealMail', fields, keys)).ciphertext);
+
+    const onPhone = await run('openAnyMail', raw, keys);
+    for (const {message, signature} of [onPhone, await openMail(Buffer.from(raw), keys)]) {
+        assert.deepEqual([message.subject, signature.result], ['Grüße', 'good']);
+        assert.ok(file.equals(message.attachments[0].bytes));
+    }
+    assert.equal(bodyHtml(onPhone.message), '<p>東京</p>');
+    for (const routine of ['encrypted', 'decrypted']) assert.ok(work[routine] - before[routine] > file.length, routine);
+    // Once as an attachment, and once more as armor.
+    for (const routine of ['base64Read', 'base64Written'])
+        assert.ok(work[routine] - before[routine] > 2 * file.length, routine);
+});
+
+test('a key that asks for the newer encryption gets it', async () => {
+    const {publicKey, privateKey} = await openpgp.generateKey({userIDs: [{name: 'New'}], config: {aeadProtect: true}});
+    const sealed = await run('encryptToHolders', Bytes.of(7), [publicKey]);
+    assert.equal((await openpgp.readMessage({binaryMessage: new Uint8Array(sealed)})).packets[1].version, 2);
+    assert.deepEqual([...(await run('decrypt', sealed, {privateKeys: [privateKey]})).bytes], [7]);
+});
+
+test('keys are backed up, read back, and sign records', async () => {
+    const [key] = await run('keysInFile', new Bytes(Buffer.from(await run('backUpKeys', privateKeys, passphrase))));
+    const restored = await run('unprotectIfNeeded', key.privateKey, passphrase);
+    assert.ok(await run('verifyRecord', 'pins', 'x', await run('signRecord', 'pins', 'x', restored), keys.publicKeys));
+});
+
+test('mail in older charsets is read', async () => {
+    const raw =
+        'Subject: =?koi8-r?B?zcnS?=\r\nContent-Type: text/plain; charset=shift_jis\r\nContent-Transfer-Encoding: quoted-printable\r\n\r\n=93=FA=96=7B';
+    const {message} = await run('openAnyMail', new Bytes(Buffer.from(raw)), {});
+    assert.deepEqual([message.subject, message.sections[0].text], ['мир', '日本']);
+});
