@@ -95,7 +95,7 @@ export const messageSummary = z.object({
     thread: z
         .object({
             count: z.int(),
-            unread: z.int(),
+            unread: z.int().describe('Among `messageIds`'),
             senders: z.array(z.object({address: z.string(), name: z.string()})),
             messageIds: z.array(id).describe('Its messages in the listed folder'),
         })

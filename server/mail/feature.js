@@ -6,7 +6,7 @@ import {announceRenamedLabel, takeLabelOff} from './organising/labelChanges.js';
 import {wakeSnoozedMail} from './organising/snooze.js';
 import {deliverDueMail} from './sending/delivery.js';
 import {checkDkimKeys} from './sending/dkim.js';
-import {DELIVERY_WORK} from './sending/queue.js';
+import {countWaitingMail, DELIVERY_WORK} from './sending/queue.js';
 import {withdrawAllWaiting} from './sending/secondThoughts.js';
 import {dropOldUploads} from './sending/uploads.js';
 import {auditMail} from './store/audit.js';
@@ -30,5 +30,6 @@ export default {
     onLabelRenamed: announceRenamedLabel,
     onLabelDeleted: takeLabelOff,
     exportFiles: exportMail,
+    countWaitingMail,
     audit: auditMail,
 };

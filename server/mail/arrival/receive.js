@@ -3,7 +3,7 @@ import {splitAddress} from '../../../common/addresses.js';
 import {forbidden, invalid, Refusal} from '../../../common/errors.js';
 import {MAX_MESSAGE_BYTES} from '../../../common/limits.js';
 import {headerBlock} from '../../../common/mime/writeHeaders.js';
-import {requireSpace} from '../../accounts/quota.js';
+import {storageOfResource} from '../../accounts/quota.js';
 import {baseAddress, findMailboxAt} from '../mailboxes/lookup.js';
 import {analyse, readHead, toWireForm} from '../parsing/offload.js';
 import {messageTooLarge} from '../sending/queue.js';
@@ -38,10 +38,15 @@ async function findDestination(ctx, recipient) {
     return {mailbox};
 }
 
+async function requireRoom(ctx, mailbox, size) {
+    const {usedBytes, quotaBytes} = await storageOfResource(ctx, mailbox.id);
+    if (usedBytes + size > quotaBytes) throw new Refusal(507, 'quota_exceeded', "The recipient's mailbox is full.");
+}
+
 /** Refuses an address that is not ours, or whose mailbox has no room for `size` bytes. */
 export async function checkRecipient(ctx, recipient, size) {
     const {mailbox} = await findDestination(ctx, recipient);
-    if (mailbox) await requireSpace(ctx, mailbox.id, Math.max(size, 1));
+    if (mailbox) await requireRoom(ctx, mailbox, Math.max(size, 1));
 }
 
 function traceHeaders(ctx, {ip, helo, sender}, authenticationHeaders) {
@@ -73,7 +78,7 @@ async function distribute(ctx, client, recipients, bytes) {
         if (served.has(forwardTo ?? mailbox.id)) return;
         served.add(forwardTo ?? mailbox.id);
         if (forwardTo) return forward(ctx, forwardTo, raw);
-        await requireSpace(ctx, mailbox.id, raw.length);
+        await requireRoom(ctx, mailbox, raw.length);
         const notes = {deliveredTo: recipient.toLowerCase(), spamReason};
         await deliverToMailbox(ctx, mailbox, {raw, analysis, sender: client.sender, notes});
     }

@@ -26,7 +26,7 @@ async function describeThreads(ctx, {allFolders, folderIds}, threadIds, known) {
     )) {
         const thread = known.get(threadId);
         thread.count++;
-        if (!(flags & SEEN)) thread.unread++;
+        if (listed.has(folderId) && !(flags & SEEN)) thread.unread++;
         if (listed.has(folderId)) thread.messageIds.push(id);
         const isNamed = thread.senders.some(({address}) => address === sender.address);
         if (!isNamed && thread.senders.length < NAMED_SENDERS) thread.senders.push(sender);

@@ -1,14 +1,25 @@
 // Turns a send request into the bytes of its Sent copy.
 import {invalid} from '../../../common/errors.js';
 import {MAX_ATTACHMENT_BYTES} from '../../../common/limits.js';
+import {openFile} from '../../drive/items.js';
+import {readFile} from '../../drive/versions.js';
+import {readContent} from '../../storage/content.js';
 import {offload} from '../parsing/offload.js';
 import {requireCiphertext} from './ciphertext.js';
 import {attachmentsTooLarge, findUpload} from './uploads.js';
 
+async function findInDrive(ctx, actor, id) {
+    const {name, mime, content} = await readFile(ctx, await openFile(ctx, actor, id, 'read'));
+    return {name, mime, size: content.size, read: () => readContent(ctx, content)};
+}
+
 async function findFile(ctx, actor, id) {
-    const file = await findUpload(ctx, actor, id);
-    if (!file) throw invalid('unknown_attachment', 'An attachment is no longer there. Attach it again.', {id});
-    return file;
+    try {
+        return (await findUpload(ctx, actor, id)) ?? (await findInDrive(ctx, actor, id));
+    } catch (error) {
+        if (error.status !== 404) throw error;
+        throw invalid('unknown_attachment', 'An attachment is no longer there. Attach it again.', {id});
+    }
 }
 
 async function readAttachments(ctx, actor, {attachmentIds, inlineImages}) {

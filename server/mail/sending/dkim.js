@@ -12,6 +12,10 @@ const SELECTOR = 'letterlock';
 const SEAL = 'dkim key';
 const SLICE = 256 * KB;
 
+// RFC 6376 §5.4.2: naming a header once more than it occurs keeps anyone from adding it.
+const FIXED_HEADERS = 'From:Reply-To:Subject:Date:Cc:Content-Type:Content-Transfer-Encoding:Autocrypt';
+const SIGNED_HEADERS = `${FIXED_HEADERS}:${FIXED_HEADERS}:Sender:To:Message-ID:In-Reply-To:References:MIME-Version`;
+
 /** A message as a stream that lets other work in between its slices, since hashing a large one takes a while. */
 export function inSlices(raw) {
     async function* slices() {
@@ -67,7 +71,7 @@ export const dkimRecords = (ctx) => Promise.all(ctx.settings.mailDomains.map((do
 export async function signMessage(ctx, domain, raw, signTime) {
     const {selector, privateKey} = await ctx.once(createKeyStore)(domain);
     const signatureData = [{signingDomain: domain, selector, privateKey}];
-    const {signatures, errors} = await dkimSign(inSlices(raw), {signTime, signatureData});
+    const {signatures, errors} = await dkimSign(inSlices(raw), {signTime, signatureData, headerList: SIGNED_HEADERS});
     if (errors.length > 0) throw errors[0].err;
     return Buffer.concat([Buffer.from(signatures), raw]);
 }

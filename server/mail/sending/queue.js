@@ -69,3 +69,11 @@ export async function queueMessage(ctx, actor, folders, {entry, from, recipients
     await noteCorrespondents(ctx, sent.mailboxId, writtenTo);
     wakeWork(ctx, DELIVERY_WORK);
 }
+
+export function countWaitingMail(ctx) {
+    return ctx.db.row(sql`
+        select count(*) filter (where send_attempts = 0 and send_at <= ${ctx.clock.now()}) as due,
+            count(*) filter (where send_attempts > 0) as retrying,
+            count(*) filter (where send_attempts = 0 and send_at > ${ctx.clock.now()}) as scheduled
+        from mail_contents where status = 'queued'`);
+}

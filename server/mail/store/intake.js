@@ -10,7 +10,7 @@ import {enterSql, TOTALS, uidsAfter} from './bookkeeping.js';
 import {columnsOf} from './columns.js';
 import {contentDigest, orderedId} from './ids.js';
 import {storedTerms} from './searchTerms.js';
-import {linkBatch, threadingOf} from './threading.js';
+import {adoptEarlyReplies, linkBatch, threadingOf} from './threading.js';
 
 const STATUS_BY_FOLDER = {sent: 'sent', drafts: 'draft'};
 
@@ -100,16 +100,14 @@ export async function insertMessages(ctx, folder, entries) {
                 id, folder_id, content_id, change, sent_at, received_at, listed_at, uid, size, flags, label_ids)
             select id, collection_id, content_id, change, sent_at, received_at, received_at, uid_before + position,
                 size, flags, label_ids::uuid[]
-            from given, entered),
-        -- Replies that came first took this message for the start of their conversation.
-        adopted as (
-            update mail_contents reply
-            set thread_id = (select thread_id from given where message_key = reply.thread_id limit 1)
-            where reply.status <> 'queued'
-                and reply.thread_id = any(array(select message_key from given, entered where thread_id <> message_key)))
-        select entered.*, (select json_agg(content_id order by position) from given) as content_ids from entered`);
+            from given, entered)
+        select entered.*, (select json_agg(content_id order by position) from given) as content_ids, exists (
+            select from given, lateral (select from mail_contents where thread_id = given.message_key limit 1) reply
+            where given.thread_id <> given.message_key) as has_early_replies
+        from entered`);
     if (!entered) throw notFound();
     announceChange(ctx, entered);
     const {uidValidity, uidBefore, contentIds} = entered;
+    if (entered.hasEarlyReplies) await adoptEarlyReplies(ctx, contentIds);
     return {uidValidity, uids: uidsAfter(uidBefore, rows.length), ids: rows.map(({id}) => id), contentIds};
 }

@@ -44,6 +44,14 @@ test('a message goes from queued to sent, and arrives by way of the relay', asyn
     await assert.rejects(ada.api.get(`/attachments/${attachmentIds[0]}`), {status: 404});
 });
 
+test('a file of the drive can be attached by its owner alone', async () => {
+    const {id} = await ada.api.upload('/files', {name: 'notes.txt', bytes: 'From the drive'});
+    await assert.rejects(ben.send({to: [OUTSIDER], attachmentIds: [id]}), {code: 'unknown_attachment'});
+    await ada.send({to: [OUTSIDER], attachmentIds: [id]});
+    const [{name, bytes}] = (await readMessage((await server.relay.takeMailTo(OUTSIDER)).raw)).attachments;
+    assert.deepEqual([name, String(Buffer.from(bytes))], ['notes.txt', 'From the drive']);
+});
+
 test('outgoing mail verifies against the published DKIM record, and names no Bcc', async () => {
     const {id} = await ada.send({to: [OUTSIDER], bcc: ['hidden@outside.example']});
     const {raw, to} = await server.relay.takeMailTo(OUTSIDER);
