@@ -31,29 +31,38 @@ function rewrite(queryClient, queryKey, update) {
     }
 }
 
-function showChange(account, {mailboxId, folders, rows, ids, effect}) {
+/** Changes the messages wherever the cache holds them. Doing so twice does no harm. */
+function showChange(account, {mailboxId, ids: changedIds, effect}, arrivals = []) {
     const {queryClient} = account;
-    const changed = rows.map((row) => changedRow(row, effect));
-    const recounted = recountedFolders(folders, rows, effect);
-    const {unread} = findFolder(recounted, 'inbox');
+    const ids = new Set(changedIds);
+    const folders = cachedFolders(account, mailboxId);
 
     rewrite(queryClient, ['mail', 'list', mailboxId], (data, [, , , filter]) => {
         const pages = data.pages.map((page) => ({
             ...page,
             items: changedRows(page.items, ids, effect, {filter, folders}),
         }));
-        const arrivals = filter.q || 'read' in effect ? [] : changed.filter((row) => fits(row, filter, folders));
-        return {...data, pages: withArrivals(pages, arrivals, filter)};
+        const fitting = filter.q ? [] : arrivals.filter((row) => fits(row, filter, folders));
+        return {...data, pages: withArrivals(pages, fitting, filter)};
     });
     rewrite(queryClient, ['mail', 'conversation', mailboxId], (messages) =>
         messages.some(({id}) => ids.has(id)) ? changedConversation(messages, ids, effect) : messages,
     );
     rewrite(queryClient, ['mail', 'message'], (message) => changedIfAmong(message, ids, effect));
-    rewrite(queryClient, foldersQuery(account, mailboxId).queryKey, () => recounted);
-    rewrite(queryClient, mailboxesQuery(account).queryKey, (mailboxes) =>
+    encryptedIndexOf(account).showChange(ids, effect);
+}
+
+function showCounts(account, mailboxId, folders) {
+    const {unread} = findFolder(folders, 'inbox');
+    rewrite(account.queryClient, foldersQuery(account, mailboxId).queryKey, () => folders);
+    rewrite(account.queryClient, mailboxesQuery(account).queryKey, (mailboxes) =>
         mailboxes.map((mailbox) => (mailbox.id === mailboxId ? {...mailbox, unread} : mailbox)),
     );
-    encryptedIndexOf(account).showChange(ids, effect);
+}
+
+/** For the app's start: the queue is stored at once, but the cache a moment later, so it may lack the last changes. */
+export function showWaitingChanges(account) {
+    for (const {payload} of account.queue.entries(CHANGE)) showChange(account, payload);
 }
 
 // A conversation counts as unread, or as starred, when one of its messages is.
@@ -66,13 +75,14 @@ const marksNewestOnly = (change) => change.read === false || change.starred === 
  */
 export async function changeRows(account, rows, change) {
     const {mailboxId} = rows[0];
-    const folders = await loadFolders(account, mailboxId);
-    const effect = effectOf(change, folders);
+    const effect = effectOf(change, await loadFolders(account, mailboxId));
     const ids = rows.flatMap((row) => (marksNewestOnly(change) ? row.id : idsOf(row)));
-    await account.offlineCache.restored;
     for (let at = 0; at < ids.length; at += MAX_BULK_MESSAGES) {
-        await account.queue.add(CHANGE, {ids: ids.slice(at, at + MAX_BULK_MESSAGES), change, effect});
+        await account.queue.add(CHANGE, {mailboxId, ids: ids.slice(at, at + MAX_BULK_MESSAGES), change, effect});
     }
-    showChange(account, {mailboxId, folders, rows, ids: new Set(ids), effect});
-    return rows.map((row) => changedRow(row, effect));
+
+    const changed = rows.map((row) => changedRow(row, effect));
+    showChange(account, {mailboxId, ids, effect}, 'read' in effect ? [] : changed);
+    showCounts(account, mailboxId, recountedFolders(cachedFolders(account, mailboxId), rows, effect));
+    return changed;
 }

@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import {SECOND} from '@/common/units';
 import {createTurns} from '@/helpers/turns';
 import {catchUp} from './catchUp';
-import './changes';
+import {showWaitingChanges} from './changes';
 import {encryptedIndexOf} from './encrypted/encryptedIndex';
 import {CHANGE, refreshMail} from './queries';
 
@@ -42,6 +42,7 @@ export function followMail(account) {
         }),
         wake.cancel,
     ];
+    showWaitingChanges(account);
     // Mail that came while the app was closed is in the Inbox that the user is looking at.
     readFeed({quiet: true});
     return () => stops.forEach((stop) => stop());

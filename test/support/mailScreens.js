@@ -20,10 +20,7 @@ export async function deliver(server, {address, api}, fields) {
 
 /** The list's row that shows `words`. */
 export const messageRow = (page, words) =>
-    page
-        .getByRole('button')
-        .filter({has: page.getByText(words, {exact: true})})
-        .and(page.locator('[aria-label*=", "]'));
+    page.getByTestId('message-row').filter({has: page.getByText(words, {exact: true}), visible: true});
 
 /** The frame of the last message that is open. */
 export const bodyOf = (page) => page.getByTitle('Message text').filter({visible: true}).last().contentFrame();
@@ -48,4 +45,11 @@ export async function swipe(page, row, direction) {
     }
     await input.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
     await input.detach();
+}
+
+export const gone = (locator) => locator.waitFor({state: 'hidden'});
+
+/** Presses each named button in the dialog, sheet or menu that is on top by then. */
+export async function chooseInDialog(page, ...names) {
+    for (const name of names) await button(page.getByRole('dialog').last(), name).click();
 }

@@ -6,7 +6,7 @@ import {messageQuery} from '@/helpers/mail/queries';
 import {usePreview} from '@/hooks/mail/usePreview';
 import {asActions, commandsFor} from '../commands';
 import Swipeable from '../Swipeable';
-import RowFace, {spokenRow, TEXT_INSET} from './RowFace';
+import RowFace, {TEXT_INSET} from './RowFace';
 import {reportFailure} from '@/helpers/notices';
 
 /** What a screen reader on a phone offers in place of the swipes. */
@@ -57,7 +57,7 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
             >
                 <Touchable
                     role={selecting ? 'checkbox' : 'button'}
-                    label={spokenRow(row, preview)}
+                    testID="message-row"
                     checked={ticked}
                     selected={isOpen || undefined}
                     onPressIn={prefetch}

@@ -10,24 +10,6 @@ const GUTTER = 22;
 const AVATAR = 40;
 export const TEXT_INSET = GUTTER + AVATAR + space.md;
 
-/** A row in the order in which it is best heard. */
-export function spokenRow(row, preview) {
-    const shown = {...row, ...preview};
-    const parts = [
-        unreadIn(row) > 0 && t('unread'),
-        correspondentsOf(shown),
-        subjectOf(row, preview),
-        row.thread?.count > 1 && t('messageCount', {count: row.thread.count}),
-        statusOf(row)?.label,
-        sealOf(row)?.label,
-        shown.hasAttachments && t('hasAttachments'),
-        row.starred && t('views.starred'),
-        formatListDate(row.listedAt),
-        shown.snippet,
-    ];
-    return parts.filter(Boolean).join(', ');
-}
-
 /** `preview` is what the device has decrypted of the row. */
 export default function RowFace({row, preview, ticked}) {
     const colors = useColors();
@@ -39,7 +21,9 @@ export default function RowFace({row, preview, ticked}) {
 
     return (
         <View style={styles.face}>
-            {unread && <View style={[styles.dot, {backgroundColor: colors.accent}]} />}
+            {unread && (
+                <View role="img" aria-label={t('unread')} style={[styles.dot, {backgroundColor: colors.accent}]} />
+            )}
             {ticked === undefined ? (
                 <Avatar name={isOutgoing(row) ? correspondents.split(', ')[0] : senderOf(row)} size={AVATAR} />
             ) : (
@@ -74,9 +58,9 @@ export default function RowFace({row, preview, ticked}) {
                     >
                         {subjectOf(row, preview)}
                     </Text>
-                    {row.answered && <Icon name="arrow-undo" size={14} color="faint" />}
-                    {shown.hasAttachments && <Icon name="attach" size={17} color="muted" />}
-                    {row.starred && <Icon name="star" size={14} color={STAR_COLOR} />}
+                    {row.answered && <Icon name="arrow-undo" label={t('answered')} size={14} color="faint" />}
+                    {shown.hasAttachments && <Icon name="attach" label={t('hasAttachments')} size={17} color="muted" />}
+                    {row.starred && <Icon name="star" label={t('views.starred')} size={14} color={STAR_COLOR} />}
                 </View>
                 <View style={styles.line}>
                     <Text variant="callout" color="muted" numberOfLines={1} style={styles.fills}>

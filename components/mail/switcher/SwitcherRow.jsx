@@ -22,12 +22,10 @@ export function SwitcherRow({
     const {t} = useTranslation('mail');
     const colors = useColors();
     const count = unread || total;
-    const spokenCount = unread ? t('unreadCount', {count}) : total && t('messageCount', {count});
 
     return (
         <View style={[styles.row, selected && {backgroundColor: left ? colors.surface : colors.primarySoft}]}>
             <Touchable
-                label={[title, subtitle, spokenCount].filter(Boolean).join(', ')}
                 selected={selected}
                 onPress={onPress}
                 style={[
@@ -49,6 +47,8 @@ export function SwitcherRow({
                 </View>
                 {count > 0 && (
                     <Text
+                        role="img"
+                        aria-label={t(unread ? 'unreadCount' : 'messageCount', {count})}
                         variant="callout"
                         weight={unread ? 'semibold' : 'regular'}
                         color={unread ? 'primary' : 'muted'}

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {onlineManager} from '@tanstack/react-query';
+import fc from 'fast-check';
+import * as actions from '../../../helpers/mail/actions.js';
+import {cachedFolders, foldersQuery, listQuery} from '../../../helpers/mail/queries.js';
+import {mergeLists, ofAccount} from '../../../helpers/mail/rows.js';
+import {snoozeTimes} from '../../../helpers/mail/snoozeTimes.js';
+import {openDeviceAccount} from '../../support/deviceAccount.js';
+import {signUpForMail} from '../../support/mail.js';
+import {startTestServer} from '../../support/server.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+
+async function openMailbox(local) {
+    const person = await signUpForMail(server, local);
+    const account = await openDeviceAccount(server, person);
+    const queryOf = (filter) => ({...listQuery(account, person.mailboxId, filter), staleTime: 0});
+    const cached = (filter) =>
+        ofAccount(account, account.queryClient.getQueryData(queryOf(filter).queryKey).pages[0].items);
+    const fetched = (filter) => account.queryClient.fetchInfiniteQuery(queryOf(filter)).then(() => cached(filter));
+    return {person, account, cached, fetched};
+}
+
+test('what the lists show after changes made offline is what the server says once it has them', async () => {
+    const {person, account, cached, fetched} = await openMailbox('ana');
+    for (const subject of ['A', 'B', 'C', 'D']) await person.receive({subject});
+    const label = await person.api.post('/labels', {name: 'Work', scope: 'mail'});
+    const filters = [
+        ...['inbox', 'archive', 'trash', 'spam', 'starred'].map((folder) => ({folder})),
+        {folder: 'all', labelId: label.id},
+    ];
+
+    const fetchAll = () =>
+        Promise.all([
+            ...filters.map(fetched),
+            account.queryClient.refetchQueries(foldersQuery(account, person.mailboxId)),
+        ]);
+    const shown = () => ({
+        lists: filters.map((filter) =>
+            cached(filter).map(({subject, read, starred, labelIds}) => [subject, read, starred, labelIds]),
+        ),
+        counts: cachedFolders(account, person.mailboxId).map(({system, total, unread}) => [system, total, unread]),
+    });
+    const action = fc.constantFrom(
+        ...['inbox', 'archive', 'trash', 'spam'].map((folder) => (rows) => actions.move(rows, folder)),
+        (rows) => actions.move(rows, 'trash').then((undo) => undo()),
+        ...[true, false].flatMap((on) => [
+            (rows) => actions.markRead(rows, on),
+            (rows) => actions.star(rows, on),
+            (rows) => actions.label(rows, label.id, on),
+        ]),
+    );
+    const steps = fc.array(fc.tuple(action, fc.subarray(['A', 'B', 'C', 'D'])), {minLength: 3, maxLength: 6});
+
+    await fetchAll();
+    const property = fc.asyncProperty(steps, async (sequence) => {
+        onlineManager.setOnline(false);
+        for (const [act, subjects] of sequence) {
+            await act(
+                filters
+                    .slice(0, 4)
+                    .flatMap(cached)
+                    .filter(({subject}) => subjects.includes(subject)),
+            );
+        }
+        const offline = shown();
+        onlineManager.setOnline(true);
+        await account.queue.flush();
+        await fetchAll();
+        assert.deepEqual(offline, shown());
+    });
+    await fc.assert(property, {seed: 22, numRuns: 15});
+});
+
+test('a conversation moves as one, and a list that is fetched before the server knows already shows it', async () => {
+    const {person, account, fetched} = await openMailbox('ben');
+    await person.receive({subject: 'Plan', messageId: '<plan@outside.example>'});
+    await person.receive({subject: 'Re: Plan', references: ['<plan@outside.example>']});
+    const inbox = {folder: 'inbox', threads: true};
+    const rows = await fetched(inbox);
+
+    const {patch} = account.api;
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    account.api.patch = (...request) => held.then(() => patch(...request));
+    await actions.move(rows, 'archive');
+    assert.deepEqual(await fetched(inbox), []);
+
+    release();
+    await account.queue.flush();
+    assert.deepEqual(await person.subjects('archive'), ['Re: Plan', 'Plan']);
+});
+
+test('merged lists stop where one of them has more to come', () => {
+    const rows = (...days) => days.map((day) => ({id: day, listedAt: `2027-01-0${day}`}));
+    const merged = (hasMore) => mergeLists([{rows: rows(9, 5), hasMore}, {rows: rows(7, 5, 2)}]).map(({id}) => id);
+    assert.deepEqual(merged(true), [9, 7, 5]);
+    assert.deepEqual(merged(false), [9, 7, 5, 2]);
+});
+
+test('the times offered for snoozing lie ahead, in order', () => {
+    const property = fc.property(
+        fc.date({min: new Date(2027, 0), max: new Date(2028, 0), noInvalidDate: true}),
+        (now) => {
+            const dates = [now, ...snoozeTimes(now).map(({date}) => date)];
+            assert.ok(dates.length > 1 && dates.every((date, index) => index === 0 || date > dates[index - 1]));
+        },
+    );
+    fc.assert(property, {seed: 23});
+});
