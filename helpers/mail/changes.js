@@ -4,6 +4,7 @@ import {changedRow, changedRows, effectOf, recountedFolders, withArrivals} from 
 import {encryptedIndexOf} from './encrypted/encryptedIndex';
 import {findFolder} from './folders';
 import {
+    cachedFolders,
     CHANGE,
     changedConversation,
     changedIfAmong,
