@@ -56,6 +56,9 @@ export const driveItem = z.object({
     publicToken: z.string().nullable(),
     /** In an encrypted folder and on it: the folder that has the keyring. */
     keyFolderId: id.nullable(),
+    /** Of a folder in a listing: how many items lie directly in it, and how many of those are folders. */
+    itemCount: z.int().optional(),
+    folderCount: z.int().optional(),
     updatedAt: z.iso.datetime(),
     right,
     /** Whether the user may rename, move and delete it. */

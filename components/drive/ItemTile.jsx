@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {PALETTE} from '@/common/labels';
 import {Icon, useColors, useTint} from '@/components/ui';
 import {familyOf} from '@/helpers/drive/items';
+import {t} from '@/helpers/drive/texts';
 
 const [BLUE, GREEN, ORANGE, RED, PURPLE, TEAL, PINK, INDIGO, , BROWN] = PALETTE;
 
@@ -38,7 +39,13 @@ export default function ItemTile({item, size = 40}) {
         <View style={box}>
             <Icon name="folder" size={size * 0.95} color="accent" />
             {Boolean(emblem) && (
-                <Icon name={emblem} size={size * 0.33} color="onFill" style={[styles.emblem, {top: size * 0.47}]} />
+                <Icon
+                    name={emblem}
+                    label={item.keyFolderId && t('encrypted.title')}
+                    size={size * 0.33}
+                    color="onFill"
+                    style={[styles.emblem, {top: size * 0.47}]}
+                />
             )}
         </View>
     );

@@ -1,7 +1,7 @@
 import {fetchFile} from './contents';
 import {createFolder, ensureFolderKey} from './folders';
 import {isFolder} from './items';
-import {loadListing} from './queries';
+import {forgetPreviews, loadListing} from './queries';
 import {sendAsStored} from './uploads';
 
 /** Whether a move changes the key that the item needs. An encrypted folder takes its own along to a plain place. */
@@ -36,4 +36,5 @@ export async function moveItem(account, item, target, transfer = {}) {
     await ensureFolderKey(account, target);
     await copyThroughDevice(account, item, target, transfer);
     await account.api.delete(`/files/${item.id}`);
+    forgetPreviews(account);
 }

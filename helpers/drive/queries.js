@@ -1,12 +1,18 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import {SECOND} from '@/common/units';
 import {IN_MEMORY} from '../accounts/queryClient';
 
 const listingKey = (folderId) => ['drive', 'listing', folderId];
 const PAGED = {initialPageParam: undefined, getNextPageParam: ({nextCursor}) => nextCursor};
 
+// What did not change keeps its identity, so that it is neither sorted nor drawn again.
 function applyChanges(items, changed, removedIds) {
-    if (changed.length + removedIds.length === 0) return items;
-    const outdated = new Set([...removedIds, ...changed.map(({id}) => id)]);
-    return [...items.filter(({id}) => !outdated.has(id)), ...changed];
+    const byId = new Map(items.map((item) => [item.id, item]));
+    for (const id of removedIds) byId.delete(id);
+    for (const item of changed) byId.set(item.id, replaceEqualDeep(byId.get(item.id), item));
+    const isSame = byId.size === items.length && items.every((item) => byId.get(item.id) === item);
+    return isSame ? items : [...byId.values()];
 }
 
 /** All that is in a folder. With a `known` listing only the changes travel. */
@@ -26,7 +32,6 @@ export async function loadListing({api}, folderId, known) {
 export const listingQuery = (account, folderId) => ({
     queryKey: listingKey(folderId),
     queryFn: () => loadListing(account, folderId, account.queryClient.getQueryData(listingKey(folderId))),
-    // Unchanged items keep their identity already.
     structuralSharing: false,
 });
 
@@ -78,8 +83,18 @@ export const trashQuery = ({api}) => ({
 
 export const storageQuery = ({api}) => ({queryKey: ['drive', 'storage'], queryFn: () => api.get('/account/storage')});
 
-/** Loads again what shows of the drive; given `folderIds`, of the listings only theirs. */
-export function refreshDrive({queryClient}, folderIds) {
-    const predicate = ({queryKey: [, what, id]}) => what !== 'listing' || id === 'root' || (folderIds?.has(id) ?? true);
-    return queryClient.invalidateQueries({queryKey: ['drive'], predicate});
+/** Loads again what shows of the drive, and the rest once it does. */
+export const refreshDrive = ({queryClient}) => queryClient.invalidateQueries({queryKey: ['drive']});
+
+const refreshers = new WeakMap();
+
+/** The same, for changes that come many times a second while a tree is copied. */
+export function refreshDriveSoon(account) {
+    if (!refreshers.has(account)) refreshers.set(account, debounce(refreshDrive, 100, {maxWait: SECOND}));
+    refreshers.get(account)(account);
 }
+
+export const FILE_BYTES = 'driveFile';
+
+/** Drops the copies of previewed files that the device keeps for offline use. */
+export const forgetPreviews = ({queryClient}) => queryClient.removeQueries({queryKey: [FILE_BYTES]});

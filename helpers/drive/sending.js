@@ -3,7 +3,7 @@
 import {errorText} from '../errorText';
 import {showError} from '../notices';
 import {registerQueueHandler} from '../queue/handlers';
-import {refreshDrive} from './queries';
+import {refreshDriveSoon} from './queries';
 import {t} from './texts';
 
 export const UPLOAD = 'drive:upload';
@@ -14,7 +14,7 @@ async function run(account, {folderId: start, folders, name, onConflict}, {id, p
         folderId = (await account.api.post('/drive/folders', {name, parentId: folderId, onConflict: 'reuse'})).id;
     }
     if (file) await account.api.upload('/files', {fields: {id, folderId, name, onConflict}, file, ...transfer});
-    refreshDrive(account, new Set([start, folderId]));
+    refreshDriveSoon(account);
 }
 
 // The user may be far from the Drive tab, where the upload stays for them to retry.

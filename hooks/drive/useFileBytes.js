@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {MB} from '@/common/units';
 import {IN_MEMORY} from '@/helpers/accounts/queryClient';
 import {storedBytesOf, toPlainBytes} from '@/helpers/drive/contents';
+import {FILE_BYTES} from '@/helpers/drive/queries';
 import {useAccount} from '../useAccount';
 
 const LARGEST_KEPT_OFFLINE = 2 * MB;
@@ -12,13 +13,13 @@ export function useFileBytes(item) {
     const account = useAccount();
     const {id, versionId, size, keyFolderId} = item;
     const stored = useQuery({
-        queryKey: ['driveFile', id, versionId],
+        queryKey: [FILE_BYTES, id, versionId],
         queryFn: ({signal}) => storedBytesOf(account, item, {signal}),
         staleTime: Infinity,
         ...(size > LARGEST_KEPT_OFFLINE && WHILE_SHOWN),
     });
     const decrypted = useQuery({
-        queryKey: ['decrypted', 'driveFile', id, versionId],
+        queryKey: ['decrypted', FILE_BYTES, id, versionId],
         queryFn: () => toPlainBytes(account, item, stored.data),
         enabled: Boolean(keyFolderId && stored.data),
         staleTime: Infinity,

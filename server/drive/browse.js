@@ -4,7 +4,7 @@ import {DRIVE_TRASH_TIME} from '../../common/limits.js';
 import {foldText} from '../../common/mail/words.js';
 import {rightLevelSql, rightName} from '../workspaces/rights.js';
 import {changeIn, departuresSince, folderState} from './contents.js';
-import {ITEM_COLUMNS, kindOf, openFolder, openItem, ownerOf, pathIdsSql, RIGHTS_HOLDER} from './items.js';
+import {CONTENTS, ITEM_COLUMNS, kindOf, openFolder, openItem, ownerOf, pathIdsSql, RIGHTS_HOLDER} from './items.js';
 import {isMovable} from './placing.js';
 import {publicUrlOf} from './publicLinks.js';
 import {listSharedFolders, reachableDrivesSql} from './sharedFolders.js';
@@ -13,6 +13,7 @@ const FOLDER_PAGE = 5000;
 const RESULT_PAGE = 200;
 
 function present(item, parentLevel) {
+    const {contents} = item;
     return {
         id: item.id,
         kind: kindOf(item),
@@ -26,7 +27,9 @@ function present(item, parentLevel) {
         labelIds: item.labelIds,
         publicToken: item.publicToken,
         keyFolderId: item.keyFolderId,
-        updatedAt: item.modifiedAt,
+        itemCount: contents?.items,
+        folderCount: contents?.folders,
+        updatedAt: contents?.newest ? new Date(contents.newest) : item.modifiedAt,
         right: rightName(item.level),
         movable: isMovable(item, parentLevel),
     };
@@ -51,7 +54,10 @@ export async function describeItem(ctx, actor, id) {
 
 /** The user's own drive, and then the highest folders that they may read in their workspaces. */
 export async function listTopFolders(ctx, actor) {
-    const [own, shared] = await Promise.all([describeItem(ctx, actor, 'root'), listSharedFolders(ctx, actor)]);
+    const [own, shared] = await Promise.all([
+        describeItem(ctx, actor, 'root'),
+        listSharedFolders(ctx, actor, {withContents: true}),
+    ]);
     const describe = (folder) => {
         const {id, name, parentId, workspaceName} = folder;
         return {...present(folder, 0), parentId, workspaceName, publicUrl: null, path: [{id, name}]};
@@ -61,7 +67,8 @@ export async function listTopFolders(ctx, actor) {
 
 async function itemsIn(ctx, actor, folder, condition) {
     const rows = await ctx.db.rows(sql`
-        select ${ITEM_COLUMNS}, case when i.is_folder then right_level(${actor.id}, i.id) end as level
+        select ${ITEM_COLUMNS}, case when i.is_folder then right_level(${actor.id}, i.id) end as level,
+            ${CONTENTS} as contents
         from (
             select * from drive_items i where i.parent_id = ${folder.id} and i.trashed_with is null and ${condition}
             order by i.name limit ${FOLDER_PAGE}
@@ -73,9 +80,8 @@ async function itemsIn(ctx, actor, folder, condition) {
 async function changesIn(ctx, actor, folder, state) {
     const since = changeIn(folder, state);
     const departures = await departuresSince(ctx, folder, since);
-    // A grant on a subfolder changes its right without a change to the drive.
-    const subfolders = sql`(i.is_folder and ${folder.right !== 'manage'})`;
-    const items = departures && (await itemsIn(ctx, actor, folder, sql`(i.change > ${since} or ${subfolders})`));
+    // A subfolder's right and contents change without a change to the subfolder itself.
+    const items = departures && (await itemsIn(ctx, actor, folder, sql`(i.change > ${since} or i.is_folder)`));
     return items && items.length < FOLDER_PAGE && {items, removedIds: departures.map(({id}) => id)};
 }
 

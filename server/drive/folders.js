@@ -7,6 +7,7 @@ import {transact} from '../storage/database.js';
 import {createResource} from '../workspaces/resources.js';
 import {checkRight} from '../workspaces/rights.js';
 import {changeItems, raiseItemChange} from './changes.js';
+import {ownsKey} from './encryption.js';
 import {findChild, pathIdsOf} from './items.js';
 import {requireUnlocked} from './lockRules.js';
 import {checkName, freeName, nameTaken} from './naming.js';
@@ -51,8 +52,8 @@ export function createFolder(ctx, actor, {parentId, onConflict, ...fields}, guar
         // Only a manager can give the folder its key.
         if (fields.encrypted && !parent.keyFolderId) checkRight(parent.level, 'manage');
         const existing = await findChild(ctx, parent, fields.name);
-        if (existing?.isFolder && onConflict === 'reuse' && (existing.keyFolderId || !fields.encrypted))
-            return existing.id;
+        // Whoever asks for a plain folder is about to send plain files.
+        if (onConflict === 'reuse' && existing?.isFolder && ownsKey(existing) === fields.encrypted) return existing.id;
         if (existing && onConflict !== 'keepBoth') throw nameTaken();
         await requireUnlocked(ctx, actor, parent, guard);
         checkDepth((await pathIdsOf(ctx, parent)).length);

@@ -11,6 +11,11 @@ export const ITEM_COLUMNS = sql`
 /** The resource whose rights hold for the item `i`. */
 export const RIGHTS_HOLDER = sql`(case when i.is_folder then i.id else i.parent_id end)`;
 
+/** What lies directly in the item `i` if that is a folder: `{items, folders, newest}`. */
+export const CONTENTS = sql`(case when i.is_folder then (
+    select json_build_object('items', count(*), 'folders', count(*) filter (where is_folder), 'newest', max(modified_at))
+    from drive_items where parent_id = i.id and trashed_with is null) end)`;
+
 /** An item's id, where `root` stands for the actor's own drive. */
 export function itemIdSql(actor, id) {
     return id === 'root'

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {rightLevelSql} from '../workspaces/rights.js';
-import {ITEM_COLUMNS} from './items.js';
+import {CONTENTS, ITEM_COLUMNS} from './items.js';
 
 /** A subquery of the drives in which the actor may have rights: `id`, `owner_user_id` and `workspace_id`. */
 export function reachableDrivesSql(actor) {
@@ -18,9 +18,9 @@ export function inTrashSql(resourceId) {
 }
 
 /** The highest folders that the actor may read in their workspaces, each with its `level` and `workspaceName`. */
-export function listSharedFolders(ctx, actor) {
+export function listSharedFolders(ctx, actor, {withContents = false} = {}) {
     return ctx.db.rows(sql`
-        select * from (
+        select *, ${withContents ? CONTENTS : sql`null`} as contents from (
             select ${ITEM_COLUMNS}, i.properties, w.id as workspace_id, w.name as workspace_name,
                 (select change from collections where id = i.drive_id) as drive_change,
                 ${rightLevelSql(actor, sql`i.id`)} as level
@@ -31,7 +31,7 @@ export function listSharedFolders(ctx, actor) {
                 select g.resource_id from memberships m join grants g using (workspace_id, user_id)
                 where m.user_id = ${actor.id}))
             offset 0
-        ) candidate
+        ) i
         where level > 0 and right_level(${actor.id}, parent_id) = 0
         order by lower(workspace_name), workspace_id, lower(name), id`);
 }

@@ -1,7 +1,7 @@
 import {typedItemName} from '@/common/drive/schemas';
 import {confirm, prompt, showSnackbar, VERBATIM} from '@/components/ui';
 import {isFolder, nameOf, storedName} from '@/helpers/drive/items';
-import {refreshDrive} from '@/helpers/drive/queries';
+import {forgetPreviews, refreshDrive} from '@/helpers/drive/queries';
 import {t} from '@/helpers/drive/texts';
 import {withProgress} from '../dialogs';
 
@@ -57,6 +57,7 @@ export async function deleteForever(account, items) {
         destructive: true,
     };
     if (!(await confirm(question))) return;
+    forgetPreviews(account);
     await changeEach(account, t('trash.deleting'), items, ({id}, {signal}) =>
         account.api.delete(`/drive/trash/${id}`, {signal}),
     );

@@ -30,11 +30,12 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
     const colors = useColors();
     const selecting = checked !== undefined;
     const date = formatListDate(item.updatedAt);
-    const size = isFolder(item) ? '' : formatSize(item.size);
-    const facts = [!asTable && size, !asTable && date, item.workspaceName ?? item.folderName].filter(Boolean);
+    const size = isFolder(item) ? item.itemCount >= 0 && t('items', {count: item.itemCount}) : formatSize(item.size);
+    const buttonsRoom = asTable ? columns.buttons : {width: selecting || isFolder(item) ? TOUCH : 2 * TOUCH};
+    const facts = [!asTable && size, item.workspaceName ?? (!asTable && date), item.folderName].filter(Boolean);
 
     return (
-        <View style={[styles.row, (checked ?? isOpen) && {backgroundColor: colors.primarySoft}]}>
+        <View style={(checked ?? isOpen) && {backgroundColor: colors.primarySoft}}>
             <Touchable
                 role={selecting ? 'checkbox' : 'button'}
                 checked={checked}
@@ -43,12 +44,12 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                 style={[styles.main, asTable && styles.denser]}
             >
                 <ItemTile item={item} size={TILE} />
-                <View style={styles.texts}>
+                <View style={[styles.texts, asTable && styles.beforeColumns]}>
                     <View style={styles.line}>
                         <Text numberOfLines={1} ellipsizeMode="middle" style={styles.shrinks}>
                             {nameOf(item)}
                         </Text>
-                        {Boolean(item.keyFolderId) && (
+                        {Boolean(item.keyFolderId) && !isFolder(item) && (
                             <Icon name="lock-closed" size={13} color="success" label={t('encrypted.title')} />
                         )}
                         {Boolean(item.publicToken) && (
@@ -79,15 +80,15 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                         {size}
                     </Text>
                 )}
-                {selecting && (
-                    <View style={[styles.tick, asTable && columns.buttons]}>
+                <View style={[styles.tick, buttonsRoom]}>
+                    {selecting && (
                         <Icon
                             name={checked ? 'checkmark-circle' : 'ellipse-outline'}
                             size={24}
                             color={checked ? 'primary' : 'faint'}
                         />
-                    </View>
-                )}
+                    )}
+                </View>
             </Touchable>
             {!selecting && <Buttons item={item} asTable={asTable} />}
             <Divider style={styles.divider} />
@@ -104,7 +105,7 @@ function Buttons({item, asTable}) {
 
     // A narrow row has room for one of Share and Download; its menu has both.
     return (
-        <View style={[styles.buttons, asTable && columns.buttons]}>
+        <View style={styles.buttons}>
             {isFile && canShare && (
                 <IconButton icon="share-outline" size={21} label={t('shareNamed', {name})} onPress={pass(shareFile)} />
             )}
@@ -132,15 +133,22 @@ function Buttons({item, asTable}) {
 export default memo(ItemRow);
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', paddingRight: space.xs},
-    main: {flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingVertical: 10},
+    main: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: space.lg,
+        paddingRight: space.xs,
+        paddingVertical: 10,
+    },
     denser: {paddingVertical: 7},
     texts: {flex: 1, paddingLeft: space.md, paddingRight: space.xs, gap: 1},
+    beforeColumns: {paddingRight: space.xl},
     line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20},
     shrinks: {flexShrink: 1},
     facts: {maxWidth: '100%'},
     labels: {flexWrap: 'nowrap', overflow: 'hidden'},
-    buttons: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+    // They lie on the row, because a button must not hold others.
+    buttons: {position: 'absolute', top: 0, bottom: 0, right: space.xs, flexDirection: 'row', alignItems: 'center'},
     tick: {alignItems: 'flex-end', paddingHorizontal: 10},
     divider: {position: 'absolute', left: NAME_INSET, right: 0, bottom: 0},
 });

@@ -90,7 +90,7 @@ function Branch({folder, pathIds, depth}) {
     return (
         <>
             <Place icon={icon} name={name} place={place} depth={depth} isCurrent={folder.id === pathIds.at(-1)}>
-                {!(isOpen && children?.length === 0) && (
+                {(folder.folderCount ?? children?.length) > 0 && (
                     <IconButton
                         icon={isOpen ? 'chevron-down' : 'chevron-forward'}
                         size={15}

@@ -15,7 +15,7 @@ import {
     showActions,
 } from '@/components/ui';
 import {nameOf} from '@/helpers/drive/items';
-import {refreshDrive} from '@/helpers/drive/queries';
+import {forgetPreviews, refreshDrive} from '@/helpers/drive/queries';
 import {formatSize} from '@/helpers/format';
 import {workspacesQuery} from '@/helpers/workspaces/queries';
 import {useTrash} from '@/hooks/drive/useDrive';
@@ -43,6 +43,7 @@ export default function TrashScreen() {
             destructive: true,
         };
         if (!(await confirm(question))) return;
+        forgetPreviews(account);
         const request = ({signal}) =>
             account.api.delete('/drive/trash', {params: {workspaceId}, signal, patience: 2 * MINUTE});
         await withProgress(t('trash.deleting'), request).finally(() => refreshDrive(account));
