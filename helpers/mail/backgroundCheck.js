@@ -1,5 +1,6 @@
 import {BackgroundTaskResult, registerTaskAsync} from 'expo-background-task';
 import {defineTask} from 'expo-task-manager';
+import {catchUpOnReminders} from '@/helpers/calendar/reminders';
 import {loadDevice} from '@/helpers/start';
 import {catchUp} from './catchUp';
 
@@ -9,7 +10,10 @@ const MINIMUM_INTERVAL = 15;
 
 // The phone may start the app for this task alone, with no screen, so it is defined when the bundle loads.
 defineTask(TASK, async () => {
-    const checks = await Promise.allSettled((await loadDevice()).map((account) => catchUp(account)));
+    const accounts = await loadDevice();
+    const checks = await Promise.allSettled(
+        accounts.flatMap((account) => [catchUp(account), catchUpOnReminders(account)]),
+    );
     return checks.every(({status}) => status === 'fulfilled')
         ? BackgroundTaskResult.Success
         : BackgroundTaskResult.Failed;

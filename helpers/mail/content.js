@@ -14,6 +14,7 @@ const DECRYPTED = {...IN_MEMORY, ...NEVER_STALE};
 
 const contentKey = (message, name) => ['mailContent', message.id, revisionOf(message), name];
 const attachmentPath = (message, {id}) => `/messages/${message.id}/attachments/${id}`;
+const bytesOf = ({api}, message, part) => part.bytes ?? api.getBytes(attachmentPath(message, part));
 
 /** Whether the device must read the message's bytes itself, to decrypt them or to judge a signature or a key. */
 export const needsOpening = (message) =>
@@ -74,12 +75,8 @@ export const openedContentQuery = (account, message, onProgress) => ({
         const [inner, outer] = [opened.message, servedContent(message)];
         if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
 
-        // Only some programs repeat the recipients inside the encryption.
-        const people = ['to', 'cc', 'bcc', 'replyTo'].map((key) => [
-            key,
-            inner[key].length > 0 ? inner[key] : outer[key],
-        ]);
-        return {...Object.fromEntries(people), ...(await readContent(inner)), opened};
+        const {to, cc, replyTo} = inner;
+        return {to, cc, replyTo, bcc: outer.bcc, ...(await readContent(inner)), opened};
     },
     ...DECRYPTED,
 });
@@ -99,11 +96,21 @@ export async function attachmentFile(account, message, part, {onProgress} = {}) 
         : account.api.download(attachmentPath(message, part), {name, mime, onProgress});
 }
 
+/** What `readMessage` makes of a message that is attached to another. */
+export const attachedMessageQuery = (account, message, part, {unlocked}) => ({
+    queryKey: ['decrypted', ...contentKey(message, 'attached'), part.id, part.size, unlocked],
+    async queryFn() {
+        const raw = await bytesOf(account, message, part);
+        return (await openMessage(account, raw, {mailboxId: message.mailboxId, verify: false})).message;
+    },
+    ...DECRYPTED,
+});
+
 /** The `data:` addresses of a content's pictures, by Content-ID. */
-export function picturesQuery({api}, message, {pictures}) {
+export function picturesQuery(account, message, {pictures}) {
     const decrypted = pictures.some(({bytes}) => bytes);
     async function embed(picture) {
-        const bytes = picture.bytes ?? (await api.getBytes(attachmentPath(message, picture)));
+        const bytes = await bytesOf(account, message, picture);
         return [picture.contentId, `data:${encodeURI(picture.mime)};base64,${toBase64(bytes)}`];
     }
     return {

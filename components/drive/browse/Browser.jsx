@@ -5,7 +5,7 @@ import {IconButton, List, QueryState, Screen, SectionTitle, showActions, space, 
 import {isFolder} from '@/helpers/drive/items';
 import {refreshDrive} from '@/helpers/drive/queries';
 import {saveFile} from '@/helpers/files/handOver';
-import {useSelection} from '@/hooks/mail/useSelection';
+import {useSelection} from '@/hooks/useSelection';
 import {useAccount} from '@/hooks/useAccount';
 import {useShortcuts} from '@/hooks/useShortcuts';
 import {moveToTrash} from '../actions/changing';

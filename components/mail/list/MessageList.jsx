@@ -8,7 +8,7 @@ import {Fab, List, Screen, useWide} from '@/components/ui';
 import {idsOf} from '@/helpers/mail/rows';
 import {useSwipeSetting} from '@/hooks/mail/usePreferences';
 import {useRows} from '@/hooks/mail/useRows';
-import {useSelection} from '@/hooks/mail/useSelection';
+import {useSelection} from '@/hooks/useSelection';
 import {useAccount} from '@/hooks/useAccount';
 import {useAndroidBack} from '@/hooks/useAndroidBack';
 import {useDebounced} from '@/hooks/useDebounced';

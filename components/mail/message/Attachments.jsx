@@ -1,53 +1,56 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {openPgpFiles, saveToDrive} from '@/components/drive';
 import {HAIRLINE, IconButton, ListRow, ProgressBar, radius, showActions, space, useColors} from '@/components/ui';
 import {canShare, openFile, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatSize} from '@/helpers/format';
 import {attachmentFile} from '@/helpers/mail/content';
-import {decryptedFile, isEncryptedFile} from '@/helpers/mail/encrypted/files';
+import {isSealed} from '@/helpers/mail/rows';
 import {useAccount} from '@/hooks/useAccount';
 
-export default function Attachments({message, files}) {
+// A bare ".asc" is mostly a key or a signature.
+const ENCRYPTED_NAME = /\.(pgp|gpg)$/i;
+
+export default function Attachments({message, files, onOpenMessage}) {
     const {t} = useTranslation('mail');
     return (
         <View role="group" aria-label={t('attachments')} style={styles.all}>
             {files.map((part) => (
-                <Attachment key={part.id} message={message} part={part} />
+                <Attachment key={part.id} message={message} part={part} onOpenMessage={onOpenMessage} />
             ))}
         </View>
     );
 }
 
-function Attachment({message, part}) {
+function Attachment({message, part, onOpenMessage}) {
     const {t} = useTranslation('mail');
     const account = useAccount();
     const colors = useColors();
     const [progress, setProgress] = useState(null);
     const {name} = part;
+    const isEncrypted = ENCRYPTED_NAME.test(name);
 
-    const fetchThen = (handOver) => async () => {
-        if (progress !== null) return;
+    function fetchFile() {
         setProgress(0);
-        const file = await attachmentFile(account, message, part, {onProgress: setProgress}).finally(() =>
-            setProgress(null),
-        );
-        await handOver(file);
-    };
-    async function open(file) {
-        const readable = isEncryptedFile(part) ? await decryptedFile(account, message, file) : file;
-        if (readable) await openFile(readable);
+        return attachmentFile(account, message, part, {onProgress: setProgress}).finally(() => setProgress(null));
     }
-    const others = [canShare && {icon: 'share-outline', label: t('share'), onPress: fetchThen(shareFile)}];
+    const fetchThen = (handOver) => () => progress === null && fetchFile().then(handOver);
+    const open = fetchThen(isEncrypted ? (file) => openPgpFiles(account, [file]) : openFile);
+    const keep = () => saveToDrive(account, async () => [await fetchFile()], {wasEncrypted: isSealed(message)});
+    const others = [
+        canShare && {icon: 'share-outline', label: t('share'), onPress: fetchThen(shareFile)},
+        {icon: 'cloud-upload-outline', label: t('drive:picker.saveTitle'), onPress: keep},
+    ];
 
     return (
         <View style={[styles.card, {borderColor: colors.border}]}>
             <ListRow
-                icon={isEncryptedFile(part) ? 'document-lock-outline' : 'document-outline'}
+                icon={isEncrypted ? 'document-lock-outline' : 'document-outline'}
                 title={name}
                 subtitle={formatSize(part.size)}
                 lines={2}
-                onPress={fetchThen(open)}
+                onPress={part.mime === 'message/rfc822' ? () => onOpenMessage(part) : open}
                 right={
                     <>
                         <IconButton

@@ -6,6 +6,7 @@ import {Banner, Loading, showError} from '@/components/ui';
 import {picturesQuery, readContent} from '@/helpers/mail/content';
 import {useAccount} from '@/hooks/useAccount';
 import MessageBody from '../MessageBody';
+import AttachedMessage from './AttachedMessage';
 import Attachments from './Attachments';
 
 // What a forward quotes is its whole point.
@@ -16,6 +17,7 @@ export default function Content({message, content}) {
     const {t} = useTranslation('mail');
     const {data: images} = useQuery(picturesQuery(useAccount(), message, content));
     const [allowRemote, setAllowRemote] = useState(false);
+    const [attached, setAttached] = useState(null);
     const {html, subject, files} = content;
     const load = {label: t('loadImages'), onPress: () => setAllowRemote(true)};
 
@@ -32,12 +34,17 @@ export default function Content({message, content}) {
                     foldsQuotes={!FORWARD.test(subject)}
                 />
             )}
-            {files.length > 0 && <Attachments message={message} files={files} />}
+            {files.length > 0 && <Attachments message={message} files={files} onOpenMessage={setAttached} />}
+            {attached && (
+                <AttachedMessage message={message} part={attached} onClose={() => setAttached(null)}>
+                    {(read) => <ContentOfPart message={message} part={read} />}
+                </AttachedMessage>
+            )}
         </>
     );
 }
 
-/** @param props.part what `readMessage` made of a piece that was decrypted by itself */
+/** @param props.part what `readMessage` made of an attached message, or of a piece that was decrypted by itself */
 export function ContentOfPart({message, part}) {
     const [content, setContent] = useState(null);
     useEffect(() => {

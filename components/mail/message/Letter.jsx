@@ -2,13 +2,17 @@ import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MB} from '@/common/units';
+import MessageInvitation from '@/components/calendar/MessageInvitation';
 import EncryptedParts from '@/components/keys/EncryptedParts';
 import MessageSecurity from '@/components/keys/MessageSecurity';
 import {EmptyState, ErrorState, Loading, ProgressBar, QueryState, space} from '@/components/ui';
 import {errorText} from '@/helpers/errorText';
+import {findFolder} from '@/helpers/mail/folders';
 import {messageQuery} from '@/helpers/mail/queries';
+import {isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useContent} from '@/hooks/mail/useContent';
+import {useFolders} from '@/hooks/mail/useMailboxes';
 import {useMarkAsRead} from '@/hooks/mail/useMarkAsRead';
 import {useAccount} from '@/hooks/useAccount';
 import Content, {ContentOfPart} from './Content';
@@ -24,12 +28,18 @@ export default function Letter({id, hasMenu}) {
 
 function LoadedLetter({message, hasMenu}) {
     const {content, ...opening} = useContent(message);
+    const inSpam = findFolder(useFolders(message.mailboxId), message.folderId)?.system === 'spam';
     const opened = content?.opened;
     return (
         <View role="article">
             <Envelope message={message} content={content} hasMenu={hasMenu} />
-            <MessageNotices message={message} />
+            <MessageNotices message={message} inSpam={inSpam} />
             {opened && <MessageSecurity opened={opened} />}
+            {content && !inSpam && message.status !== 'draft' && (
+                <View style={styles.inset}>
+                    <MessageInvitation message={message} files={content.files} isEncrypted={isSealed(message)} />
+                </View>
+            )}
             {content ? <Content message={message} content={content} /> : <Unopened message={message} {...opening} />}
             <EncryptedParts parts={opened?.apart} messageId={message.id} mailboxId={message.mailboxId}>
                 {(part) => <ContentOfPart message={message} part={part} />}
@@ -65,5 +75,6 @@ function Unopened({message, locked, error, progress, retry}) {
 }
 
 const styles = StyleSheet.create({
+    inset: {paddingHorizontal: space.lg},
     progress: {marginHorizontal: space.xxl},
 });

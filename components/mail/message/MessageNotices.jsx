@@ -4,10 +4,9 @@ import {cancelSend} from '@/components/compose/outboxActions';
 import ProtectedLinks from '@/components/keys/ProtectedLinks';
 import {Banner} from '@/components/ui';
 import {formatDateTime} from '@/helpers/format';
-import {findFolder} from '@/helpers/mail/folders';
 import {refreshMail} from '@/helpers/mail/queries';
 import {isOutgoing} from '@/helpers/mail/rows';
-import {useFolders, useMailbox} from '@/hooks/mail/useMailboxes';
+import {useMailbox} from '@/hooks/mail/useMailboxes';
 import {useAccount} from '@/hooks/useAccount';
 import {commandsFor} from '../commands';
 
@@ -16,11 +15,10 @@ const MOST_NAMED = 20;
 const asLink = (command) => command && {label: command.label, onPress: command.onPress};
 
 /** Why a message is where it is: in Spam, snoozed, or on its way. */
-export default function MessageNotices({message}) {
+export default function MessageNotices({message, inSpam}) {
     const {t} = useTranslation('mail');
     const account = useAccount();
     const canWrite = allows(useMailbox(message.mailboxId)?.right, 'write');
-    const inSpam = findFolder(useFolders(message.mailboxId), message.folderId)?.system === 'spam';
     const {spam, snooze} = commandsFor([{...message, account}]);
     const {spamReason, snoozedUntil} = message;
     // Doubt about who sent it holds in every folder.
