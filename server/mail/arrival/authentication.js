@@ -11,8 +11,6 @@ import {dkimRecord, inSlices} from '../sending/dkim.js';
 
 // For all the look-ups of one message together.
 const DNS_PATIENCE = 8 * SECOND;
-// SpamAssassin's and rspamd's verdicts.
-const FILTER_HEADERS = ['x-spam', 'x-spam-flag', 'x-spam-status'];
 
 const dnsError = (code) => Object.assign(new Error(code), {code});
 const domainOf = (address) => domainToASCII(splitAddress(address).domain).replace(/\.$/, '');
@@ -56,6 +54,18 @@ function failsPolicy({dkim, spf, dmarc}) {
 }
 
 /**
+ * SpamAssassin replaces its headers at each hop. Rspamd leaves an earlier X-Spam in place, so one below the
+ * Delivered-To of a mailbox that forwarded the message is taken for that system's verdict and not our relay's.
+ */
+function isMarkedByFilter({headers}) {
+    const telling = headers
+        .filter(({key, value}) => key === 'delivered-to' || /^yes\b/i.test(value))
+        .map(({key}) => key);
+    const byRspamd = telling.find((key) => key === 'x-spam' || key === 'delivered-to') === 'x-spam';
+    return byRspamd || telling.includes('x-spam-flag') || telling.includes('x-spam-status');
+}
+
+/**
  * @param {{ip: string, helo: string, sender: string}} client who is connected, and the envelope sender
  * @returns {Promise<{headers: string, spamReason: 'forged' | 'policy' | 'filter' | null}>} `headers` record the results
  */
@@ -74,11 +84,10 @@ export async function checkAuthenticity(ctx, client, raw, envelope) {
         disableBimi: true,
     });
     const claimedDomain = ownDomain ?? results.dkim.headerFrom.map(domainOf).find(isOurs);
-    const isMarked = ({key, value}) => FILTER_HEADERS.includes(key) && /^(yes|true)\b/i.test(value);
 
     let spamReason = null;
     if (claimedDomain && !isSignedByUs(results, claimedDomain)) spamReason = 'forged';
     else if (!claimedDomain && failsPolicy(results)) spamReason = 'policy';
-    else if (viaRelay && envelope.headers.some(isMarked)) spamReason = 'filter';
+    else if (viaRelay && isMarkedByFilter(envelope)) spamReason = 'filter';
     return {headers: results.headers, spamReason};
 }
