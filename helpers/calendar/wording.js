@@ -13,6 +13,8 @@ const t = (key, values) => i18next.t(key, {ns: 'calendar', ...values});
 
 export const formatWall = (wall, options) => formatDate(wall, {...options, timeZone: 'UTC'});
 export const formatClock = (wall) => formatWall(wall, {hour: 'numeric', minute: '2-digit'});
+/** A twelve-hour clock reads as well without its zeros: "9 AM", but "09:00". */
+export const formatShortClock = (wall) => formatClock(wall).replace(/:00(?=\s*[ap]\.?\s?m)/i, '');
 export const formatDay = (wall) => formatWall(wall, {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});
 export const formatMonth = (wall, month = 'long') => formatWall(wall, {month, year: 'numeric'});
 const formatShortDay = (wall) => formatWall(wall, {weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'});

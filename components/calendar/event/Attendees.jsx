@@ -8,7 +8,7 @@ const MARKS = {
     accepted: {name: 'checkmark-circle', color: 'success'},
     tentative: {name: 'help-circle', color: 'warning'},
     declined: {name: 'close-circle', color: 'error'},
-    needsAction: {name: 'ellipse-outline', color: 'faint'},
+    needsAction: {name: 'time-outline', color: 'faint'},
     undelivered: {name: 'alert-circle', color: 'error'},
 };
 

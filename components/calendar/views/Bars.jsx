@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text, Touchable, useColors} from '@/components/ui';
 import {isBand} from '@/helpers/calendar/agenda';
-import {formatClock, formatDay, titleOf} from '@/helpers/calendar/wording';
+import {formatDay, formatShortClock, titleOf} from '@/helpers/calendar/wording';
 import {showDayList} from './DayList';
 import {labelOf, lookOf, openItem} from './itemLook';
 
 const GAP = 2;
 const ROOMY = 96;
+const FITS_TIME = 140;
 
 export const laneHeightFor = (columnWidth, fontScale) => Math.round((columnWidth < ROOMY ? 14 : 17) * fontScale) + 5;
 
@@ -40,14 +41,13 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
                     weight="medium"
                     color={look.ink}
                     numberOfLines={1}
-                    ellipsizeMode={isRoomy ? 'tail' : 'clip'}
                     style={[!isRoomy && styles.small, look.title]}
                 >
                     {titleOf(item.event)}
                 </Text>
-                {columnWidth >= 1.6 * ROOMY && !isBand(item) && (
+                {columnWidth >= FITS_TIME && !isBand(item) && (
                     <Text variant="caption" color={look.ink} style={styles.time}>
-                        {formatClock(item.from)}
+                        {formatShortClock(item.from)}
                     </Text>
                 )}
             </Touchable>
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     roomy: {paddingLeft: 6, paddingRight: 4, gap: 4},
-    small: {fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2, textOverflow: 'clip'},
+    small: {fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2},
     time: {marginLeft: 'auto', flexShrink: 0, fontSize: 11},
 });

@@ -12,7 +12,7 @@ import {showDayList} from './DayList';
 import {labelOf, lookOf, openItem} from './itemLook';
 
 const NARROWEST = 44;
-const FITS_DETAILS = 84;
+const FITS_DETAILS = 64;
 const LINE_HEIGHT = 15;
 
 function Block({item, frame}) {
@@ -33,7 +33,7 @@ function Block({item, frame}) {
                 variant="caption"
                 weight={isRoomy ? 'semibold' : 'medium'}
                 color={look.ink}
-                numberOfLines={isRoomy ? lines - details.length : undefined}
+                numberOfLines={lines - details.length}
                 style={[styles.line, !isRoomy && styles.small, look.title]}
             >
                 {titleOf(item.event)}

@@ -7,7 +7,7 @@ import {isBand, touches} from '@/helpers/calendar/agenda';
 import {weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {layOutBars} from '@/helpers/calendar/layout';
-import {formatClock, formatDay} from '@/helpers/calendar/wording';
+import {formatDay, formatShortClock} from '@/helpers/calendar/wording';
 import {useToday} from '@/hooks/calendar/useClock';
 import Bars, {laneHeightFor} from './Bars';
 import DayColumn from './DayColumn';
@@ -16,9 +16,6 @@ import WeekdayName from './WeekdayName';
 
 const HOURS = Array.from({length: 24}, (_, hour) => hour);
 const BAND_LANES = 3;
-
-// A twelve-hour clock reads better without its zeros: "9 AM", but "09:00".
-const formatHour = (hour) => formatClock(hour * HOUR).replace(/:00(?=\s*[ap]\.?\s?m)/i, '');
 
 /** A day or a week on a time grid. `topHourRef` carries the scroll position from page to page. */
 export default function TimeView({view, day: chosen, items: all, size, topHourRef, onOpenDay}) {
@@ -84,7 +81,7 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
                             maxFontSizeMultiplier={MOST_GRID_SCALE}
                             style={[styles.clock, {left: -gutter, width: gutter - 6}]}
                         >
-                            {hour > 0 && formatHour(hour)}
+                            {hour > 0 && formatShortClock(hour * HOUR)}
                         </Text>
                     </View>
                 ))}
