@@ -4,6 +4,8 @@ import pg from 'pg';
 
 const CHANNEL = 'letterlock';
 const RECONNECT_DELAY = 500;
+// The caller is answered first, and a burst of changes shares one statement.
+const GATHER_TIME = 3;
 
 /**
  * Wake-up calls within and between server processes, over LISTEN/NOTIFY.
@@ -49,6 +51,7 @@ export async function openFeed(databaseUrl, log) {
     // Sent after the commit, not inside it: NOTIFY takes a lock that would make all commits wait in line.
     async function send() {
         while (unsent.length > 0) {
+            await sleep(GATHER_TIME);
             const notices = unsent;
             unsent = [];
             await client
