@@ -1,7 +1,7 @@
 import '@/helpers/compose/outbox';
 import {useQuery} from '@tanstack/react-query';
 import {dropIfOutdated} from '@/helpers/compose/drafts';
-import {draftRecords} from '@/helpers/compose/localDrafts';
+import {draftRecords, forgetOldPlaces} from '@/helpers/compose/localDrafts';
 import {correspondentsQuery} from '@/helpers/compose/suggestions';
 import {useAccount, useIsCurrentAccount} from '@/hooks/useAccount';
 import {useRealtime} from '@/hooks/useRealtime';
@@ -18,7 +18,7 @@ export default function ComposeServices() {
                 .filter(isAffected)
                 .map((record) => dropIfOutdated(account, record)),
         );
-    useRealtime('connect', () => checkDrafts(() => true));
+    useRealtime('connect', () => checkDrafts(() => true).then(() => forgetOldPlaces(account)));
     useRealtime('changed', ({collectionIds}) => checkDrafts(({place}) => collectionIds.includes(place.folderId)));
 
     return useIsCurrentAccount() && <ShareReceiver />;

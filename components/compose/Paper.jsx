@@ -1,13 +1,20 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {HAIRLINE, radius, space, useColors, useWide} from '@/components/ui';
+import {Banner, HAIRLINE, radius, space, useColors, useWide} from '@/components/ui';
+import {useFileDrop} from '@/hooks/drive/useFileDrop';
 
 /** On a wide screen a message is written on a sheet as wide as reads well; on a narrow one it has all the room. */
-export default function Paper({children}) {
+export default function Paper({onFiles, children}) {
+    const {t} = useTranslation('compose');
     const {background, divider} = useColors();
+    const dragging = useFileDrop((dropped) => onFiles(dropped.flatMap(({file}) => file ?? [])));
     const wide = useWide();
     return (
         <View style={[styles.fill, wide && styles.desk, {backgroundColor: background}]}>
-            <View style={[styles.fill, wide && styles.sheet, {borderColor: divider}]}>{children}</View>
+            <View style={[styles.fill, wide && styles.sheet, {borderColor: divider}]}>
+                {children}
+                {dragging && <Banner icon="attach" title={t('attach.drop')} />}
+            </View>
         </View>
     );
 }

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {pickFromDrive} from '@/components/drive';
 import {confirm, goBack, pickFiles, pickPhotos, present, showActions} from '@/components/ui';
 import {hasContent} from '@/helpers/compose/autosave';
 import {discardDraft} from '@/helpers/compose/drafts';
@@ -7,7 +8,7 @@ import SendLaterDialog from './SendLaterDialog';
 
 const t = (key) => i18next.t(key, {ns: 'compose'});
 
-export function showAttachMenu({form, attach}) {
+export function showAttachMenu({account, form, attach}) {
     showActions({
         title: t('attach.title'),
         actions: [
@@ -20,6 +21,11 @@ export function showAttachMenu({form, attach}) {
                 icon: 'image-outline',
                 label: t('attach.photos'),
                 onPress: async () => attach(await pickPhotos({multiple: true})),
+            },
+            {
+                icon: 'folder-outline',
+                label: t('attach.drive'),
+                onPress: async () => attach(await pickFromDrive(account)),
             },
             {icon: 'key-outline', label: t('myKey'), onPress: () => form.setValue('attachKey', true)},
         ],

@@ -6,7 +6,7 @@ import {sealDraft} from '@/helpers/keys/messages';
 import {refreshMail} from '@/helpers/mail/queries';
 import {registerQueueHandler} from '@/helpers/queue/handlers';
 import {draftFields} from './draftMessage';
-import {draftRecord, draftRecords, forgetCopy, keepCopy, noteDraft} from './localDrafts';
+import {draftRecord, draftRecords, dropCopy, forgetCopy, keepCopy, noteDraft, sealedAttachment} from './localDrafts';
 import {OPAQUE_FILE, uploadBytes} from './uploads';
 
 const saveEntryId = (draftId) => `save-${draftId}`;
@@ -25,6 +25,8 @@ export async function settlePlace(account, {id, mailboxId}) {
     return fresh;
 }
 
+const queueUpload = (account, payload, id, bytes) => account.queue.add('draft:attach', payload, {id, parts: {bytes}});
+
 async function queueUploads(account, {id: draftId, mailboxId, attachments}, files) {
     const earlier = draftRecord(account, draftId).uploads;
     const uploads = {};
@@ -32,15 +34,19 @@ async function queueUploads(account, {id: draftId, mailboxId, attachments}, file
         uploads[id] = earlier[id] ?? crypto.randomUUID();
         if (earlier[id]) continue;
         const bytes = await encryptBytes(account, files.get(id), {resourceId: mailboxId});
-        await account.queue.add(
-            'draft:attach',
-            {draftId, attachmentId: id, mailboxId},
-            {id: uploads[id], parts: {bytes}},
-        );
+        await queueUpload(account, {draftId, mailboxId}, uploads[id], bytes);
     }
     await noteDraft(account, draftId, {uploads});
     for (const [id, uploadId] of Object.entries(earlier)) if (!uploads[id]) await account.queue.remove(uploadId);
     return attachments.map((attachment) => ({...attachment, id: uploads[attachment.id]}));
+}
+
+/** For a draft that a conflict has set apart: the uploads may have gone with the other version. */
+async function queueUploadsAgain(account, record) {
+    const payload = {draftId: record.id, mailboxId: record.place.mailboxId};
+    for (const [attachmentId, id] of Object.entries(record.uploads)) {
+        await queueUpload(account, payload, id, await sealedAttachment(account, record, attachmentId));
+    }
 }
 
 /** Settles once the draft is safe on this device. */
@@ -84,7 +90,7 @@ export async function dropIfOutdated(account, record) {
             ({draftVersion, folderId}) => draftVersion !== record.place.version || folderId !== record.place.folderId,
             isGone,
         );
-    if (isOutdated && draftRecord(account, record.id) === record) await forgetCopy(account, record.id);
+    if (isOutdated && draftRecord(account, record.id) === record) await dropCopy(account, record.id);
 }
 
 registerQueueHandler('draft:attach', {
@@ -103,7 +109,8 @@ registerQueueHandler('draft:save', {
         const put = ({id, version}) =>
             account.api.put(`/drafts/${id}`, {...request, baseVersion: version, ciphertext}, {signal});
 
-        const saved = await put((currentRecord() ?? queued).place).catch((error) =>
+        const asked = (currentRecord() ?? queued).place;
+        const saved = await put(asked).catch((error) =>
             // Another device has sent it, but not with these changes.
             error.code === 'already_sent' ? put(newPlace()) : Promise.reject(error),
         );
@@ -114,6 +121,7 @@ registerQueueHandler('draft:save', {
                 place,
                 ...(record.unsavedEdition === edition && {unsavedEdition: null}),
             });
+        if (record?.row && saved.id !== asked.id) await queueUploadsAgain(account, record);
         refreshMail(account);
     },
 });

@@ -2,6 +2,7 @@
 // - `place` is its copy on the server, `{id, mailboxId, version, folderId}`. That id changes after a conflict.
 // - `uploads` gives the id of each attachment's encrypted upload.
 // - `row` is set once the device has a copy of its own.
+import {DAY} from '@/common/units';
 import {decryptBytes, encryptBytes} from '@/helpers/keys/bytes';
 import {decodeJson, encodeJson} from '@/helpers/storage/json';
 import {isConfidential, rowOf} from './draft';
@@ -9,6 +10,7 @@ import {isConfidential, rowOf} from './draft';
 const FORMAT = 1;
 const PREFIX = 'draft:';
 const TEXT = 'text';
+const PLACE_KEPT = 30 * DAY;
 
 const blobKey = (id, sealed, part) => `${PREFIX}${id}:${sealed ? 'sealed' : 'open'}:${part}`;
 
@@ -16,7 +18,14 @@ export const draftRecords = ({store}) => store.keys(PREFIX).map(store.get);
 export const draftRecord = ({store}, id) => store.get(PREFIX + id);
 
 export function noteDraft(account, id, changes) {
-    return account.store.set(PREFIX + id, {format: FORMAT, id, uploads: {}, ...draftRecord(account, id), ...changes});
+    return account.store.set(PREFIX + id, {
+        format: FORMAT,
+        id,
+        uploads: {},
+        ...draftRecord(account, id),
+        ...changes,
+        notedAt: Date.now(),
+    });
 }
 
 async function removeBlobs({blobs}, id, kept = []) {
@@ -28,7 +37,10 @@ export async function keepCopy(account, draft, files) {
     const sealed = isConfidential(draft);
     const keyOf = (part) => blobKey(draft.id, sealed, part);
     const put = async (part, bytes) =>
-        account.blobs.put(keyOf(part), sealed ? await encryptBytes(account, bytes) : bytes);
+        account.blobs.put(
+            keyOf(part),
+            sealed ? await encryptBytes(account, bytes, {resourceId: draft.mailboxId}) : bytes,
+        );
 
     const attachmentIds = draft.attachments.map(({id}) => id);
     const present = await account.blobs.keys(keyOf(''));
@@ -38,15 +50,33 @@ export async function keepCopy(account, draft, files) {
     await removeBlobs(account, draft.id, [TEXT, ...attachmentIds].map(keyOf));
 }
 
-export async function readCopy(account, {id, row}) {
+export async function readCopy(account, {id, place, row}) {
     async function read(part) {
         const bytes = await account.blobs.get(blobKey(id, row.encrypted, part));
-        return row.encrypted ? decryptBytes(account, bytes) : bytes;
+        return row.encrypted ? decryptBytes(account, bytes, {resourceId: place.mailboxId}) : bytes;
     }
     const draft = decodeJson(await read(TEXT));
     const files = new Map();
     for (const attachment of draft.attachments) files.set(attachment.id, await read(attachment.id));
     return {draft, files};
+}
+
+/** An attachment of the copy, encrypted as its upload is. It needs no passphrase. */
+export async function sealedAttachment(account, {id, place, row}, attachmentId) {
+    const bytes = await account.blobs.get(blobKey(id, row.encrypted, attachmentId));
+    return row.encrypted ? bytes : encryptBytes(account, bytes, {resourceId: place.mailboxId});
+}
+
+/** Its place is still remembered, as the draft may be open and must not be sent under a second id. */
+export async function dropCopy(account, id) {
+    await noteDraft(account, id, {row: null, uploads: {}});
+    await removeBlobs(account, id);
+}
+
+export async function forgetOldPlaces(account) {
+    for (const {id, row, notedAt} of draftRecords(account)) {
+        if (!row && Date.now() - notedAt > PLACE_KEPT) await forgetCopy(account, id);
+    }
 }
 
 export async function forgetCopy(account, id) {

@@ -1,4 +1,5 @@
 import {normalizeAddress} from '@/common/addresses';
+import {SECOND} from '@/common/units';
 import {allows} from '@/common/workspaces/rights';
 import {mailboxesQuery} from '@/helpers/mail/queries';
 
@@ -23,6 +24,12 @@ export function chooseSender(mailboxes, mailboxId, addresses = []) {
     return written.find(Boolean) ?? its[0] ?? senders[0];
 }
 
-export const loadMailboxes = (account) => account.queryClient.ensureQueryData(mailboxesQuery(account));
+/** With the latest aliases and signatures if the server answers soon, and otherwise as the device knows them. */
+export async function loadMailboxes(account) {
+    const query = mailboxesQuery(account);
+    const patience = new Promise((resolve) => setTimeout(resolve, SECOND));
+    await Promise.race([account.queryClient.prefetchQuery({...query, staleTime: 0}), patience]);
+    return account.queryClient.ensureQueryData(query);
+}
 
 export const findSender = async (account, ...wishes) => chooseSender(await loadMailboxes(account), ...wishes);

@@ -1,24 +1,21 @@
 import {useCallback, useState} from 'react';
+import {tooLarge} from '@/common/errors';
 import {attachmentsFault, holdAttachment} from '@/helpers/compose/draft';
 import {errorText} from '@/helpers/errorText';
 import {discardFile, readBytes} from '@/helpers/files/files';
 
-/**
- * `attach(offered, open)` adds those files that fit, and names the others in `refusal`. `open` fetches one that is
- * not on the device yet; until then it is among the `arriving`.
- */
+/** `attach(offered)` adds those files that fit, and names the others in `refusal`. Until read, they are `arriving`. */
 export function useAttachments(form, files, onAttached) {
     const [arriving, setArriving] = useState([]);
     const [refusal, setRefusal] = useState(null);
 
     const attach = useCallback(
-        async (offered, open = (file) => file) => {
-            const faultWith = (file) => attachmentsFault([...form.getValues('attachments'), file]);
+        async (offered) => {
             async function take(wanted) {
-                if (faultWith(wanted)) throw faultWith(wanted);
-                const file = await open(wanted);
-                const bytes = await readBytes(file).finally(() => discardFile(file));
-                const attachment = holdAttachment(files, {name: wanted.name, mime: file.mime, bytes});
+                const fault = attachmentsFault([...form.getValues('attachments'), wanted]);
+                if (fault) throw tooLarge(fault);
+                const bytes = await readBytes(wanted);
+                const attachment = holdAttachment(files, {name: wanted.name, mime: wanted.mime, bytes});
                 form.setValue('attachments', [...form.getValues('attachments'), attachment]);
             }
 
@@ -31,6 +28,7 @@ export function useAttachments(form, files, onAttached) {
                         reason: errorText(error),
                     })),
                 );
+                discardFile(wanted);
                 setArriving((all) => all.filter((other) => other !== wanted));
             }
             await onAttached();
