@@ -104,7 +104,7 @@ test('a folder is encrypted on its way into an encrypted one, and a file decrypt
 
     const [sealed] = await user.list((await user.list(vault.id))[0].id);
     await assert.rejects(read(sealed), {code: 'keys_locked'});
-    await unlock(account, user.passphrase);
+    await unlock(account, {passphrase: user.passphrase});
     assert.equal(await read(sealed), 'my will');
     const opened = await openPgpFile(account, fileOf('Will.txt.GPG', bytes));
     assert.deepEqual(
