@@ -1,3 +1,4 @@
+import CalendarServices from '@/components/calendar/CalendarServices';
 import ComposeServices from '@/components/compose/ComposeServices';
 import ContactsServices from '@/components/contacts/ContactsServices';
 import DriveServices from '@/components/drive/DriveServices';
@@ -18,6 +19,7 @@ export default function AccountServices() {
             <ComposeServices />
             <ContactsServices />
             <DriveServices />
+            <CalendarServices />
             {isCurrent && <AppShortcuts />}
         </>
     );
