@@ -33,13 +33,13 @@ export async function answerCommand(session) {
         const request = {tag, byUid, ...(await command.parse?.(reader, session))};
         reader.end();
         const completion = await command.run(session, request);
-        connection.write(`${tag} OK ${completion ?? 'Done.'}\r\n`);
+        connection.output.text(`${tag} OK ${completion ?? 'Done.'}\r\n`);
         command.afterwards?.(session);
         return null;
     } catch (error) {
         if (error instanceof Hangup) throw error;
         const refusal = asRefusal(ctx, error);
-        connection.write(`${tag ?? '*'} ${failureText(refusal)}\r\n`);
+        connection.output.text(`${tag ?? '*'} ${failureText(refusal)}\r\n`);
         await connection.flush();
         await reader.skipRest(actor ? MAX_MESSAGE_BYTES : MAX_SHORT_COMMAND_BYTES);
         return refusal;

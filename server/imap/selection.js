@@ -1,4 +1,4 @@
-import {readFolder} from '../mail/openFolders/indexes.js';
+import {indexAfterChange, readFolder} from '../mail/openFolders/indexes.js';
 import {concatenate, firstAtLeast, keep, without} from '../mail/openFolders/sortedLists.js';
 import {Hangup} from '../net/input.js';
 import {bad, no} from './failures.js';
@@ -115,7 +115,7 @@ export class Selection {
         if (session.qresync) return session.untagged(`VANISHED ${formatSet(places.map((at) => known[at]))}`);
         for (const at of places.reverse()) {
             session.untagged(`${at + 1} EXPUNGE`);
-            if (session.connection.isFull) await session.connection.flush();
+            if (session.connection.output.isFull) await session.connection.flush();
         }
     }
 
@@ -152,7 +152,7 @@ export class Selection {
 
     /** As `catchUp`, but it cannot fail: the client would take that for a failure of its change, and repeat it. */
     async catchUpAfterChange() {
-        const opened = await this.read().catch(() => null);
-        if (opened) await this.report(opened.index);
+        const index = await indexAfterChange(this.#session.ctx, this.folder.id).catch(() => null);
+        if (index) await this.report(index);
     }
 }

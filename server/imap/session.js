@@ -16,7 +16,7 @@ export class Session {
     }
 
     untagged(text) {
-        this.connection.write(`* ${text}\r\n`);
+        this.connection.output.text(`* ${text}\r\n`);
     }
 
     requirePrivacy() {

@@ -1,11 +1,11 @@
 import {TLSSocket} from 'node:tls';
 import {MAIL_SIGN_IN_TIME} from '../../common/limits.js';
-import {KB, SECOND} from '../../common/units.js';
+import {SECOND} from '../../common/units.js';
 import {watchAccess} from '../accounts/credentials.js';
 import {authenticateClient} from '../accounts/passwords.js';
 import {Hangup, Input} from './input.js';
+import {Output} from './output.js';
 
-const BATCH_BYTES = 128 * KB;
 const HANGUP_PATIENCE = 2 * SECOND;
 
 /** What IMAP and POP3 connections share: batched output, TLS, signing in, time limits and hanging up. */
@@ -19,9 +19,7 @@ export class Connection {
     #hangingUp = false;
     #stopWatching;
     #drained;
-    #pieces = [];
-    #text = '';
-    #unsent = 0;
+    output = new Output();
 
     constructor(ctx, socket, {admission, idleTime}) {
         this.#ctx = ctx;
@@ -79,35 +77,13 @@ export class Connection {
         return actor;
     }
 
-    /** Queues a binary string. */
-    write(text) {
-        this.#text += text;
-        this.#unsent += text.length;
-    }
-
-    writeBytes(bytes) {
-        this.#pieces.push(this.#text, bytes);
-        this.#text = '';
-        this.#unsent += bytes.length;
-    }
-
-    /** Whether enough is queued that the writer should `flush` before it goes on. */
-    get isFull() {
-        return this.#unsent >= BATCH_BYTES;
-    }
-
     #send() {
         this.#socket.cork();
-        for (const piece of [...this.#pieces, this.#text]) {
-            if (piece.length > 0) this.#socket.write(piece, 'latin1');
-        }
+        for (const piece of this.output.take()) this.#socket.write(piece);
         this.#socket.uncork();
-        this.#pieces = [];
-        this.#text = '';
-        this.#unsent = 0;
     }
 
-    /** Sends what is queued, and waits while the client is behind. */
+    /** Sends the output, and waits while the client is behind. */
     async flush() {
         if (this.isClosed) throw new Hangup();
         this.#send();
@@ -137,7 +113,7 @@ export class Connection {
         this.hangUp('Access was revoked. Sign in again.');
     }
 
-    /** Sends what is queued and closes. A client that ended the conversation itself may take its time to read. */
+    /** Sends the output and closes. A client that ended the conversation itself may take its time to read. */
     end() {
         this.#send();
         this.#socket.end(() => this.hangUp());

@@ -36,7 +36,7 @@ export async function listenForLines(ctx, protocol, {idleTime, greet, answerComm
             await converse(connection);
         } catch (err) {
             if (!(err instanceof Hangup)) ctx.log.error({err, protocol}, 'a connection failed');
-            else if (err.message) connection.write(farewell(err.message));
+            else if (err.message) connection.output.text(farewell(err.message));
         }
         connection.end();
         conversations.delete(connection);

@@ -4,7 +4,7 @@ import {MAX_SHORT_COMMAND_BYTES} from '../../common/limits.js';
 /** Reads the credentials of SASL PLAIN (RFC 4616), and asks for them unless they came with the command. */
 export async function readPlainCredentials(connection, initialResponse) {
     if (!initialResponse) {
-        connection.write('+ \r\n');
+        connection.output.text('+ \r\n');
         await connection.flush();
     }
     const response = initialResponse || (await connection.input.readLine(MAX_SHORT_COMMAND_BYTES));

@@ -11,7 +11,7 @@ export function listCapabilities({connection, ok}) {
         ...(connection.offersTls ? ['STLS'] : []),
         ...(connection.takesPasswords ? ['USER', 'SASL PLAIN'] : []),
     ];
-    for (const line of [...CAPABILITIES, ...signIn, '.']) connection.write(`${line}\r\n`);
+    for (const line of [...CAPABILITIES, ...signIn, '.']) connection.output.text(`${line}\r\n`);
 }
 
 function requirePrivacy({connection}) {

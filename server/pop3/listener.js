@@ -30,13 +30,13 @@ export async function answerCommand(session) {
     } catch (error) {
         if (error instanceof Hangup) throw error;
         const refusal = asRefusal(ctx, error);
-        connection.write(`-ERR ${RESPONSE_CODES[refusal.status] ?? ''}${plainText(refusal)}\r\n`);
+        connection.output.text(`-ERR ${RESPONSE_CODES[refusal.status] ?? ''}${plainText(refusal)}\r\n`);
         return refusal;
     }
 }
 
 export function greet(ctx, connection) {
-    const ok = (text) => connection.write(`+OK ${text}\r\n`);
+    const ok = (text) => connection.output.text(`+OK ${text}\r\n`);
     ok('Letterlock is ready.');
     return {ctx, connection, ok, actor: null, maildrop: null, isOver: false};
 }

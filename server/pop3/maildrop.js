@@ -20,7 +20,7 @@ export async function openMaildrop(ctx, actor) {
         /** The positions that DELE has named. */
         marked,
         unmarked: () => keep(positions, (position) => !marked.has(position)),
-        uniqueIdAt: (position) => `${inbox.uidValidity}.${index.uids[position]}`,
+        uidValidity: inbox.uidValidity,
 
         find(number) {
             if (!/^\d{1,10}$/.test(number)) throw invalid('syntax', 'Expected a message number.');

@@ -2,41 +2,40 @@
 import {invalid} from '../../common/errors.js';
 import {chunksOf} from '../mail/openFolders/views.js';
 import {listCapabilities} from './authorization.js';
-import {toMultiline, topOf} from './messageText.js';
+import {topOf, writeMultiline} from './messageText.js';
 
-const listing = (describe) =>
+/** @param write adds what is listed about a message to the output */
+const listing = (write) =>
     async function ({connection, maildrop, ok}, rest) {
-        const lineAt = (position) => `${position + 1} ${describe(maildrop, position)}`;
-        if (rest.trim()) return ok(lineAt(maildrop.find(rest.trim())));
+        const {output} = connection;
+        const writeLine = (position) => write(output.number(position + 1).text(' '), maildrop, position).text('\r\n');
+        if (rest.trim()) {
+            const position = maildrop.find(rest.trim());
+            output.text('+OK ');
+            return writeLine(position);
+        }
 
         ok('The list follows.');
-        for (const position of maildrop.unmarked()) {
-            connection.write(`${lineAt(position)}\r\n`);
-            if (connection.isFull) await connection.flush();
-        }
-        connection.write('.\r\n');
+        const positions = maildrop.unmarked();
+        for (let at = 0; at < positions.length; at++) if (writeLine(positions[at]).isFull) await connection.flush();
+        output.text('.\r\n');
     };
-
-async function writeAll(connection, texts) {
-    for await (const text of texts) {
-        connection.write(text);
-        if (connection.isFull) await connection.flush();
-    }
-}
 
 async function sendMessage({ctx, connection, maildrop, ok}, number, cut) {
     const position = maildrop.find(number);
     const size = maildrop.index.sizes[position];
     const chunks = chunksOf(ctx, await maildrop.contentAt(position), 0, size);
     ok(cut ? 'The top follows.' : `${size} octets`);
-    await connection.midAnswer(writeAll(connection, toMultiline(cut ? cut(chunks) : chunks)));
+    await connection.midAnswer(writeMultiline(connection, cut ? cut(chunks) : chunks));
 }
 
 export const TRANSACTION = new Map(
     Object.entries({
         CAPA: listCapabilities,
-        LIST: listing(({index}, position) => index.sizes[position]),
-        UIDL: listing(({uniqueIdAt}, position) => uniqueIdAt(position)),
+        LIST: listing((output, {index}, at) => output.number(index.sizes[at])),
+        UIDL: listing((output, {index, uidValidity}, at) =>
+            output.number(uidValidity).text('.').number(index.uids[at]),
+        ),
         NOOP: ({ok}) => ok('Done.'),
         RETR: (session, rest) => sendMessage(session, rest.trim()),
 

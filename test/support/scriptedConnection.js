@@ -1,6 +1,7 @@
 import {Readable} from 'node:stream';
 import fc from 'fast-check';
 import {Input} from '../../server/net/input.js';
+import {Output} from '../../server/net/output.js';
 
 /** The sizes of the packets that some input arrives in, used in rotation. */
 export const packetSizes = fc.array(fc.integer({min: 1, max: 30}), {minLength: 1});
@@ -14,15 +15,15 @@ export function splitIntoPackets(text, sizes) {
     return packets;
 }
 
-/** A connection whose client sends `text` in packets of the given sizes. What it is sent collects in `written`. */
+/** A connection whose client sends `text` in packets of the given sizes. */
 export function scriptedConnection(text, sizes = [Infinity]) {
     return {
         input: new Input(Readable.from(splitIntoPackets(text, sizes))),
         takesPasswords: true,
-        written: '',
-        write(answer) {
-            this.written += answer;
-        },
+        output: new Output(),
         flush() {},
+        written() {
+            return Buffer.concat(this.output.take()).toString('latin1');
+        },
     };
 }

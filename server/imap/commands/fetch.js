@@ -2,7 +2,7 @@
 import {allows} from '../../../common/workspaces/rights.js';
 import {storeFlags} from '../../mail/openFolders/indexes.js';
 import {firstAtLeast, isAmong, keep, without} from '../../mail/openFolders/sortedLists.js';
-import {DELETED, SEEN} from '../../mail/store/flagBits.js';
+import {SEEN} from '../../mail/store/flagBits.js';
 import {bad} from '../failures.js';
 import {flagItems, FLAGS, MODSEQ, readItems, UID} from '../fetch/items.js';
 import {respond} from '../fetch/respond.js';
@@ -33,8 +33,9 @@ async function respondAroundGone(session, index, uids, items) {
     for (const uid of without(uids, index.uids)) {
         const place = firstAtLeast(rest, uid);
         await respond(session, index, index.positionsOf(rest.subarray(0, place)), items);
-        const answers = items.map((item) => item.render({uid, flags: DELETED}));
+        const answers = items.map((item) => (item === UID ? `UID ${uid}` : 'FLAGS (\\Deleted)'));
         session.untagged(`${session.selection.numberOf(uid)} FETCH (${answers.join(' ')})`);
+        if (session.connection.output.isFull) await session.connection.flush();
         rest = rest.subarray(place + 1);
     }
     await respond(session, index, index.positionsOf(rest), items);

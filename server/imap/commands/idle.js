@@ -37,7 +37,7 @@ export default {
 
     async run(session) {
         const {connection, selection} = session;
-        connection.write('+ Idling.\r\n');
+        connection.output.text('+ Idling.\r\n');
         await connection.flush();
         const ending = connection.input.readLine(MAX_SHORT_COMMAND_BYTES);
         if (selection) await reportUntil(session, ending);

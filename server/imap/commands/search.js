@@ -1,6 +1,5 @@
 // RFC 3501 §6.4.4, with RETURN as in RFC 4731 and MODSEQ as in RFC 7162 §3.1.5.
 import {searchFolder} from '../../mail/openFolders/search.js';
-import {countTo} from '../../mail/openFolders/sortedLists.js';
 import {readSearchKeys} from '../syntax/searchKeys.js';
 import {formatSet} from '../syntax/sequenceSet.js';
 
@@ -13,12 +12,14 @@ const RETURNS = {
 
 const highestChange = (index, positions) => positions.reduce((highest, at) => Math.max(highest, index.changes[at]), 0);
 
-function formatPlain({usesModseq}, {index, positions, numbers}) {
-    if (numbers.length === 0) return 'SEARCH';
-    return `SEARCH ${numbers.join(' ')}${usesModseq ? ` (MODSEQ ${highestChange(index, positions)})` : ''}`;
+function writePlain(output, {usesModseq}, {index, positions, numberAt}) {
+    output.text('* SEARCH');
+    for (let at = 0; at < positions.length; at++) output.text(' ').number(numberAt(positions[at]));
+    output.text(usesModseq && positions.length > 0 ? ` (MODSEQ ${highestChange(index, positions)})\r\n` : '\r\n');
 }
 
-function formatExtended({tag, byUid, returns, usesModseq}, {index, positions, numbers}) {
+function writeExtended(output, {tag, byUid, returns, usesModseq}, {index, positions, numberAt}) {
+    const numbers = positions.map(numberAt);
     const wanted = Object.keys(RETURNS).filter((name) => returns.includes(name));
     const given = wanted.filter((name) => name === 'COUNT' || numbers.length > 0);
     const words = [`ESEARCH (TAG "${tag}")`, ...(byUid ? ['UID'] : [])];
@@ -28,7 +29,7 @@ function formatExtended({tag, byUid, returns, usesModseq}, {index, positions, nu
         const onlyEnds = wanted.every((name) => name === 'MIN' || name === 'MAX');
         words.push('MODSEQ', highestChange(index, onlyEnds ? wanted.map((end) => RETURNS[end](positions)) : positions));
     }
-    return words.join(' ');
+    output.text(`* ${words.join(' ')}\r\n`);
 }
 
 async function readReturns(reader) {
@@ -52,13 +53,10 @@ export default {
         // Even UID SEARCH may name messages by number, so removals wait until it has been answered.
         await selection.report(index, {keepNumbers: true});
 
-        const positions = await searchFolder(ctx, index, {
-            positions: countTo(index.count),
-            query: request.query,
-            isAbandoned: () => connection.isClosed,
-        });
-        const numbers = positions.map(request.byUid ? (at) => index.uids[at] : selection.numbering(index));
-        session.untagged((request.returns ? formatExtended : formatPlain)(request, {index, positions, numbers}));
+        const positions = await searchFolder(ctx, index, request.query, () => connection.isClosed);
+        const numberAt = request.byUid ? (at) => index.uids[at] : selection.numbering(index);
+        const write = request.returns ? writeExtended : writePlain;
+        write(connection.output, request, {index, positions, numberAt});
         if (request.byUid) await selection.report(index);
     },
 };

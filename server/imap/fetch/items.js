@@ -1,5 +1,5 @@
-// A FETCH item is `{label, views, render(message, ctx)}`. `render` may read the `views` that the item names, and
-// gives the item's answer: text, or `{announcement, content, start, end}` for a literal of stored bytes.
+// A FETCH item is `{label, views, write(output, message, session)}`. `write` may read the `views` that the item
+// names. It returns the output, or a promise if it has to wait for the blob store.
 import {structureView} from '../../mail/openFolders/views.js';
 import {bad} from '../failures.js';
 import {formatFlags} from '../flags.js';
@@ -7,24 +7,26 @@ import {formatDateTime} from '../syntax/dates.js';
 import {readSection, sectionItem} from './sections.js';
 import {formatBody, formatEnvelope} from './structures.js';
 
-const indexItem = (label, render) => ({label, views: [], render});
+const indexItem = (label, write) => ({label, views: [], write});
 
 function structureItem(label, format) {
     const view = structureView(label, format);
-    return {label, views: [view], render: (message) => `${label} ${message.get(view)}`};
+    return {label, views: [view], write: (output, message) => output.text(label).text(' ').text(message.get(view))};
 }
 
-export const UID = indexItem('UID', (message) => `UID ${message.uid}`);
-export const FLAGS = indexItem('FLAGS', (message) => `FLAGS (${formatFlags(message.flags, message.labelNames)})`);
-export const MODSEQ = indexItem('MODSEQ', (message) => `MODSEQ (${message.change})`);
+export const UID = indexItem('UID', (output, {uid}) => output.text('UID ').number(uid));
+export const MODSEQ = indexItem('MODSEQ', (output, {change}) => output.text(`MODSEQ (${change})`));
+export const FLAGS = indexItem('FLAGS', (output, {flags, labelNames}) =>
+    output.text('FLAGS (').text(formatFlags(flags, labelNames)).text(')'),
+);
 
 const NAMED = new Map(
     [
         UID,
         FLAGS,
         MODSEQ,
-        indexItem('INTERNALDATE', (message) => `INTERNALDATE ${formatDateTime(message.receivedAt)}`),
-        indexItem('RFC822.SIZE', (message) => `RFC822.SIZE ${message.size}`),
+        indexItem('INTERNALDATE', (output, {receivedAt}) => output.text(`INTERNALDATE ${formatDateTime(receivedAt)}`)),
+        indexItem('RFC822.SIZE', (output, {size}) => output.text('RFC822.SIZE ').number(size)),
         structureItem('ENVELOPE', (root) => formatEnvelope(root.envelope)),
         structureItem('BODY', (root) => formatBody(root, false)),
         structureItem('BODYSTRUCTURE', (root) => formatBody(root, true)),

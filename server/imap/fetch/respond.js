@@ -1,4 +1,4 @@
-import {chunksOf, readBatches} from '../../mail/openFolders/views.js';
+import {readBatches, STRUCTURE} from '../../mail/openFolders/views.js';
 
 /** The message being answered, as items see it. One cursor moves through a whole FETCH. */
 class Cursor {
@@ -7,6 +7,7 @@ class Cursor {
     #values;
     #index;
     #views;
+    #structure;
 
     constructor(index, views) {
         this.#index = index;
@@ -18,12 +19,16 @@ class Cursor {
         this.position = positions[at];
         this.#at = at;
         this.#values = values;
+        this.#structure = null;
         for (const list of values) if (list[at] === undefined) return false;
         return true;
     }
 
     get(view) {
         return this.#values[this.#views.indexOf(view)][this.#at];
+    }
+    get structure() {
+        return (this.#structure ??= JSON.parse(this.get(STRUCTURE)));
     }
     get uid() {
         return this.#index.uids[this.position];
@@ -45,18 +50,13 @@ class Cursor {
     }
 }
 
-async function sendBlob(ctx, connection, {content, start, end}) {
-    for await (const chunk of chunksOf(ctx, content, start, end)) {
-        connection.writeBytes(chunk);
-        await connection.flush();
-    }
-}
-
 /**
  * Sends a FETCH response for each of the positions.
  * @param {(position: number) => object[]} [itemsAt] for a message that gets more items than `items`, with no views
  */
-export async function respond({ctx, connection, selection}, index, positions, items, itemsAt = () => items) {
+export async function respond(session, index, positions, items, itemsAt) {
+    const {ctx, connection, selection} = session;
+    const {output} = connection;
     const views = [...new Set(items.flatMap((item) => item.views))];
     const numberAt = selection.numbering(index);
     const message = new Cursor(index, views);
@@ -64,23 +64,14 @@ export async function respond({ctx, connection, selection}, index, positions, it
     for await (const batch of readBatches(ctx, index, positions, views)) {
         for (let at = 0; at < batch.positions.length; at++) {
             if (!message.moveTo(batch, at)) continue;
-            let lead = `* ${numberAt(message.position)} FETCH (`;
-            for (const item of itemsAt(message.position)) {
-                let answer = item.render(message, ctx);
-                if (answer instanceof Promise) answer = await connection.midAnswer(answer);
-
-                if (typeof answer === 'string') {
-                    connection.write(lead + answer);
-                } else {
-                    const {announcement, content, start, end} = answer;
-                    connection.write(lead + announcement);
-                    if (content.inlineBytes) connection.writeBytes(content.inlineBytes.subarray(start, end));
-                    else await connection.midAnswer(sendBlob(ctx, connection, answer));
-                }
-                if (connection.isFull) await connection.flush();
-                lead = ' ';
+            const wanted = itemsAt?.(message.position) ?? items;
+            output.text('* ').number(numberAt(message.position));
+            for (let written = 0; written < wanted.length; written++) {
+                const writing = wanted[written].write(output.text(written > 0 ? ' ' : ' FETCH ('), message, session);
+                if (writing !== output) await connection.midAnswer(writing);
+                if (output.isFull) await connection.flush();
             }
-            connection.write(')\r\n');
+            output.text(')\r\n');
         }
     }
 }

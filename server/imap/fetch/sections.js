@@ -1,7 +1,7 @@
 // BODY[section]<partial>, as in RFC 3501 §6.4.5.
 import {hash} from 'node:crypto';
 import {MAX_HEADER_BYTES} from '../../../common/limits.js';
-import {CONTENT, headerView, STRUCTURE} from '../../mail/openFolders/views.js';
+import {chunksOf, CONTENT, headerView, STRUCTURE} from '../../mail/openFolders/views.js';
 import {splitFields} from '../../mail/structure/headers.js';
 import {readContent} from '../../storage/content.js';
 import {bad} from '../failures.js';
@@ -12,6 +12,7 @@ const PIECE = /HEADER\.FIELDS\.NOT|HEADER\.FIELDS|HEADER|TEXT|MIME/iy;
 const PARTIAL = /<(\d{1,10})\.([1-9]\d{0,9})>/y;
 
 const NOTHING = {start: 0, end: 0};
+const wholeOf = (message) => ({start: 0, end: message.size});
 const WHOLE_HEADER = headerView('header', (header) => header);
 
 /** Reads from just after the opening bracket. The `label` is how the answer names the section. */
@@ -61,38 +62,51 @@ function fieldPicker({piece, names}) {
     };
 }
 
+// An empty literal would stall iOS Mail.
+const announce = (output, label, size) =>
+    size > 0 ? output.text(label).text(' {').number(size).text('}\r\n') : output.text(`${label} ""`);
+
+async function sendBlob({ctx, connection}, content, start, end) {
+    for await (const chunk of chunksOf(ctx, content, start, end)) {
+        connection.output.bytes(chunk);
+        await connection.flush();
+    }
+}
+
 /** The FETCH item for a section; see items.js. */
 export function sectionItem({label, path = [], piece, names, offset = 0, length = Infinity, marksSeen = false}) {
-    // An empty literal would stall iOS Mail.
-    const announce = (size) => (size > 0 ? `${label} {${size}}\r\n` : `${label} ""`);
-    const item = (views, render) => ({label, marksSeen, views, render});
+    const item = (views, write) => ({label, marksSeen, views, write});
 
-    function fromText(whole) {
-        const text = whole.slice(offset, offset + length);
-        return announce(text.length) + text;
+    function writeText(output, whole) {
+        const text = length === Infinity ? whole : whole.slice(offset, offset + length);
+        return announce(output, label, text.length).text(text);
     }
 
-    function fromContent(content, range) {
-        const start = range.start + offset;
+    const contentWriter = (rangeOf) => (output, message, session) => {
+        const range = rangeOf(message);
+        const start = Math.min(range.end, range.start + offset);
         const end = Math.min(range.end, start + length);
-        return end > start ? {announcement: announce(end - start), content, start, end} : announce(0);
-    }
+        const content = message.get(CONTENT);
+        announce(output, label, end - start);
+        if (content.objectKey) return sendBlob(session, content, start, end);
+        return output.bytes(
+            end - start === message.size ? content.inlineBytes : content.inlineBytes.subarray(start, end),
+        );
+    };
 
-    const rangeIn = (message) => findRange(JSON.parse(message.get(STRUCTURE)), {path, piece});
+    const rangeIn = (message) => findRange(message.structure, {path, piece});
     const pickFields = names && fieldPicker({piece, names});
 
-    if (path.length === 0 && !piece) {
-        return item([CONTENT], (message) => fromContent(message.get(CONTENT), {start: 0, end: message.size}));
-    }
+    if (path.length === 0 && !piece) return item([CONTENT], contentWriter(wholeOf));
     if (path.length === 0 && piece !== 'TEXT') {
         const view = names ? headerView(hash('sha256', JSON.stringify([piece, names])), pickFields) : WHOLE_HEADER;
-        return item([view], (message) => fromText(message.get(view)));
+        return item([view], (output, message) => writeText(output, message.get(view)));
     }
-    if (!names) return item([CONTENT, STRUCTURE], (message) => fromContent(message.get(CONTENT), rangeIn(message)));
+    if (!names) return item([CONTENT, STRUCTURE], contentWriter(rangeIn));
 
-    return item([CONTENT, STRUCTURE], async (message, ctx) => {
+    return item([CONTENT, STRUCTURE], async (output, message, {ctx}) => {
         const {start, end} = rangeIn(message);
         const range = {start, end: Math.min(end, start + MAX_HEADER_BYTES) - 1};
-        return fromText(pickFields((await readContent(ctx, message.get(CONTENT), range)).toString('latin1')));
+        writeText(output, pickFields((await readContent(ctx, message.get(CONTENT), range)).toString('latin1')));
     });
 }

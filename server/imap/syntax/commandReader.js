@@ -117,7 +117,7 @@ export class CommandReader {
 
     async *#readLiteral(size, ask) {
         if (ask) {
-            this.#connection.write('+ Go ahead.\r\n');
+            this.#connection.output.text('+ Go ahead.\r\n');
             await this.#connection.flush();
         }
         for (this.#literalLeft = size; this.#literalLeft > 0;) {

@@ -10,6 +10,8 @@ import {changeFlags} from '../store/flags.js';
 import {FolderIndex} from './folderIndex.js';
 
 const OVERHEAD_BYTES = 2 * KB;
+// An empty index has no use for the history of changes.
+const NEVER = Number.MAX_SAFE_INTEGER;
 
 const createIndexes = () => ({
     newest: new LRUCache({
@@ -21,11 +23,14 @@ const createIndexes = () => ({
 
 // One statement, so that all of it is as of the same change.
 function readDelta(ctx, {id, change, uidNext}) {
+    // Subqueries hide the values from the planner, which would otherwise take longer than the statement each time.
+    const since = sql`(select ${change || NEVER}::bigint)`;
+    const firstNew = sql`(select ${uidNext}::integer)`;
     return ctx.db.row(sql`
         select c.change, c.forgotten_change, f.uid_next, touched.*,
             to_json(array(
                 select unnest(item_keys)::integer from tombstones
-                where ${uidNext}::integer > 1 and collection_id = c.id and change > ${change}
+                where collection_id = c.id and change between ${since} + 1 and c.change
             )) as removed_uids
         from collections c join mail_folders f using (id),
         lateral (
@@ -39,15 +44,15 @@ function readDelta(ctx, {id, change, uidNext}) {
                         filter (where label_ids <> '{}'),
                     '{}') as labels
             from (
-                select * from messages where folder_id = c.id and uid >= ${uidNext}
+                select * from messages where folder_id = c.id and uid between ${firstNew} and f.uid_next
                 union all
                 select known.*
                 from (
                     select distinct unnest(uids) as uid from flag_changes
-                    where ${uidNext}::integer > 1 and folder_id = c.id and change > ${change}
+                    where folder_id = c.id and change between ${since} + 1 and c.change
                 ) flagged,
                 lateral (select * from messages where folder_id = c.id and uid = flagged.uid offset 0) known
-                where flagged.uid < ${uidNext}
+                where flagged.uid < ${firstNew}
             ) m
         ) touched
         where c.id = ${id}`);
@@ -60,24 +65,34 @@ async function loadNext(ctx, index) {
     return index.advance(delta);
 }
 
+/** One load at a time for each folder, shared by all who wait for it. */
+function load(ctx, folderId) {
+    const {newest, loading} = ctx.once(createIndexes);
+    async function loadAndKeep() {
+        try {
+            const index = await loadNext(ctx, newest.get(folderId) ?? new FolderIndex(folderId));
+            newest.set(folderId, index);
+            return index;
+        } finally {
+            loading.delete(folderId);
+        }
+    }
+    if (!loading.has(folderId)) loading.set(folderId, loadAndKeep());
+    return loading.get(folderId);
+}
+
 /** The folder's index as of `change` or later. The caller has just checked the right and read the counter. */
 export async function indexAsOf(ctx, folderId, change) {
-    const {newest, loading} = ctx.once(createIndexes);
-    let index = newest.get(folderId);
-    while (!index || index.change < change) {
-        if (!loading.has(folderId)) {
-            const load = loadNext(ctx, newest.get(folderId) ?? new FolderIndex(folderId)).then((next) => {
-                newest.set(folderId, next);
-                return next;
-            });
-            loading.set(
-                folderId,
-                load.finally(() => loading.delete(folderId)),
-            );
-        }
-        index = await loading.get(folderId);
-    }
+    let index = ctx.once(createIndexes).newest.get(folderId);
+    while (!index || index.change < change) index = await load(ctx, folderId);
     return index;
+}
+
+/** The folder's index after a change that the caller has just had the right to commit. */
+export async function indexAfterChange(ctx, folderId) {
+    // A load that is under way may have begun before the commit.
+    await ctx.once(createIndexes).loading.get(folderId);
+    return load(ctx, folderId);
 }
 
 /** @returns {Promise<{index: FolderIndex, right: string}>} the folder as it is now, if the actor may read it */

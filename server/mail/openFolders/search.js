@@ -4,7 +4,7 @@ import {writtenDay} from '../structure/days.js';
 import {hashGrams, mayContain} from '../structure/grams.js';
 import {fieldValue, splitFields} from '../structure/headers.js';
 import {foldText, headerText, textRanges} from '../structure/text.js';
-import {isAmong, keep, without} from './sortedLists.js';
+import {countTo, isAmong, keep, without} from './sortedLists.js';
 import {takeTurns} from './turns.js';
 import {chunksOf, CONTENT, headerView, readBatches, STRUCTURE} from './views.js';
 
@@ -115,9 +115,9 @@ async function filter(search, positions, query) {
 }
 
 /**
- * The positions that match, out of those given.
- * @param {() => boolean} options.isAbandoned ends a long search early, once nobody waits for its answer
+ * The positions of the messages that match.
+ * @param {() => boolean} isAbandoned ends a long search early, once nobody waits for its answer
  */
-export function searchFolder(ctx, index, {positions, query, isAbandoned}) {
-    return filter({ctx, index, isAbandoned, letOthersIn: takeTurns()}, positions, query);
+export function searchFolder(ctx, index, query, isAbandoned) {
+    return filter({ctx, index, isAbandoned, letOthersIn: takeTurns()}, countTo(index.count), query);
 }

@@ -11,11 +11,12 @@ export function firstAtLeast(numbers, wanted) {
     return low;
 }
 
-/** The numbers from 0 up to `count`. */
+let counted = new Int32Array(0);
+
+/** The numbers from 0 up to `count`. All callers share them, so none may change them. */
 export function countTo(count) {
-    const numbers = new Int32Array(count);
-    for (let number = 0; number < count; number++) numbers[number] = number;
-    return numbers;
+    if (counted.length < count) counted = new Int32Array(2 * count).map((_, number) => number);
+    return counted.subarray(0, count);
 }
 
 /** As the array's own `filter`, which takes several times as long. */

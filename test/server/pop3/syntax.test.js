@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
-import {Readable} from 'node:stream';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {signedOut} from '../../../common/errors.js';
 import {answerCommand, greet} from '../../../server/pop3/listener.js';
-import {toMultiline, topOf} from '../../../server/pop3/messageText.js';
+import {topOf, writeMultiline} from '../../../server/pop3/messageText.js';
 import {binary, lines} from '../../support/lineClient.js';
 import {packetSizes, scriptedConnection, splitIntoPackets} from '../../support/scriptedConnection.js';
 
 fc.configureGlobal({seed: 1939, numRuns: 300});
 
-const joined = async (texts) => (await Readable.from(texts).toArray()).join('');
+async function multilineOf(chunks) {
+    const connection = scriptedConnection('');
+    await writeMultiline(connection, chunks);
+    return connection.written();
+}
+
 const lineOf = (options) => fc.string({unit: fc.constantFrom('.', 'a', ' ', '\xff'), maxLength: 3, ...options});
 
 test('every line gets one answer and every password arrives whole, wherever the input is split', () => {
@@ -34,7 +38,10 @@ test('every line gets one answer and every password arrives whole, wherever the 
             passwords,
             pairs.map(([, password]) => password),
         );
-        assert.deepEqual(connection.written.match(/^\S+/gm), ['+OK', ...pairs.flatMap(() => ['-ERR', '+OK', '-ERR'])]);
+        assert.deepEqual(connection.written().match(/^\S+/gm), [
+            '+OK',
+            ...pairs.flatMap(() => ['-ERR', '+OK', '-ERR']),
+        ]);
     });
     return fc.assert(property);
 });
@@ -52,8 +59,8 @@ test('a message and its top go out with dots doubled and lines ended, wherever t
             const chunks = splitIntoPackets([...fields, '', ...body, ''].join(end), sizes);
             const expected = (shown) =>
                 lines(...[...fields, '', ...shown].map((line) => line.replace(/^\./, '..')), '.');
-            assert.equal(await joined(toMultiline(chunks)), expected(body));
-            assert.equal(await joined(toMultiline(topOf(chunks, count))), expected(body.slice(0, count)));
+            assert.equal(await multilineOf(chunks), expected(body));
+            assert.equal(await multilineOf(topOf(chunks, count)), expected(body.slice(0, count)));
         },
     );
     return fc.assert(property);
