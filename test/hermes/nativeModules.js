@@ -23,6 +23,7 @@ export function createNativeModules(PhoneUint8Array) {
             },
             final: () => toPhone(cipher.final()),
             getAuthTag: () => toPhone(cipher.getAuthTag()),
+            setAAD: (data) => Boolean(cipher.setAAD(Buffer.from(data))),
             setAuthTag: (tag) => Boolean(cipher.setAuthTag(Buffer.from(tag))),
         };
     }

@@ -57,7 +57,7 @@ export function openGpg() {
             return gpg(['--decrypt'], armored, passphrase).stdout;
         },
         close() {
-            run('gpgconf', ['--homedir', home, '--kill', 'all']);
+            spawnSync('gpgconf', ['--homedir', home, '--kill', 'all']);
             remove();
         },
     };
