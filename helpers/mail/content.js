@@ -56,7 +56,7 @@ export function servedContent(message) {
 
 /** The subject, body and files of what `readMessage` gave. */
 export async function readContent(read) {
-    const {bodyHtml} = await import('@/common/html/body');
+    const {bodyHtml} = await import('./html');
     const {subject, attachments} = read;
     const html = bodyHtml(read);
     return {

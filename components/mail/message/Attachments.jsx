@@ -2,15 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {openPgpFiles, saveToDrive} from '@/components/drive';
+import ItemTile from '@/components/drive/ItemTile';
 import {HAIRLINE, IconButton, ListRow, ProgressBar, radius, showActions, space, useColors} from '@/components/ui';
+import {isLoosePgp} from '@/helpers/drive/items';
 import {canShare, openFile, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatSize} from '@/helpers/format';
 import {attachmentFile} from '@/helpers/mail/content';
 import {isSealed} from '@/helpers/mail/rows';
 import {useAccount} from '@/hooks/useAccount';
-
-// A bare ".asc" is mostly a key or a signature.
-const ENCRYPTED_NAME = /\.(pgp|gpg)$/i;
 
 export default function Attachments({message, files, onOpenMessage}) {
     const {t} = useTranslation('mail');
@@ -29,14 +28,13 @@ function Attachment({message, part, onOpenMessage}) {
     const colors = useColors();
     const [progress, setProgress] = useState(null);
     const {name} = part;
-    const isEncrypted = ENCRYPTED_NAME.test(name);
 
     function fetchFile() {
         setProgress(0);
         return attachmentFile(account, message, part, {onProgress: setProgress}).finally(() => setProgress(null));
     }
     const fetchThen = (handOver) => () => progress === null && fetchFile().then(handOver);
-    const open = fetchThen(isEncrypted ? (file) => openPgpFiles(account, [file]) : openFile);
+    const open = fetchThen(isLoosePgp(part) ? (file) => openPgpFiles(account, [file]) : openFile);
     const keep = () => saveToDrive(account, async () => [await fetchFile()], {wasEncrypted: isSealed(message)});
     const others = [
         canShare && {icon: 'share-outline', label: t('share'), onPress: fetchThen(shareFile)},
@@ -46,7 +44,7 @@ function Attachment({message, part, onOpenMessage}) {
     return (
         <View style={[styles.card, {borderColor: colors.border}]}>
             <ListRow
-                icon={isEncrypted ? 'document-lock-outline' : 'document-outline'}
+                left={<ItemTile item={part} />}
                 title={name}
                 subtitle={formatSize(part.size)}
                 lines={2}

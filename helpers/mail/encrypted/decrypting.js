@@ -7,7 +7,7 @@ export async function readForIndex(account, summary) {
     const raw = await account.api.getBytes(`/messages/${summary.id}/raw`);
     const [{message}, {bodyText, snippetOf}] = await Promise.all([
         openMessage(account, raw, {mailboxId: summary.mailboxId, verify: false}),
-        import('@/common/html/toText'),
+        import('../html'),
     ]);
     const {subject} = message;
     const text = bodyText(message).slice(0, MAX_INDEXED_LENGTH);
