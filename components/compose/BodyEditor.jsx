@@ -18,7 +18,7 @@ import {
     useBridgeState,
     useEditorBridge,
 } from '@10play/tentap-editor';
-import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
+import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors} from '@/components/ui';
 import {editorCss, FORMATS} from './formats';
@@ -73,6 +73,8 @@ export default function BodyEditor({editor, label, minHeight, onGrow}) {
     const {fontScale} = useWindowDimensions();
     const css = editorCss(useColors(), {font: `${16 * fontScale}px/1.5 system-ui, sans-serif`, minHeight});
     const height = useRef(0);
+    // The system may end a web view's process while the app is in the background.
+    const [generation, restart] = useReducer((count) => count + 1, 0);
 
     const restyle = useEffectEvent(() => editor.injectCSS(css));
     useEffect(() => restyle(), [css]);
@@ -85,7 +87,15 @@ export default function BodyEditor({editor, label, minHeight, onGrow}) {
 
     return (
         <View onLayout={follow} style={[styles.editor, {minHeight}]}>
-            <RichText editor={editor} aria-label={label} textZoom={100} onLoad={() => editor.injectCSS(css)} />
+            <RichText
+                key={generation}
+                onContentProcessDidTerminate={restart}
+                onRenderProcessGone={restart}
+                editor={editor}
+                aria-label={label}
+                textZoom={100}
+                onLoad={() => editor.injectCSS(css)}
+            />
         </View>
     );
 }

@@ -38,10 +38,10 @@ export default function ComposeForm({draft, files, offered}) {
     const {attach, ...attaching} = useAttachments(form, files, autosave.save);
     const isAddressed = draft.to.chosen.length > 0;
     const editor = useBodyEditor({
-        html: draft.html,
+        html: form.getValues('html'),
         label: t('body'),
         autoFocus: isAddressed,
-        onChange: (html) => form.setValue('html', html),
+        onChange: (html) => form.setValue('html', html === '<p></p>' ? '' : html),
         onFiles: attach,
     });
     const scroller = useRef(null);

@@ -19,6 +19,7 @@ import RecipientChip from './RecipientChip';
 import Suggestions from './Suggestions';
 
 const CHIPS_UNFOLDED = 12;
+const KEY_PAUSE = 120;
 // A browser's email field drops the space within a name as it is typed.
 const INPUT_MODE = Platform.select({web: 'text', default: 'email'});
 
@@ -40,6 +41,7 @@ export default function RecipientField({
 }) {
     const {t} = useTranslation('compose');
     const input = useRef(null);
+    const lastKeyAt = useRef(0);
     useImperativeHandle(ref, () => input.current);
     const [focused, setFocused] = useState(false);
     const [unfolded, setUnfolded] = useState(false);
@@ -56,6 +58,11 @@ export default function RecipientField({
     const without = (recipient, all = chosen) => all.filter((other) => other !== recipient);
     usePastedText(input, (text) => choose({recipients: parseRecipients(typed + text)}));
 
+    function type(text) {
+        lastKeyAt.current = Date.now();
+        onChange(afterTyping(value, text));
+    }
+
     function submit() {
         if (combobox.highlighted) choose(combobox.highlighted);
         else if (typed.trim()) commit();
@@ -65,11 +72,13 @@ export default function RecipientField({
     function onKeyPress(event) {
         const {key, shiftKey, isComposing} = event.nativeEvent;
         if (isComposing) return;
-        if (key === 'Enter' || (key === 'Tab' && !shiftKey && combobox.highlighted)) {
+        if (key === 'Tab' && !shiftKey && combobox.highlighted) {
             event.preventDefault();
             submit();
         } else if (key === 'Backspace' && !typed) {
-            onChange(recipientField(chosen.slice(0, -1)));
+            // Android reports the key after the character that it removed, and a held key should stop here too.
+            if (Date.now() - lastKeyAt.current > KEY_PAUSE) onChange(recipientField(chosen.slice(0, -1)));
+            lastKeyAt.current = Date.now();
         } else {
             combobox.onKeyPress(event);
         }
@@ -111,13 +120,14 @@ export default function RecipientField({
                         label={label}
                         placeholder={standalone ? label : undefined}
                         value={typed}
-                        onChange={(text) => onChange(afterTyping(value, text))}
+                        onChange={type}
                         onKeyPress={onKeyPress}
                         onSubmitEditing={submit}
                         onFocus={() => setFocused(true)}
                         onBlur={leave}
                         autoFocus={autoFocus}
                         submitBehavior="submit"
+                        blurOnSubmit={false}
                         enterKeyHint="next"
                         autoComplete="off"
                         inputMode={INPUT_MODE}
