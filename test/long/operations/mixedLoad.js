@@ -6,7 +6,7 @@ import {ImapFlow} from 'imapflow';
 import PostalMime from 'postal-mime';
 import {KB} from '../../../common/units.js';
 import {sendBySmtp} from '../../../dev/relay.js';
-import {createClient} from '../../support/client.js';
+import {createClient, everyItem} from '../../support/client.js';
 import {mailBytes, OUTSIDER} from '../../support/mail.js';
 
 // About half are large enough for the blob store.
@@ -57,14 +57,6 @@ export function startMixedLoad(world) {
         await Promise.all(loops);
     }
     return {acknowledged, refusals, stop};
-}
-
-export async function everyItem(api, path) {
-    const found = [];
-    for (let page = {nextCursor: ''}; page.nextCursor !== null; found.push(...page.items)) {
-        page = await api.get(page.nextCursor ? `${path}&cursor=${encodeURIComponent(page.nextCursor)}` : path);
-    }
-    return found;
 }
 
 export async function everyMessage(api, folder) {
