@@ -15,6 +15,8 @@ export default ({config}) => ({
         package: APP_ID,
         // Nothing on the device is of use without its keystore, and all of it comes back from the server.
         allowBackup: false,
+        // Without these an event's reminder may ring late.
+        permissions: ['SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM'],
         intentFilters: ['VIEW', 'SENDTO'].map((action) => ({
             action,
             data: {scheme: 'mailto'},
@@ -28,7 +30,7 @@ export default ({config}) => ({
     },
     web: {output: 'single', favicon: './assets/images/logo.png'},
     plugins: [
-        ['expo-router', {asyncRoutes: {web: true}, sitemap: false}],
+        ['expo-router', {sitemap: false}],
         [
             'expo-splash-screen',
             {

@@ -1,3 +1,3 @@
 import '@/helpers/crypto/polyfills';
 import '@/helpers/mail/backgroundCheck';
-import 'expo-router/entry';
+import '@/components/shell/entry/register';

@@ -33,7 +33,7 @@ function Picker({scope, resource, selectedIds, onToggle, onClose}) {
                         right={
                             label.editable && (
                                 <IconButton
-                                    icon="pencil-outline"
+                                    icon="create-outline"
                                     size={18}
                                     color="muted"
                                     label={t('editNamed', {name: label.name})}

@@ -45,7 +45,7 @@ export default function AccountSections() {
                             {user.address}
                         </Text>
                     </View>
-                    <Icon name="pencil-outline" size={18} color="muted" label={t('rename')} />
+                    <Icon name="create-outline" size={18} color="muted" label={t('rename')} />
                 </Touchable>
                 {others.map((other) => (
                     <ListRow

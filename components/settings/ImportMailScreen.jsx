@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MINUTE} from '@/common/units';
 import {allows} from '@/common/workspaces/rights';
+import {folderPath} from '@/components/mail/wording';
 import {Button, ListRow, pickFiles, QueryState, runImport, Screen, Section, Select} from '@/components/ui';
+import {importMail} from '@/helpers/accounts/importMail';
+import {inTreeOrder} from '@/helpers/mail/folders';
 import {useFolders, useMailboxes} from '@/hooks/mail/useMailboxes';
 import {useAccount} from '@/hooks/useAccount';
 import About from './About';
 
 const SOURCES = {gmail: 'Gmail', thunderbird: 'Thunderbird', apple: 'Apple Mail'};
-// A zip can be read only once all of it has arrived, so the answer may come long after the last byte.
-const PATIENCE = 60 * MINUTE;
 
 export default function ImportMailScreen() {
     const {t} = useTranslation('settings');
@@ -30,30 +30,14 @@ export default function ImportMailScreen() {
 
 function Importer({mailboxes}) {
     const {t} = useTranslation('settings');
-    const {api} = useAccount();
+    const account = useAccount();
     const [{mailboxId, folder}, setPlace] = useState({mailboxId: mailboxes[0].id});
-    const folders = useFolders(mailboxId).map(({id, name, system}) => ({
-        value: id,
-        label: t(`mail:folders.${system}`, name),
-    }));
+    const folders = inTreeOrder(useFolders(mailboxId)).map((each) => ({value: each.id, label: folderPath(each)}));
 
     async function chooseAndImport() {
         const [file] = await pickFiles();
         if (!file) return;
-        async function upload(watching) {
-            const report = await api.upload(`/mailboxes/${mailboxId}/import`, {
-                file,
-                params: {folder},
-                patience: PATIENCE,
-                ...watching,
-            });
-            return {
-                added: report.imported,
-                duplicates: report.skipped,
-                skippedCount: report.failed,
-                skipped: report.problems,
-            };
-        }
+        const upload = (watching) => importMail(account, {mailboxId, folder, file, ...watching});
         await runImport({title: file.name, upload});
     }
 

@@ -86,7 +86,7 @@ function Addresses({recoveryAddress, unconfirmedRecoveryAddress: unconfirmed}) {
                     />
                 )}
                 <ListRow
-                    icon={recoveryAddress ? 'pencil-outline' : 'add'}
+                    icon={recoveryAddress ? 'create-outline' : 'add'}
                     title={recoveryAddress ? t('recovery.change') : t('recovery.add')}
                     onPress={propose}
                 />

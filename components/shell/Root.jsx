@@ -14,7 +14,7 @@ import AccountScope from './AccountScope';
 import GestureRoot from './GestureRoot';
 import RootStack from './RootStack';
 
-const AccountServices = lazy(() => import('./AccountServices'));
+const AccountServices = lazy(() => import('./entry/signedInPart'));
 
 const FONTS = {
     'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),

@@ -10,12 +10,13 @@ export const TABS = [
 ];
 
 /** Every other route asks for a sign-in first. */
-export const OPEN_ROUTES = new Set(['sign-in', 'sign-up', 'reset-password', 'privacy', '+not-found']);
+export const OPEN_ROUTES = new Set(['sign-in', 'sign-up', 'reset-password', 'privacy']);
 
 const TAB_OF_ROUTE = {
     message: 'mail',
     compose: 'mail',
     event: 'calendar',
+    calendars: 'calendar',
     contact: 'contacts',
     'mailing-list': 'contacts',
     workspaces: 'settings',

@@ -64,7 +64,7 @@ function Action({label, primary, ...props}) {
 
 const styles = StyleSheet.create({
     header: {minHeight: 60, padding: space.xs, flexDirection: 'row', alignItems: 'center'},
-    titles: {flex: 1, paddingHorizontal: space.xs},
+    titles: {flex: 1, paddingLeft: space.xs, paddingRight: space.sm},
     atGutter: {paddingLeft: space.md},
     compact: {fontSize: 18, lineHeight: 24},
     primary: {marginLeft: space.xs, marginRight: space.md, paddingHorizontal: space.lg},

@@ -27,6 +27,11 @@ export function ListRow({right, onPress, href, selected, adds, style, ...props})
     const press = href ? () => router.push(href) : onPress;
     const tone = destructive ? 'error' : adds ? 'primary' : undefined;
 
+    const shownValue = value != null && (
+        <Text numberOfLines={2} color="muted" style={subtitle ? styles.valueBeside : styles.shrinks}>
+            {value}
+        </Text>
+    );
     const content = (
         <>
             {left || (icon && <Icon name={icon} color={iconColor ?? tone ?? 'primary'} />)}
@@ -35,11 +40,7 @@ export function ListRow({right, onPress, href, selected, adds, style, ...props})
                     <Text numberOfLines={lines} color={tone} style={styles.shrinks}>
                         {title}
                     </Text>
-                    {value != null && (
-                        <Text numberOfLines={1} color="muted" style={styles.shrinks}>
-                            {value}
-                        </Text>
-                    )}
+                    {!subtitle && shownValue}
                 </View>
                 {Boolean(subtitle) && (
                     <Text variant="footnote" color="muted" numberOfLines={lines} style={styles.shrinks}>
@@ -47,6 +48,7 @@ export function ListRow({right, onPress, href, selected, adds, style, ...props})
                     </Text>
                 )}
             </View>
+            {Boolean(subtitle) && shownValue}
             {typeof mark === 'string' ? <Icon name={mark} size={20} color="primary" /> : mark}
             {chevron && <Icon name={chevron === true ? 'chevron-forward' : chevron} size={16} color="faint" />}
         </>
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     texts: {flex: 1, gap: 1},
     titleLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md},
     shrinks: {maxWidth: '100%', textAlign: 'left'},
+    valueBeside: {maxWidth: '40%', textAlign: 'right'},
     right: {flexDirection: 'row', alignItems: 'center', paddingRight: space.sm},
 });

@@ -20,7 +20,8 @@ export function Select({label, value, options, onChange, row, icon, placeholder,
     const box = useFieldBox({error});
     const chosen = options.find((option) => option.value === value);
     const shown = chosen?.label ?? placeholder ?? t('choose');
-    const opener = {label: `${label}: ${shown}`, 'aria-haspopup': 'dialog', disabled, onPress: () => setOpen(true)};
+    const said = [label, row && (error ?? hint)].filter(Boolean).join(', ');
+    const opener = {label: `${said}: ${shown}`, 'aria-haspopup': 'dialog', disabled, onPress: () => setOpen(true)};
 
     function choose(option) {
         setOpen(false);

@@ -9,13 +9,15 @@ import {Text} from './Text';
 import {CONTROL_HEIGHT, FLOATING_SHADOW, radius, space, useColors, useWide} from './theme';
 import {Touchable} from './Touchable';
 
-const ABOVE_TABS_AND_FAB = 140;
+const ABOVE_FAB = 84;
+const TAB_BAR = 56;
 
 /** The root has one and so has each overlay; the topmost shows the notice. */
 export function Snackbar({overlayId}) {
     const {notice} = useStore(notices);
     const topmost = useOverlays(({ids}) => ids.at(-1) === overlayId);
-    const clearance = useWide() ? space.xl : ABOVE_TABS_AND_FAB;
+    const overScreen = useWide() ? ABOVE_FAB : ABOVE_FAB + TAB_BAR;
+    const clearance = overlayId ? space.lg : overScreen;
     const bottom = useSafeAreaInsets().bottom + clearance;
 
     return (

@@ -13,7 +13,7 @@ import {space} from './theme';
 const MOST_LISTED = 100;
 
 /**
- * Shows the progress of `upload({onProgress, signal})`, then its report:
+ * Shows the progress of `upload({onProgress(share, note?), signal})`, then its report:
  * `{added, updated?, duplicates?, skipped: [{name, reason}], skippedCount?, warnings?: [{name, reason}]}`.
  * @returns the report, or undefined if the import failed or was stopped
  */
@@ -22,11 +22,14 @@ export const runImport = ({title, upload}) => present(ImportDialog, {title, uplo
 function ImportDialog({title, upload, onDone}) {
     const {t} = useTranslation();
     const [attempt, setAttempt] = useState(1);
-    const [{progress = 0, report, error}, setState] = useState({});
+    const [{progress = 0, note, report, error}, setState] = useState({});
 
     useEffect(() => {
         const stopper = new AbortController();
-        upload({signal: stopper.signal, onProgress: (progress) => setState((state) => ({...state, progress}))}).then(
+        upload({
+            signal: stopper.signal,
+            onProgress: (progress, note) => setState((state) => ({...state, progress, note})),
+        }).then(
             (report) => setState({report}),
             (error) => setState({error}),
         );
@@ -68,7 +71,11 @@ function ImportDialog({title, upload, onDone}) {
     }
     const status = progress < 1 ? formatNumber(progress, {style: 'percent'}) : t('importing.finishing');
     return (
-        <Dialog title={title} message={status} actions={[{label: t('cancel'), onPress: close}]}>
+        <Dialog
+            title={title}
+            message={note ? `${status} · ${note}` : status}
+            actions={[{label: t('cancel'), onPress: close}]}
+        >
             <ProgressBar value={progress} label={title} />
         </Dialog>
     );

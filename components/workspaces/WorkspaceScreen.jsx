@@ -122,7 +122,7 @@ function Housekeeping({workspace}) {
 
     return (
         <Section>
-            {isAdmin && <ListRow icon="pencil-outline" title={t('renameIt')} onPress={rename} />}
+            {isAdmin && <ListRow icon="create-outline" title={t('renameIt')} onPress={rename} />}
             <ListRow destructive icon="exit-outline" title={t('leave.title')} onPress={leave} />
             {isAdmin && <ListRow destructive icon="trash-outline" title={t('deletion.title')} onPress={remove} />}
         </Section>
