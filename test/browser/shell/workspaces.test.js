@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {button, expectAccessible, field, openTab, readyForOffline, signIn, text} from '../../support/app.js';
+import {DESKTOP, launchBrowser, newDevice} from '../../support/browser.js';
+import {bodyOf, deliver, messageRow} from '../../support/mailScreens.js';
+import {startTestServer} from '../../support/server.js';
+
+const SHARED = 'hello@letterlock.test';
+
+// One team's story: each test goes on where the one before it ended.
+let server, browser, ada, ben, admin, member, dialog;
+
+before(async () => {
+    [server, browser] = await Promise.all([startTestServer(), launchBrowser()]);
+    [ada, ben] = await Promise.all([server.signUp('ada'), server.signUp('ben')]);
+    [admin, member] = await Promise.all([newDevice(browser, server), newDevice(browser, server, {viewport: DESKTOP})]);
+    await Promise.all([signIn(admin, ada), signIn(member, ben)]);
+    dialog = admin.getByRole('dialog');
+});
+after(async () => {
+    await browser.close();
+    await server.stop();
+    assert.deepEqual([...admin.errors, ...member.errors], []);
+});
+
+const press = (name) => admin.getByRole('button', {name}).click();
+
+async function answer(values, action) {
+    for (const [label, value] of Object.entries(values)) await field(dialog, label).fill(value);
+    await button(dialog, action).click();
+}
+
+test('an admin creates a workspace and invites by address, and the invitee accepts', async () => {
+    await openTab(admin, 'Settings');
+    await press('Workspaces');
+    await press('New workspace');
+    await answer({Name: 'Harbour'}, 'Create');
+    await press('Invite a member');
+    await answer({Address: 'nobody.here@letterlock.test'}, 'Invite');
+    await dialog.getByText('nobody.here@letterlock.test has no account here').waitFor();
+    await answer({Address: ' Ben@letterlock.test'}, 'Invite');
+    await text(admin, 'Invited').waitFor();
+
+    await text(member, 'You are invited to “Harbour”.').waitFor();
+    await button(member, 'Open').click();
+    await button(member, 'Accept').click();
+    await text(admin, 'Invited').waitFor({state: 'detached'});
+    await member.getByRole('button', {name: /^Harbour/}).click();
+    await member.getByText('Nothing is shared with you yet').waitFor();
+    assert.equal(await button(member, 'Invite a member').count(), 0);
+    await Promise.all([admin, member].map(expectAccessible));
+});
+
+test('the admin shares one thing of each kind, each with its own right', async () => {
+    for (const [kind, values, right] of [
+        ['Drive folder', {Name: 'Projects'}, 'Write'],
+        ['Calendar', {Name: 'Studio'}, 'Manage'],
+        ['Address book', {Name: 'Clients'}, 'Read'],
+        ['Mailbox', {Name: 'Front desk', Address: 'hello'}, 'Read'],
+    ]) {
+        await press('Share something new');
+        await button(dialog, kind).click();
+        await answer(values, 'Create');
+        await press(`${ben.address}: No access`);
+        await dialog.getByRole('radio', {name: new RegExp(`^${right}`)}).click();
+        // Ben's copy of the mailbox's key is made from Ada's.
+        if (kind === 'Mailbox') await answer({Passphrase: ada.passphrase}, 'Unlock');
+        await button(admin, `Ben, ${ben.address}: ${right}`).waitFor();
+        await button(admin, 'Back').click();
+    }
+
+    const [{id}] = (await ben.api.get('/workspaces')).items;
+    const {resources} = await ben.api.get(`/workspaces/${id}`);
+    assert.deepEqual(Object.fromEntries(resources.map(({kind, right}) => [kind, right])), {
+        drive_folder: 'write',
+        calendar: 'manage',
+        address_book: 'read',
+        mailbox: 'read',
+    });
+    await text(member, 'Projects').waitFor();
+});
+
+test('a removed member’s device drops what it had read', async () => {
+    const {id} = await deliver(server, ben, {to: [SHARED], subject: 'For the team', text: 'Team business'});
+    await openTab(member, 'Mail');
+    await text(member, SHARED).click();
+    await messageRow(member, 'For the team').click();
+    await bodyOf(member).getByText('Team business').waitFor();
+
+    await press(/^Ben/);
+    await press('Remove from workspace');
+    await button(dialog, 'Remove').click();
+    await text(member, SHARED).waitFor({state: 'detached'});
+    await text(member, 'For the team').waitFor({state: 'detached'});
+
+    await readyForOffline(member);
+    await member.context().setOffline(true);
+    await member.goto(`/app/message/${id}`);
+    await text(member, 'Not on this device yet').waitFor();
+});
+
+test('the last admin cannot leave, but can delete the workspace by its name', async () => {
+    await press('Leave workspace');
+    await text(dialog, 'You are the only admin').waitFor();
+    await button(dialog, 'OK').click();
+
+    await press('Delete workspace');
+    await answer({'Type its name to confirm': 'Harbor'}, 'Delete');
+    await text(dialog, 'This is not the workspace’s name.').waitFor();
+    await answer({'Type its name to confirm': 'harbour'}, 'Delete');
+    await text(admin, 'No workspaces yet').waitFor();
+});

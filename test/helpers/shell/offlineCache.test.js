@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {notFound} from '../../../common/errors.js';
+import {keepOffline} from '../../../helpers/accounts/offlineCache.js';
+import {createQueryClient, IN_MEMORY} from '../../../helpers/accounts/queryClient.js';
+import {unanswered} from '../../../helpers/api/errors.js';
+import {openSpace} from '../../../helpers/storage/space.js';
+import {createMemoryDisk} from '../../support/memoryDisk.js';
+
+/** Uses a cache, and returns the one that the next start finds. */
+async function afterRestart(use, limits) {
+    const {openDisk, spaces} = createMemoryDisk();
+    async function run(work) {
+        const client = createQueryClient();
+        const cache = await keepOffline(client, await openSpace(await openDisk('account')), limits);
+        await cache.restored;
+        await work?.(client, cache);
+        await cache.save();
+        cache.stop();
+        const answers = Object.fromEntries(client.getQueriesData({}));
+        client.clear();
+        return answers;
+    }
+    await run(use);
+    return {kept: await run(), blobs: [...spaces.get('account').blobs.values()]};
+}
+
+test('answers come back, and lie encrypted meanwhile', async () => {
+    const {kept, blobs} = await afterRestart((client) => {
+        client.setQueryData(['list'], [{subject: 'Quarterly figures'}]);
+        client.setQueryData(['raw'], Uint8Array.of(1, 2, 3));
+    });
+    assert.deepEqual(kept, {list: [{subject: 'Quarterly figures'}], raw: Uint8Array.of(1, 2, 3)});
+    assert.equal(Buffer.concat(blobs).includes('Quarterly'), false);
+});
+
+test('what was decrypted is never written', async () => {
+    const {blobs} = await afterRestart(async (client) => {
+        await client.fetchQuery({queryKey: ['preview'], queryFn: () => 'secret', ...IN_MEMORY});
+        client.setQueryData(['decrypted', 1], 'secret');
+    });
+    assert.deepEqual(blobs, []);
+});
+
+test('an answer stays while the server is away, and goes once it is no longer ours', async () => {
+    const {kept, blobs} = await afterRestart(async (client, cache) => {
+        for (const name of ['away', 'gone', 'removed']) client.setQueryData([name], name);
+        await cache.save();
+        const fail = (name, error) =>
+            client.prefetchQuery({queryKey: [name], queryFn: () => Promise.reject(error), staleTime: 0});
+        await Promise.all([fail('away', unanswered('offline')), fail('gone', notFound())]);
+        client.removeQueries({queryKey: ['removed']});
+    });
+    assert.deepEqual(kept, {away: 'away'});
+    assert.equal(blobs.length, 1);
+});
+
+test('past its limits the cache forgets the oldest answers, and one huge answer evicts no other', async () => {
+    const fill = (client) => {
+        for (const at of [1, 2, 3, 4]) client.setQueryData([`answer ${at}`], 'x'.repeat(98), {updatedAt: at});
+        client.setQueryData(['huge'], 'x'.repeat(5000));
+    };
+    assert.deepEqual(Object.keys((await afterRestart(fill, {answers: 3, bytes: 1e6})).kept).sort(), [
+        'answer 3',
+        'answer 4',
+        'huge',
+    ]);
+    assert.deepEqual(Object.keys((await afterRestart(fill, {answers: 9, bytes: 300})).kept).sort(), [
+        'answer 2',
+        'answer 3',
+        'answer 4',
+    ]);
+});
+
+test('of an endless list only the first pages are kept', async () => {
+    const numbers = Array.from({length: 40}, (_, index) => index);
+    const {kept} = await afterRestart((client) => client.setQueryData(['list'], {pages: numbers, pageParams: numbers}));
+    assert.deepEqual(kept.list, {pages: [0, 1, 2, 3, 4, 5], pageParams: [0, 1, 2, 3, 4, 5]});
+});
