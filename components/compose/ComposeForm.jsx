@@ -27,14 +27,14 @@ import Paper from './Paper';
 
 const titleKey = ({answersId, forwardsId}) => (answersId ? 'reply' : forwardsId ? 'forward' : 'new');
 
-export default function ComposeForm({draft, files, offered}) {
+export default function ComposeForm({draft, files, offered, isUnsaved}) {
     const {t} = useTranslation('compose');
     const {divider} = useColors();
     const account = useAccount();
     const online = useOnline();
     const [undoSeconds] = useUndoSeconds();
     const form = useZodForm(sendableDraft, draft);
-    const {autosave, record} = useAutosave(form, files);
+    const {autosave, record} = useAutosave(form, {files, isUnsaved});
     const {attach, ...attaching} = useAttachments(form, files, autosave.save);
     const isAddressed = draft.to.chosen.length > 0;
     const editor = useBodyEditor({

@@ -9,9 +9,9 @@ export function hasContent({to, cc, bcc, subject, html, quote, attachments}) {
 }
 
 /** Saves what `read()` gives whenever asked, if it has changed, and never after the draft was sent or discarded. */
-export function createAutosave(account, read, files) {
+export function createAutosave(account, read, {files, isUnsaved}) {
     const inTurn = createTurns();
-    let saved = JSON.stringify(read());
+    let saved = isUnsaved ? null : JSON.stringify(read());
     let ended = false;
 
     async function saveIfChanged() {

@@ -17,7 +17,7 @@ import {noteDraft, readCopy} from './localDrafts';
 import {readMailto} from './mailto';
 import {parseRecipients} from './recipients';
 import {findSender, loadMailboxes} from './senders';
-import {takeShared} from './shared';
+import {takeShared, takeUnsaved} from './shared';
 import {whenUnlocked} from './unlocking';
 
 async function beginAnswer(account, kind, messageId) {
@@ -101,8 +101,7 @@ async function membersOf(account, listId) {
 async function beginNew(account, {mailbox, mailto = '', to = '', list, shared}) {
     const linked = readMailto(mailto);
     const sender = await findSender(account, mailbox);
-    const {text = linked.text, subject = linked.subject, offered, unsaved} = takeShared(shared) ?? {};
-    if (unsaved) return unsaved;
+    const {text = linked.text, subject = linked.subject, offered} = takeShared(shared) ?? {};
     const draft = newDraft({
         ...sender,
         to: [...linked.to, ...parseRecipients([to, ...(await membersOf(account, list))].join(';'))],
@@ -116,10 +115,14 @@ async function beginNew(account, {mailbox, mailto = '', to = '', list, shared}) 
 
 /**
  * @param params the route's: one of `draft`, `reply`, `replyAll` and `forward` with a message's id, or for a new
- *   message any of `mailbox`, `to`, `list`, `mailto` and `shared`
+ *   message any of `mailbox`, `to`, `list`, `mailto` and `shared`; a draft that is held as `unsaved` comes first
  * @returns `{draft, files}`, and as `offered` the files that another app shared
  */
-export function beginDraft(account, params) {
+export async function beginDraft(account, params) {
+    const {draft, files, place} = takeUnsaved(account, params.unsaved) ?? {};
+    if (place) await noteDraft(account, draft.id, {place});
+    if (draft) return {draft, files, isUnsaved: true};
+
     const kind = ['reply', 'replyAll', 'forward'].find((name) => params[name]);
     return whenUnlocked(account, () => {
         if (params.draft) return resumeDraft(account, params.draft);

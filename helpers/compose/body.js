@@ -29,7 +29,7 @@ function cutAt(html, mark) {
 
 /** Undoes `joinBody`. Anyone can encrypt to the user's key, so the parts are cleaned like any other mail. */
 export async function splitBody(body) {
-    const {cleanHtml} = await import('@/common/html/clean');
+    const {cleanHtml} = await import('@/helpers/mail/html');
     const [own, quote] = cutAt(body, QUOTE);
     const [html, signature] = cutAt(own, SIGNATURE);
     return {

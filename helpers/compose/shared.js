@@ -1,12 +1,11 @@
-// What another app shared waits here on its way to compose, as a route must name neither files nor text.
+// What is on its way to compose waits here in memory, as a route must name neither files nor text.
 const waiting = new Map();
 
 /**
- * @param content any of `text`, `subject` and `offered` files; or as `unsaved`, a draft that could not be stored
+ * @param content what another app shared: any of `text`, `subject` and `offered` files
  * @returns the key to give the route as `shared`
  */
-export function holdShared(content) {
-    const key = crypto.randomUUID();
+export function holdShared(content, key = crypto.randomUUID()) {
     waiting.set(key, content);
     return key;
 }
@@ -16,3 +15,7 @@ export function takeShared(key) {
     waiting.delete(key);
     return content;
 }
+
+/** For a draft whose screen closed before it could be stored. Only its own account gets it back. */
+export const holdUnsaved = (account, routeKey, unsaved) => holdShared({unsaved}, `${account.id} ${routeKey}`);
+export const takeUnsaved = (account, routeKey) => takeShared(`${account.id} ${routeKey}`)?.unsaved;

@@ -1,11 +1,12 @@
 import {router, useNavigation} from 'expo-router';
+import {useRoute} from 'expo-router/react-navigation';
 import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {SECOND} from '@/common/units';
 import {createAutosave} from '@/helpers/compose/autosave';
 import {draftRecord} from '@/helpers/compose/localDrafts';
-import {holdShared} from '@/helpers/compose/shared';
+import {holdUnsaved} from '@/helpers/compose/shared';
 import {errorText} from '@/helpers/errorText';
 import {reportFailure, showSnackbar} from '@/helpers/notices';
 import {useAccount} from '@/hooks/useAccount';
@@ -13,21 +14,25 @@ import {useAccount} from '@/hooks/useAccount';
 const SAVE_EVERY = 10 * SECOND;
 
 /** Saves the form's draft every ten seconds, when the app goes to the background, and on leaving. */
-export function useAutosave(form, files) {
+export function useAutosave(form, {files, isUnsaved}) {
     const {t} = useTranslation('compose');
     const account = useAccount();
     const navigation = useNavigation();
-    const [autosave] = useState(() => createAutosave(account, form.getValues, files));
+    const routeKey = useRoute().key;
+    const [autosave] = useState(() => createAutosave(account, form.getValues, {files, isUnsaved}));
     const readRecord = () => draftRecord(account, form.getValues('id'));
     const record = useSyncExternalStore(account.store.subscribe, readRecord);
 
     const saveOnLeaving = useEffectEvent(async () => {
-        const unsaved = {draft: form.getValues(), files};
+        const unsaved = {draft: form.getValues(), files, place: record?.place};
         try {
             await autosave.save();
             if (readRecord()?.row) showSnackbar(t('draftSaved'));
         } catch (error) {
-            const reopen = () => router.push({pathname: '/compose', params: {shared: holdShared({unsaved})}});
+            holdUnsaved(account, routeKey, unsaved);
+            // Signing in again leads back to this route.
+            if (error.status === 401) return;
+            const reopen = () => router.push({pathname: '/compose', params: {unsaved: routeKey}});
             showSnackbar(t('draftNotSaved', {reason: errorText(error)}), {
                 action: {label: t('reopen'), onPress: reopen},
                 duration: 30 * SECOND,
