@@ -11,6 +11,9 @@ const FIRST_STRETCH = 64 * DAY;
 function masterKeys({master, rules, exclusionRules, added, excluded}, from, to) {
     const {zone} = master.start;
     const keysOf = (rule) => rule.between(from - DAY, to + DAY).map((wall) => (zone ? toInstant(zone, wall) : wall));
+    if (rules.length === 1 && added.size + exclusionRules.length === 0 && master.from < from - DAY) {
+        return keysOf(rules[0]).filter((key) => !excluded.has(key));
+    }
     const keys = new Set([master.from, ...added.keys()]);
     for (const rule of rules) keysOf(rule).forEach((key) => keys.add(key));
     for (const rule of exclusionRules) keysOf(rule).forEach((key) => keys.delete(key));

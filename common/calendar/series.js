@@ -27,7 +27,7 @@ export function readTime(calendar, property, text = property.value) {
     if (!time) throw unreadable(`${property.name} "${text.slice(0, 40)}" is not a date or time.`);
     const tzid = property.params.tzid?.trim();
     if (!tzid || time.zone || time.isDate) return time;
-    return {...time, tzid, zone: findZone(tzid, calendar.childrenNamed('VTIMEZONE'))};
+    return {wall: time.wall, zone: findZone(tzid, calendar.childrenNamed('VTIMEZONE')), isDate: false, tzid};
 }
 
 /** The moment at which something of `length` ends that starts at `moment`, a moment of `start`'s kind. */

@@ -4,7 +4,7 @@ import {DAY, HOUR, MINUTE, SECOND} from '../units.js';
 import {startOfDay, toInstant, toWall, UTC, wallTime} from './zones.js';
 
 const TIME = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;
-const REMEMBERED_DATES = 5000;
+const REMEMBERED_SPELLINGS = 5000;
 
 /** An offset such as `+0530` or `-08:00` in milliseconds, or NaN. */
 export function parseOffset(text) {
@@ -43,19 +43,24 @@ export function momentInSeries(start, time) {
     return momentOf(time.zone && start.zone ? time : {...start, wall: time.wall});
 }
 
-const dates = new Map();
-const TWO_DIGITS = Array.from({length: 60}, (_, number) => String(number).padStart(2, '0'));
+/** Spells part of an ISO 8601 time, and remembers it: a month's view asks for the same few, thousands of times. */
+function speller(unit, from, to, ending = '') {
+    const known = new Map();
+    function spell(count) {
+        if (known.size > REMEMBERED_SPELLINGS) known.clear();
+        return known.set(count, new Date(count * unit).toISOString().slice(from, to) + ending).get(count);
+    }
+    return (count) => known.get(count) ?? spell(count);
+}
 
-/** A moment as the API spells it. A month's view spells thousands, for which `toISOString` is too slow. */
+const spellDate = speller(DAY, 0, 10);
+const [spellClock, spellUtcClock] = ['', 'Z'].map((ending) => speller(SECOND, 10, 19, ending));
+
+/** A moment as the API spells it. */
 export function formatMoment({zone, isDate}, moment) {
     const day = Math.floor(moment / DAY);
-    if (dates.size > REMEMBERED_DATES) dates.clear();
-    if (!dates.has(day)) dates.set(day, new Date(moment).toISOString().slice(0, 10));
-    if (isDate) return dates.get(day);
-
-    const seconds = Math.floor((moment - day * DAY) / SECOND);
-    const clock = `${TWO_DIGITS[Math.floor(seconds / 3600)]}:${TWO_DIGITS[Math.floor(seconds / 60) % 60]}`;
-    return `${dates.get(day)}T${clock}:${TWO_DIGITS[seconds % 60]}${zone ? 'Z' : ''}`;
+    if (isDate) return spellDate(day);
+    return spellDate(day) + (zone ? spellUtcClock : spellClock)(Math.floor((moment - day * DAY) / SECOND));
 }
 
 /** A time as iCalendar spells it; a zone other than UTC goes in the TZID parameter. */

@@ -76,7 +76,7 @@ export function findZone(tzid, definitions) {
 
     const [windowsName = null] = findIana(tzid, '001');
     const definition = definitions.find((candidate) => candidate.text('TZID') === tzid);
-    if (definition?.children.length) return {...definedZone(definition), name: windowsName};
+    if (definition?.children.length) return {name: windowsName, offsetAt: definedZone(definition).offsetAt};
 
     const offset = parseOffset(tzid.replace(/^(GMT|UTC) ?/i, ''));
     const zone = Number.isNaN(offset) ? namedZone(windowsName ?? tzid) : fixedZone(offset);

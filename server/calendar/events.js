@@ -14,7 +14,7 @@ import {undeliveredOf} from './meetings/delivery.js';
 import {findCopies} from './meetings/incoming.js';
 import {invitedAddress, participantOf, partIn} from './meetings/scheduling.js';
 import {stampOf} from './meetings/versions.js';
-import {detailsOf, remindersSent, timesOf} from './presenting.js';
+import {detailsOf, myStatusIn, remindersSent, timesOf} from './presenting.js';
 import {moveEvent, removeEvent, saveEvent} from './writing.js';
 
 const ORGANIZERS_FIELDS = ['title', 'start', 'end', 'timeZone', 'repeat', 'location', 'description', 'attendees'];
@@ -45,8 +45,9 @@ async function present(ctx, actor, event, occurrence) {
     const times = timesOf(event, occurrence);
     const sentAt = await remindersSent(ctx, [event], occurrence);
     return {
-        ...detailsOf(event, occurrence.instance, addresses),
+        ...detailsOf(event, occurrence.instance),
         ...times,
+        myStatus: myStatusIn(event, occurrence.instance, addresses),
         reminderSentAt: sentAt(event, times.start),
         sequence: sequenceOf(occurrence.instance.component),
         cancelled: occurrence.instance.cancelled,

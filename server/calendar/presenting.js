@@ -5,11 +5,15 @@ import {DAY} from '../../common/units.js';
 import {invitedAddress} from './meetings/scheduling.js';
 import {hasReminder} from './reminders/planning.js';
 
-/** What all occurrences of an instance share, for a viewer with these addresses. */
-export function detailsOf({id, collectionId, uid, etag, series}, {fields}, addresses) {
+/** What all occurrences of an instance share. */
+export function detailsOf({id, collectionId, uid, etag, series}, {fields}) {
+    return {id, calendarId: collectionId, uid, etag, repeat: series.repeat, ...fields};
+}
+
+/** The answer of whoever has these addresses, or null unless someone else invited them. */
+export function myStatusIn({series}, {fields}, addresses) {
     const invited = invitedAddress(series, addresses);
-    const myStatus = invited ? (fields.attendees.find(({email}) => email === invited)?.status ?? 'needsAction') : null;
-    return {id, calendarId: collectionId, uid, etag, repeat: series.repeat, myStatus, ...fields};
+    return invited ? (fields.attendees.find(({email}) => email === invited)?.status ?? 'needsAction') : null;
 }
 
 export function timesOf({series}, occurrence) {
@@ -20,14 +24,16 @@ export function timesOf({series}, occurrence) {
     };
 }
 
-/** @returns {Promise<(event, start: string) => Date | null>} when reminders went out for occurrences after `from` */
+/** @returns {Promise<(event, start: string) => string | null>} when reminders went out for occurrences after `from` */
 export async function remindersSent(ctx, events, {from}) {
     const ids = events.filter(({series}) => hasReminder(series)).map(({id}) => id);
     if (ids.length === 0) return () => null;
     const sent = new Map(
         await ctx.db.arrays(sql`
-            select event_id || start, sent_at from reminded_occurrences
-            where event_id = any(${ids}) and ends_at >= ${new Date(from - DAY)}`),
+            select event_id, json_object_agg(start, to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+            from reminded_occurrences
+            where event_id = any(${ids}) and sent_at is not null and ends_at >= ${new Date(from - DAY)}
+            group by event_id`),
     );
-    return ({id}, start) => sent.get(id + start) ?? null;
+    return ({id}, start) => sent.get(id)?.[start] ?? null;
 }

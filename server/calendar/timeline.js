@@ -48,7 +48,7 @@ export async function forEachEvent(ctx, calendar, entries, visit) {
     }
     for await (const objects of readObjectsInBatches(ctx, calendar, unread)) {
         for (const {text, ...entry} of objects) {
-            const event = {...entry, series: parseSeries(text)};
+            const event = {series: parseSeries(text), ...entry};
             cache.set(entry.id, event);
             visit(event);
             if (pace.isDue()) await pace.rest();

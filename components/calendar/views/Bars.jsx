@@ -29,10 +29,11 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
     function drawBar(bar) {
         const {item, lane, first} = bar;
         const look = lookOf(item, colors);
+        const time = columnWidth >= FITS_TIME && !isBand(item) && formatShortClock(item.from);
         return (
             <Touchable
                 key={`${lane} ${first}`}
-                label={labelOf(item)}
+                label={labelOf(item, time ? [time] : [])}
                 onPress={() => openItem(item)}
                 style={[shape, frame(bar), look.box]}
             >
@@ -45,9 +46,9 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
                 >
                     {titleOf(item.event)}
                 </Text>
-                {columnWidth >= FITS_TIME && !isBand(item) && (
+                {time && (
                     <Text variant="caption" color={look.ink} style={styles.time}>
-                        {formatShortClock(item.from)}
+                        {time}
                     </Text>
                 )}
             </Touchable>

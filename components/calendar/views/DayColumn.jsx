@@ -24,7 +24,7 @@ function Block({item, frame}) {
         : [];
     return (
         <Touchable
-            label={labelOf(item)}
+            label={labelOf(item, details)}
             onPress={() => openItem(item)}
             style={[styles.block, isRoomy && styles.roomy, frame, look.box]}
         >

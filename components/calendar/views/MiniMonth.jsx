@@ -5,7 +5,7 @@ import {startOfMonth, WEEK, weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {useToday} from '@/hooks/calendar/useClock';
 import DayNumber from './DayNumber';
-import WeekdayName from './WeekdayName';
+import WeekdayNames from './WeekdayNames';
 
 // Always six weeks, so that what lies below it does not jump from month to month.
 const WEEKS = [0, 1, 2, 3, 4, 5];
@@ -27,11 +27,7 @@ const Weeks = memo(function Weeks({chosen, onChoose}) {
     );
     return (
         <View aria-hidden style={styles.month}>
-            <View style={styles.week}>
-                {firstWeek.map((day, place) => (
-                    <WeekdayName key={place} day={day} form="narrow" style={styles.name} />
-                ))}
-            </View>
+            <WeekdayNames week={firstWeek} form="narrow" style={styles.names} />
             {WEEKS.map((week) => (
                 <View key={week} style={styles.week}>
                     {firstWeek.map((day, place) => cell(day + week * WEEK, place))}
@@ -49,6 +45,6 @@ export default function MiniMonth({day, onChoose}) {
 const styles = StyleSheet.create({
     month: {padding: space.md, paddingTop: space.xs},
     week: {flexDirection: 'row'},
-    name: {flex: 1, paddingBottom: space.xs},
+    names: {paddingBottom: space.xs},
     cell: {flex: 1, aspectRatio: 1, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
 });

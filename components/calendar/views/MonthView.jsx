@@ -7,7 +7,7 @@ import {formatDay} from '@/helpers/calendar/wording';
 import {useToday} from '@/hooks/calendar/useClock';
 import Bars, {laneHeightFor} from './Bars';
 import DayNumber from './DayNumber';
-import WeekdayName from './WeekdayName';
+import WeekdayNames from './WeekdayNames';
 
 const NAMES_HEIGHT = 24;
 const NUMBER_HEIGHT = 29;
@@ -40,11 +40,7 @@ export default function MonthView({day: chosen, items, size, onOpenDay}) {
 
     return (
         <>
-            <View style={styles.names}>
-                {weeks[0].map((day, place) => (
-                    <WeekdayName key={place} day={day} style={styles.fill} />
-                ))}
-            </View>
+            <WeekdayNames week={weeks[0]} style={styles.names} />
             {weeks.map((days, place) => (
                 <View key={place} style={[styles.week, ruled]}>
                     {days.map(cell)}
@@ -60,8 +56,7 @@ export default function MonthView({day: chosen, items, size, onOpenDay}) {
 }
 
 const styles = StyleSheet.create({
-    fill: {flex: 1},
-    names: {height: NAMES_HEIGHT, flexDirection: 'row', alignItems: 'center'},
+    names: {height: NAMES_HEIGHT},
     week: {flex: 1, flexDirection: 'row', borderTopWidth: HAIRLINE, overflow: 'hidden'},
     cell: {width: `${100 / 7}%`, alignItems: 'center', paddingTop: 3},
     divided: {borderLeftWidth: HAIRLINE},

@@ -66,7 +66,7 @@ export default function Pager({page, onTurn, busy, children}) {
     );
 
     return (
-        <View aria-busy={busy} onLayout={measure} style={styles.frame} {...drag}>
+        <View testID="periods" aria-busy={busy} onLayout={measure} style={styles.frame} {...drag}>
             <Animated.View style={[styles.fill, {transform: [{translateX}]}]}>
                 {size && children(0, size)}
                 {isSwiping && [-1, 1].map(beside)}

@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HOUR} from '@/common/units';
-import {FAB_SPACE, HAIRLINE, radius, space, Text, Touchable, useColors} from '@/components/ui';
+import {FAB_SPACE, HAIRLINE, radius, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
 import {isBand, touches} from '@/helpers/calendar/agenda';
 import {weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
@@ -12,7 +12,7 @@ import {useToday} from '@/hooks/calendar/useClock';
 import Bars, {laneHeightFor} from './Bars';
 import DayColumn from './DayColumn';
 import DayNumber, {MOST_GRID_SCALE} from './DayNumber';
-import WeekdayName from './WeekdayName';
+import WeekdayNames from './WeekdayNames';
 
 const HOURS = Array.from({length: 24}, (_, hour) => hour);
 const BAND_LANES = 3;
@@ -34,6 +34,7 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
     const band = layOutBars(items.filter(isBand), days, BAND_LANES);
     const bandLanes = band.hidden.some(Boolean) ? BAND_LANES : Math.max(0, ...band.bars.map(({lane}) => lane + 1));
     const timed = items.filter((item) => !isBand(item));
+    const indent = view === 'week' && {paddingLeft: gutter};
     const ruled = {borderColor: colors.divider};
 
     const grid = useRef(null);
@@ -44,10 +45,10 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
 
     return (
         <>
-            <View style={[styles.row, view === 'week' && {paddingLeft: gutter}]}>
+            <WeekdayNames week={week} style={indent} />
+            <View style={[styles.row, indent]}>
                 {week.map((day, place) => (
                     <Touchable key={place} label={formatDay(day)} onPress={() => onOpenDay(day)} style={styles.heading}>
-                        <WeekdayName day={day} />
                         <DayNumber
                             day={day}
                             size={32}
@@ -104,7 +105,7 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row'},
-    heading: {flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.control},
+    heading: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TOUCH, borderRadius: radius.control},
     // Without this a browser keeps sideways drags on the grid from the pager.
     grid: {flex: 1, borderTopWidth: HAIRLINE, touchAction: 'pan-y pinch-zoom'},
     hours: {paddingBottom: FAB_SPACE},

@@ -6,10 +6,11 @@ import {describeSpan, titleOf} from '@/helpers/calendar/wording';
 
 export const openItem = ({event, start, recurrenceId}) => router.push(eventHref({id: event.id, start, recurrenceId}));
 
-export function labelOf(item) {
+/** It begins with the words that are `shown` after the title, which is how voice control finds it. */
+export function labelOf(item, shown) {
     const {allDay, myStatus} = item.event;
     const answer = myStatus && myStatus !== 'accepted' ? [i18next.t(`calendar:status.${myStatus}`)] : [];
-    return [titleOf(item.event), ...describeSpan(item, allDay), ...answer].join(', ');
+    return [titleOf(item.event), ...new Set([...shown, ...describeSpan(item, allDay)]), ...answer].join(', ');
 }
 
 /** An invitation is only outlined until it is accepted, and struck through once declined. */

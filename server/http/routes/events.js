@@ -15,7 +15,7 @@ import {
 import {MAX_EVENT_BYTES} from '../../../common/limits.js';
 import {idParams, pageOf, wholePage} from '../../../common/schemas.js';
 import {answerEvent, createEvent, deleteEvent, getEvent, getEventByUid, updateEvent} from '../../calendar/events.js';
-import {listAgenda, listOccurrences} from '../../calendar/listing.js';
+import {listAgenda, listOccurrences} from '../../calendar/lists.js';
 import {actOnMessage} from '../../calendar/meetings/incoming.js';
 import {listComingReminders} from '../../calendar/reminders/recipients.js';
 import {routesAbout} from '../describe.js';
@@ -28,7 +28,7 @@ export default async function eventRoutes(app) {
         (list) =>
         async ({actor, query}, reply) => {
             const json = await list(ctx, actor, query);
-            return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+            return reply.type('application/json; charset=utf-8').send(json);
         };
 
     app.get(

@@ -2,16 +2,14 @@
 import {belongsTo, occurrencesIn, startInstant, stretchesOf} from '../../common/calendar/occurrences.js';
 import {instantOf, parseTime} from '../../common/calendar/times.js';
 import {invalid} from '../../common/errors.js';
-import {OCCURRENCE_PAGE_BYTES, OCCURRENCE_PAGE_TIME, OCCURRENCES_PER_PAGE} from '../../common/limits.js';
+import {OCCURRENCE_PAGE_TIME, OCCURRENCES_PER_PAGE} from '../../common/limits.js';
 import {listCollections} from '../objects/collections.js';
 import {openCalendar} from './calendars.js';
-import {participantOf} from './meetings/scheduling.js';
-import {detailsOf, remindersSent, timesOf} from './presenting.js';
 import {entriesNear, forEachEventNear, localZoneOf} from './timeline.js';
 
 // A row is `{at, id, key, event, occurrence}`. The first three order it, and a cursor is those of the next one.
 const inOrder = (a, b) => a.at - b.at || (a.id < b.id ? -1 : a.id > b.id ? 1 : a.key - b.key);
-const writeCursor = ({at, id = '', key = 0}) => `${at}_${id}_${key}`;
+export const writeCursor = ({at, id = '', key = 0}) => `${at}_${id}_${key}`;
 
 function readCursor(cursor) {
     const [, at, id, key] = /^(-?\d{1,15})_([\da-f-]*)_(-?\d{1,15})$/.exec(cursor) ?? [];
@@ -58,7 +56,7 @@ async function addRows(ctx, rows, {calendar, localZone, from, to}, stretch, resu
 }
 
 /** @returns {Promise<{rows: object[], next: object | null}>} `next` is where the page after this one begins */
-async function findRows(ctx, actor, {calendarId, cursor, ...query}) {
+export async function findRows(ctx, actor, {calendarId, cursor, ...query}) {
     const calendars = calendarId
         ? [await openCalendar(ctx, actor, calendarId, 'read')]
         : await listCollections(ctx, actor, 'calendar');
@@ -77,51 +75,4 @@ async function findRows(ctx, actor, {calendarId, cursor, ...query}) {
     }
     const [overflow] = rows.sort(inOrder).splice(OCCURRENCES_PER_PAGE);
     return {rows, next: overflow ?? next};
-}
-
-/** Calls `write(row)` until it has reported a page's worth of characters, and returns the cursor as JSON. */
-function fillPage({rows, next}, write) {
-    let size = 0;
-    for (const row of rows) {
-        if (size > OCCURRENCE_PAGE_BYTES) return `"${writeCursor(row)}"`;
-        size += write(row);
-    }
-    return next ? `"${writeCursor(next)}"` : 'null';
-}
-
-const quoted = (time) => (time ? `"${time}"` : 'null');
-
-// Both lists are written as JSON text here, so that what an event's occurrences share is encoded only once.
-
-/** One item for each occurrence. */
-export async function listOccurrences(ctx, actor, query) {
-    const [page, {addresses}] = await Promise.all([findRows(ctx, actor, query), participantOf(ctx, actor.id)]);
-    const sentAt = await remindersSent(ctx, [...new Set(page.rows.map(({event}) => event))], {from: page.rows[0]?.at});
-    const shared = new Map();
-    const items = [];
-    const nextCursor = fillPage(page, ({event, occurrence}) => {
-        const {instance} = occurrence;
-        if (!shared.has(instance)) shared.set(instance, JSON.stringify(detailsOf(event, instance, addresses)).slice(1));
-        const {start, end, recurrenceId} = timesOf(event, occurrence);
-        const own = `"start":"${start}","end":"${end}","recurrenceId":${quoted(recurrenceId)}`;
-        items.push(`{${own},"reminderSentAt":${quoted(sentAt(event, start)?.toISOString())},${shared.get(instance)}`);
-        return items.at(-1).length;
-    });
-    return `{"items":[${items.join()}],"nextCursor":${nextCursor}}`;
-}
-
-/** Each event once, and its occurrences as short rows: a fraction of the size, for apps to load and keep. */
-export async function listAgenda(ctx, actor, query) {
-    const [page, {addresses}] = await Promise.all([findRows(ctx, actor, query), participantOf(ctx, actor.id)]);
-    const places = new Map();
-    const [events, occurrences] = [[], []];
-    const nextCursor = fillPage(page, ({event, occurrence}) => {
-        const {instance} = occurrence;
-        const isNew = !places.has(instance);
-        if (isNew) places.set(instance, events.push(JSON.stringify(detailsOf(event, instance, addresses))) - 1);
-        const {start, end, recurrenceId} = timesOf(event, occurrence);
-        occurrences.push(`[${places.get(instance)},"${start}","${end}",${quoted(recurrenceId)}]`);
-        return isNew ? events.at(-1).length : 0;
-    });
-    return `{"events":[${events.join()}],"occurrences":[${occurrences.join()}],"nextCursor":${nextCursor}}`;
 }
