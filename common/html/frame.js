@@ -3,6 +3,9 @@ import {withInlineImages, withRemoteContent} from './remote.js';
 
 const PAPER = {surface: '#FFFFFF', text: '#000000', link: '#0062CC', muted: '#6C6C70', border: '#C7C7CC'};
 
+/** Content that is too wide is shrunk down to this scale. If that is not enough, `main` gets the class `reflowed`. */
+export const SMALLEST_SCALE = 0.42;
+
 /** A second guard behind the cleaner: whatever it missed can neither run nor load. */
 const policy = (allowRemote) =>
     `default-src 'none'; style-src 'unsafe-inline'; img-src data:${allowRemote ? ' https: http:' : ''}; ` +
@@ -13,14 +16,17 @@ html { background: ${colors.surface}; overflow: ${fitted ? 'hidden' : 'auto'};
     -webkit-text-size-adjust: none; text-size-adjust: none; }
 html, body { height: auto !important; min-height: 0 !important; min-width: 0 !important; margin: 0 !important; }
 body { padding: 0 !important; color: ${colors.text}; overflow-wrap: break-word;
-    font: ${fontSize}px/1.45 -apple-system, system-ui, "Segoe UI", Roboto, sans-serif; }
+    font: ${fontSize}px/1.45 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif; }
 main { display: flow-root; box-sizing: border-box; padding: 12px 16px; transform-origin: 0 0; }
 main > :first-child, main > div > p:first-child { margin-top: 0; }
 a { color: ${colors.link}; overflow-wrap: anywhere; }
 a:not([href]) { color: inherit; }
 img { max-width: 100%; object-fit: contain; }
 img[src][width] { height: auto; }
-pre { white-space: pre-wrap; }
+pre { white-space: pre-wrap !important; overflow-wrap: anywhere; }
+.reflowed * { min-width: 0 !important; max-width: 100% !important; overflow-wrap: anywhere !important;
+    text-wrap: wrap !important; }
+.reflowed :is(table, td, th) { width: auto !important; }
 li > p { margin: 0; }
 blockquote { margin: 8px 0; padding-inline-start: 12px; border-inline-start: 2px solid ${colors.border}; }
 blockquote[type=cite] { color: ${colors.muted}; }

@@ -35,7 +35,7 @@ function passagesOf(text) {
 export function textToHtml(text) {
     let html = '';
     let open = 0;
-    for (const {depth, lines} of passagesOf(text.trimEnd())) {
+    for (const {depth, lines} of passagesOf(text.replace(/^[\r\n]+/, '').trimEnd())) {
         html += depth > open ? '<blockquote type="cite">'.repeat(depth - open) : '</blockquote>'.repeat(open - depth);
         html += `<div style="white-space:pre-wrap;unicode-bidi:plaintext">${lines.map(linkLine).join('\n')}\n</div>`;
         open = depth;

@@ -57,13 +57,13 @@ export function correspondentsOf(row) {
     return senders.map(shortName).join(', ');
 }
 
-/** The icon and name of how a message is encrypted. Only what is end to end earns the lock. */
+/** The icon and name of how a message is encrypted. Only what is end to end earns the solid lock. */
 export function sealOf(message) {
-    if (message.protected) return {icon: 'key', color: 'primary', label: t('seals.password')};
-    if (message.storedEncrypted) return {icon: 'server-outline', color: 'muted', label: t('seals.stored')};
+    if (message.protected) return {icon: 'key', color: 'success', label: t('seals.password')};
+    if (message.storedEncrypted) return {icon: 'lock-closed-outline', color: 'muted', label: t('seals.stored')};
     // Every draft is stored encrypted, whichever way it will be sent.
     const isLocked = message.encrypted && message.status !== 'draft';
-    return isLocked ? {icon: 'lock-closed', color: 'primary', label: t('seals.endToEnd')} : null;
+    return isLocked ? {icon: 'lock-closed', color: 'success', label: t('seals.endToEnd')} : null;
 }
 
 const STATUS_TONES = {draft: 'warning', queued: 'warning', scheduled: 'info', failed: 'error'};

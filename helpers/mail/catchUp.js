@@ -4,6 +4,9 @@ import {forgetMessages} from './content';
 import {mailboxesQuery} from './queries';
 import {isSealed} from './rows';
 
+/** Set in the account's store once there has been something to notify of, which is the moment to ask for leave. */
+export const HAS_HAD_NEWS = 'mail.hasHadNews';
+
 const MOST_NOTIFICATIONS = 4;
 
 const t = (key, values) => i18next.t(key, {ns: 'mail', ...values});
@@ -15,6 +18,7 @@ function describe(message) {
 }
 
 async function announce(account, mailbox, arrivals) {
+    await account.store.set(HAS_HAD_NEWS, true);
     const summary = {
         id: mailbox.id,
         title: t('newMessages', {count: arrivals.length}),

@@ -16,11 +16,14 @@ const contentKey = (message, name) => ['mailContent', message.id, revisionOf(mes
 const attachmentPath = (message, {id}) => `/messages/${message.id}/attachments/${id}`;
 const bytesOf = ({api}, message, part) => part.bytes ?? api.getBytes(attachmentPath(message, part));
 
+const hasOpenPgpParts = ({headers, attachments, bodyHtml}) =>
+    /multipart\/signed/i.test(headers) ||
+    attachments.some(({mime, name}) => mime.includes('pgp') || name.endsWith('.asc')) ||
+    bodyHtml.includes('-----BEGIN PGP');
+
 /** Whether the device must read the message's bytes itself, to decrypt them or to judge a signature or a key. */
 export const needsOpening = (message) =>
-    isSealed(message) ||
-    (message.usesOpenPgp &&
-        (message.size <= SMALL_MESSAGE || /multipart\/signed|pgp-keys|-----BEGIN PGP/i.test(JSON.stringify(message))));
+    isSealed(message) || (message.usesOpenPgp && (message.size <= SMALL_MESSAGE || hasOpenPgpParts(message)));
 
 const rawQuery = ({api}, message, onProgress) => ({
     queryKey: contentKey(message, 'raw'),

@@ -8,8 +8,9 @@ export function usePreview(account, summary) {
     const index = encryptedIndexOf(account);
     const isIndexed = isSealed(summary) && !summary.onDevice;
     const preview = useStore(index.state, () => (isIndexed ? index.previewOf(summary) : undefined));
+    const isWanted = useStore(index.state, ({isOpen}) => isOpen && isIndexed && !preview);
     useEffect(() => {
-        if (isIndexed && !preview) index.prefer(summary);
-    }, [index, summary, isIndexed, preview]);
+        if (isWanted) index.prefer(summary);
+    }, [index, summary, isWanted]);
     return preview;
 }

@@ -9,13 +9,13 @@ import NotificationTip from '../NotificationTip';
 import {VIEW_ICONS} from '../wording';
 
 /** What an Inbox has to say above its first row. */
-export default function ListNotices({place: {view, mailbox, folder}}) {
+export default function ListNotices({place: {view, mailbox}}) {
     if (view !== 'inbox' && view !== 'inboxes') return null;
     return (
         <>
             <OutboxNotice mailboxId={mailbox.id} />
             {mailbox.workspaceId ? <SharedKeyNotice resourceId={mailbox.id} /> : <RecoveryBanner />}
-            {mailbox.notify && <NotificationTip dismissible mayAsk={folder?.total > 0} />}
+            {mailbox.notify && <NotificationTip dismissible />}
         </>
     );
 }

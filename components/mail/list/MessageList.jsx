@@ -9,6 +9,7 @@ import {idsOf} from '@/helpers/mail/rows';
 import {useSwipeSetting} from '@/hooks/mail/usePreferences';
 import {useRows} from '@/hooks/mail/useRows';
 import {useSelection} from '@/hooks/useSelection';
+import {useStepping} from '@/hooks/mail/useStepping';
 import {useAccount} from '@/hooks/useAccount';
 import {useAndroidBack} from '@/hooks/useAndroidBack';
 import {useDebounced} from '@/hooks/useDebounced';
@@ -51,12 +52,10 @@ export default function MessageList({place, openId, onOpenDrawer}) {
     );
     const write = () => compose(account, {mailbox: place.mailbox.id});
 
-    function step(distance) {
-        const index = rows.findIndex((row) => idsOf(row).includes(openId)) + distance;
-        if (!rows[index]) return;
+    const step = useStepping(rows, openId, (index) => {
         open(rows[index]);
         listRef.current.scrollToIndex({index, viewPosition: 0.5});
-    }
+    });
     useShortcuts([
         canWrite && {keys: 'c', label: t('compose'), run: write},
         {keys: '/', label: t('searchMail'), run: () => searchRef.current?.focus()},

@@ -10,7 +10,11 @@ export default function SelectionBar({selection}) {
     const commands = commandsFor(selection.rows, {onGone: selection.end});
     const {toggleRead, archive, toInbox, move, remove, ...others} = commands;
     const inMenu = asActions(archive && toInbox, ...Object.values(others));
-    const more = {icon: 'ellipsis-horizontal', label: t('more'), onPress: () => showActions({actions: inMenu})};
+    const more = {
+        icon: 'ellipsis-horizontal',
+        label: t('more'),
+        onPress: () => showActions({title: t('more'), actions: inMenu}),
+    };
     const buttons = asActions(toggleRead, archive || toInbox, move, remove, inMenu.length > 0 && more);
     useShortcuts([...asShortcuts(commands), {keys: 'escape', run: selection.end}]);
 

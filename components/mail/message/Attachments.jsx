@@ -28,6 +28,8 @@ function Attachment({message, part, onOpenMessage}) {
     const colors = useColors();
     const [progress, setProgress] = useState(null);
     const {name} = part;
+    // A long name is cut off, but what kind of file it is must show.
+    const extension = /\.(\w{1,8})$/.exec(name)?.[1].toUpperCase();
 
     function fetchFile() {
         setProgress(0);
@@ -46,8 +48,8 @@ function Attachment({message, part, onOpenMessage}) {
             <ListRow
                 left={<ItemTile item={part} />}
                 title={name}
-                subtitle={formatSize(part.size)}
-                lines={2}
+                subtitle={[extension, formatSize(part.size)].filter(Boolean).join(' · ')}
+                lines={1}
                 onPress={part.mime === 'message/rfc822' ? () => onOpenMessage(part) : open}
                 right={
                     <>

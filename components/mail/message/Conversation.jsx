@@ -46,6 +46,7 @@ export default function Conversation({message, frame, onLeave}) {
 
     const showMore = () =>
         showActions({
+            title: t('more'),
             actions: asActions(archive && toInbox, ...Object.values(others), ...inspectingCommands(row, content)),
         });
     const more = {icon: 'ellipsis-horizontal-circle-outline', label: t('more'), onPress: showMore};

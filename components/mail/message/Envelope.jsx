@@ -6,6 +6,7 @@ import {formatDateTime} from '@/helpers/format';
 import {servedContent} from '@/helpers/mail/content';
 import {useAccount} from '@/hooks/useAccount';
 import {asActions, commandsFor} from '../commands';
+import {senderOf} from '../wording';
 import Byline from './Byline';
 import {answerCommands, inspectingCommands} from './messageCommands';
 
@@ -24,6 +25,7 @@ export default function Envelope({message, content, hasMenu}) {
         const row = {...message, account};
         const {toggleStar, remove} = commandsFor([row]);
         showActions({
+            title: senderOf(message),
             actions: asActions(
                 ...Object.values(answerCommands(row)),
                 toggleStar,

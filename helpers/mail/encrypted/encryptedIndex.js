@@ -9,6 +9,7 @@ import {openShards} from './shards';
 
 const AT_ONCE = 4;
 const SAVE_EVERY = 200;
+const ROWS_IN_VIEW = 30;
 
 const isLarge = ({size}) => size > MAX_METERED_INDEXING_BYTES;
 const smallAndNewFirst = (one, other) => isLarge(one) - isLarge(other) || newestFirst(one, other);
@@ -19,7 +20,7 @@ const isPassing = (error) => error.code === 'keys_locked' || error.status === 0 
  * which follow the lock. Its `state` has the progress of reading, and an `edition` that rises with each change.
  */
 function createIndex(account) {
-    const state = createStore(() => ({edition: 0, done: 0, total: 0}));
+    const state = createStore(() => ({isOpen: false, edition: 0, done: 0, total: 0}));
     let session = null;
     let metered = false;
 
@@ -37,22 +38,28 @@ function createIndex(account) {
         }
     }
 
-    async function readWaiting(current) {
-        const {shards, unreadable, shown} = current;
-        const isUnread = (entry) => entry && !entry.content && !unreadable.has(entry.summary.id);
-        const waiting = [...shards.entries.values()]
-            .filter((entry) => isUnread(entry) && !(metered && isLarge(entry.summary)))
+    /** Reads those of `entries` that are still to be read, until `mustYield()`. */
+    async function readAll(current, entries, mustYield = () => false) {
+        const {shards, unreadable} = current;
+        const waiting = entries
+            .filter(({summary, content}) => !content && !unreadable.has(summary.id) && !(metered && isLarge(summary)))
             .map(({summary}) => summary)
-            .sort((one, other) => shown.has(other.id) - shown.has(one.id) || smallAndNewFirst(one, other));
-        shown.clear();
+            .sort(smallAndNewFirst);
 
-        for (let at = 0; at < waiting.length && session === current && !current.hasNews;) {
-            const batch = waiting.slice(at, at + (waiting.slice(at, at + AT_ONCE).some(isLarge) ? 1 : AT_ONCE));
+        for (let at = 0; at < waiting.length && session === current && !mustYield();) {
+            const next = waiting.slice(at, at + AT_ONCE);
+            const batch = next.some(isLarge) ? next.slice(0, 1) : next;
             await Promise.all(batch.map((summary) => read(current, summary)));
             at += batch.length;
-            announce({done: shards.entries.size - waiting.length + at, total: shards.entries.size});
+            announce({done: entries.length - waiting.length + at, total: entries.length});
             if (at % SAVE_EVERY < batch.length) await shards.save();
         }
+    }
+
+    function takeShown({shards, shown}) {
+        const rows = shown.splice(0).slice(-ROWS_IN_VIEW);
+        for (const row of rows) if (!shards.entries.has(row.id)) note(shards, row);
+        return [...new Set(rows.map(({id}) => shards.entries.get(id)))];
     }
 
     async function work(current) {
@@ -60,13 +67,13 @@ function createIndex(account) {
             current.shards ??= await openShards(account);
             while (session === current && current.hasNews) {
                 current.hasNews = false;
-                for (const row of current.shown.values()) note(current.shards, row);
                 announce();
+                await readAll(current, takeShown(current));
                 if (current.isBehind) {
                     current.isBehind = false;
                     await updateListing(account, current.shards);
                 }
-                await readWaiting(current);
+                await readAll(current, [...current.shards.entries.values()], () => current.hasNews);
                 await current.shards.save();
             }
         } catch {
@@ -90,12 +97,13 @@ function createIndex(account) {
         previewOf,
         /** Settles once everything is read. */
         open() {
-            session = {shards: null, unreadable: new Set(), shown: new Map(), isBehind: true};
+            session = {shards: null, unreadable: new Set(), shown: [], isBehind: true};
+            announce({isOpen: true});
             return wake();
         },
         close() {
             session = null;
-            announce({done: 0, total: 0});
+            announce({isOpen: false, done: 0, total: 0});
         },
         /** Looks for changes on the server. */
         update() {
@@ -110,7 +118,7 @@ function createIndex(account) {
         /** Reads a row that is on the screen before all others. */
         prefer(row) {
             if (!session || session.unreadable.has(row.id)) return;
-            session.shown.set(row.id, row);
+            session.shown.push(row);
             wake();
         },
         showChange(ids, effect) {

@@ -1,9 +1,13 @@
 import {MAX_MESSAGE_PAGE} from '@/common/limits';
+import {messageSummary} from '@/common/mail/schemas';
 import {mailboxesQuery} from '../queries';
 import {isSealed, revisionOf} from '../rows';
 
+const SUMMARY_FIELDS = Object.keys(messageSummary.omit({thread: true}).shape);
+
 /** Notes a message in the index. What was read of it stays, unless its bytes have changed. */
-export function note(shards, {account, thread, ...summary}) {
+export function note(shards, message) {
+    const summary = Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, message[field]]));
     if (!isSealed(summary)) return shards.remove(summary.id);
     const known = shards.entries.get(summary.id);
     const isSame = known && revisionOf(known.summary) === revisionOf(summary);
