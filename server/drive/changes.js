@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import {addTombstones, announceChange, raiseChangeSql} from '../storage/changes.js';
 import {transact} from '../storage/database.js';
-import {itemIdSql, openItem, subtreeIdsSql} from './items.js';
+import {itemIdSql, openItem, slotOf, subtreeIdsSql} from './items.js';
 
 /** Locks the drives that a subquery names, and returns their ids. */
 export function lockDrives(ctx, driveIdsSql) {
@@ -45,12 +45,10 @@ export async function updateItem(ctx, item, assignments, addedBytes) {
     await ctx.db.run(sql`update drive_items set change = ${change}, ${assignments} where id = ${item.id}`);
 }
 
-export const tombstonePrefix = (folderId) => `${folderId}/`;
-
 /** Tells syncing clients that the item is no longer in its folder under its name. */
 export async function noteDeparture(ctx, item, freedBytes = 0) {
     const change = await raiseItemChange(ctx, item, -freedBytes);
-    await addTombstones(ctx, item.driveId, change, [{id: item.id, key: tombstonePrefix(item.parentId) + item.name}]);
+    await addTombstones(ctx, item.driveId, change, [{id: item.id, key: slotOf(item.parentId, item.name)}]);
     // RFC 4918 §7.6: locks stay behind.
     if (item.hasLocks) await ctx.db.run(sql`delete from drive_locks where item_id = any(${subtreeIdsSql(item.id)})`);
 }

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import {removedSince} from '../storage/changes.js';
 import {currentIndex} from '../storage/namedIndex.js';
-import {tombstonePrefix} from './changes.js';
+import {slotOf} from './items.js';
 
 /** Names the state that a folder is in. A client hands it back to learn what changed. */
 export const folderState = ({id, driveId, driveChange}) => `${id}.${driveId}.${driveChange}`;
@@ -17,7 +17,7 @@ export function changeIn(folder, state) {
 export async function departuresSince(ctx, folder, since) {
     // Meanwhile the folder may have been in another drive, which has the tombstones of that time.
     if (since === null || since < folder.change) return null;
-    const prefix = tombstonePrefix(folder.id);
+    const prefix = slotOf(folder.id, '');
     const tombstones = await removedSince(ctx, folder.driveId, since);
     const own = tombstones?.filter(({key}) => key.startsWith(prefix));
     return own?.map(({id, key}) => ({id, name: key.slice(prefix.length)})) ?? null;

@@ -22,7 +22,7 @@ const UNKNOWN_TYPE = 'application/octet-stream';
 const MEDIA_TYPE = /^[\w.+-]{1,64}\/[\w.+-]{1,127}/;
 const CONSTRAINT_VIOLATION = /^23/;
 
-const fileTooLarge = () => tooLarge('file_too_large', `A file may have ${MAX_FILE_BYTES / MB} MB at most.`);
+const FILE_TOO_LARGE = tooLarge('file_too_large', `A file may have ${MAX_FILE_BYTES / MB} MB at most.`);
 
 // Until the folder is known, it may be an encrypted one.
 const maxBytesIn = (folder) => MAX_FILE_BYTES + (folder?.keyFolderId === null ? 0 : MAX_FILE_ENCRYPTION_OVERHEAD);
@@ -33,7 +33,7 @@ function mimeOf({name, mime}) {
 }
 
 export function checkSize(size, folder) {
-    if (size > maxBytesIn(folder)) throw fileTooLarge();
+    if (size > maxBytesIn(folder)) throw FILE_TOO_LARGE;
 }
 
 function checkUpload(folder, {name, size}) {
@@ -53,7 +53,7 @@ export async function admitUpload(ctx, folder, {name, size}) {
 export async function receiveContent(ctx, source, save) {
     const content = await storeContent(ctx, source, {
         maxBytes: maxBytesIn(),
-        refusal: fileTooLarge(),
+        refusal: FILE_TOO_LARGE,
     });
     try {
         return await save(content);

@@ -16,6 +16,9 @@ export const CONTENTS = sql`(case when i.is_folder then (
     select json_build_object('items', count(*), 'folders', count(*) filter (where is_folder), 'newest', max(modified_at))
     from drive_items where parent_id = i.id and trashed_with is null) end)`;
 
+/** What an item is found by in its folder, and what its tombstone says. */
+export const slotOf = (folderId, name) => `${folderId}/${name}`;
+
 /** An item's id, where `root` stands for the actor's own drive. */
 export function itemIdSql(actor, id) {
     return id === 'root'
@@ -82,8 +85,7 @@ export async function openPath(ctx, actor, folderId, names) {
             select ${itemIdSql(actor, folderId)}, 0
             union all
             select (
-                select id from drive_items
-                where parent_id = walk.id and name = (${names}::text[])[walk.steps + 1] and trashed_with is null
+                select id from drive_items where slot = walk.id::text || '/' || (${names}::text[])[walk.steps + 1]
             ), steps + 1
             from walk where id is not null and steps < ${names.length}
         )
@@ -97,9 +99,9 @@ export async function openPath(ctx, actor, folderId, names) {
 
 /** The item with this name in an opened folder, or null. It has the folder's owner and `hasLocks`. */
 export async function findChild(ctx, folder, name) {
-    const child = await ctx.db.row(sql`
-        select ${ITEM_COLUMNS} from drive_items i
-        where i.parent_id = ${folder.id} and i.name = ${name} and i.trashed_with is null`);
+    const child = await ctx.db.row(
+        sql`select ${ITEM_COLUMNS} from drive_items i where i.slot = ${slotOf(folder.id, name)}`,
+    );
     const {ownerUserId, workspaceId, hasLocks} = folder;
     return child ? {...child, ownerUserId, workspaceId, hasLocks} : null;
 }

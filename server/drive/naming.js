@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import {nameFault, numberedName} from '../../common/drive/names.js';
 import {conflict, invalid} from '../../common/errors.js';
 import {MAX_FILE_NAME_LENGTH} from '../../common/limits.js';
+import {slotOf} from './items.js';
 
 const NAMES_TRIED_AT_ONCE = 100;
 
@@ -17,8 +18,8 @@ export async function freeName(ctx, folderId, {name, isFolder}) {
     for (let first = 1; ; first += NAMES_TRIED_AT_ONCE) {
         const numbers = Array.from({length: NAMES_TRIED_AT_ONCE}, (_, at) => first + at);
         const names = numbers.map((number) => (number === 1 ? name : numberedName(name, number, isFolder)));
-        const taken = await ctx.db.column(sql`
-            select name from drive_items where parent_id = ${folderId} and name = any(${names}) and trashed_with is null`);
+        const slots = names.map((each) => slotOf(folderId, each));
+        const taken = await ctx.db.column(sql`select name from drive_items where slot = any(${slots})`);
         const free = names.find((each) => !taken.includes(each));
         if (free) return free;
     }

@@ -15,13 +15,16 @@ export const ENTRY_COLUMNS = sql`o.id, o.collection_id, o.name, o.uid, o.etag, o
 const createTextCache = () =>
     new LRUCache({maxSize: CACHED_TEXT_BYTES, sizeCalculation: ({size}) => size + BYTES_AROUND_TEXT});
 
-/** The objects with these `ids`, `names` or `uids`, straight from the database, in no order. */
-export function findObjects(ctx, collection, {ids, names, uids}) {
-    const column = ids ? sql`o.id` : names ? sql`o.name` : sql`o.uid`;
-    return ctx.db.rows(sql`
-        select ${ENTRY_COLUMNS}, o.text from objects o
-        where o.collection_id = ${collection.id} and ${column} = any(${ids ?? names ?? uids})`);
+export function objectsSql(collection, {ids, names, uids}) {
+    const keys = (names ?? uids)?.map((key) => collection.id + key);
+    const wanted = ids
+        ? sql`o.id = any(${ids}) and o.collection_id::text = ${collection.id}`
+        : sql`o.collection_id::text || ${names ? sql`o.name` : sql`o.uid`} = any(${keys})`;
+    return sql`select ${ENTRY_COLUMNS}, o.text from objects o where ${wanted}`;
 }
+
+/** The objects with these `ids`, `names` or `uids`, straight from the database, in no order. */
+export const findObjects = (ctx, collection, keys) => ctx.db.rows(objectsSql(collection, keys));
 
 /** The object with this `id`, `name` or `uid`, or null. */
 export async function findObject(ctx, collection, {id, name, uid}) {

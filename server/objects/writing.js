@@ -6,7 +6,7 @@ import {conflict, invalid, notFound, Refusal} from '../../common/errors.js';
 import {MAX_OBJECT_KEY_BYTES} from '../../common/limits.js';
 import {checkSpace, freeBytesSql, requireSpace} from '../accounts/quota.js';
 import {addTombstones, announceChange, raiseChange, raiseChangeSql} from '../storage/changes.js';
-import {ENTRY_COLUMNS, findObject, findObjects} from './reading.js';
+import {findObject, findObjects, objectsSql} from './reading.js';
 
 const EXTENSIONS = {calendar: 'ics', address_book: 'vcf'};
 
@@ -76,11 +76,8 @@ async function store(ctx, collection, pairs) {
  */
 export async function putObject(ctx, collection, {precondition, ...given}) {
     await lockCollection(ctx, collection);
-    const near = await ctx.db.rows(sql`
-        select ${ENTRY_COLUMNS}, o.text from objects o where o.collection_id = ${collection.id} and o.uid = ${given.uid}
-        union all
-        select ${ENTRY_COLUMNS}, o.text from objects o
-        where o.collection_id = ${collection.id} and o.name = ${given.name ?? null}`);
+    const named = objectsSql(collection, {names: given.name ? [given.name] : []});
+    const near = await ctx.db.rows(sql`${objectsSql(collection, {uids: [given.uid]})} union all ${named}`);
     const sameUid = near.find(({uid}) => uid === given.uid);
     const previous = (given.name ? near.find(({name}) => name === given.name) : sameUid) ?? null;
     precondition?.(previous);

@@ -31,8 +31,10 @@ create table objects (
     modified_at timestamptz not null,
     -- The little that its feature wants to know without parsing the text.
     facts jsonb,
-    text text not null,
-    unique (collection_id, name),
-    unique (collection_id, uid)
+    text text not null
 );
+-- Collection and key in one value. Asked for both apart, a plan that was made while the collection was small may go
+-- through all that it holds.
+create unique index on objects ((collection_id::text || name));
+create unique index on objects ((collection_id::text || uid));
 create index on objects (collection_id, change);

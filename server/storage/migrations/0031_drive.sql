@@ -27,9 +27,12 @@ create table drive_items (
     -- In the trash: the item that was deleted, which is this one or a folder above it.
     trashed_with uuid,
     trashed_at timestamptz,
+    -- Folder and name in one value. Asked for both apart, a plan that was made while the folder was small may go
+    -- through all that it holds.
+    slot text collate "C" unique
+        generated always as (case when trashed_with is null then parent_id::text || '/' || name end) stored,
     check (is_folder = (version_id is null))
 );
-create unique index on drive_items (parent_id, name) where trashed_with is null;
 create index on drive_items (parent_id, change);
 create index on drive_items (drive_id);
 create unique index on drive_items (public_token) where public_token is not null;
