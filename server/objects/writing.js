@@ -58,7 +58,7 @@ async function store(ctx, collection, pairs) {
             select raised.collection_id, raised.change, ${objects[0].modifiedAt}, given.*
             from raised, unnest(${ids}::uuid[], ${names}::text[], ${uids}::text[], ${etags}::text[],
                                 ${sizes}::integer[], ${texts}::text[], ${facts}::jsonb[]) given
-            on conflict (collection_id, name) do update set
+            on conflict ((collection_id::text || name)) do update set
                 (change, modified_at, uid, etag, size, text, facts) =
                 (excluded.change, excluded.modified_at, excluded.uid, excluded.etag, excluded.size, excluded.text,
                  excluded.facts)
