@@ -5,7 +5,7 @@ import {PALETTE} from '../../common/labels.js';
 import {MAX_LABELS} from '../../common/limits.js';
 import {transact} from '../storage/database.js';
 import {tellUser} from '../storage/feed.js';
-import {requireRight} from '../workspaces/rights.js';
+import {requireRight, rightLevelSql} from '../workspaces/rights.js';
 
 const UNIQUE_VIOLATION = '23505';
 const COLUMNS = sql`l.id, l.owner_id, l.workspace_id, l.scope, l.name, l.color`;
@@ -55,7 +55,12 @@ async function requireEditable(ctx, actor, labelId) {
     await ctx.db.run(sql`select from labels where id = ${labelId} for update`);
     const label = await ctx.db.row(sql`select * from (${visibleLabelsSql(actor)}) l where id = ${labelId}`);
     if (!label) throw notFound();
-    if (!label.editable) throw forbidden('forbidden', 'This needs write rights. Ask a workspace admin.');
+    const usedIn = label.workspaceId ? (await ctx.callHooks('resourcesUsingLabel', ctx, label)).flat() : [];
+    const writesAll = await ctx.db.value(sql`
+        select not exists (select from unnest(${usedIn}::uuid[]) id where ${rightLevelSql(actor, sql`id`)} < 2)`);
+    if (!label.editable || !writesAll) {
+        throw forbidden('forbidden', 'This needs write rights wherever the label is used. Ask a workspace admin.');
+    }
     return label;
 }
 

@@ -31,7 +31,6 @@ const people = {};
 before(async () => {
     server = await startTestServer();
     for (const [name] of CALLERS) people[name] = name === 'nobody' ? {api: server.api} : await server.signUp(name);
-    team = await createTeam(people.owner, [people.ungranted, people.reader, people.writer, people.manager]);
 
     const {paths} = await server.api.get('/openapi.json');
     operations = new Map(
@@ -65,9 +64,16 @@ test('the table names every route, and no other', () => {
 });
 
 for (const area of areas) {
+    let areaTeam;
     for (const [route, {needs, send, shows, prepare = area.prepare}] of Object.entries(area.routes)) {
         test(`${route} needs: ${needs}`, async () => {
             assert.notEqual(rankOf(needs), -1);
+            team = areaTeam ??= await createTeam(people.owner, [
+                people.ungranted,
+                people.reader,
+                people.writer,
+                people.manager,
+            ]);
             const prepareFixture = () => prepare?.({server, ...people, workspaceId: team.id, share});
             let fixture = await prepareFixture();
 
