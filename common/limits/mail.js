@@ -10,6 +10,10 @@ export const MAX_MAIL_UPLOAD_BYTES = 45 * MB;
 export const MAX_MAIL_JSON_BYTES = 16 * MB;
 /** Mail that one process holds in memory while it arrives. Past this, senders are asked to try again. */
 export const MAX_ARRIVING_BYTES = 8 * MAX_MESSAGE_BYTES;
+/** Received headers of arriving mail. Past this it is going round in circles (RFC 5321 §6.3). */
+export const MAX_HOPS = 100;
+/** From and Received headers together, which checking the sender reads closely: a long one for each hop. */
+export const MAX_ORIGIN_HEADER_BYTES = 100 * KB;
 /** Files attached to one message that we build. */
 export const MAX_ATTACHMENTS = 500;
 /** Recipients of one message: two full mailing lists, and as many as Postfix takes. */
@@ -32,7 +36,7 @@ export const MAX_MESSAGE_PAGE = 500;
 /** Messages named in one bulk action; that many ids fit into a JSON request. */
 export const MAX_BULK_MESSAGES = 20_000;
 /** The words of one search; each costs a look-up in the index. */
-export const MAX_SEARCH_WORDS = 32;
+export const MAX_SEARCH_WORDS = 100;
 /** The text of one message that search covers: a long book. */
 export const MAX_SEARCHED_LENGTH = 1 * MB;
 /** Rules of one mailbox; all run on each message that arrives. */

@@ -103,7 +103,7 @@ export const messageSummary = z.object({
 });
 
 export const message = messageSummary.extend({
-    bodyHtml: z.string().describe('Cleaned HTML, or the armored ciphertext of encrypted mail up to 1 MB'),
+    bodyHtml: z.string().describe('Cleaned HTML, or the armored ciphertext of encrypted mail up to 128 KB'),
     attachments: z.array(attachment),
     headers: z.string(),
     usesOpenPgp: z.boolean().describe('It may hold something to decrypt, verify or import'),

@@ -1,7 +1,7 @@
 // The one way in for mail from other servers, and from our own users by way of the relay.
 import {splitAddress} from '../../../common/addresses.js';
-import {forbidden, invalid, Refusal} from '../../../common/errors.js';
-import {MAX_MESSAGE_BYTES} from '../../../common/limits.js';
+import {forbidden, invalid, Refusal, tooLarge} from '../../../common/errors.js';
+import {MAX_HOPS, MAX_MESSAGE_BYTES, MAX_ORIGIN_HEADER_BYTES} from '../../../common/limits.js';
 import {headerBlock} from '../../../common/mime/writeHeaders.js';
 import {storageOfResource} from '../../accounts/quota.js';
 import {baseAddress, findMailboxAt} from '../mailboxes/lookup.js';
@@ -13,8 +13,6 @@ import {deliverToMailbox} from './deliver.js';
 import {holdInMemory} from './holding.js';
 
 const OPERATOR_ROLES = ['postmaster', 'abuse'];
-// RFC 5321 §6.3: past this many Received headers, a message is going round in circles.
-const MAX_HOPS = 100;
 
 const unknownRecipient = () => new Refusal(404, 'unknown_recipient', 'There is no such address here.');
 
@@ -49,6 +47,15 @@ export async function checkRecipient(ctx, recipient, size) {
     if (mailbox) await requireRoom(ctx, mailbox, Math.max(size, 1));
 }
 
+function checkRoute({headers}) {
+    const named = (name) => headers.filter(({key}) => key === name);
+    if (named('received').length > MAX_HOPS)
+        throw invalid('mail_loop', 'This message has passed through too many servers.');
+    const length = [...named('from'), ...named('received')].reduce((sum, {value}) => sum + value.length, 0);
+    if (length > MAX_ORIGIN_HEADER_BYTES)
+        throw tooLarge('headers_too_large', 'The From and Received headers are too large.');
+}
+
 function traceHeaders(ctx, {ip, helo, sender}, authenticationHeaders) {
     const host = new URL(ctx.settings.publicUrl).hostname;
     const date = ctx.clock.now().toUTCString().replace('GMT', '+0000');
@@ -65,9 +72,7 @@ async function forward(ctx, address, raw) {
 async function distribute(ctx, client, recipients, bytes) {
     const received = await toWireForm(ctx, bytes);
     const envelope = await readHead(ctx, received);
-    if (envelope.headers.filter(({key}) => key === 'received').length > MAX_HOPS) {
-        throw invalid('mail_loop', 'This message has passed through too many servers.');
-    }
+    checkRoute(envelope);
     const {headers, spamReason} = await checkAuthenticity(ctx, client, received, envelope);
     const raw = Buffer.concat([traceHeaders(ctx, client, headers), received]);
     const analysis = await analyse(ctx, raw);

@@ -3,17 +3,23 @@ import {MAX_SEARCHED_LENGTH, MAX_SUBJECT_LENGTH} from '../../../common/limits.js
 import {wordsOf} from '../../../common/mail/words.js';
 import {decodeText} from '../../../common/mime/decode.js';
 import {encryptionOf} from '../../../common/mime/layers.js';
+import {leavesOf} from '../../../common/mime/parts.js';
 import {readMessage} from '../../../common/mime/read.js';
 import {describeStructure} from '../structure/describe.js';
+import {abridge, locateBody} from './abridge.js';
 import {readBounceReport} from './bounceReport.js';
 import {hashContent} from './rawText.js';
 import {storable, summarize} from './summary.js';
 
 const textOfPeople = (people) => people.map(({name, address}) => `${name} ${address}`).join(' ');
 
-function describeAttachment({id, name, mime, size, contentId, inline}) {
+function describeAttachments(raw, {root, attachments}) {
+    const parts = new Map(leavesOf(root).map((part) => [part.id, part]));
     const short = (text) => text && storable(text, MAX_SUBJECT_LENGTH);
-    return {id, name: short(name), mime: short(mime), size, contentId: short(contentId), inline};
+    return attachments.map(({id, name, mime, size, contentId, inline}) => {
+        const location = locateBody(raw, parts.get(id));
+        return {id, name: short(name), mime: short(mime), size, contentId: short(contentId), inline, location};
+    });
 }
 
 function searchableWords(message, text, attachments) {
@@ -39,7 +45,7 @@ export async function analyseMessage(raw) {
     const message = await readMessage(raw);
     const encryption = await encryptionOf(message.root);
     const text = encryption ? '' : bodyText(message);
-    const attachments = encryption ? [] : message.attachments.map(describeAttachment);
+    const attachments = encryption ? [] : describeAttachments(raw, message);
     const summary = summarize(message, {snippet: snippetOf(text), attachments, encryption});
     const {from, to, cc, bcc, subject, date, messageId, inReplyTo, references, headers} = message;
     const imap = describeStructure(raw);
@@ -52,6 +58,7 @@ export async function analyseMessage(raw) {
             hasAttachment: summary.hasAttachments,
             encrypted: summary.encrypted,
         },
+        abridged: abridge(raw, message.root),
         contentHash: hashContent(raw),
         // A copy, so that the header does not keep the whole message in memory.
         imap: {...imap, header: Buffer.from(imap.header)},

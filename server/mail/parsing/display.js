@@ -1,19 +1,19 @@
 import {bodyHtml} from '../../../common/html/body.js';
 import {escapeHtml} from '../../../common/html/escape.js';
-import {partBytes, partText} from '../../../common/mime/decode.js';
+import {partText} from '../../../common/mime/decode.js';
 import {usesOpenPgp} from '../../../common/mime/layers.js';
 import {leavesOf, splitMessage} from '../../../common/mime/parts.js';
 import {readPart} from '../../../common/mime/read.js';
-import {MB} from '../../../common/units.js';
+import {KB} from '../../../common/units.js';
 import {findBody} from '../structure/headers.js';
 import {recipientsOf} from './summary.js';
 
 // The app decrypts the raw bytes, so more than this would only be downloaded twice.
-const MAX_SHOWN_CIPHERTEXT = 1 * MB;
+const MAX_SHOWN_CIPHERTEXT = 128 * KB;
 
 async function ciphertextIn(parts) {
     const texts = await Promise.all(parts.map(partText));
-    return escapeHtml(texts.find((text) => text.includes('-----BEGIN PGP MESSAGE-----')) ?? '');
+    return escapeHtml(texts.find((text) => text.includes('-----END PGP MESSAGE-----')) ?? '');
 }
 
 /** What an open message shows beyond its summary. The HTML is cleaned now, so that old mail gets today's cleaner. */
@@ -32,8 +32,4 @@ export async function displayMessage(raw, encrypted) {
         usesOpenPgp: encrypted || (await usesOpenPgp(root)),
         bodyHtml: encrypted ? await ciphertextIn(raw.length > MAX_SHOWN_CIPHERTEXT ? [] : parts) : bodyHtml(message),
     };
-}
-
-export async function extractPart(raw, partId) {
-    return partBytes(leavesOf(await splitMessage(raw)).find(({id}) => id === partId));
 }

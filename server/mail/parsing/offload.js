@@ -2,11 +2,15 @@ import {availableParallelism} from 'node:os';
 import {Piscina} from 'piscina';
 import {Refusal} from '../../../common/errors.js';
 import {KB, MINUTE} from '../../../common/units.js';
+import {findBody} from '../structure/headers.js';
 import {headOf} from './rawText.js';
 import runTask, {withBuffer} from './tasks.js';
 
 // Below this the work takes a few milliseconds, and must not wait in line behind somebody's large message.
 const LARGE = 256 * KB;
+// What reading takes, in bytes of body: for a byte of header, and for a part.
+const HEADER_WEIGHT = 10;
+const PART_WEIGHT = 1 * KB;
 const MAX_WORKERS = 4;
 
 function createWorkers() {
@@ -14,7 +18,7 @@ function createWorkers() {
         filename: new URL('tasks.js', import.meta.url).href,
         minThreads: 0,
         maxThreads: Math.min(MAX_WORKERS, availableParallelism()),
-        idleTimeout: MINUTE,
+        idleTimeout: 10 * MINUTE,
     });
     return {run: (task) => pool.run(task), close: () => pool.destroy()};
 }
@@ -27,7 +31,15 @@ export async function offload(ctx, size, name, ...inputs) {
     return withBuffer(result);
 }
 
-export const analyse = (ctx, raw) => offload(ctx, raw.length, 'analyseMessage', raw);
+/** A small message can be slow too, with thousands of recipients or parts. */
+function weightOf(raw) {
+    let weight = raw.length + HEADER_WEIGHT * findBody(raw.subarray(0, LARGE));
+    for (let at = 0; weight <= LARGE && (at = raw.indexOf('\n--', at) + 1) > 0;) weight += PART_WEIGHT;
+    return weight;
+}
+
+export const analyse = (ctx, raw) => offload(ctx, weightOf(raw), 'analyseMessage', raw);
+export const display = (ctx, raw, encrypted) => offload(ctx, weightOf(raw), 'displayMessage', raw, encrypted);
 export const toWireForm = (ctx, bytes) => offload(ctx, bytes.length, 'inWireForm', bytes);
 
 /** The envelope and headers alone. */

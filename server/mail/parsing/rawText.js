@@ -58,6 +58,16 @@ export function inWireForm(file) {
     return mended;
 }
 
+/** RFC 5321 §2.3.8 also forbids a lone CR. Mended later, it would make lines that were neither checked nor signed. */
+export function inSmtpForm(bytes) {
+    return Buffer.from(
+        inWireForm(bytes)
+            .toString('latin1')
+            .replace(/\r(?!\n)/g, '\r\n'),
+        'latin1',
+    );
+}
+
 /** The same for two messages that differ only in trace headers, line ends, and blank lines at the end. */
 export function hashContent(bytes) {
     const raw = inWireForm(bytes);

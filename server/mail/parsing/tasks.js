@@ -1,10 +1,11 @@
 // The work on mail that can take long. offload.js runs it, in this thread or in a worker.
 import {Refusal} from '../../../common/errors.js';
+import {partBytes} from '../../../common/mime/decode.js';
 import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {encryptForStorage} from '../../keys/storedEncryption.js';
 import {analyseMessage} from './analysis.js';
-import {displayMessage, extractPart} from './display.js';
-import {asBuffer, inWireForm} from './rawText.js';
+import {displayMessage} from './display.js';
+import {asBuffer, inSmtpForm, inWireForm} from './rawText.js';
 import {addKeyPacket, buildFromHtml} from './writing.js';
 
 const TASKS = {
@@ -13,8 +14,9 @@ const TASKS = {
     buildFromHtml,
     displayMessage,
     encryptForStorage,
-    extractPart,
+    inSmtpForm,
     inWireForm,
+    partBytes,
     wrapEncrypted,
 };
 

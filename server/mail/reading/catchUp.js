@@ -43,9 +43,9 @@ async function changesIn(ctx, folder, seen, since) {
     const removed = await removedSince(ctx, folder.id, seen.change);
 
     const found = {changed: [], arrivedIds: [], removedIds: removed?.map(({id}) => id)};
-    for (const {uid, ...row} of rows) {
+    for (const row of rows) {
         const message = presentSummary(ctx, row);
-        const isFresh = uid >= seen.uidNext && message.listedAt >= since - COMMIT_LAG && !message.read;
+        const isFresh = row.uid >= seen.uidNext && message.listedAt >= since - COMMIT_LAG && !message.read;
         const cameByItself = message.deliveredTo || message.listedAt > message.receivedAt;
         if (isFresh && cameByItself && !QUIET_FOLDERS.includes(folder.system)) found.arrivedIds.push(message.id);
         found.changed.push(message);

@@ -2,12 +2,11 @@
 import sql, {join} from 'sql-template-tag';
 import * as z from 'zod';
 import {invalid} from '../../../common/errors.js';
-import {MAX_SEARCH_WORDS} from '../../../common/limits.js';
 import {VIEWS} from '../../../common/mail/schemas.js';
 import {parseSearch} from '../../../common/mail/search.js';
 import {pickFolder, readFolders} from '../mailboxes/lookup.js';
 import {FLAGGED, SEEN} from '../store/flagBits.js';
-import {wantedTerms} from '../store/searchTerms.js';
+import {queriesFor} from '../store/searchTerms.js';
 import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT, WITH_MESSAGES} from './summaries.js';
 import {findConversations} from './threads.js';
 
@@ -63,8 +62,11 @@ const fromContentsSql = ({folderIds, condition}, contentCondition, count) => sql
 const summariesOf = (ctx, messages) =>
     ctx.db.rows(sql`select ${SUMMARY_COLUMNS} from (${messages}) m ${WITH_CONTENT} ${NEWEST_FIRST}`);
 
+// The function, unlike the operator @@, is never answered from the index.
+const matchesSql = (terms) => (terms ? sql`ts_match_vq(terms, ${terms.exact})` : sql`true`);
+
 async function findByTerms(ctx, scope, terms, count) {
-    const matches = sql`terms @@ (select ${terms.join(' & ')}::tsquery)`;
+    const matches = matchesSql(terms);
     const recent = await summariesOf(
         ctx,
         sql`
@@ -72,14 +74,17 @@ async function findByTerms(ctx, scope, terms, count) {
             where ${matches} ${NEWEST_FIRST} limit ${count}`,
     );
     if (recent.length === count || scope.total <= PROBED_MESSAGES) return recent;
-    return summariesOf(ctx, fromContentsSql(scope, matches, count));
+    return summariesOf(
+        ctx,
+        fromContentsSql(scope, sql`terms @@ (select ${terms.indexed}::tsquery) and ${matches}`, count),
+    );
 }
 
 /** @param query as `messageQuery` gives it */
 export async function listMessages(ctx, actor, mailboxId, query) {
     const allFolders = await readFolders(ctx, actor, mailboxId);
     const search = readSearch(query);
-    const terms = wantedTerms(mailboxId, search).slice(0, MAX_SEARCH_WORDS);
+    const terms = queriesFor(mailboxId, search);
     const conditions = placeConditions(query, search);
     const folders = foldersToList(allFolders, query).filter(({total, unread}) =>
         search.read === false ? unread : total,
@@ -93,14 +98,14 @@ export async function listMessages(ctx, actor, mailboxId, query) {
         if (query.folder === 'scheduled') {
             const waiting = sql`
                 status = 'queued' and send_attempts = 0 and send_at > ${ctx.clock.now()} and mailbox_id = ${mailboxId}
-                and (${terms.length === 0} or terms @@ ${terms.join(' & ') || null}::tsquery)`;
+                and ${matchesSql(terms)}`;
             return summariesOf(ctx, fromContentsSql(scope, waiting, count));
         }
-        return terms.length > 0 ? findByTerms(ctx, scope, terms, count) : summariesOf(ctx, newestSql(scope, count));
+        return terms ? findByTerms(ctx, scope, terms, count) : summariesOf(ctx, newestSql(scope, count));
     }
 
     const start = query.cursor && readCursor(query.cursor);
-    const isFiltered = terms.length + conditions.length > 0 || query.folder === 'scheduled';
+    const isFiltered = terms || conditions.length > 0 || query.folder === 'scheduled';
     const rows = await (query.threads && !isFiltered
         ? findConversations(ctx, {allFolders, folderIds, findAfter}, start, query.limit + 1)
         : findAfter(start, query.limit + 1));

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import {notFound} from '../../../common/errors.js';
 import {readContent} from '../../storage/content.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
-import {offload} from '../parsing/offload.js';
+import {display, offload} from '../parsing/offload.js';
 import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT} from './summaries.js';
 
 const RECIPIENTS = sql`(
@@ -13,24 +13,27 @@ const RECIPIENTS = sql`(
 export async function findMessage(ctx, actor, messageId) {
     const found = await ctx.db.row(sql`
         select ${SUMMARY_COLUMNS}, c.attachments, coalesce(c.upload_ids, '{}') as upload_ids, ${RECIPIENTS} as recipients,
-            b.inline_bytes, b.object_key, ${rightLevelSql(actor, sql`c.mailbox_id`)} as level
+            b.inline_bytes, b.object_key, b.abridged, ${rightLevelSql(actor, sql`c.mailbox_id`)} as level
         from messages m ${WITH_CONTENT}
         cross join lateral (select * from mail_bytes where content_id = c.id offset 0) b
         where m.id = ${messageId}`);
-    const {level, inlineBytes, objectKey, ...row} = found ?? {};
-    checkRight(level, 'read');
-    return {message: presentSummary(ctx, row), content: {size: row.size, inlineBytes, objectKey}};
+    checkRight(found?.level, 'read');
+    const {attachments, uploadIds, recipients, size, inlineBytes, objectKey, abridged} = found;
+    return {
+        summary: presentSummary(ctx, found),
+        details: {attachments, uploadIds, recipients},
+        content: {size, inlineBytes, objectKey, abridged},
+    };
 }
 
-export async function getSummary(ctx, actor, messageId) {
-    const {attachments, uploadIds, recipients, ...summary} = (await findMessage(ctx, actor, messageId)).message;
-    return summary;
-}
+export const getSummary = async (ctx, actor, messageId) => (await findMessage(ctx, actor, messageId)).summary;
 
 export async function getMessage(ctx, actor, messageId) {
-    const {message, content} = await findMessage(ctx, actor, messageId);
-    const raw = await readContent(ctx, content);
-    return {...message, ...(await offload(ctx, raw.length, 'displayMessage', raw, message.encrypted))};
+    const {summary, details, content} = await findMessage(ctx, actor, messageId);
+    const raw = content.abridged ?? (await readContent(ctx, content));
+    const shown = await display(ctx, raw, summary.encrypted);
+    const attachments = details.attachments.map(({location, ...attachment}) => attachment);
+    return Object.assign(summary, details, {attachments}, shown);
 }
 
 export async function readRawMessage(ctx, actor, messageId) {
@@ -38,9 +41,10 @@ export async function readRawMessage(ctx, actor, messageId) {
 }
 
 export async function readAttachment(ctx, actor, messageId, attachmentId) {
-    const {message, content} = await findMessage(ctx, actor, messageId);
-    const attachment = message.attachments.find(({id}) => id === attachmentId);
+    const {details, content} = await findMessage(ctx, actor, messageId);
+    const attachment = details.attachments.find(({id}) => id === attachmentId);
     if (!attachment) throw notFound('This message has no such attachment.');
-    const raw = await readContent(ctx, content);
-    return {...attachment, bytes: await offload(ctx, raw.length, 'extractPart', raw, attachmentId)};
+    const {name, mime, location} = attachment;
+    const part = {encoding: location.encoding, body: await readContent(ctx, content, location)};
+    return {name, mime, bytes: await offload(ctx, part.body.length, 'partBytes', part)};
 }

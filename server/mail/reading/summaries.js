@@ -12,23 +12,45 @@ export const WITH_CONTENT = sql`cross join lateral (select * from mail_contents 
 /** The other way round: finds the messages of each row of `c`. */
 export const WITH_MESSAGES = sql`cross join lateral (select * from messages where content_id = c.id offset 0) m`;
 
-const WITHOUT_NOTES = {
-    deliveredTo: null,
-    spamReason: null,
-    protected: false,
-    protectedHint: null,
-    protectedExpiresAt: null,
-};
-
-export function presentSummary(ctx, {summary, flags, sendAt, ...columns}) {
+/** Spelled out, because spreading objects this wide takes half the time of a page. */
+export function presentSummary(ctx, row) {
+    const {summary, flags} = row;
     return {
-        ...WITHOUT_NOTES,
-        ...summary,
-        ...columns,
+        id: row.id,
+        mailboxId: row.mailboxId,
+        folderId: row.folderId,
+        threadId: row.threadId,
+        messageIdHeader: summary.messageIdHeader,
+        from: summary.from,
+        fromName: summary.fromName,
+        to: summary.to,
+        cc: summary.cc,
+        bcc: summary.bcc,
+        names: summary.names,
+        subject: summary.subject,
+        snippet: summary.snippet,
+        attachmentIds: summary.attachmentIds,
+        hasAttachments: summary.hasAttachments,
+        encrypted: summary.encrypted,
+        storedEncrypted: summary.storedEncrypted,
+        protected: summary.protected ?? false,
+        protectedHint: summary.protectedHint ?? null,
+        protectedExpiresAt: summary.protectedExpiresAt ?? null,
+        deliveredTo: summary.deliveredTo ?? null,
+        spamReason: summary.spamReason ?? null,
         read: Boolean(flags & SEEN),
         starred: Boolean(flags & FLAGGED),
         answered: Boolean(flags & ANSWERED),
         forwarded: Boolean(flags & FORWARDED),
-        sendAt: sendAt > ctx.clock.now() ? sendAt : null,
+        labelIds: row.labelIds,
+        size: row.size,
+        sentAt: row.sentAt,
+        receivedAt: row.receivedAt,
+        listedAt: row.listedAt,
+        snoozedUntil: row.snoozedUntil,
+        status: row.status,
+        draftVersion: row.draftVersion,
+        sendAt: row.sendAt && row.sendAt > ctx.clock.now() ? row.sendAt : null,
+        thread: row.thread,
     };
 }

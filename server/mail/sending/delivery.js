@@ -11,19 +11,20 @@ import {lockMailbox} from '../store/bookkeeping.js';
 import {announceStatus} from '../store/locate.js';
 import {reportFailure} from './failureReport.js';
 import {unsealCopy} from './queue.js';
-import {nextAttemptAt, sendThroughRelay} from './relay.js';
+import {nextAttemptAt, RELAY_UNREACHABLE, sendThroughRelay} from './relay.js';
 
 // Each message on its way holds a database connection.
 const SHARE_OF_CONNECTIONS = 0.3;
 // A run ends after this long so that the server can stop; the next one goes on.
 const RUN_TIME = 5 * SECOND;
-const IDLE_PAUSE = 50;
+const LOOK_AGAIN = 50;
 
 const isBcc = (name) => name === 'bcc' || name === 'resent-bcc';
 
 /** Each mailbox's mail leaves in order, and a suspended account's waits. */
 const dueSql = (ctx) => sql`
-    select c.id, c.mailbox_id, c.envelope_from, c.sent_by, c.send_attempts from mail_contents c
+    select c.id, c.mailbox_id, c.envelope_from, c.sent_by, c.send_attempts, c.summary ->> 'from' as author
+    from mail_contents c
     where c.status = 'queued' and c.send_at <= ${ctx.clock.now()}
         and c.id = any(array(
             select distinct on (mailbox_id) id from mail_contents
@@ -40,14 +41,21 @@ async function bytesFor(ctx, contentId, {sealedCopy, keyPacket}) {
     return keyPacket ? offload(ctx, raw.length, 'addKeyPacket', raw, keyPacket) : raw;
 }
 
+const failAll = ({addresses}, reason) => addresses.map((address) => ({address, sent: false, reason}));
+
 /** One SMTP transaction, for the recipients who get the same bytes. */
 async function attemptCopy(ctx, message, copy) {
     try {
         const raw = await bytesFor(ctx, message.id, copy);
-        return await sendThroughRelay(ctx, {from: message.envelopeFrom, to: copy.addresses, raw});
+        return await sendThroughRelay(ctx, {
+            from: message.envelopeFrom,
+            author: message.author,
+            to: copy.addresses,
+            raw,
+        });
     } catch (err) {
         ctx.log.error({err, contentId: message.id}, 'could not read a queued message');
-        return copy.addresses.map((address) => ({address, sent: false, reason: 'The server could not read it.'}));
+        return failAll(copy, 'The server could not read it.');
     }
 }
 
@@ -78,35 +86,45 @@ async function attempt(ctx, message) {
         select sealed_copy, key_packet, array_agg(address order by address) as addresses from message_recipients
         where content_id = ${message.id} and status = 'queued' group by 1, 2 order by 1, 2 nulls first`);
     const results = [];
-    for (const copy of copies) results.push(...(await attemptCopy(ctx, message, copy)));
-
+    for (const copy of copies) {
+        const isHopeless = results.at(-1)?.reason === RELAY_UNREACHABLE;
+        results.push(...(isHopeless ? failAll(copy, RELAY_UNREACHABLE) : await attemptCopy(ctx, message, copy)));
+    }
     await recordAttempt(ctx, message, results);
 }
 
-async function deliverNext(ctx, lanes) {
-    if (!(await ctx.db.row(dueSql(ctx)))) return false;
-    return transact(ctx, async (ctx) => {
-        const message = await ctx.db.row(sql`${dueSql(ctx)} for no key update of c skip locked`);
-        if (!message) return false;
-        lanes.busy++;
-        await attempt(ctx, message).finally(() => lanes.busy--);
-        return true;
+/** Resolves as soon as a message is claimed, with the promise that its attempt has `ended`; or with null. */
+async function startNext(ctx) {
+    if (!(await ctx.db.row(dueSql(ctx)))) return null;
+    return new Promise((resolve, reject) => {
+        const ended = transact(ctx, async (ctx) => {
+            const message = await ctx.db.row(sql`${dueSql(ctx)} for no key update of c skip locked`);
+            if (!message) return;
+            resolve({ended});
+            await attempt(ctx, message);
+        });
+        ended.then(() => resolve(null), reject);
     });
 }
 
+/** Keeps looking for more while any message is on its way, so that nobody's mail waits behind a slow one. */
 export async function deliverDueMail(ctx) {
     const end = performance.now() + RUN_TIME;
-    const lanes = {busy: 0};
-    // An idle lane stays while another is busy, so that nobody's mail waits behind a slow message.
-    async function runLane() {
-        while (performance.now() < end || lanes.busy > 0) {
-            if (await deliverNext(ctx, lanes)) continue;
-            if (lanes.busy === 0) return;
-            await sleep(IDLE_PAUSE);
+    const most = Math.max(1, Math.floor(ctx.settings.databaseConnections * SHARE_OF_CONNECTIONS));
+    const underWay = new Set();
+    const errors = [];
+    while (errors.length === 0 && (underWay.size > 0 || performance.now() < end)) {
+        const waitedFor = [...underWay];
+        const started = underWay.size < most && (await startNext(ctx));
+        if (started) {
+            const ended = started.ended.catch((error) => errors.push(error)).then(() => underWay.delete(ended));
+            underWay.add(ended);
+        } else if (waitedFor.length > 0) {
+            await Promise.race([...waitedFor, sleep(LOOK_AGAIN)]);
+        } else {
+            return;
         }
     }
-    const count = Math.max(1, Math.floor(ctx.settings.databaseConnections * SHARE_OF_CONNECTIONS));
-    const outcomes = await Promise.allSettled(Array.from({length: count}, runLane));
-    const failed = outcomes.find(({status}) => status === 'rejected');
-    if (failed) throw failed.reason;
+    await Promise.all(underWay);
+    if (errors.length > 0) throw errors[0];
 }

@@ -1,5 +1,6 @@
+import {domainToASCII} from 'node:url';
 import {addressParser} from 'postal-mime';
-import {isEmailAddress, normalizeAddress} from '../../../common/addresses.js';
+import {isEmailAddress, normalizeAddress, splitAddress} from '../../../common/addresses.js';
 import {invalid} from '../../../common/errors.js';
 
 function checked({name, address}, typed) {
@@ -18,4 +19,10 @@ export function readPeople(entries) {
         const runsTogether = !entry.includes('<') && people.some(({name}) => name.includes('@'));
         return (people.length === 0 || runsTogether ? [{}] : people).map((person) => checked(person, entry));
     });
+}
+
+/** The form of an international address that every server takes. */
+export function withAsciiDomain(address) {
+    const {local, domain} = splitAddress(address);
+    return `${local}@${domainToASCII(domain) || domain}`;
 }

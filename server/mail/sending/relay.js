@@ -1,5 +1,4 @@
 // The one way out. Whoever causes a mail keeps its delivery state, and asks here for each attempt.
-import {domainToASCII} from 'node:url';
 import nodemailer from 'nodemailer';
 import {splitAddress} from '../../../common/addresses.js';
 import {SEND_RETRY_DELAYS} from '../../../common/limits.js';
@@ -9,10 +8,13 @@ import {asBuffer, fieldsOf} from '../parsing/rawText.js';
 import {storable} from '../parsing/summary.js';
 import {fieldValue} from '../structure/headers.js';
 import {signMessage} from './dkim.js';
+import {withAsciiDomain} from './people.js';
 
 // Long enough for the next message of a burst, and too short for the relay to drop the connection meanwhile.
 const LINGER = 200;
 const REASON_LENGTH = 500;
+
+export const RELAY_UNREACHABLE = 'The mail relay could not be reached.';
 
 function openTransport({smtpRelayUrl, publicUrl}) {
     const {protocol, hostname, port, username, password} = new URL(smtpRelayUrl);
@@ -55,12 +57,9 @@ function createRelay({settings}) {
 }
 
 /** The library rewrites international domains, and its errors name a recipient in that form. */
-function comparable(address) {
-    const {local, domain} = splitAddress(address.toLowerCase().replaceAll('"', ''));
-    return `${local}@${domainToASCII(domain)}`;
-}
+const comparable = (address) => withAsciiDomain(address.toLowerCase().replaceAll('"', ''));
 
-const reasonOf = ({response}) => storable(response ?? 'The mail relay could not be reached.', REASON_LENGTH);
+const reasonOf = ({response}) => storable(response ?? RELAY_UNREACHABLE, REASON_LENGTH);
 
 /** The signature is dated like the message, so that every attempt sends the same bytes. */
 function signedByItsDomain(ctx, author, raw) {

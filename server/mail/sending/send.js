@@ -15,7 +15,7 @@ import {orderedId} from '../store/ids.js';
 import {flagByIds} from '../store/locate.js';
 import {composeMessage} from './composing.js';
 import {alreadySent, findById, lockId, removeDraft} from './drafts.js';
-import {readPeople} from './people.js';
+import {readPeople, withAsciiDomain} from './people.js';
 import {checkRecipientCount, prepareOutgoing, queueMessage, sealCopy} from './queue.js';
 import {mailboxToSendAs, notYourAddress} from './senders.js';
 import {dropUploads} from './uploads.js';
@@ -60,6 +60,8 @@ async function withProtection(ctx, actor, outgoing, protectedMessage) {
     };
 }
 
+const forHeader = (people) => people.map(({name, address}) => ({name, address: withAsciiDomain(address)}));
+
 const uploadsUsedBy = ({attachmentIds, inlineImages, ciphertext}) => [
     ...attachmentIds,
     ...[...inlineImages, ciphertext].filter(Boolean).map(({id}) => id),
@@ -73,7 +75,12 @@ async function queueRequest(ctx, actor, {id, mailbox, from}, request) {
     const sendAt = timeAhead(ctx, request.sendAt ?? ctx.clock.now().getTime() + delaySeconds * SECOND);
 
     const {raw, ciphertext} = await composeMessage(ctx, actor, request, {
-        ...{from, to, cc, bcc, inReplyTo, references},
+        from,
+        to: forHeader(to),
+        cc: forHeader(cc),
+        bcc: forHeader(bcc),
+        inReplyTo,
+        references,
         date: sendAt,
         messageId: messageIdOf(id, from.address),
         headers: await autocryptHeaders(ctx, mailbox.id, from.address),

@@ -11,7 +11,8 @@ const TWIN_WINDOW = 7 * DAY;
 
 /** A client's two copies differ in Bcc, and some encode them anew, but they read the same. */
 function findTwins(ctx, sent, {messageKey, digest, summary}, condition) {
-    const reading = {subject: summary.subject, snippet: summary.snippet, to: summary.to};
+    const {subject, snippet, to, hasAttachments} = summary;
+    const reading = {subject, snippet, to, hasAttachments};
     return ctx.db.rows(sql`
         select c.id, m.uid from (select * from mail_contents where message_key = ${messageKey} offset 0) c ${WITH_MESSAGES}
         where m.folder_id = ${sent.id} and m.received_at > ${new Date(ctx.clock.now() - TWIN_WINDOW)}

@@ -4,7 +4,7 @@ import {invalid} from '../../../common/errors.js';
 import {messageIdOf} from '../../../common/mail/sendSchemas.js';
 import {headerBlock, messageHeaders} from '../../../common/mime/writeHeaders.js';
 import {transact} from '../../storage/database.js';
-import {analyse, toWireForm} from '../parsing/offload.js';
+import {analyse, offload} from '../parsing/offload.js';
 import {fieldsOf} from '../parsing/rawText.js';
 import {lockMailbox} from '../store/bookkeeping.js';
 import {orderedId} from '../store/ids.js';
@@ -47,7 +47,7 @@ export async function submitMessage(ctx, actor, mail) {
     const addresses = new Map(mail.to.map((address) => [address.toLowerCase(), address]));
     checkRecipientCount([...addresses]);
 
-    const submitted = await toWireForm(ctx, mail.raw);
+    const submitted = await offload(ctx, mail.raw.length, 'inSmtpForm', mail.raw);
     const analysis = await analyse(ctx, submitted);
     const fields = fieldsOf(submitted);
     const mailbox = await mailboxOfAuthors(ctx, actor, fields);

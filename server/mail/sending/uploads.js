@@ -15,6 +15,7 @@ import {storable} from '../parsing/summary.js';
 const LIFETIME = 7 * DAY;
 // The mailbox may encrypt all that it stores, and the server must still read these to build the message.
 const SEAL = 'mail upload';
+const IS_HELD = sql`exists (select from mail_contents where upload_ids @> array[u.id] offset 0)`;
 
 export const attachmentsTooLarge = () =>
     tooLarge('attachments_too_large', `Attachments can total at most ${MAX_ATTACHMENT_BYTES / MB} MB.`);
@@ -29,6 +30,14 @@ export async function findUpload(ctx, actor, uploadId) {
     const {id, mailboxId, mime, size} = found;
     const name = ctx.secrets.unseal(SEAL, found.sealedName).toString();
     return {id, mailboxId, name, mime, size, read: async () => ctx.secrets.unseal(SEAL, await readContent(ctx, found))};
+}
+
+export async function* listDraftUploads(ctx, actor, mailboxId) {
+    const ids = await ctx.db.column(sql`select id from mail_uploads u where mailbox_id = ${mailboxId} and ${IS_HELD}`);
+    for (const id of ids) {
+        const upload = await findUpload(ctx, actor, id);
+        if (upload) yield upload;
+    }
 }
 
 async function storeUpload(ctx, actor, {id = randomUUID(), mailboxId, name, mime, bytes}) {
@@ -58,7 +67,7 @@ function dropUnheld(ctx, condition) {
     return ctx.db.run(sql`
         with dropped as (
             delete from mail_uploads u
-            where ${condition} and not exists (select from mail_contents where upload_ids @> array[u.id] offset 0)
+            where ${condition} and not ${IS_HELD}
             returning mailbox_id, size)
         update collections c set bytes = c.bytes - freed.size
         from (select mailbox_id, sum(size) as size from dropped group by 1) freed where c.id = freed.mailbox_id`);

@@ -11,10 +11,15 @@ export const isUnreadSql = (flags) => sql`(${flags} & ${SEEN} = 0)`;
 export const TOTALS = sql`
     count(*)::int as total, count(*) filter (where ${isUnreadSql(sql`flags`)})::int as unread, sum(size) as bytes`;
 
-/** Clients mostly name one unbroken run of UIDs, which takes one descent of the index instead of one for each. */
+/**
+ * Clients mostly name one unbroken run of UIDs, which takes one descent of the index instead of one for each.
+ * The subqueries hide its length from the planner, which then keeps one plan for all runs.
+ */
 export function hasUidSql(uids) {
     const unbroken = uids.length > 0 && uids.every((uid, index) => uid === uids[0] + index);
-    return unbroken ? sql`uid between ${uids[0]} and ${uids.at(-1)}` : sql`uid = any(${uids}::int[])`;
+    return unbroken
+        ? sql`uid between (select ${uids[0]}::int) and (select ${uids.at(-1)}::int)`
+        : sql`uid = any(${uids}::int[])`;
 }
 
 export const pickSql = (folderId, condition) => sql`

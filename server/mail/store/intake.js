@@ -32,7 +32,7 @@ export async function prepareMessage(ctx, mailbox, raw, known = {}) {
     const stored = await asStored(ctx, mailbox, raw, analysis);
     const wasEncrypted = stored.raw !== raw;
     const digest = contentDigest(ctx, mailbox.id, analysis.contentHash);
-    const {summary, attachments, searchable, imap} = stored.analysis;
+    const {summary, attachments, abridged, searchable, imap} = stored.analysis;
     return {
         ...((!wasEncrypted && known.content) || (await storeContent(ctx, stored.raw))),
         ...threadingOf(mailbox.id, analysis.envelope, digest),
@@ -41,6 +41,7 @@ export async function prepareMessage(ctx, mailbox, raw, known = {}) {
         encryptedDigest: wasEncrypted ? contentDigest(ctx, mailbox.id, stored.analysis.contentHash) : null,
         summary,
         attachments,
+        abridged,
         terms: storedTerms(mailbox.id, searchable),
         sentAt: analysis.envelope.date,
         wasEncrypted,
@@ -71,6 +72,7 @@ export async function insertMessages(ctx, folder, entries) {
         header: ['bytea', (row) => row.header],
         grams: ['bytea', (row) => row.grams],
         inline_bytes: ['bytea', (row) => row.inlineBytes],
+        abridged: ['bytea', (row) => row.abridged],
         flags: ['int', (row) => row.flags ?? 0],
         label_ids: ['text', (row) => `{${[...new Set(row.labelIds)].sort()}}`],
         sent_at: ['timestamptz', (row) => row.sentAt ?? row.receivedAt ?? now],
@@ -93,8 +95,8 @@ export async function insertMessages(ctx, folder, entries) {
                 attachments::jsonb, terms::tsvector, ${STATUS_BY_FOLDER[folder.system] ?? 'received'}
             from given, entered),
         stored as (
-            insert into mail_bytes (content_id, size, object_key, structure, header, grams, inline_bytes)
-            select content_id, size, object_key, structure, header, grams, inline_bytes from given, entered),
+            insert into mail_bytes (content_id, size, object_key, structure, header, grams, inline_bytes, abridged)
+            select content_id, size, object_key, structure, header, grams, inline_bytes, abridged from given, entered),
         placed as (
             insert into messages (
                 id, folder_id, content_id, change, sent_at, received_at, listed_at, uid, size, flags, label_ids)

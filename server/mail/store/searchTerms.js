@@ -1,11 +1,14 @@
 // A search term is a mailbox's tag, a letter for the field, and a word. The tag gives each mailbox its own stretch
 // of the one index, so a search costs the same however much mail other people have.
+import {invalid} from '../../../common/errors.js';
+import {MAX_SEARCH_WORDS} from '../../../common/limits.js';
 import {KB} from '../../../common/units.js';
 
 const FIELD_LETTERS = {from: 'f', to: 't', subject: 's', words: 'w'};
 const SWITCH_LETTERS = {hasAttachment: 'a', encrypted: 'e'};
 // PostgreSQL refuses a tsvector of 1 MB, and a character takes up to three bytes.
 const MAX_TERMS_LENGTH = 320 * KB;
+const SINGLE_LETTER = /^.{5}[a-z]$/;
 
 const tagOf = (mailboxId) => parseInt(mailboxId.slice(0, 5), 16).toString(36).padStart(4, '0');
 
@@ -25,9 +28,16 @@ export function storedTerms(mailboxId, fields) {
     return terms.length > MAX_TERMS_LENGTH ? terms.slice(0, terms.lastIndexOf(' ', MAX_TERMS_LENGTH)) : terms;
 }
 
-/** The parts of the tsquery that a message must match, the longest and so the most telling first. */
-export function wantedTerms(mailboxId, search) {
-    return termsOf(mailboxId, search)
-        .sort((a, b) => Buffer.byteLength(b) - Buffer.byteLength(a))
-        .map((term) => `${term}:*`);
+/**
+ * The tsquery that a message must match, and a wider one for the index; null if the search names no term.
+ * A single letter begins some word of nearly every message, so the index is asked for it only if there is nothing else.
+ */
+export function queriesFor(mailboxId, search) {
+    const terms = termsOf(mailboxId, search);
+    if (terms.length === 0) return null;
+    if (terms.length > MAX_SEARCH_WORDS)
+        throw invalid('search_too_long', `Search for at most ${MAX_SEARCH_WORDS} words.`);
+    const telling = terms.filter((term) => !SINGLE_LETTER.test(term));
+    const allOf = (some) => some.map((term) => `${term}:*`).join(' & ');
+    return {exact: allOf(terms), indexed: allOf(telling.length > 0 ? telling : terms)};
 }

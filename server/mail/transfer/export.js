@@ -5,6 +5,7 @@ import {labelsOf} from '../../labels/labels.js';
 import {readContent} from '../../storage/content.js';
 import {lineOf} from '../mailboxes/folders.js';
 import {readFolders, requireMailbox} from '../mailboxes/lookup.js';
+import {listDraftUploads} from '../sending/uploads.js';
 import {filingHeaders} from './filing.js';
 import {writeMboxEntry} from './mbox.js';
 
@@ -51,5 +52,9 @@ export async function* exportMail(ctx, actor) {
             modifiedAt: ctx.clock.now(),
             open: () => Readable.from(writeFolder(ctx, folder.id, path, labels), {objectMode: false}),
         };
+    }
+    for await (const {id, read} of listDraftUploads(ctx, actor, mailbox.id)) {
+        // Readable.from waits for a promise among its items.
+        yield {path: `mail/Draft attachments/${id}.pgp`, open: () => Readable.from([read()], {objectMode: false})};
     }
 }

@@ -80,7 +80,9 @@ create table mail_bytes (
     structure text not null,
     header bytea not null,
     grams bytea not null,
-    inline_bytes bytea
+    inline_bytes bytea,
+    -- For a message in the blob store; see server/mail/parsing/abridge.js.
+    abridged bytea
 ) with (toast_tuple_target = 8160);
 alter table mail_bytes alter inline_bytes set storage external, alter header set storage main,
     alter structure set storage main, alter grams set storage main;

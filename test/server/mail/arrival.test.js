@@ -18,6 +18,8 @@ after(() => auditAndStop(server));
 const newAccount = () => signUpForMail(server, `user${++accounts}`);
 const deliver = (to, raw, from = OUTSIDER) => server.receive({from, to: [to].flat(), raw});
 const publish = (name, text) => server.resolver.records.set(`TXT ${name}`, text instanceof Error ? text : [[text]]);
+const via = (ip) =>
+    `Received: from mx (mx.example [${ip}]) by relay.test (Postfix) with ESMTP; ${new Date().toUTCString()}\r\n`;
 const dnsFailure = () => Object.assign(new Error('no answer'), {code: 'ESERVFAIL'});
 
 /** Delivers to a new account, and returns why the message went to Spam, or "inbox". */
@@ -62,8 +64,6 @@ test('a recent repeat is dropped, but other content under the same Message-ID is
 
 test("a domain's policy is held against the client that the relay saw", async () => {
     const from = 'service@bank.example';
-    const via = (ip) =>
-        `Received: from mx (mx.example [${ip}]) by relay.test (Postfix) with ESMTP; ${new Date().toUTCString()}\r\n`;
     publish('bank.example', 'v=spf1 ip4:192.0.2.7 -all');
     publish('_dmarc.bank.example', 'v=DMARC1; p=reject');
     assert.equal(await verdictOn(via('192.0.2.7') + mailBytes({from}), from), 'inbox');
@@ -111,8 +111,21 @@ test('mail that claims our domain needs our signature', async () => {
     }
 });
 
+test('a client that is not a trusted relay cannot name another address for itself', async (t) => {
+    const {settings} = server.ctx;
+    const {trustedRelays} = settings;
+    t.after(() => Object.assign(settings, {trustedRelays}));
+    settings.trustedRelays = ['192.0.2.0/24', '2001:db8::1'];
+    publish('bank.example', 'v=spf1 ip4:192.0.2.7 -all');
+    publish('_dmarc.bank.example', 'v=DMARC1; p=reject');
+    const from = 'service@bank.example';
+    assert.equal(await verdictOn(via('192.0.2.7') + mailBytes({from}), from), 'policy');
+});
+
 test("the relay's filter is heard", async () => {
     assert.equal(await verdictOn(`X-Spam-Flag: YES\r\n${mailBytes()}`), 'filter');
+    assert.equal(await verdictOn(mailBytes({headers: {'X-Spam': 'Yes'}})), 'filter');
+    assert.equal(await verdictOn(`Delivered-To: old@far.example\r\nX-Spam: Yes\r\n${mailBytes()}`), 'inbox');
     assert.equal(await verdictOn(`X-Spam-Status: No, score=0.1\r\n${mailBytes()}`), 'inbox');
 });
 

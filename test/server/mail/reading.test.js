@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
 import {after, before, describe, test} from 'node:test';
 import {MAX_MAIL_FOLDER_DEPTH} from '../../../common/limits.js';
 import {HOUR} from '../../../common/units.js';
@@ -106,6 +107,22 @@ test('a message with more distinct words than the index takes is stored, and fou
         text: Array.from({length: 120_000}, (_, n) => `ж${n.toString(36)}`).join(' '),
     });
     assert.equal((await subjects('inbox', {q: 'log жzz'})).length, 1);
+});
+
+test('a large message shows every text part in order, and gives each file whole', async () => {
+    const {api, actor, folders} = await newAccount();
+    const bytes = randomBytes(120_000);
+    const file = (type) =>
+        `Content-Type: ${type}; name=f\nContent-Transfer-Encoding: base64\n\n${bytes.toString('base64')}`;
+    const html = (text) => `Content-Type: text/html\n\n<p onclick="x()">${text}</p>`;
+    const parts = [html('One'), file('image/png'), html('Two'), file('application/pdf'), html('Three')];
+    const raw = Buffer.from(`Content-Type: multipart/mixed; boundary=b\n\n--b\n${parts.join('\n--b\n')}\n--b--\n`);
+    const {ids} = await appendMessages(server.ctx, actor, (await folders())[0].id, [{raw}]);
+
+    const {bodyHtml, attachmentIds} = await api.get(`/messages/${ids[0]}`);
+    assert.match(bodyHtml, /<p>One.*<img src="cid:.*<p>Two.*<p>Three/s);
+    assert.deepEqual(attachmentIds, ['2', '4']);
+    for (const id of attachmentIds) assert.deepEqual(await api.get(`/messages/${ids[0]}/attachments/${id}`), bytes);
 });
 
 describe('conversations', () => {

@@ -8,8 +8,10 @@ import {MAX_ATTACHMENT_BYTES} from '../../../common/limits.js';
 import {readMessage} from '../../../common/mime/read.js';
 import {DAY, HOUR, MINUTE} from '../../../common/units.js';
 import {dkimRecords} from '../../../server/mail/sending/dkim.js';
+import {checkRelay} from '../../../server/mail/sending/relay.js';
 import {sendServiceMail} from '../../../server/mail/sending/serviceMail.js';
-import {auditAndStop, decryptAs, encryptTo, OUTSIDER, signUpForMail} from '../../support/mail.js';
+import {submitMessage} from '../../../server/mail/sending/submit.js';
+import {auditAndStop, decryptAs, encryptTo, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 
 let server, ada, ben;
@@ -172,6 +174,7 @@ test('a draft keeps its id, conflicting edits keep both, and its send removes it
     await assert.rejects(save(await edit(2, 'late')), {status: 409, code: 'already_sent'});
     await server.advance(30 * DAY);
     assert.equal(String(await ada.api.get(`/attachments/${uploadIds[0]}`)), 'sealed file');
+    assert.match(String(await ada.api.get('/account/export')), /Draft attachments.*sealed file/s);
     await ada.api.delete(`/drafts/${fork.id}`);
     assert.deepEqual(await ada.list('drafts'), []);
     await assert.rejects(ada.api.get(`/attachments/${uploadIds[0]}`), {status: 404});
@@ -251,4 +254,45 @@ test('a repeated service mail arrives once', async () => {
     for (const {sent} of [await sendServiceMail(server.ctx, mail), await sendServiceMail(server.ctx, mail)])
         assert.ok(sent);
     assert.deepEqual(await ben.subjects('inbox', {q: 'reminder'}), ['Reminder']);
+});
+
+test("a mail client's odd line ends and bytes do not break our signature", async () => {
+    const bodies = ['no end', 'bare\nfeed\n', 'bare\rreturn\r', '.\r\n..\r\n', `é ${'long '.repeat(400)}\r\n`, ''];
+    for (const [index, body] of bodies.entries()) {
+        const raw = Buffer.from(`From: ADA@Letterlock.test\r\nSubject: Odd ${index}\r\n\r\n${body}`);
+        await submitMessage(server.ctx, ada.actor, {from: ada.address, to: [ben.address], raw});
+    }
+    await server.advance(0);
+    assert.deepEqual(await ben.subjects('spam'), []);
+    assert.deepEqual(
+        (await ben.subjects('inbox', {q: 'odd'})).reverse(),
+        bodies.map((_, index) => `Odd ${index}`),
+    );
+});
+
+test("a message is signed by its author's domain, whatever the envelope says", async () => {
+    await ada.api.post(`${ada.path}/aliases`, {local: 'atelier', domain: 'sealed.test'});
+    const raw = mailBytes({from: 'atelier@sealed.test', subject: 'From the alias'});
+    await submitMessage(server.ctx, ada.actor, {from: ada.address, to: [ben.address], raw});
+    await ben.find('From the alias');
+});
+
+test('two servers send each message once, in order', async () => {
+    await server.startCopy();
+    const subjects = Array.from({length: 10}, (_, n) => `No. ${n}`);
+    const queued = [];
+    for (const subject of subjects) queued.push(await ada.send({to: [OUTSIDER], subject}));
+    await ada.settled(queued.at(-1).id);
+    assert.deepEqual(
+        server.relay.outside.map(({raw}) => /^Subject: (.*)/m.exec(raw)[1]),
+        subjects,
+    );
+});
+
+test('a relay off loopback gets nothing without TLS', async () => {
+    const check = (host) =>
+        checkRelay({settings: {...server.ctx.settings, smtpRelayUrl: `smtp://${host}:${server.relay.port}`}});
+    await check('127.0.0.1');
+    // The same relay, under an address that does not count as loopback.
+    await assert.rejects(check('0.0.0.0'), /STARTTLS/);
 });
