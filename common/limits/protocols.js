@@ -31,7 +31,13 @@ export const MAX_IMAP_LIST_ITEMS = 500;
 export const MAX_APPEND_MESSAGES = 2000;
 
 /** MIME parts that IMAP describes, counting those of attached messages. The last one holds the rest. */
-export const MAX_DESCRIBED_PARTS = 20_000;
+export const MAX_DESCRIBED_PARTS = 12_000;
+/** Addresses in the envelopes of a message and of those attached to it: five times the most recipients. */
+export const MAX_DESCRIBED_ADDRESSES = 5000;
+/** MIME parameters and languages of all the parts of a message. */
+export const MAX_DESCRIBED_PARAMETERS = 30_000;
+/** What IMAP interprets and searches of one header field. All of it is still stored and served. */
+export const MAX_DESCRIBED_FIELD_BYTES = 256 * KB;
 
 /** Indexes of open folders in one process: about three million messages. The least used are read again. */
 export const FOLDER_INDEX_MEMORY = 128 * MB;

@@ -63,6 +63,7 @@ async function keepByBody(search, positions, wanted, withHeaders) {
             const [content, structure] = batch.values.map((values) => values[at]);
             const message = content && structure && {content, structure};
             if (message && (await bodyContains(search.ctx, message, wanted, withHeaders))) kept.push(position);
+            await search.letOthersIn();
         }
         if (search.isAbandoned()) break;
     }

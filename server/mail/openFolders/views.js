@@ -7,7 +7,7 @@ import {ViewCache} from './viewCache.js';
 
 // A batch is what a slow reader holds. Any other view is far smaller than the message that it is derived from.
 const CONTENT_BATCH_BYTES = 512 * KB;
-const DERIVED_BATCH_BYTES = 4 * MB;
+const DERIVED_BATCH_BYTES = 2 * MB;
 const LEAST_WEIGHT = 2 * KB;
 const MOST_WEIGHT = 512 * KB;
 
@@ -46,7 +46,11 @@ async function readView(ctx, index, positions, view) {
     const contentIdAt = (at) => index.contentIds[positions[at]];
     const rows = await readStoredBytes(ctx, view.columns, new Float64Array(missing.map(contentIdAt)));
     const found = missing.filter((at) => rows.has(contentIdAt(at)));
-    for (const at of found) values[at] = view.derive(...rows.get(contentIdAt(at)));
+    const letOthersIn = takeTurns();
+    for (const at of found) {
+        values[at] = view.derive(...rows.get(contentIdAt(at)));
+        await letOthersIn();
+    }
     const inBlobs = found.filter((at) => values[at].objectKey);
     await Promise.all(inBlobs.map((at) => fetchIfSmall(ctx, values[at], index.sizes[positions[at]])));
     cache.add(found.map((at) => [positions[at], values[at]]));

@@ -58,9 +58,9 @@ function readAddresses(value) {
 }
 
 /** The fields that clients list a message by, as written: encoded words stay encoded. */
-export function readEnvelope(fields) {
+export function readEnvelope(fields, allowance) {
     const values = (name) => fields.filter((field) => field.name === name).map(fieldValue);
-    const addresses = (name) => values(name).flatMap(readAddresses);
+    const addresses = (name) => values(name).flatMap((value) => allowance.take(() => readAddresses(value)));
     return {
         date: values('date')[0],
         subject: values('subject')[0],

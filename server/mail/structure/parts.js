@@ -1,4 +1,11 @@
-import {MAX_DESCRIBED_PARTS, MAX_HEADER_BYTES, MAX_MIME_DEPTH} from '../../../common/limits.js';
+import {
+    MAX_DESCRIBED_ADDRESSES,
+    MAX_DESCRIBED_FIELD_BYTES,
+    MAX_DESCRIBED_PARAMETERS,
+    MAX_DESCRIBED_PARTS,
+    MAX_HEADER_BYTES,
+    MAX_MIME_DEPTH,
+} from '../../../common/limits.js';
 import {readEnvelope} from './envelope.js';
 import {fieldValue, findBody, splitFields} from './headers.js';
 import {parameterOf, readParameterized} from './parameters.js';
@@ -9,25 +16,39 @@ const DASH = 45;
 const SPACE = 32;
 const OPAQUE = {type: 'application', subtype: 'octet-stream'};
 
-function describeContent(fields, defaultType) {
+/** `take(read)` cuts the lists that `read` makes, so that together they have at most `left` entries. */
+function createAllowance(left) {
+    return {
+        take(read) {
+            const list = left > 0 ? read().slice(0, left) : [];
+            left -= list.length;
+            return list;
+        },
+    };
+}
+
+function describeContent(fields, defaultType, allowance) {
     function value(name) {
         const field = fields.find((candidate) => candidate.name === name);
         return field && fieldValue(field);
     }
     const contentType = readParameterized(value('content-type'));
     const disposition = readParameterized(value('content-disposition'));
+    const languages = value('content-language')?.match(/[\w-]+/g);
     // RFC 2045 §5.2: a type that cannot be read counts as missing.
     const [type, subtype] = (/^[^/]+\/[^/]+$/.test(contentType.value) ? contentType.value : defaultType).split('/');
     return {
         type,
         subtype,
-        parameters: contentType.parameters,
+        parameters: allowance.take(() => contentType.parameters),
         encoding: readParameterized(value('content-transfer-encoding')).value || '7bit',
-        disposition: disposition.value ? disposition : undefined,
+        disposition: disposition.value
+            ? {...disposition, parameters: allowance.take(() => disposition.parameters)}
+            : undefined,
         id: value('content-id'),
         description: value('content-description'),
         md5: value('content-md5'),
-        languages: value('content-language')?.match(/[\w-]+/g) ?? undefined,
+        languages: languages ? allowance.take(() => languages) : undefined,
         location: value('content-location'),
     };
 }
@@ -37,6 +58,8 @@ class PartReader {
     #raw;
     #partsLeft = MAX_DESCRIBED_PARTS;
     #headerBytesLeft = MAX_HEADER_BYTES;
+    #addresses = createAllowance(MAX_DESCRIBED_ADDRESSES);
+    #parameters = createAllowance(MAX_DESCRIBED_PARAMETERS);
     #counted = {offset: 0, lines: 0};
 
     constructor(raw) {
@@ -54,7 +77,8 @@ class PartReader {
     #readFields(start, end) {
         const length = Math.min(end - start, this.#headerBytesLeft);
         this.#headerBytesLeft -= length;
-        return splitFields(this.#raw.toString('latin1', start, start + length));
+        const fields = splitFields(this.#raw.toString('latin1', start, start + length));
+        return fields.map(({name, text}) => ({name, text: text.slice(0, MAX_DESCRIBED_FIELD_BYTES)}));
     }
 
     // RFC 2046 §5.1.1: the line end before a delimiter belongs to the delimiter.
@@ -93,8 +117,8 @@ class PartReader {
     read({start, end, depth, isMessage = false, defaultType = 'text/plain'}) {
         const body = findBody(this.#raw.subarray(0, end), start);
         const fields = this.#readFields(start, body);
-        const part = {start, body, end, ...describeContent(fields, defaultType)};
-        if (isMessage) part.envelope = readEnvelope(fields);
+        const part = {start, body, end, ...describeContent(fields, defaultType, this.#parameters)};
+        if (isMessage) part.envelope = readEnvelope(fields, this.#addresses);
 
         const linesAbove = this.#linesBefore(body);
         Object.assign(part, this.#readInside(part, depth + 1));

@@ -1,31 +1,54 @@
 // The text that IMAP searches. Unlike the app's search it matches any substring, and markup too.
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import libmime from 'libmime';
+import {MAX_DESCRIBED_FIELD_BYTES} from '../../../common/limits.js';
 import {parameterOf} from './parameters.js';
+
+const EQUALS = 61;
+const HEX_VALUES = Array.from({length: 256}, (_, byte) => parseInt(String.fromCharCode(byte), 16));
 
 /** Text as it is compared: without case, and with accents in one spelling. */
 export const foldText = (text) => text.normalize('NFD').toUpperCase();
 
 /** A header or one field's value, given as a binary string, as folded text. */
 export function headerText(binary) {
-    const text = Buffer.from(binary.replace(/\r?\n(?=[ \t])/g, ''), 'latin1').toString();
+    const unfolded = binary.slice(0, MAX_DESCRIBED_FIELD_BYTES).replace(/\r?\n(?=[ \t])/g, '');
+    const text = Buffer.from(unfolded, 'latin1').toString();
     return foldText(text.includes('=?') ? libmime.decodeWords(text) : text);
 }
 
-const unescapeByte = (_, hex) => (hex ? String.fromCharCode(parseInt(hex, 16)) : '');
+// Some programs pad every line, and Node stops reading at the first padding.
+function fromBase64(text) {
+    const bytes = Buffer.allocUnsafe(text.length);
+    return bytes.subarray(
+        0,
+        text.split(/=+/).reduce((length, run) => length + bytes.write(run, length, 'base64'), 0),
+    );
+}
+
+function fromQuotedPrintable(text) {
+    const bytes = Buffer.from(text.replace(/=[ \t]*\r?\n/g, ''), 'latin1');
+    let length = 0;
+    for (let at = 0; at < bytes.length; at++) {
+        const escaped = bytes[at] === EQUALS ? 16 * HEX_VALUES[bytes[at + 1]] + HEX_VALUES[bytes[at + 2]] : NaN;
+        bytes[length++] = escaped >= 0 ? escaped : bytes[at];
+        if (escaped >= 0) at += 2;
+    }
+    return bytes.subarray(0, length);
+}
 
 // `unfinished` counts the characters at the end that cannot be decoded before the next chunk has come.
 const TRANSFER_ENCODINGS = new Map(
     Object.entries({
         base64: {
-            clean: (text) => text.replace(/[^A-Za-z\d+/]+/g, ''),
+            clean: (text) => text.replace(/[^A-Za-z\d+/=]+/g, ''),
             unfinished: (text) => text.length % 4,
-            decode: (text) => Buffer.from(text, 'base64'),
+            decode: fromBase64,
         },
         'quoted-printable': {
             clean: (text) => text,
             unfinished: (text) => /=[^=\n]?$/.exec(text.slice(-2))?.[0].length ?? 0,
-            decode: (text) => Buffer.from(text.replace(/=(?:([\da-f]{2})|[ \t]*\r?\n)/gi, unescapeByte), 'latin1'),
+            decode: fromQuotedPrintable,
         },
     }),
 );

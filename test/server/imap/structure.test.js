@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {MAX_DESCRIBED_PARTS, MAX_MIME_DEPTH} from '../../../common/limits.js';
+import {MAX_DESCRIBED_ADDRESSES, MAX_DESCRIBED_PARTS, MAX_MIME_DEPTH} from '../../../common/limits.js';
 import {formatBody, formatEnvelope} from '../../../server/imap/fetch/structures.js';
 import {describeStructure} from '../../../server/mail/structure/describe.js';
 import {buildFilter, hashGrams, mayContain} from '../../../server/mail/structure/grams.js';
@@ -78,7 +78,14 @@ test('encoded text reads the same however it is cut into chunks', () => {
     fc.assert(property);
 });
 
-test('mail past the limits of depth and parts is still described', () => {
+test('base64 that is padded on every line, and stray equals signs, are read', () => {
+    const read = (encoding, body) =>
+        textRanges(rootOf(`Content-Transfer-Encoding: ${encoding}\n\n`))[0].decode(Buffer.from(body), true);
+    assert.equal(read('base64', 'YQ==\r\nYmM=\r\n'), 'ABC');
+    assert.equal(read('quoted-printable', '1+1=2 =3d= \nx=4'), '1+1=2 =X=4');
+});
+
+test('mail past the limits of depth, parts and addresses is still described', () => {
     const depthOf = (part) => (part.message ? 1 + depthOf(part.message) : 0);
     assert.equal(depthOf(rootOf('Content-Type: message/rfc822\n\n'.repeat(10 * MAX_MIME_DEPTH))), MAX_MIME_DEPTH);
 
@@ -86,4 +93,7 @@ test('mail past the limits of depth and parts is still described', () => {
     const {parts} = rootOf(wide);
     assert.ok(parts.length <= MAX_DESCRIBED_PARTS);
     assert.equal(parts.at(-1).end, wide.length);
+
+    const crowded = rootOf(`To: ${'a@b,'.repeat(2 * MAX_DESCRIBED_ADDRESSES)}\n\n`);
+    assert.equal(crowded.envelope.to.length, MAX_DESCRIBED_ADDRESSES);
 });
