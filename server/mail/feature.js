@@ -2,7 +2,7 @@ import {HOUR, SECOND} from '../../common/units.js';
 import {forgetOldArrivals} from './arrival/deliver.js';
 import {forgetOldNotices, sendVacationReplies, VACATION_WORK} from './arrival/vacation.js';
 import {createMailbox} from './mailboxes/mailboxes.js';
-import {announceRenamedLabel, takeLabelOff} from './organising/labelChanges.js';
+import {announceRenamedLabel, mailboxesUsingLabel, takeLabelOff} from './organising/labelChanges.js';
 import {wakeSnoozedMail} from './organising/snooze.js';
 import {deliverDueMail} from './sending/delivery.js';
 import {checkDkimKeys} from './sending/dkim.js';
@@ -29,6 +29,7 @@ export default {
     onAccountClosed: withdrawAllWaiting,
     onLabelRenamed: announceRenamedLabel,
     onLabelDeleted: takeLabelOff,
+    resourcesUsingLabel: mailboxesUsingLabel,
     exportFiles: exportMail,
     countWaitingMail,
     audit: auditMail,

@@ -3,7 +3,8 @@ import {hash, randomUUID} from 'node:crypto';
 const IDS_PER_MILLISECOND = 0x1000n;
 let lastStamp = 0n;
 
-const asUuid = (hex) => hex.replace(/(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+// Version 8, which RFC 9562 leaves to the application.
+const asUuid = (hex) => hex.replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
 /**
  * A version 7 UUID, later than the last one. Messages that arrive together then lie together in the index, and

@@ -6,6 +6,7 @@ import {HOUR} from '../../../common/units.js';
 import {appendMessages} from '../../../server/mail/store/append.js';
 import {auditAndStop, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
+import {createTeam} from '../../../dev/team.js';
 
 let server;
 let accounts = 0;
@@ -211,6 +212,24 @@ test("a deleted label leaves its messages, and another's label or folder cannot 
         (await list()).flatMap(({labelIds}) => labelIds),
         [],
     );
+});
+
+test("a team's label can be deleted only by someone who may write wherever it is used", async () => {
+    const [admin, member] = [await newAccount(), await newAccount()];
+    const team = await createTeam(admin, [member]);
+    const mailboxes = {};
+    for (const right of ['read', 'write']) {
+        mailboxes[right] = (
+            await admin.api.post('/mailboxes', {workspaceId: team.id, local: right, domain: 'sealed.test'})
+        ).id;
+        await team.grant(member, mailboxes[right], right);
+    }
+    const label = await member.api.post('/labels', {scope: 'mail', name: 'Urgent', resourceId: mailboxes.write});
+    const {id} = await admin.send({mailboxId: mailboxes.read, to: [OUTSIDER]});
+    await admin.api.patch(`/messages/${id}`, {labelIds: [label.id]});
+    await assert.rejects(member.api.delete(`/labels/${label.id}`), {status: 403});
+    await admin.api.patch(`/messages/${id}`, {labelIds: []});
+    await member.api.delete(`/labels/${label.id}`);
 });
 
 test('folders nest, keep distinct names, and go only when empty', async () => {
