@@ -18,7 +18,7 @@ export default function Envelope({message, content, hasMenu}) {
     const account = useAccount();
     const [expanded, setExpanded] = useState(false);
     const {to, cc, bcc, replyTo} = content ?? servedContent(message);
-    const inShort = ({name, address}) => (address.toLowerCase() === account.address ? t('me') : name || address);
+    const inShort = ({name, address}) => (address.toLowerCase() === account.address ? t('toMe') : name || address);
     const recipients = [...to, ...cc, ...bcc].slice(0, 10).map(inShort).join(', ');
 
     function showMenu() {
