@@ -13,6 +13,9 @@ const UNCOMPILED = [
     '@10play',
     '@exodus',
     'mime/',
+    'htmlparser2',
+    'entities',
+    'dom(handler|utils|elementtype|-serializer)',
     'p-limit',
     'yocto-queue',
 ];

@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Logo from '@/components/shell/Logo';
-import {Screen, space, Text} from '@/components/ui';
+import {Screen} from '@/components/ui/Screen';
+import {Text} from '@/components/ui/Text';
+import {space} from '@/components/ui/theme';
 
 /** The frame of the screens that come before an account. */
 export default function AuthScreen({title, pageTitle = title, message, back = true, children}) {

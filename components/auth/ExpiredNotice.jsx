@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, confirm} from '@/components/ui';
+import {Banner} from '@/components/ui/Banner';
+import {confirm} from '@/components/ui/questions';
 import {countUnsent, forgetAccount} from '@/helpers/accounts/accounts';
 
 /** Says that a sign-in has ended, and that its unsent work waits for the next one. */

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {code} from '@/common/accounts/schemas';
-import {Button, Field, FormError, showSnackbar} from '@/components/ui';
+import {Button} from '@/components/ui/Button';
+import {Field, FormError} from '@/components/ui/Form';
+import {showSnackbar} from '@/helpers/notices';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import AuthScreen from './AuthScreen';
 import {CODE} from './fields';

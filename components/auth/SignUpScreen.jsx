@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {MIN_PASSWORD_LENGTH} from '@/common/limits';
 import {goToInbox} from '@/components/shell/navigation';
-import {Banner, Button, Field, FormError, QueryState, VERBATIM} from '@/components/ui';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Button';
+import {Field, FormError} from '@/components/ui/Form';
+import {QueryState} from '@/components/ui/states';
+import {VERBATIM} from '@/components/ui/TextField';
 import {signUp, signUpForm} from '@/helpers/accounts/signUp';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import {markTaken, useService} from '@/hooks/useService';

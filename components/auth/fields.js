@@ -1,4 +1,4 @@
-import {VERBATIM} from '@/components/ui';
+import {VERBATIM} from '@/components/ui/TextField';
 
 // What tells keyboards and password managers what a field is for.
 export const EMAIL = {...VERBATIM, inputMode: 'email'};

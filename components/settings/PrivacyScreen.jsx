@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {CopyRow, ListRow, QueryState, Screen, Section, Text} from '@/components/ui';
+import {CopyRow} from '@/components/ui/CopyRow';
+import {ListRow} from '@/components/ui/ListRow';
+import {Screen} from '@/components/ui/Screen';
+import {Section} from '@/components/ui/Section';
+import {QueryState} from '@/components/ui/states';
+import {Text} from '@/components/ui/Text';
 import {useService} from '@/hooks/useService';
 
 const PROMISES = {

@@ -1,7 +1,10 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Avatar, radius, showActions, space, Touchable} from '@/components/ui';
+import {Avatar} from '@/components/ui/Avatar';
+import {showActions} from '@/components/ui/questions';
+import {radius, space} from '@/components/ui/theme';
+import {Touchable} from '@/components/ui/Touchable';
 import {useAccounts, useCurrentAccount} from '@/hooks/useAccount';
 import {showAccount} from './navigation';
 import {confirmSignOut} from './signOut';

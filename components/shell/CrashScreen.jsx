@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState, useColors} from '@/components/ui';
+import {EmptyState} from '@/components/ui/states';
+import {useColors} from '@/components/ui/theme';
 
 export default function CrashScreen({retry}) {
     const {t} = useTranslation();

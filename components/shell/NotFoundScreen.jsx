@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen} from '@/components/ui';
+import {Screen} from '@/components/ui/Screen';
+import {EmptyState} from '@/components/ui/states';
 import {goToInbox} from './navigation';
 
 export default function NotFoundScreen() {

@@ -2,7 +2,7 @@ import {useSegments} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import {HAIRLINE, space, useColors, useWide} from '@/components/ui';
+import {HAIRLINE, space, useColors, useWide} from '@/components/ui/theme';
 import {useCurrentAccount} from '@/hooks/useAccount';
 import AccountButton from './AccountButton';
 import Logo from './Logo';

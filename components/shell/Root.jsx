@@ -4,7 +4,7 @@ import {StatusBar} from 'expo-status-bar';
 import {lazy, Suspense, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {EmptyState} from '@/components/ui';
+import {EmptyState} from '@/components/ui/states';
 import {KeyboardProvider} from '@/components/ui/keyboard';
 import {Presenter} from '@/components/ui/Presenter';
 import {Snackbar} from '@/components/ui/Snackbar';

@@ -1,7 +1,7 @@
 import {DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused} from 'expo-router';
 import {useMemo} from 'react';
 import SignInScreen from '@/components/auth/SignInScreen';
-import {useColors} from '@/components/ui';
+import {useColors} from '@/components/ui/theme';
 import {useCurrentAccount} from '@/hooks/useAccount';
 import AccountScope from './AccountScope';
 import {OPEN_ROUTES} from './navigation';

@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, radius, space, Text, Touchable} from '@/components/ui';
+import {Icon} from '@/components/ui/Icon';
+import {Text} from '@/components/ui/Text';
+import {radius, space} from '@/components/ui/theme';
+import {Touchable} from '@/components/ui/Touchable';
 import {TABS} from './navigation';
 
 export default function TabButtons({current, onPress, inRail, style}) {

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {confirm} from '@/components/ui';
+import {confirm} from '@/components/ui/questions';
 import {signOut} from '@/helpers/accounts/accounts';
 import {discardTemporaryFiles} from '@/helpers/files/files';
 import {discardHandedFiles} from '@/helpers/files/handOver';

@@ -1,3 +1,4 @@
+// What loads before the sign-in imports each part by its file, since this would bring the whole kit along.
 export {showError, showSnackbar} from '@/helpers/notices';
 export {Avatar} from './Avatar';
 export {Badge} from './Badge';

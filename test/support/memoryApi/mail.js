@@ -11,7 +11,11 @@ export function mailRoutes(app, {users, messages, files}) {
         const source = ciphertext ? {binaryMessage: files.get(ciphertext.id)?.bytes} : {armoredMessage: bodyHtml};
         const message = await openpgp.readMessage(source).catch(() => null);
         if (!message?.getEncryptionKeyIDs().length) throw invalid('not_encrypted', 'This is not an encrypted message.');
-        return {subject: '[...]', bodyHtml: message.armor(), encrypted: true};
+        return {
+            subject: '[...]',
+            bodyHtml: ciphertext ? openpgp.armor(openpgp.enums.armor.message, source.binaryMessage) : bodyHtml,
+            encrypted: true,
+        };
     }
 
     function keep(message) {
