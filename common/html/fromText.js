@@ -1,4 +1,5 @@
 import {tokenize} from 'linkifyjs';
+import {MAX_TEXT_MARKUP_LENGTH} from '../limits.js';
 import {escapeHtml} from './escape.js';
 
 // Without these signs, a file name such as "notes.md" would count as a web address.
@@ -18,6 +19,7 @@ function linkWord(word) {
 }
 
 const linkLine = (line) => (LINK_SIGN.test(line) ? line.replace(/\S+/g, linkWord) : escapeHtml(line));
+const spacedAsTyped = (html) => `<div style="white-space:pre-wrap;unicode-bidi:plaintext">${html}\n</div>`;
 
 /** Runs of lines that are quoted equally deep. */
 function passagesOf(text) {
@@ -33,12 +35,17 @@ function passagesOf(text) {
 
 /** Plain text as HTML that needs no cleaning, with its spacing kept, its links live and its quotes marked. */
 export function textToHtml(text) {
+    const trimmed = text.replace(/^[\r\n]+/, '').trimEnd();
+    const end =
+        trimmed.length > MAX_TEXT_MARKUP_LENGTH ? trimmed.lastIndexOf('\n', MAX_TEXT_MARKUP_LENGTH) + 1 : undefined;
+    const rest = end === undefined ? '' : spacedAsTyped(escapeHtml(trimmed.slice(end)));
+
     let html = '';
     let open = 0;
-    for (const {depth, lines} of passagesOf(text.replace(/^[\r\n]+/, '').trimEnd())) {
+    for (const {depth, lines} of passagesOf(trimmed.slice(0, end).trimEnd())) {
         html += depth > open ? '<blockquote type="cite">'.repeat(depth - open) : '</blockquote>'.repeat(open - depth);
-        html += `<div style="white-space:pre-wrap;unicode-bidi:plaintext">${lines.map(linkLine).join('\n')}\n</div>`;
+        html += spacedAsTyped(lines.map(linkLine).join('\n'));
         open = depth;
     }
-    return html + '</blockquote>'.repeat(open);
+    return html + '</blockquote>'.repeat(open) + rest;
 }

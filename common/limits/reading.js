@@ -8,6 +8,8 @@ export const MAX_MIME_PARTS = 5000;
 export const MAX_HEADER_BYTES = 2 * MB;
 /** Text and HTML shown as a message's body. A part that goes past it is also offered whole, as a file. */
 export const MAX_SHOWN_TEXT_BYTES = 4 * MB;
+/** Plain text that gets links and quote bars, some 100 pages; the rest shows without. They can multiply its size. */
+export const MAX_TEXT_MARKUP_LENGTH = 256 * KB;
 /** An image shown inside a body. Larger ones are listed as files, since each is held in memory as text. */
 export const MAX_INLINE_IMAGE_BYTES = 10 * MB;
 /** All the images of one body, counted each time that one is shown. It holds the largest message that can be sent. */

@@ -97,6 +97,12 @@ test('links in plain text work, without the punctuation around them', () => {
     );
 });
 
+test('very long text is shown whole, and its markup does not multiply its size', () => {
+    const html = textToHtml(`${'>>>>>>>>>>>>>>>>>>>>a\nb\n'.repeat(MB / 8)}The end`);
+    assert.equal(html.match(/a\n/g).length, MB / 8);
+    assert.ok(html.endsWith('The end\n</div>') && html.length < 24 * MB);
+});
+
 test('HTML becomes text with its lists, quotes and link addresses', () => {
     const html =
         '<p>Hi  <b>Ana</b>,</p><ol><li><p>One</p></li><li><a href="https://example.org/2">Two</a></li></ol>' +
