@@ -14,6 +14,11 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => ({__esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock')}));
 jest.mock('react-native-webview', () => ({__esModule: true, default: 'WebView', WebView: 'WebView'}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: {open: jest.fn()},
+}));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-network', () => ({addNetworkStateListener: jest.fn()}));
