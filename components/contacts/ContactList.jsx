@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, List, QueryState, SectionTitle, space, useColors} from '@/components/ui';
@@ -29,6 +29,10 @@ function SortedList({contacts, search, bookId, labelId, selectedId, onOpen, onRe
     const starts = useMemo(() => [...rows.keys()].filter((index) => rows[index].initial), [rows]);
     const indexed = rows.length >= INDEXED_FROM;
 
+    useEffect(() => {
+        list.current?.scrollToOffset({offset: 0, animated: false});
+    }, [search, bookId, labelId]);
+
     function renderRow({item: {contact, initial}}) {
         if (!contact)
             return <SectionTitle style={[styles.initial, {backgroundColor: surface}]}>{initial}</SectionTitle>;
@@ -39,7 +43,6 @@ function SortedList({contacts, search, bookId, labelId, selectedId, onOpen, onRe
     return (
         <View style={styles.fill}>
             <List
-                key={`${search} ${bookId} ${labelId}`}
                 ref={list}
                 fabSpace
                 data={rows}

@@ -27,6 +27,7 @@ export const contactsQuery = (account) => ({
     structuralSharing: false,
     async queryFn({signal}) {
         const books = await account.queryClient.fetchQuery({...booksQuery(account), staleTime: 0});
+        await account.offlineCache.restored;
         const known = account.queryClient.getQueryData(COPY) ?? {};
         const copies = await Promise.all(books.map((book) => catchUp(account, book, known[book.id], signal)));
         const isSame =
