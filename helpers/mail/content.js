@@ -1,4 +1,5 @@
 import {toBase64} from '@exodus/bytes/base64.js';
+import {bodyHtml} from '@/common/html/body';
 import {contentIdsIn} from '@/common/html/remote';
 import {MAX_INLINE_IMAGE_BYTES} from '@/common/limits';
 import {MB} from '@/common/units';
@@ -16,10 +17,10 @@ const contentKey = (message, name) => ['mailContent', message.id, revisionOf(mes
 const attachmentPath = (message, {id}) => `/messages/${message.id}/attachments/${id}`;
 const bytesOf = ({api}, message, part) => part.bytes ?? api.getBytes(attachmentPath(message, part));
 
-const hasOpenPgpParts = ({headers, attachments, bodyHtml}) =>
+const hasOpenPgpParts = ({headers, attachments, bodyHtml: html}) =>
     /multipart\/signed/i.test(headers) ||
     attachments.some(({mime, name}) => mime.includes('pgp') || name.endsWith('.asc')) ||
-    bodyHtml.includes('-----BEGIN PGP');
+    html.includes('-----BEGIN PGP');
 
 /** Whether the device must read the message's bytes itself, to decrypt them or to judge a signature or a key. */
 export const needsOpening = (message) =>
@@ -58,8 +59,7 @@ export function servedContent(message) {
 }
 
 /** The subject, body and files of what `readMessage` gave. */
-export async function readContent(read) {
-    const {bodyHtml} = await import('./html');
+export function readContent(read) {
     const {subject, attachments} = read;
     const html = bodyHtml(read);
     return {
@@ -79,7 +79,7 @@ export const openedContentQuery = (account, message, onProgress) => ({
         if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
 
         const {to, cc, replyTo} = inner;
-        return {to, cc, replyTo, bcc: outer.bcc, ...(await readContent(inner)), opened};
+        return {to, cc, replyTo, bcc: outer.bcc, ...readContent(inner), opened};
     },
     ...DECRYPTED,
 });

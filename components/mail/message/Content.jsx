@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasRemoteContent} from '@/common/html/remote';
-import {Banner, Loading, showError} from '@/components/ui';
+import {Banner} from '@/components/ui';
 import {picturesQuery, readContent} from '@/helpers/mail/content';
 import {useAccount} from '@/hooks/useAccount';
 import MessageBody from '../MessageBody';
@@ -46,9 +46,6 @@ export default function Content({message, content}) {
 
 /** @param props.part what `readMessage` made of an attached message, or of a piece that was decrypted by itself */
 export function ContentOfPart({message, part}) {
-    const [content, setContent] = useState(null);
-    useEffect(() => {
-        readContent(part).then(setContent, showError);
-    }, [part]);
-    return content ? <Content message={message} content={content} /> : <Loading />;
+    const content = useMemo(() => readContent(part), [part]);
+    return <Content message={message} content={content} />;
 }

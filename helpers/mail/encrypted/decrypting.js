@@ -1,3 +1,4 @@
+import {bodyText, snippetOf} from '@/common/html/toText';
 import {MAX_INDEXED_LENGTH} from '@/common/limits';
 import {openMessage} from '@/helpers/keys/messages';
 import {termsOf} from '../search';
@@ -5,10 +6,7 @@ import {termsOf} from '../search';
 /** What a list shows of an encrypted message, and the words that find it. */
 export async function readForIndex(account, summary) {
     const raw = await account.api.getBytes(`/messages/${summary.id}/raw`);
-    const [{message}, {bodyText, snippetOf}] = await Promise.all([
-        openMessage(account, raw, {mailboxId: summary.mailboxId, verify: false}),
-        import('../html'),
-    ]);
+    const {message} = await openMessage(account, raw, {mailboxId: summary.mailboxId, verify: false});
     const {subject} = message;
     const text = bodyText(message).slice(0, MAX_INDEXED_LENGTH);
     const recipients = [...message.to, ...message.cc, ...message.bcc];
