@@ -43,10 +43,15 @@ function flagNames(mask) {
     return namesByMask.get(mask);
 }
 
-/** @param {Iterable<string>} [labelNames] */
+// Messages with the same labels mostly share one list.
+const keywordsByList = new WeakMap();
+
+/** @param {string[]} [labelNames] */
 export function formatFlags(mask, labelNames) {
     if (!labelNames) return flagNames(mask);
-    return [flagNames(mask), ...new Set([...labelNames].map(keywordOf))].join(' ').trim();
+    if (!keywordsByList.has(labelNames))
+        keywordsByList.set(labelNames, [...new Set(labelNames.map(keywordOf))].join(' '));
+    return `${flagNames(mask)} ${keywordsByList.get(labelNames)}`.trim();
 }
 
 function readFlag(reader) {

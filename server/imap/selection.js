@@ -22,6 +22,7 @@ export class Selection {
     /** The client has not had a chance to ask for the flags of messages from this UID on. */
     #flagsUidNext;
     #flagList;
+    #listed = {};
 
     constructor(session, folder, index, isReadOnly) {
         this.#session = session;
@@ -71,8 +72,10 @@ export class Selection {
         return firstAtLeast(index.uids, this.#uidNext);
     }
 
-    reportFlagList(index) {
-        const flagList = formatFlags(EVERY_FLAG, index.labelNames);
+    reportFlagList({labelNames}) {
+        if (labelNames === this.#listed.labelNames && labelNames.size === this.#listed.count) return;
+        this.#listed = {labelNames, count: labelNames.size};
+        const flagList = formatFlags(EVERY_FLAG, [...labelNames]);
         if (flagList === this.#flagList) return;
         this.#flagList = flagList;
         this.#session.untagged(`FLAGS (${flagList})`);

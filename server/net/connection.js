@@ -90,6 +90,10 @@ export class Connection {
         if (this.#socket.writableNeedDrain) await new Promise((drained) => (this.#drained = drained));
     }
 
+    flushIfFull() {
+        return this.output.isFull && this.flush();
+    }
+
     /** Waits for work in the middle of an answer. If it fails we hang up, or the client would take our words for mail. */
     async midAnswer(work) {
         try {

@@ -35,7 +35,7 @@ async function respondAroundGone(session, index, uids, items) {
         await respond(session, index, index.positionsOf(rest.subarray(0, place)), items);
         const answers = items.map((item) => (item === UID ? `UID ${uid}` : 'FLAGS (\\Deleted)'));
         session.untagged(`${session.selection.numberOf(uid)} FETCH (${answers.join(' ')})`);
-        if (session.connection.output.isFull) await session.connection.flush();
+        await session.connection.flushIfFull();
         rest = rest.subarray(place + 1);
     }
     await respond(session, index, index.positionsOf(rest), items);

@@ -88,6 +88,7 @@ const listCommand = (name, uses) => ({
             const childInfo = hasSelectedBelow ? ` ("CHILDINFO" ("${selectors.join('" "')}"))` : '';
             session.untagged(`${name} ${entry}${childInfo}`);
             if (returns.STATUS && folder && isSelected(node)) reportStatus(session, node.path, folder, returns.STATUS);
+            await session.connection.flushIfFull();
         }
     },
 });
@@ -108,6 +109,7 @@ export const lsub = {
                 // RFC 3501 §6.3.9: where `%` stops above a subscribed folder, the level that it reaches is listed.
                 if (patterns[0].endsWith('%')) session.untagged(`LSUB ${formatEntry(node, ['\\Noselect'])}`);
             }
+            await session.connection.flushIfFull();
         }
     },
 };

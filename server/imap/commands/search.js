@@ -50,13 +50,12 @@ export default {
         const {ctx, connection, selection} = session;
         if (request.usesModseq) session.enableCondstore();
         const {index} = await selection.read();
-        // Even UID SEARCH may name messages by number, so removals wait until it has been answered.
-        await selection.report(index, {keepNumbers: true});
+        // RFC 7162 §3.2.10.2: even UID SEARCH may name messages by number.
+        await selection.report(index, {keepNumbers: !request.byUid || request.usesNumbers});
 
         const positions = await searchFolder(ctx, index, request.query, () => connection.isClosed);
         const numberAt = request.byUid ? (at) => index.uids[at] : selection.numbering(index);
         const write = request.returns ? writeExtended : writePlain;
         write(connection.output, request, {index, positions, numberAt});
-        if (request.byUid) await selection.report(index);
     },
 };

@@ -43,10 +43,11 @@ export default {
         // Taken before anything is awaited, while the index cannot have run ahead.
         const conflicts = keep(without(positions, changed), (at) => index.changes[at] > unchangedSince);
         const conflictNumbers = conflicts.map(byUid ? (at) => index.uids[at] : selection.numbering(index));
+        const stamped = unchangedSince === undefined ? changed : without(positions, conflicts);
 
         selection.reportFlagList(index);
         if (!isSilent) await respond(session, index, positions, flagItems(session, {withUid: byUid}));
-        else if (session.condstore) await respond(session, index, changed, [UID, MODSEQ]);
+        else if (session.condstore) await respond(session, index, stamped, [UID, MODSEQ]);
 
         // Even a silent client must hear of what others changed, which this change may have covered up.
         const toldSilently = selection.isOneChangeBehind(index) ? changed : [];

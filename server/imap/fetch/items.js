@@ -50,7 +50,9 @@ async function readItem(reader) {
 export async function readItems(reader) {
     const macro = Object.keys(MACROS).find((name) => reader.take(name));
     if (macro) return MACROS[macro].map((label) => NAMED.get(label));
-    return reader.sees('(') ? reader.list(readItem) : [await readItem(reader)];
+    const items = reader.sees('(') ? await reader.list(readItem) : [await readItem(reader)];
+    if (items.length === 0) throw bad('Expected a FETCH item.');
+    return items;
 }
 
 /** The items that tell a client a message's flags. RFC 7162 §3.1 adds two once change numbers are on. */

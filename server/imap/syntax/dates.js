@@ -20,7 +20,9 @@ export function readDateTime(reader) {
     const [, day, month, year, ...clock] = reader.require(DATE_TIME, 'a time like "01-Feb-2025 09:30:00 +0100"');
     const [hours, minutes, seconds, sign, zoneHours, zoneMinutes] = clock;
     const zone = (zoneHours * HOUR + zoneMinutes * MINUTE) * (sign === '-' ? -1 : 1);
-    return new Date(requireDay(day, month, year) + hours * HOUR + minutes * MINUTE + seconds * SECOND - zone);
+    const time = new Date(requireDay(day, month, year) + hours * HOUR + minutes * MINUTE + seconds * SECOND - zone);
+    if (time.getUTCFullYear() < 0 || time.getUTCFullYear() > 9999) throw bad('There is no such date.');
+    return time;
 }
 
 export function formatDateTime(milliseconds) {

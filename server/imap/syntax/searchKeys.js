@@ -67,6 +67,7 @@ const KEYS = new Map([
 
 class KeyReader {
     usesModseq = false;
+    usesNumbers = false;
     #count = 0;
     #selection;
     #decoder;
@@ -83,6 +84,7 @@ class KeyReader {
 
     // The list is made when the search runs, since the client may be told of new messages before then.
     among(set, byUid) {
+        this.usesNumbers ||= !byUid;
         return {kind: 'uids', list: () => this.#selection.uidsIn(set, {byUid, lenient: true})};
     }
 
@@ -121,5 +123,5 @@ async function readCharset(reader) {
 /** Reads an optional CHARSET and the keys after it. */
 export async function readSearchKeys(reader, selection) {
     const keys = new KeyReader(reader, selection, await readCharset(reader));
-    return {query: await keys.all(0, / *$/y), usesModseq: keys.usesModseq};
+    return {query: await keys.all(0, / *$/y), usesModseq: keys.usesModseq, usesNumbers: keys.usesNumbers};
 }

@@ -9,7 +9,7 @@ const COLUMNS = {
     receivedAt: Float64Array,
 };
 const RECORD_BYTES = 36;
-const LABELLED_BYTES = 150;
+const LABELLED_BYTES = 60;
 
 /** The column without the ascending `dropped` positions, and with `added` new ones at its end. */
 function resize(column, dropped, added) {
@@ -25,6 +25,16 @@ function resize(column, dropped, added) {
         from = position + 1;
     }
     return resized;
+}
+
+/** Returns a function that gives one and the same list for all equal ones. */
+function listSharer() {
+    const lists = new Map();
+    return (names) => {
+        const key = names.join('\n');
+        if (!lists.has(key)) lists.set(key, names);
+        return lists.get(key);
+    };
 }
 
 /**
@@ -96,10 +106,16 @@ export class FolderIndex {
         for (const name of Object.keys(COLUMNS)) next[name] = resize(this[name], dropped, added);
         for (const uid of removedUids) next.labels.delete(uid);
 
+        const share = listSharer();
         // From the last to the first, so that the new UIDs are in place before any other is looked up.
         for (let at = records.length - RECORD_BYTES, end = next.count; at >= 0; at -= RECORD_BYTES) {
             const uid = records.readInt32BE(at);
-            next.#put(uid >= this.uidNext ? --end : next.positionOf(uid), records, at, labels[uid]);
+            next.#put(
+                uid >= this.uidNext ? --end : next.positionOf(uid),
+                records,
+                at,
+                labels[uid] && share(labels[uid]),
+            );
         }
         return next;
     }

@@ -19,6 +19,7 @@ const createIndexes = () => ({
         sizeCalculation: (index) => Math.min(index.bytesHeld + OVERHEAD_BYTES, FOLDER_INDEX_MEMORY),
     }),
     loading: new Map(),
+    asking: new Map(),
 });
 
 // One statement, so that all of it is as of the same change.
@@ -95,11 +96,24 @@ export async function indexAfterChange(ctx, folderId) {
     return load(ctx, folderId);
 }
 
+// A change wakes all of a user's idle connections at once. Those who ask before the question has left share it.
+function readCounter(ctx, actor, folderId) {
+    const {asking} = ctx.once(createIndexes);
+    const key = actor.credentialId + folderId;
+    async function ask() {
+        await new Promise((resolve) => process.nextTick(resolve));
+        asking.delete(key);
+        return ctx.db.row(sql`
+            select c.change, ${rightLevelSql(actor, sql`c.resource_id`)} as level
+            from (select) always left join collections c on c.id = ${folderId}`);
+    }
+    if (!asking.has(key)) asking.set(key, ask());
+    return asking.get(key);
+}
+
 /** @returns {Promise<{index: FolderIndex, right: string}>} the folder as it is now, if the actor may read it */
 export async function readFolder(ctx, actor, folderId) {
-    const {change, level} = await ctx.db.row(sql`
-        select c.change, ${rightLevelSql(actor, sql`c.resource_id`)} as level
-        from (select) always left join collections c on c.id = ${folderId}`);
+    const {change, level} = await readCounter(ctx, actor, folderId);
     return {right: checkRight(level, 'read'), index: await indexAsOf(ctx, folderId, change)};
 }
 

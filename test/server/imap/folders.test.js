@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import sql from 'sql-template-tag';
 import {connectImap, literal, note} from '../../support/imap.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
@@ -120,6 +121,29 @@ test('subscriptions show in LSUB and in extended LIST', async () => {
         'OK …',
     );
     await imap.expect('LIST (RECURSIVEMATCH) "" *', 'BAD …');
+});
+
+test('APPEND to a mailbox that encrypts incoming mail never hands its text to the blob store', async (t) => {
+    const {imap, api} = await newUser('ivy');
+    const [mailbox] = (await api.get('/mailboxes')).items;
+    await api.patch(`/mailboxes/${mailbox.id}`, {encryptIncoming: true});
+    const {mock} = t.mock.method(server.ctx.blobs, 'write');
+    await imap.append('INBOX', note('confidential', 'confidential '.repeat(12_000)));
+    assert.equal(mock.callCount(), 1);
+
+    await imap.ok('SELECT INBOX');
+    assert.match((await imap.ok('FETCH 1 BODY[2]'))[0], /BEGIN PGP MESSAGE/);
+    assert.deepEqual(await imap.search('SEARCH TEXT confidential'), []);
+});
+
+test('a full account refuses APPEND and COPY, and can still move mail', async () => {
+    const {imap, id} = await newUser('joe');
+    await imap.append('INBOX', note('one'));
+    await imap.ok('SELECT INBOX');
+    await server.ctx.db.run(sql`update users set quota_bytes = 1 where id = ${id}`);
+    for (const command of [`APPEND INBOX ${literal(note('two'))}`, 'COPY 1 Trash'])
+        await imap.expect(command, 'NO [OVERQUOTA] …');
+    await imap.ok('MOVE 1 Trash');
 });
 
 test('a shared mailbox is a namespace, and a change of rights holds from the next command', async () => {

@@ -139,8 +139,8 @@ describe('FETCH', () => {
         );
     });
 
-    test('refuses numbers past the end, but not UIDs', async () => {
-        await imap.expect('FETCH 3 UID', 'BAD …');
+    test('refuses faulty items and numbers past the end, but not UIDs', async () => {
+        for (const wrong of ['3 UID', '0 UID', '1 ()', '1 BODY[MIME]']) await imap.expect(`FETCH ${wrong}`, 'BAD …');
         await imap.expect('UID FETCH 3 UID', 'OK …');
         await imap.expect('UID FETCH 99:* UID', '* 2 FETCH (UID 2)', 'OK …');
         await imap.expect('FETCH *:1,2 UID', '* 1 FETCH (UID 1)', '* 2 FETCH (UID 2)', 'OK …');

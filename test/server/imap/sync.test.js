@@ -48,6 +48,7 @@ test('numbers hold until the client may be told of a removal', async () => {
     await mine.expect('FETCH 2:3 UID', '* 4 EXISTS', '* 2 FETCH (UID 2)', '* 3 FETCH (UID 3)', 'OK [EXPUNGEISSUED] …');
     await mine.expect('FETCH 2:3 RFC822.SIZE', '* 3 FETCH (RFC822.SIZE …)', 'OK [EXPUNGEISSUED] …');
     await mine.expect('SEARCH 2:4', '* SEARCH 3 4', 'OK …');
+    await mine.expect('UID SEARCH 3', '* SEARCH 3', 'OK …');
     await mine.expect('STORE 3 +FLAGS (\\Seen)', '* 3 FETCH (FLAGS (\\Seen))', 'OK …');
     await mine.expect('NOOP', '* 2 EXPUNGE', 'OK …');
     await mine.expect('FETCH 2 (UID FLAGS)', '* 2 FETCH (UID 3 FLAGS (\\Seen))', 'OK …');
@@ -112,6 +113,11 @@ test('CONDSTORE finds what changed, and refuses to overwrite it', async () => {
         'OK [MODIFIED 2] …',
     );
     await mine.expect('STORE 3 (UNCHANGEDSINCE 0) +FLAGS.SILENT (\\Seen)', 'OK [MODIFIED 3] …');
+    await mine.expect(
+        `STORE 3 (UNCHANGEDSINCE ${change}) -FLAGS.SILENT (\\Seen)`,
+        `* 3 FETCH (UID 3 MODSEQ (${change}))`,
+        'OK …',
+    );
     await mine.expect('SEARCH RETURN (MAX) MODSEQ 1', `* ESEARCH (TAG "t") MAX 3 MODSEQ ${change}`, 'OK …');
     assert.deepEqual(await mine.search('SEARCH SEEN'), [1]);
 });
