@@ -53,6 +53,11 @@ export const COMMANDS = [
     {usage: 'dns', summary: 'Print the DNS records to publish', run: printDnsRecords},
     {usage: 'check', summary: 'Check the database, blob store, relay and certificate', run: checkSetup},
     {usage: 'audit', summary: 'Check counters, UIDs and blobs against each other', run: audit},
+    {
+        usage: 'after-restore',
+        summary: 'Have every client sync afresh from a restored backup',
+        run: confirming((ctx) => ctx.callHooks('onRestored', ctx)),
+    },
     {usage: 'accounts', summary: 'List all accounts', run: printAccounts},
     {usage: 'invite', summary: 'Make an invitation code', run: printInvitationCode},
     {usage: 'reset-password ADDRESS', summary: 'Make a password reset code', run: printResetCode},

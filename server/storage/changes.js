@@ -81,3 +81,9 @@ export async function forgetOldTombstones(ctx) {
             where id = ${id}`);
     }
 }
+
+/** After a restore, clients hold numbers that would be handed out again. The clock is past all of them. */
+export function restartAllChanges(ctx) {
+    const fresh = sql`greatest(change + 1, ${ctx.clock.now().getTime()})`;
+    return ctx.db.run(sql`update collections set change = ${fresh}, forgotten_change = ${fresh}`);
+}

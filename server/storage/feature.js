@@ -1,6 +1,6 @@
 import {HOUR} from '../../common/units.js';
 import {findMissingBlobs, removeUnreferencedBlobs} from './blobReferences.js';
-import {forgetOldTombstones} from './changes.js';
+import {forgetOldTombstones, restartAllChanges} from './changes.js';
 
 export default {
     name: 'storage',
@@ -8,5 +8,6 @@ export default {
         {name: 'unreferenced blobs', every: 12 * HOUR, run: removeUnreferencedBlobs},
         {name: 'old tombstones', every: HOUR, run: forgetOldTombstones},
     ],
+    onRestored: restartAllChanges,
     audit: async (ctx) => (await findMissingBlobs(ctx)).map((key) => `Blob ${key} is referred to, but missing.`),
 };

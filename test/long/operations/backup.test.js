@@ -8,6 +8,7 @@ import {promisify} from 'node:util';
 import {MINUTE} from '../../../common/units.js';
 import {runAdmin} from '../../support/admin.js';
 import {eventually} from '../../support/eventually.js';
+import {connectImap, note} from '../../support/imap.js';
 import {startServerProcess} from '../../support/serverProcess.js';
 import {createSurroundings} from '../../support/surroundings.js';
 import {expectStored, startMixedLoad} from './mixedLoad.js';
@@ -39,7 +40,16 @@ test("a backup taken under load with the manual's commands restores whole", asyn
 
     restored.environment.SECRET_KEY = original.environment.SECRET_KEY;
     await follow('Restore', restored);
+    await runAdmin(restored.environment, 'after-restore');
     assert.equal((await runAdmin(restored.environment, 'audit')).output, 'The store is consistent.\n');
     servers.push(await startServerProcess(restored));
     await expectStored(servers[1].url, ada, beforeBackup);
+
+    const validities = new Set();
+    for (const {ports} of servers) {
+        const imap = await connectImap(ports.imap, ada);
+        validities.add((await imap.ok('STATUS INBOX (UIDVALIDITY)'))[0]);
+        await imap.append('INBOX', note('After the restore'));
+    }
+    assert.equal(validities.size, 2);
 });
