@@ -113,7 +113,7 @@ export const mailingListFields = z.object({
     memberEmails: z
         .array(emailAddress)
         .overwrite((addresses) => [...new Set(addresses.map(normalizeAddress))])
-        .max(MAX_LIST_MEMBERS, 'too_many_members'),
+        .max(MAX_LIST_MEMBERS, 'too_many_list_members'),
 });
 
 export const mailingList = z.object({id, ownerId: id, name: z.string(), memberEmails: z.array(z.string())});

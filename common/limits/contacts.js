@@ -4,8 +4,10 @@ import {MB} from '../units.js';
 export const MAX_CARD_BYTES = 4 * MB;
 /** Lines of one vCard. A group card has one for each member. */
 export const MAX_CARD_PROPERTIES = 20_000;
-/** Contacts in one book. Every device keeps the books it can read, to search them offline. */
-export const MAX_BOOK_CONTACTS = 100_000;
+/** The fields of all contacts in a book, photos aside: 100,000 ordinary ones. Server and devices hold them in memory. */
+export const MAX_BOOK_TEXT_LENGTH = 40 * MB;
+/** Contacts in one file to import. */
+export const MAX_IMPORTED_CONTACTS = 100_000;
 /** Books that one user can read when making another; they are always listed whole. */
 export const MAX_ADDRESS_BOOKS = 200;
 /** Email addresses, phone numbers, postal addresses or labels that one edit gives a contact. */

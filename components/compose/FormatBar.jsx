@@ -44,13 +44,7 @@ export default function FormatBar({editor}) {
     }
 
     return (
-        <ScrollView
-            horizontal
-            role="toolbar"
-            aria-label={t('formatting')}
-            keyboardShouldPersistTaps="always"
-            showsHorizontalScrollIndicator={false}
-        >
+        <ScrollView horizontal role="toolbar" aria-label={t('formatting')} keyboardShouldPersistTaps="always">
             {FORMATS.map(({name, command}) => (
                 <FormatButton key={name} name={name} on={formats[name]} onPress={() => applyFormat(editor, command)} />
             ))}

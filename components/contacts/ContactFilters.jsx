@@ -26,7 +26,7 @@ export default function ContactFilters({bookId, labelId, onChange}) {
     return (
         <ScrollView
             horizontal
-            showsHorizontalScrollIndicator={false}
+
             style={styles.strip}
             contentContainerStyle={styles.chips}
         >

@@ -63,7 +63,7 @@ async function fetchDraft(account, id) {
         draft,
         files,
         uploads: listed,
-    } = await draftFromMessage(message, {
+    } = draftFromMessage(message, {
         ...sender,
         // These are for a message whose sending was cancelled; a draft of ours says them itself.
         bcc: stored.bcc.map((address) => ({name: stored.names[address] ?? '', address})),
@@ -99,9 +99,10 @@ async function membersOf(account, listId) {
 }
 
 async function beginNew(account, {mailbox, mailto = '', to = '', list, shared}) {
-    const linked = readMailto(mailto);
     const sender = await findSender(account, mailbox);
-    const {text = linked.text, subject = linked.subject, offered} = takeShared(shared) ?? {};
+    const held = takeShared(shared) ?? {};
+    const linked = readMailto(held.mailto ?? mailto);
+    const {text = linked.text, subject = linked.subject, offered} = held;
     const draft = newDraft({
         ...sender,
         to: [...linked.to, ...parseRecipients([to, ...(await membersOf(account, list))].join(';'))],

@@ -1,6 +1,7 @@
 // The HTML of a message is what was typed, the signature and the quote. The last two are marked, so that a draft or
 // a cancelled message can be taken apart again.
 import {decode} from 'html-entities';
+import {cleanHtml} from '@/common/html/clean';
 import {escapeHtml} from '@/common/html/escape';
 import {withRemoteContent} from '@/common/html/remote';
 
@@ -28,8 +29,7 @@ function cutAt(html, mark) {
 }
 
 /** Undoes `joinBody`. Anyone can encrypt to the user's key, so the parts are cleaned like any other mail. */
-export async function splitBody(body) {
-    const {cleanHtml} = await import('@/helpers/mail/html');
+export function splitBody(body) {
     const [own, quote] = cutAt(body, QUOTE);
     const [html, signature] = cutAt(own, SIGNATURE);
     return {

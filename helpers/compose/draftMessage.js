@@ -42,13 +42,13 @@ const htmlParts = (sections) =>
 /**
  * Reads one of our drafts, another mail program's, or a message whose sending was cancelled.
  * @param message as `readMessage` gives it
- * @returns {Promise<{draft, files, uploads}>} `uploads` are further attachments, still to be fetched
+ * @returns {{draft, files, uploads}} `uploads` are further attachments, still to be fetched
  */
-export async function draftFromMessage(message, fields) {
+export function draftFromMessage(message, fields) {
     const header = message.headers.find(({key}) => key === STATE_HEADER.toLowerCase());
     const state = header && decodeJson(fromBase64(header.value.replace(/\s/g, '')));
     const html = htmlParts(message.sections).join('');
-    const body = html ? await splitBody(html) : {html: editorHtml(bodyText(message)), quote: ''};
+    const body = html ? splitBody(html) : {html: editorHtml(bodyText(message)), quote: ''};
 
     const files = new Map();
     const quoted = contentIdsIn(body.quote);

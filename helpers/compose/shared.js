@@ -2,7 +2,7 @@
 const waiting = new Map();
 
 /**
- * @param content what another app shared: any of `text`, `subject` and `offered` files
+ * @param content a `mailto` link, or what another app shared: any of `text`, `subject` and `offered` files
  * @returns the key to give the route as `shared`
  */
 export function holdShared(content, key = crypto.randomUUID()) {

@@ -25,7 +25,7 @@ async function draftOfEntry(account, {id, payload: {request, uploads, row}}) {
     }
     const files = new Map();
     const attachments = uploads.map((upload) => holdAttachment(files, {...upload, bytes: parts[upload.id]}));
-    const content = {subject: request.subject, ...(await splitBody(request.bodyHtml)), attachments};
+    const content = {subject: request.subject, ...splitBody(request.bodyHtml), attachments};
     return {draft: newDraft({...fields, ...content, sourceEncryption: row.encrypted ? 'stored' : null}), files};
 }
 

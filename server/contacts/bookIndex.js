@@ -4,11 +4,11 @@ import {LRUCache} from 'lru-cache';
 import {inAlphabeticalOrder, orderOf, searchKeysOf} from '../../common/contacts/search.js';
 import {readCard} from '../../common/contacts/vcard/read.js';
 import {parseCard} from '../../common/contacts/vcard/syntax.js';
+import {MAX_BOOK_TEXT_LENGTH} from '../../common/limits.js';
 import {MB} from '../../common/units.js';
 import {listEntries, readObjectsInBatches} from '../objects/reading.js';
 
-// About 100,000 ordinary contacts.
-const CACHED_CHARACTERS = 40 * MB;
+const CACHED_CHARACTERS = MAX_BOOK_TEXT_LENGTH + 8 * MB;
 
 const createCache = () => new LRUCache({maxSize: CACHED_CHARACTERS});
 

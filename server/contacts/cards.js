@@ -4,12 +4,15 @@ import sql from 'sql-template-tag';
 import {readCard} from '../../common/contacts/vcard/read.js';
 import {firstNamed, parseCard, textOf, withoutControls, writeCard} from '../../common/contacts/vcard/syntax.js';
 import {invalid, Refusal, tooLarge} from '../../common/errors.js';
-import {MAX_BOOK_CONTACTS, MAX_CARD_BYTES, MAX_CARD_PROPERTIES} from '../../common/limits.js';
+import {MAX_BOOK_TEXT_LENGTH, MAX_CARD_BYTES, MAX_CARD_PROPERTIES} from '../../common/limits.js';
 import {MB} from '../../common/units.js';
 import {putObject, removeObject} from '../objects/writing.js';
 import {transact} from '../storage/database.js';
 import {readVcardFile} from './import/vcardFile.js';
 import {adoptCategories} from './labels.js';
+
+// Even an empty card's fields are only this much longer than the card, so a small book needs no adding up.
+const MOST_FIELDS_PER_BYTE = 10;
 
 const cardTooLarge = () => tooLarge('card_too_large', `A contact can be at most ${MAX_CARD_BYTES / MB} MB.`);
 
@@ -36,14 +39,17 @@ export function uidFromContent(card) {
 
 export const uidOfCard = (card) => textOf(firstNamed(card, 'UID')) || uidFromContent(card);
 
-/** Call it in the transaction that added cards. */
+/** What is stored beside a card with these fields. */
+export const factsOf = (fields) => ({length: JSON.stringify(fields).length});
+
+/** Call it in the transaction that added to the book. */
 export async function requireRoom(ctx, book) {
-    // No card is shorter than its first and last lines, so a book with few bytes needs no counting.
     const isOverfull = await ctx.db.value(sql`
-        select bytes > ${MAX_BOOK_CONTACTS * 'BEGIN:VCARD END:VCARD'.length}
-            and (select count(*) from objects where collection_id = ${book.id}) > ${MAX_BOOK_CONTACTS}
+        select bytes > ${MAX_BOOK_TEXT_LENGTH / MOST_FIELDS_PER_BYTE}
+            and (select sum((facts ->> 'length')::bigint) from objects where collection_id = ${book.id})
+                > ${MAX_BOOK_TEXT_LENGTH}
         from collections where id = ${book.id}`);
-    if (isOverfull) throw new Refusal(507, 'book_full', `A book holds at most ${MAX_BOOK_CONTACTS} contacts.`);
+    if (isOverfull) throw new Refusal(507, 'book_full', 'This address book is full. Use another one.');
 }
 
 /**
@@ -52,20 +58,27 @@ export async function requireRoom(ctx, book) {
  */
 export function putCard(ctx, book, {name, text, precondition}) {
     const card = parseWholeCard(text);
+    const fields = readCard(card);
     return transact(ctx, async (ctx) => {
-        await adoptCategories(ctx, book, readCard(card).categories);
-        const stored = await putObject(ctx, book, {name, uid: uidOfCard(card), text, precondition});
-        if (!stored.previous) await requireRoom(ctx, book);
+        await adoptCategories(ctx, book, fields.categories);
+        const stored = await putObject(ctx, book, {
+            name,
+            uid: uidOfCard(card),
+            text,
+            facts: factsOf(fields),
+            precondition,
+        });
+        await requireRoom(ctx, book);
         return stored;
     });
 }
 
 /** Stores the bytes that a client sent. They are changed only where other clients could not read them. */
-export function putClientCard(ctx, book, {name, bytes, precondition}) {
+export async function putClientCard(ctx, book, {name, bytes, precondition}) {
     let text = withoutControls(new TextDecoder().decode(bytes));
     if (!isUtf8(bytes) || /^VERSION:2\.1/im.test(text)) {
         parseWholeCard(text);
-        const [{card}] = readVcardFile(bytes.toString('latin1'));
+        const {card} = (await readVcardFile(bytes.toString('latin1')).next()).value;
         text = writeCard(card);
     }
     return putCard(ctx, book, {name, text, precondition});

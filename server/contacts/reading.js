@@ -4,11 +4,14 @@ import {photoOf} from '../../common/contacts/vcard/embedded.js';
 import {uidOf} from '../../common/contacts/vcard/read.js';
 import {allNamed, parseCard} from '../../common/contacts/vcard/syntax.js';
 import {invalid, notFound} from '../../common/errors.js';
+import {MB} from '../../common/units.js';
 import {collectionIdOf, findObject} from '../objects/reading.js';
 import {removedSince} from '../storage/changes.js';
 import {indexCard, indexedCards} from './bookIndex.js';
 import {listBooks, openBook} from './books.js';
 import {labelFinder} from './labels.js';
+
+const PAGE_LENGTH = 8 * MB;
 
 /** Indexed cards from any of `books`, as the API's contacts. */
 async function describeCards(ctx, books, cards) {
@@ -34,22 +37,32 @@ function readCursor(cursor) {
     }
 }
 
+/** Fewer than `limit` where they are very long. */
+function firstPage(cards, limit) {
+    let length = 0;
+    return cards.slice(0, limit).filter(({characters}, at) => (length += characters) <= PAGE_LENGTH || at === 0);
+}
+
 /** A page of the contacts that match `q`, in one book or in all that the actor may read. */
 export async function searchContacts(ctx, actor, {bookId, q, cursor, limit}) {
     const books = bookId ? [await openBook(ctx, actor, bookId, 'read')] : await listBooks(ctx, actor);
     const matches = contactMatcher(q);
     const after = cursor && readCursor(cursor);
 
-    const found = [];
+    let page = [];
+    let hasMore = false;
     for (const book of books) {
-        const enough = found.length + limit + 1;
+        const found = [];
         for (const card of await indexedCards(ctx, book)) {
             if (after && inAlphabeticalOrder(card, after) <= 0) continue;
-            if (matches(card.keys) && found.push(card) === enough) break;
+            if (hasMore && inAlphabeticalOrder(card, page.at(-1)) > 0) break;
+            if (matches(card.keys) && found.push(card) > limit) break;
         }
+        const merged = [...page, ...found].sort(inAlphabeticalOrder);
+        page = firstPage(merged, limit);
+        hasMore ||= page.length < merged.length;
     }
-    const page = found.sort(inAlphabeticalOrder).slice(0, limit);
-    const nextCursor = found.length > limit ? writeCursor(page.at(-1)) : null;
+    const nextCursor = hasMore ? writeCursor(page.at(-1)) : null;
     return {items: await describeCards(ctx, books, page), nextCursor};
 }
 

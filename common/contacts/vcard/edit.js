@@ -53,8 +53,9 @@ function withType(property, type) {
  */
 function setList(card, name, wanted, valueOf) {
     const old = allNamed(card, name);
-    const oldValues = [...new Set(old.map(valueOf))];
-    const holding = (value) => old.filter((property) => valueOf(property) === value);
+    const values = old.map(valueOf);
+    const oldValues = [...new Set(values)];
+    const holding = (value) => old.filter((_, at) => values[at] === value);
     const isWanted = (value) => wanted.some((entry) => entry.value === value);
 
     const properties = wanted.flatMap(({value, type}, position) => {

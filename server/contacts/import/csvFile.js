@@ -14,6 +14,8 @@ import {ADDRESS_PARTS, meaningOf, typesIn} from './csvColumns.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADINGS = 20;
 const SLICE_BYTES = 64 * KB;
+// A spreadsheet's cell holds 32 KB, so a longer row comes of a quote that is never closed.
+const LONGEST_ROW = 1024 * KB;
 // Google puts several values into one cell.
 const VALUE_SEPARATOR = ':::';
 
@@ -36,24 +38,33 @@ function findHeadings(text) {
 
 /** The headings, then each row as `{cells, line}`, or as `{fault, line}` if it cannot be read. */
 async function* readRows(bytes, {delimiter, linesAbove}) {
-    async function* slices() {
-        for (let at = 0; at < bytes.length; at += SLICE_BYTES)
-            yield await breathe(bytes.subarray(at, at + SLICE_BYTES));
-    }
+    let sinceLastRow = 0;
     let broken = false;
+    async function* slices() {
+        for (let at = 0; at < bytes.length && sinceLastRow <= LONGEST_ROW; at += SLICE_BYTES) {
+            sinceLastRow += SLICE_BYTES;
+            yield await breathe(bytes.subarray(at, at + SLICE_BYTES));
+        }
+        broken ||= sinceLastRow > LONGEST_ROW;
+    }
+    function unlessEmpty(row) {
+        sinceLastRow = 0;
+        return !broken && row.record.some((cell) => cell.trim()) ? row : null;
+    }
     const parser = parse({
         delimiter,
         record_delimiter: ['\r\n', '\n', '\r'],
         relax_column_count: true,
         relax_quotes: true,
         ltrim: delimiter !== '\t',
-        skip_records_with_empty_values: true,
+        skip_empty_lines: true,
+        on_record: unlessEmpty,
         skip_records_with_error: true,
         on_skip: () => void (broken = true),
         info: true,
     });
     let line = linesAbove;
-    for await (const {record, info} of Readable.from(slices()).pipe(parser)) {
+    for await (const {record, info} of Readable.from(slices(), {objectMode: false}).pipe(parser)) {
         line = info.lines + linesAbove;
         // Spreadsheets guard a number such as +49… with an apostrophe.
         yield {cells: record.map((cell) => cell.trim().replace(/^'(?=[+=@-])/, '')), line};

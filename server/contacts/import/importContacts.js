@@ -1,16 +1,21 @@
-import {setImmediate as breathe} from 'node:timers/promises';
 import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {mailingListFields} from '../../../common/contacts/schemas.js';
 import {completeCard} from '../../../common/contacts/vcard/edit.js';
 import {readCard} from '../../../common/contacts/vcard/read.js';
 import {firstNamed, parseCard, textOf, writeCard} from '../../../common/contacts/vcard/syntax.js';
 import {tooLarge} from '../../../common/errors.js';
-import {MAX_BOOK_CONTACTS, MAX_CARD_BYTES, MAX_CONTACT_IMPORT_BYTES} from '../../../common/limits.js';
+import {
+    MAX_CARD_BYTES,
+    MAX_CARD_PROPERTIES,
+    MAX_CONTACT_IMPORT_BYTES,
+    MAX_IMPORTED_CONTACTS,
+} from '../../../common/limits.js';
 import {MB} from '../../../common/units.js';
+import {holdInMemory} from '../../mail/arrival/holding.js';
 import {isStorableKey, putObjects} from '../../objects/writing.js';
 import {transact} from '../../storage/database.js';
 import {openBook} from '../books.js';
-import {requireRoom, uidFromContent, uidOfCard} from '../cards.js';
+import {factsOf, requireRoom, uidFromContent, uidOfCard} from '../cards.js';
 import {adoptCategories} from '../labels.js';
 import {readListCard} from '../listCards.js';
 import {createMailingList, listMailingLists} from '../mailingLists.js';
@@ -22,19 +27,12 @@ const BATCH = {cards: 250, bytes: 2 * MB};
 const FRAME = ['BEGIN', 'VERSION', 'PRODID', 'UID', 'REV', 'END', ''];
 
 function fileTooLarge() {
-    const limits = {megabytes: MAX_CONTACT_IMPORT_BYTES / MB, contacts: MAX_BOOK_CONTACTS};
+    const limits = {megabytes: MAX_CONTACT_IMPORT_BYTES / MB, contacts: MAX_IMPORTED_CONTACTS};
     const message = `A file can hold ${limits.megabytes} MB and ${limits.contacts} contacts. Import it in parts.`;
     return tooLarge('contacts_file_too_large', message, limits);
 }
 
-async function readFile(upload) {
-    const chunks = [];
-    let size = 0;
-    for await (const chunk of upload) {
-        if ((size += chunk.length) > MAX_CONTACT_IMPORT_BYTES) throw fileTooLarge();
-        chunks.push(chunk);
-    }
-    let bytes = Buffer.concat(chunks);
+function readFile(bytes) {
     if (getBOMEncoding(bytes)?.startsWith('utf-16')) {
         bytes = Buffer.from(new TextDecoder(getBOMEncoding(bytes)).decode(bytes));
     }
@@ -91,16 +89,13 @@ function uidChooser() {
     };
 }
 
-/** Imports a vCard or CSV file. What is stored stays if the import breaks off, and a second run adds the rest. */
-export async function importContacts(ctx, actor, bookId, upload) {
-    const book = await openBook(ctx, actor, bookId, 'write');
+async function importFile(ctx, actor, book, file) {
     const report = {added: 0, updated: 0, duplicates: 0, skipped: [], warnings: []};
     const chooseUid = uidChooser();
     let [batch, bytes, count] = [[], 0, 0];
 
-    for await (const {card, line, fault, warning} of await readFile(upload)) {
-        if (++count > MAX_BOOK_CONTACTS) throw fileTooLarge();
-        if (count % BATCH.cards === 0) await breathe();
+    for await (const {card, line, fault, warning} of readFile(file)) {
+        if (++count > MAX_IMPORTED_CONTACTS) throw fileTooLarge();
         const fields = readCard(card);
         const name = fields.name.slice(0, 100) || `#${line}`;
         const isEmpty = card.every((property) => FRAME.includes(property.name) || !/[^;\s]/.test(property.value));
@@ -113,8 +108,9 @@ export async function importContacts(ctx, actor, bookId, upload) {
         } else {
             const uid = chooseUid(card);
             const text = writeCard(completeCard(card, uid));
-            if (Buffer.byteLength(text) > MAX_CARD_BYTES) report.skipped.push({name, reason: 'card_too_large'});
-            else batch.push({uid, text, name, warning, categories: fields.categories});
+            const isTooLarge = Buffer.byteLength(text) > MAX_CARD_BYTES || card.length > MAX_CARD_PROPERTIES;
+            if (isTooLarge) report.skipped.push({name, reason: 'card_too_large'});
+            else batch.push({uid, text, name, warning, categories: fields.categories, facts: factsOf(fields)});
             bytes += text.length;
         }
         if (batch.length < BATCH.cards && bytes < BATCH.bytes) continue;
@@ -123,4 +119,11 @@ export async function importContacts(ctx, actor, bookId, upload) {
     }
     await storeBatch(ctx, book, batch, report);
     return report;
+}
+
+/** Imports a vCard or CSV file. What is stored stays if the import breaks off, and a second run adds the rest. */
+export async function importContacts(ctx, actor, bookId, upload) {
+    const book = await openBook(ctx, actor, bookId, 'write');
+    const limit = {maxBytes: MAX_CONTACT_IMPORT_BYTES, refusal: fileTooLarge()};
+    return holdInMemory(ctx, upload, limit, (file) => importFile(ctx, actor, book, file));
 }

@@ -1,6 +1,7 @@
 // Reads a file of vCards as phones and mail programs write them. Each line may have a charset of its own, so the
 // file is split as Latin-1, which keeps every byte, and decoded line by line.
 import {isUtf8} from 'node:buffer';
+import {setImmediate as breathe} from 'node:timers/promises';
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {
     escapeLineBreaks,
@@ -20,6 +21,9 @@ export const CARD_START = /^(?:\xef\xbb\xbf)?[ \t]*BEGIN:[ \t]*VCARD[ \t]*$/im;
 const CARD_END = /^END:[ \t]*VCARD[ \t]*$/i;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const PROPERTY_START = /^[A-Z][A-Z\d.-]*[;:]/;
+
+// Other requests are served in between.
+const LINES_AT_ONCE = 2000;
 
 const STRUCTURED = ['N', 'ADR', 'ORG'];
 const TEXT = ['FN', 'NOTE', 'TITLE', 'ROLE', 'LABEL'];
@@ -41,12 +45,12 @@ function addLine(card, line, afterBlank) {
 }
 
 /** Yields each card as `{sources, line, fault}`, with one source for each property. */
-function* splitCards(text) {
+async function* splitCards(text) {
     let card = null;
     let [number, depth, afterBlank] = [0, 0, false];
     // Files that were joined can have the end of one card and the start of the next on one line.
     for (const [, line] of text.replace(/^END:VCARD(?=\S)/gim, '$&\n').matchAll(/([^\r\n]*)(?:\r{0,2}\n|\r|$)/g)) {
-        number++;
+        if (++number % LINES_AT_ONCE === 0) await breathe();
         if (CARD_START.test(line)) {
             // Version 2.1 gives an assistant as a card within the card; it becomes a line of text there.
             if (card && /^AGENT\b[^:]*:\s*$/i.test(card.sources.at(-1))) {
@@ -121,8 +125,8 @@ function modernize(source, isOld, fallback) {
 }
 
 /** Yields `{card, line, fault}` for each card in the file. With a `fault`, `card` is what could be read of it. */
-export function* readVcardFile(latin1) {
-    for (const {sources, line, fault} of splitCards(latin1)) {
+export async function* readVcardFile(latin1) {
+    for await (const {sources, line, fault} of splitCards(latin1)) {
         const isOld = sources.some((source) => /^VERSION:\s*2\.1/i.test(source));
         // Programs name the charset on some lines only, and Outlook in the West on none.
         const fallback = sources.map(charsetIn).find((charset) => charset && charset !== 'utf-8') ?? 'windows-1252';

@@ -101,11 +101,9 @@ test('a reply is addressed as its message asks, from the address that was writte
     assert.deepEqual(answer('reply', {mailboxId: 'board', to: ['board@l.test']}), ['me@l.test', 'jo@x.org', '']);
 });
 
-test('a body comes apart as it was joined, also when it quotes one of ours', async () => {
+test('a body comes apart as it was joined, also when it quotes one of ours', () => {
     const quoted = joinBody({html: '<p>Earlier</p>', signature: 'Jo', quote: 'Earliest'});
-    const parts = await splitBody(
-        joinBody({html: '<p>One</p><p></p><p>Two</p>', signature: 'A <b>\nB', quote: quoted}),
-    );
+    const parts = splitBody(joinBody({html: '<p>One</p><p></p><p>Two</p>', signature: 'A <b>\nB', quote: quoted}));
     assert.deepEqual([parts.html, parts.signature], ['<div>One</div><p></p><div>Two</div>', 'A <b>\nB']);
     assert.match(parts.quote, /Earlier.*Jo.*Earliest/);
 });

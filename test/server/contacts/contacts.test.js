@@ -100,6 +100,15 @@ test('renaming and deleting a label reaches the cards', async () => {
     assert.deepEqual((await ada.api.get(`/contacts/${contact.id}`)).labelIds, [choir.id]);
 });
 
+test('a member cannot delete a label that is on contacts they only read', async () => {
+    const label = await ada.api.post('/labels', {name: 'Overdue', scope: 'contact', resourceId: shared.id});
+    const contact = await ada.api.post('/contacts', {bookId: shared.id, name: 'Debtor', labelIds: [label.id]});
+    await ben.api.post('/address-books', {name: 'His own', workspaceId: team.id});
+    await assert.rejects(ben.api.delete(`/labels/${label.id}`), {status: 403});
+    await ada.api.delete(`/contacts/${contact.id}`);
+    await ben.api.delete(`/labels/${label.id}`);
+});
+
 test("a moved contact keeps its id and labels, and both books' changes tell of it", async () => {
     const {book, contacts} = await importIntoNewBook(ada.api, vcard('VERSION:3.0', 'FN:Mover', 'CATEGORIES:Press'));
     const changes = ({id}, since = 0) => ada.api.get(`/address-books/${id}/changes?since=${since}`);
@@ -140,7 +149,7 @@ test('a mailing list holds 500 different members and no more', async () => {
     assert.deepEqual(list.memberEmails, members);
     await assert.rejects(ada.api.patch(`/mailing-lists/${list.id}`, {memberEmails: [...members, 'x@list.example']}), {
         status: 400,
-        code: 'too_many_members',
+        code: 'too_many_list_members',
     });
     assert.deepEqual((await ada.api.patch(`/mailing-lists/${list.id}`, {name: 'Everyone'})).memberEmails, members);
 });

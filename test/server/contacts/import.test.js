@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {after, before, test} from 'node:test';
 import fc from 'fast-check';
@@ -149,12 +150,12 @@ test("an account's export imports into another account whole", async () => {
     assert.deepEqual(await contactsFeature.audit(server.ctx), []);
 });
 
-test('whatever comes before a good card, it is read', () => {
+test('whatever comes before a good card, it is read', async () => {
     const pieces = 'BEGIN:VCARD END:VCARD VERSION:2.1 N ; : = =C3 \xff \r\n \n \r ;QUOTED-PRINTABLE ;CHARSET=x ;BASE64';
     const junk = fc.string({unit: fc.constantFrom(...pieces.split(' '), ' '), size: 'medium'});
-    const holds = (text) => {
-        const {card, fault} = [...readVcardFile(`${text}\r\n${person('Good')}`)].at(-1);
+    const holds = async (text) => {
+        const {card, fault} = (await Readable.from(readVcardFile(`${text}\r\n${person('Good')}`)).toArray()).at(-1);
         return !fault && card[2].value === 'Good';
     };
-    fc.assert(fc.property(junk, holds), {seed: 2426, numRuns: 300});
+    await fc.assert(fc.asyncProperty(junk, holds), {seed: 2426, numRuns: 300});
 });
