@@ -27,6 +27,8 @@ export const MAX_IMAP_SEARCH_DEPTH = 250;
 export const MAX_IMAP_SEARCH_KEYS = 1000;
 /** Entries in one list of an IMAP command: FETCH items, header names, flags or folder patterns. */
 export const MAX_IMAP_LIST_ITEMS = 500;
+/** Lists of header names in one FETCH. Clients send one or two, and each is cached for every message. */
+export const MAX_IMAP_HEADER_LISTS = 10;
 /** Messages in one APPEND. They are stored all or none, so together they may be as large as one message. */
 export const MAX_APPEND_MESSAGES = 2000;
 

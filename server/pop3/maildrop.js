@@ -2,7 +2,7 @@ import {invalid, notFound} from '../../common/errors.js';
 import {listReadableFolders} from '../mail/openFolders/folderList.js';
 import {indexAsOf} from '../mail/openFolders/indexes.js';
 import {countTo, keep} from '../mail/openFolders/sortedLists.js';
-import {CONTENT, readBatch} from '../mail/openFolders/views.js';
+import {batchesOf, CONTENT, readViews} from '../mail/openFolders/views.js';
 import {moveMessages} from '../mail/store/transfer.js';
 
 /** The actor's Inbox as it is now. A message's number is its position in `index`, plus one. */
@@ -32,8 +32,9 @@ export async function openMaildrop(ctx, actor) {
         // Clients download in order, so the next messages are read along with this one.
         async contentAt(position) {
             if (!readAhead.contents[position - readAhead.from]) {
-                const {values} = await readBatch(ctx, index, positions.subarray(position), [CONTENT]);
-                readAhead = {from: position, contents: values[0]};
+                const [batch] = batchesOf(index, positions.subarray(position), [CONTENT]);
+                const [contents] = await readViews(ctx, index, batch, [CONTENT]);
+                readAhead = {from: position, contents};
             }
             const content = readAhead.contents[position - readAhead.from];
             if (!content) throw notFound('This message was deleted meanwhile.');

@@ -1,5 +1,6 @@
 // A FETCH item is `{label, views, write(output, message, session)}`. `write` may read the `views` that the item
 // names. It returns the output, or a promise if it has to wait for the blob store.
+import {MAX_IMAP_HEADER_LISTS} from '../../../common/limits.js';
 import {structureView} from '../../mail/openFolders/views.js';
 import {bad} from '../failures.js';
 import {formatFlags} from '../flags.js';
@@ -52,6 +53,9 @@ export async function readItems(reader) {
     if (macro) return MACROS[macro].map((label) => NAMED.get(label));
     const items = reader.sees('(') ? await reader.list(readItem) : [await readItem(reader)];
     if (items.length === 0) throw bad('Expected a FETCH item.');
+    if (items.filter(({label}) => label.startsWith('BODY[HEADER.')).length > MAX_IMAP_HEADER_LISTS) {
+        throw bad(`A FETCH can have ${MAX_IMAP_HEADER_LISTS} lists of header names.`);
+    }
     return items;
 }
 

@@ -1,53 +1,23 @@
-import {readBatches, STRUCTURE} from '../../mail/openFolders/views.js';
+// While we wait for a slow client, we hold the one message being sent. The rest of its batch is left to the cache.
+import {takeTurns} from '../../mail/openFolders/turns.js';
+import {batchesOf, readViews} from '../../mail/openFolders/views.js';
+import {Cursor} from './cursor.js';
 
-/** The message being answered, as items see it. One cursor moves through a whole FETCH. */
-class Cursor {
-    position = 0;
-    #at = 0;
-    #values;
-    #index;
-    #views;
-    #structure;
+/** @returns a promise if the rest of the items has to wait for the client or the blob store */
+function writeItems(session, message, items, first) {
+    const {output} = session.connection;
+    for (let at = first; at < items.length; at++) {
+        const writing = items[at].write(output.text(at > 0 ? ' ' : ' FETCH ('), message, session);
+        if (writing !== output || output.isFull) return writeItemsAfter(writing, session, message, items, at + 1);
+    }
+    output.text(')\r\n');
+    return null;
+}
 
-    constructor(index, views) {
-        this.#index = index;
-        this.#views = views;
-    }
-
-    /** @returns {boolean} false if the message was deleted before it could be read */
-    moveTo({positions, values}, at) {
-        this.position = positions[at];
-        this.#at = at;
-        this.#values = values;
-        this.#structure = null;
-        for (const list of values) if (list[at] === undefined) return false;
-        return true;
-    }
-
-    get(view) {
-        return this.#values[this.#views.indexOf(view)][this.#at];
-    }
-    get structure() {
-        return (this.#structure ??= JSON.parse(this.get(STRUCTURE)));
-    }
-    get uid() {
-        return this.#index.uids[this.position];
-    }
-    get flags() {
-        return this.#index.flags[this.position];
-    }
-    get labelNames() {
-        return this.#index.labels.get(this.uid);
-    }
-    get change() {
-        return this.#index.changes[this.position];
-    }
-    get size() {
-        return this.#index.sizes[this.position];
-    }
-    get receivedAt() {
-        return this.#index.receivedAt[this.position];
-    }
+async function writeItemsAfter(writing, session, ...rest) {
+    await session.connection.midAnswer(writing);
+    await session.connection.flushIfFull();
+    await writeItems(session, ...rest);
 }
 
 /**
@@ -56,22 +26,32 @@ class Cursor {
  */
 export async function respond(session, index, positions, items, itemsAt) {
     const {ctx, connection, selection} = session;
-    const {output} = connection;
     const views = [...new Set(items.flatMap((item) => item.views))];
     const numberAt = selection.numbering(index);
     const message = new Cursor(index, views);
 
-    for await (const batch of readBatches(ctx, index, positions, views)) {
-        for (let at = 0; at < batch.positions.length; at++) {
-            if (!message.moveTo(batch, at)) continue;
-            const wanted = itemsAt?.(message.position) ?? items;
-            output.text('* ').number(numberAt(message.position));
-            for (let written = 0; written < wanted.length; written++) {
-                const writing = wanted[written].write(output.text(written > 0 ? ' ' : ' FETCH ('), message, session);
-                if (writing !== output) await connection.midAnswer(writing);
-                if (output.isFull) await connection.flush();
-            }
-            output.text(')\r\n');
+    function writeUntilWait(batch, lists) {
+        for (let at = 0; at < batch.length; at++) {
+            if (!message.moveTo(batch[at], lists, at)) continue;
+            connection.output.text('* ').number(numberAt(batch[at]));
+            const waiting = writeItems(session, message, itemsAt?.(batch[at]) ?? items, 0);
+            if (waiting) return waiting.then(() => batch.subarray(at + 1));
         }
+        return [];
+    }
+
+    // The next batch loads into the cache while this one is written. If that fails, so will reading it.
+    const ignore = () => {};
+    const batches = [...batchesOf(index, positions, views)];
+    const letOthersIn = takeTurns();
+    let warming;
+    for (const [number, batch] of batches.entries()) {
+        const warmed = warming;
+        warming = batches[number + 1] && readViews(ctx, index, batches[number + 1], views).then(ignore, ignore);
+        await warmed;
+        for (let rest = batch; rest.length > 0;) {
+            rest = await readViews(ctx, index, rest, views).then((lists) => writeUntilWait(rest, lists));
+        }
+        await letOthersIn();
     }
 }

@@ -4,9 +4,9 @@ import {writtenDay} from '../structure/days.js';
 import {hashGrams, mayContain} from '../structure/grams.js';
 import {fieldValue, splitFields} from '../structure/headers.js';
 import {foldText, headerText, textRanges} from '../structure/text.js';
-import {countTo, isAmong, keep, without} from './sortedLists.js';
+import {concatenate, countTo, isAmong, keep, without} from './sortedLists.js';
 import {takeTurns} from './turns.js';
-import {chunksOf, CONTENT, headerView, readBatches, STRUCTURE} from './views.js';
+import {batchesOf, chunksOf, CONTENT, headerView, readViews, STRUCTURE} from './views.js';
 
 const COSTS = {header: 1, sent: 1, and: 2, or: 2, not: 2, body: 3, text: 3};
 
@@ -26,16 +26,25 @@ async function either(positions, first, second) {
     return without(positions, without(others, await second(others)));
 }
 
-async function keepByView({ctx, index, isAbandoned}, positions, view, test) {
+/** Joins what `sift(batch, ...lists of values)` keeps of each batch. */
+async function siftBatches({ctx, index, isAbandoned, letOthersIn}, positions, views, sift) {
     const kept = [];
-    for await (const batch of readBatches(ctx, index, positions, [view])) {
-        const [values] = batch.values;
-        for (let at = 0; at < values.length; at++) {
-            if (values[at] !== undefined && test(values[at], batch.positions[at])) kept.push(batch.positions[at]);
-        }
+    for (const batch of batchesOf(index, positions, views)) {
         if (isAbandoned()) break;
+        kept.push(await sift(batch, ...(await readViews(ctx, index, batch, views))));
+        await letOthersIn();
     }
-    return new Int32Array(kept);
+    return concatenate(kept);
+}
+
+function keepByView(search, positions, view, test) {
+    return siftBatches(search, positions, [view], (batch, values) => {
+        const kept = [];
+        for (let at = 0; at < batch.length; at++) {
+            if (values[at] !== undefined && test(values[at], batch[at])) kept.push(batch[at]);
+        }
+        return kept;
+    });
 }
 
 async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
@@ -57,17 +66,15 @@ async function keepByBody(search, positions, wanted, withHeaders) {
     const hashes = hashGrams(wanted);
     const candidates = await keepByView(search, positions, GRAMS, (filter) => mayContain(filter, hashes));
 
-    const kept = [];
-    for await (const batch of readBatches(search.ctx, search.index, candidates, [CONTENT, STRUCTURE])) {
-        for (const [at, position] of batch.positions.entries()) {
-            const [content, structure] = batch.values.map((values) => values[at]);
-            const message = content && structure && {content, structure};
+    return siftBatches(search, candidates, [CONTENT, STRUCTURE], async (batch, contents, structures) => {
+        const kept = [];
+        for (const [at, position] of batch.entries()) {
+            const message = contents[at] && structures[at] && {content: contents[at], structure: structures[at]};
             if (message && (await bodyContains(search.ctx, message, wanted, withHeaders))) kept.push(position);
             await search.letOthersIn();
         }
-        if (search.isAbandoned()) break;
-    }
-    return new Int32Array(kept);
+        return kept;
+    });
 }
 
 const within = (value, {from = -Infinity, below = Infinity}) => value >= from && value < below;

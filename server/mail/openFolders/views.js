@@ -5,7 +5,7 @@ import {readStoredBytes} from './storedBytes.js';
 import {takeTurns} from './turns.js';
 import {ViewCache} from './viewCache.js';
 
-// A batch is what a slow reader holds. Any other view is far smaller than the message that it is derived from.
+// Batches are measured by the sizes of their messages, of which any view but the content is a small part.
 const CONTENT_BATCH_BYTES = 512 * KB;
 const DERIVED_BATCH_BYTES = 2 * MB;
 const LEAST_WEIGHT = 2 * KB;
@@ -57,45 +57,26 @@ async function readView(ctx, index, positions, view) {
     return values;
 }
 
-/**
- * Reads views of as many of the first `positions` as make one batch.
- * @returns {Promise<{positions: Int32Array, values: any[][]}>} a list of values for each view, with undefined for a
- * message that has been deleted since the index was made
- */
-export async function readBatch(ctx, index, positions, views) {
-    const batch = firstBatch(index, positions, views);
-    return {positions: batch, values: await Promise.all(views.map((view) => readView(ctx, index, batch, view)))};
+/** A list of values for each view, with undefined for a message that was deleted after the index was made. */
+export function readViews(ctx, index, batch, views) {
+    return Promise.all(views.map((view) => readView(ctx, index, batch, view)));
 }
 
-function firstBatch({sizes}, positions, views) {
-    let room = (views.includes(CONTENT) ? CONTENT_BATCH_BYTES : DERIVED_BATCH_BYTES) / Math.max(views.length, 1);
-    let end = 0;
-    while (end < positions.length && room > 0) {
-        room -= Math.min(Math.max(sizes[positions[end++]], LEAST_WEIGHT), MOST_WEIGHT);
+/** Cuts positions into batches whose views fit into memory together. */
+export function* batchesOf({sizes}, positions, views) {
+    const bytes = (views.includes(CONTENT) ? CONTENT_BATCH_BYTES : DERIVED_BATCH_BYTES) / Math.max(views.length, 1);
+    for (let start = 0, end; start < positions.length; start = end) {
+        end = endOfBatch(sizes, positions, start, bytes);
+        yield positions.subarray(start, end);
     }
-    return positions.subarray(0, end);
 }
 
-/** Every batch in turn. The next one loads while the caller works, and other users get their turns in between. */
-export async function* readBatches(ctx, index, positions, views) {
-    let rest = positions;
-    function loadNext() {
-        if (rest.length === 0) return null;
-        const batch = firstBatch(index, rest, views);
-        rest = rest.subarray(batch.length);
-        const loading = readBatch(ctx, index, batch, views);
-        // Its failure is met where it is awaited, unless the caller has left by then.
-        loading.catch(() => {});
-        return loading;
+function endOfBatch(sizes, positions, start, bytes) {
+    let end = start;
+    for (let room = bytes; end < positions.length && room > 0; end++) {
+        room -= Math.min(Math.max(sizes[positions[end]], LEAST_WEIGHT), MOST_WEIGHT);
     }
-
-    const letOthersIn = takeTurns();
-    for (let next = loadNext(); next;) {
-        const current = next;
-        next = loadNext();
-        yield await current;
-        await letOthersIn();
-    }
+    return end;
 }
 
 /** The bytes of a CONTENT from `start` up to `end`, as chunks to take with `for await`. */

@@ -153,6 +153,7 @@ describe('limits', () => {
         const cases = [
             [limits.MAX_IMAP_SEARCH_DEPTH, (count) => `SEARCH ${'('.repeat(count - 1)}ALL${')'.repeat(count - 1)}`],
             [limits.MAX_IMAP_SEARCH_KEYS, (count) => `SEARCH${' SEEN'.repeat(count)}`],
+            [limits.MAX_IMAP_HEADER_LISTS, (count) => `UID FETCH 1 (UID${' BODY[HEADER.FIELDS (To)]'.repeat(count)})`],
             [limits.MAX_IMAP_LIST_ITEMS, (count) => `UID FETCH 1 (${'UID '.repeat(count).trim()})`],
         ];
         for (const [most, command] of cases) {
