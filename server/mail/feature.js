@@ -1,6 +1,7 @@
 import {HOUR, SECOND} from '../../common/units.js';
 import {forgetOldArrivals} from './arrival/deliver.js';
 import {forgetOldNotices, sendVacationReplies, VACATION_WORK} from './arrival/vacation.js';
+import {renewUidValidities} from './mailboxes/folders.js';
 import {createMailbox} from './mailboxes/mailboxes.js';
 import {announceRenamedLabel, mailboxesUsingLabel, takeLabelOff} from './organising/labelChanges.js';
 import {wakeSnoozedMail} from './organising/snooze.js';
@@ -29,6 +30,7 @@ export default {
     onAccountClosed: withdrawAllWaiting,
     onLabelRenamed: announceRenamedLabel,
     onLabelDeleted: takeLabelOff,
+    onRestored: renewUidValidities,
     resourcesUsingLabel: mailboxesUsingLabel,
     exportFiles: exportMail,
     countWaitingMail,

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {conflict, invalid} from '../../../common/errors.js';
 import {MAX_MAIL_FOLDER_DEPTH, MAX_MAIL_FOLDERS} from '../../../common/limits.js';
 import {SYSTEM_FOLDERS} from '../../../common/mail/schemas.js';
+import {SECOND} from '../../../common/units.js';
 import {announceChange, raiseChange} from '../../storage/changes.js';
 import {transact} from '../../storage/database.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
@@ -10,6 +11,8 @@ import {lockMailbox} from '../store/bookkeeping.js';
 import {relocate} from '../store/transfer.js';
 import {pickFolder, readFolders, requireMailbox} from './lookup.js';
 import {forgetRuleTarget} from './rules.js';
+
+const UID_VALIDITY_EPOCH = Date.UTC(2025, 0);
 
 const collator = new Intl.Collator('en', {numeric: true});
 const rankOf = ({system}) => [...SYSTEM_FOLDERS, 'none'].indexOf(system);
@@ -125,4 +128,15 @@ export async function subscribeFolder(ctx, actor, folderId, subscribed) {
     const {right} = await requireMailboxOf(ctx, actor, folderId, 'read');
     if (right !== 'read')
         await ctx.db.run(sql`update mail_folders set subscribed = ${subscribed} where id = ${folderId}`);
+}
+
+/**
+ * After a restore, clients may know UIDs that will be given out again. Counting on from the clock also passes the
+ * numbers of folders that were made after the backup.
+ */
+export async function renewUidValidities(ctx) {
+    const seconds = Math.floor((ctx.clock.now() - UID_VALIDITY_EPOCH) / SECOND);
+    const sequence = sql`pg_get_serial_sequence('mail_folders', 'uid_validity')`;
+    await ctx.db.run(sql`select setval(${sequence}, greatest(nextval(${sequence}), ${seconds}))`);
+    await ctx.db.run(sql`update mail_folders set uid_validity = default`);
 }

@@ -10,8 +10,11 @@ import {queriesFor} from '../store/searchTerms.js';
 import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT, WITH_MESSAGES} from './summaries.js';
 import {findConversations} from './threads.js';
 
-// A common word fills a page from this many of the newest messages. A rarer one is quicker through the index.
-const PROBED_MESSAGES = 1000;
+// A common word fills a page from the newest messages, and how often it occurs there tells whether a longer look
+// would. A rarer word is quicker through the index.
+const FIRST_LOOK = 1000;
+const LONGEST_LOOK = 6000;
+const MARGIN = 2;
 
 const cursorParts = z.tuple([z.iso.datetime(), z.guid()]);
 const writeCursor = ({listedAt, id}) => Buffer.from(`${listedAt.toISOString()} ${id}`).toString('base64url');
@@ -67,13 +70,16 @@ const matchesSql = (terms) => (terms ? sql`ts_match_vq(terms, ${terms.exact})` :
 
 async function findByTerms(ctx, scope, terms, count) {
     const matches = matchesSql(terms);
-    const recent = await summariesOf(
-        ctx,
-        sql`
-            select m.* from (${newestSql(scope, PROBED_MESSAGES)}) m ${WITH_CONTENT}
-            where ${matches} ${NEWEST_FIRST} limit ${count}`,
-    );
-    if (recent.length === count || scope.total <= PROBED_MESSAGES) return recent;
+    for (let newest = FIRST_LOOK; newest <= LONGEST_LOOK;) {
+        const found = await summariesOf(
+            ctx,
+            sql`
+                select m.* from (${newestSql(scope, newest)}) m ${WITH_CONTENT}
+                where ${matches} ${NEWEST_FIRST} limit ${count}`,
+        );
+        if (found.length === count || scope.total <= newest) return found;
+        newest = Math.ceil((MARGIN * newest * count) / found.length);
+    }
     return summariesOf(
         ctx,
         fromContentsSql(scope, sql`terms @@ (select ${terms.indexed}::tsquery) and ${matches}`, count),

@@ -36,10 +36,6 @@ export async function getMessage(ctx, actor, messageId) {
     return Object.assign(summary, details, {attachments}, shown);
 }
 
-export async function readRawMessage(ctx, actor, messageId) {
-    return readContent(ctx, (await findMessage(ctx, actor, messageId)).content);
-}
-
 export async function readAttachment(ctx, actor, messageId, attachmentId) {
     const {details, content} = await findMessage(ctx, actor, messageId);
     const attachment = details.attachments.find(({id}) => id === attachmentId);

@@ -294,3 +294,11 @@ test('a snoozed message comes back unread at the top, unless it was moved meanwh
     assert.deepEqual([await subjects(), await subjects('snoozed')], [['later', 'now'], []]);
     assert.equal((await list())[0].read, false);
 });
+
+test('after a restore, a state from before it is of no use', async () => {
+    const {api, path} = await newAccount();
+    const {state} = await api.get(`${path}/changes`);
+    await server.ctx.callHooks('onRestored', server.ctx);
+    const restored = await api.get(`${path}/changes?since=${state}`);
+    assert.deepEqual([restored.reset, (await api.get(`${path}/changes?since=${restored.state}`)).reset], [true, false]);
+});

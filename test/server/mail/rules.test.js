@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import sql from 'sql-template-tag';
 import {readMessage} from '../../../common/mime/read.js';
-import {DAY} from '../../../common/units.js';
-import {auditAndStop, OUTSIDER, signUpForMail} from '../../support/mail.js';
+import {DAY, MINUTE} from '../../../common/units.js';
+import {submitMessage} from '../../../server/mail/sending/submit.js';
+import {appendMessages} from '../../../server/mail/store/append.js';
+import {findLeaks, readServerPlaces} from '../../support/leaks.js';
+import {auditAndStop, decryptAs, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 
 let server;
@@ -84,4 +88,38 @@ test('a vacation reply goes to people only, once a week, and only while away', a
     assert.equal((await repliesTo({})).length, 1);
     await server.advance(8 * DAY);
     assert.deepEqual(await repliesTo({}), []);
+});
+
+test('a mailbox that encrypts incoming mail stores no text, however it comes in and while it waits to leave', async () => {
+    const dora = await signUpForMail(server, 'dora');
+    const {api, path, actor, address} = dora;
+    await api.patch(path, {encryptIncoming: true});
+    const secret = 'marzipanheist';
+    const file = {name: `${secret}.txt`, bytes: Buffer.from(`${secret}\n`.repeat(12_000))};
+    const mail = (from) =>
+        mailBytes({from, subject: secret, text: secret, attachments: [file], headers: {'Thread-Topic': secret}});
+    const [inbox] = (await api.get(`${path}/folders`)).items;
+
+    await server.relay.stop();
+    await server.receive({from: OUTSIDER, to: [address], raw: mail(OUTSIDER)});
+    await api.upload(`${path}/import`, {name: 'old.eml', bytes: mail(OUTSIDER)});
+    await appendMessages(server.ctx, actor, inbox.id, [{raw: mail(OUTSIDER)}]);
+    await submitMessage(server.ctx, actor, {from: address, to: [OUTSIDER], raw: mail(address)});
+    const attachmentIds = [(await api.upload('/attachments', file)).id];
+    await dora.send({to: [OUTSIDER], subject: secret, bodyHtml: secret, attachmentIds});
+    await server.advance(0);
+    assert.deepEqual(findLeaks(await readServerPlaces(server), [secret]), []);
+
+    await server.relay.start();
+    await server.advance(MINUTE);
+    const subjectOf = async (raw) => (await readMessage(raw)).subject;
+    assert.deepEqual(await Promise.all(server.relay.outside.map(({raw}) => subjectOf(raw))), [secret, secret]);
+    assert.equal(await server.ctx.db.run(sql`select from sealed_copies`), 0);
+    const stored = await dora.list('all');
+    assert.deepEqual(
+        stored.map(({storedEncrypted}) => storedEncrypted),
+        Array(5).fill(true),
+    );
+    for (const {id} of stored)
+        assert.equal(await subjectOf(await decryptAs(dora, await api.get(`/messages/${id}/raw`))), secret);
 });
