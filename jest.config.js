@@ -20,8 +20,17 @@ const UNCOMPILED = [
     'yocto-queue',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+
 const project = ({watchPlugins, ...preset}) => ({
     ...preset,
+    transform: {
+        ...preset.transform,
+        [SOURCE]: [
+            'babel-jest',
+            {...preset.transform[SOURCE][1], plugins: ['./test/phone/support/importAsRequire.cjs']},
+        ],
+    },
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.jsx'],
     moduleNameMapper: {

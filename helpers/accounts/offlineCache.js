@@ -31,6 +31,8 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     const cache = queryClient.getQueryCache();
     const unsaved = new Set();
     const touched = new Set();
+    // What each blob holds, so that an answer that comes back unchanged is not written again.
+    const contents = new Map();
     let restoring = false;
     let stopped = false;
 
@@ -38,6 +40,7 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
         const bytes = await blobs.get(blob);
         if (!bytes || stopped || touched.has(hash)) return;
         const data = isBytes ? bytes : decodeJson(bytes);
+        contents.set(blob, data);
         restoring = true;
         // Whatever happened while the app was closed went unheard, so nothing comes back as fresh.
         queryClient.setQueryData(queryKey, data, {updatedAt: Math.min(updatedAt, Date.now() - STALE_TIME)});
@@ -57,24 +60,33 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
         });
     }
 
+    async function writeAnswer(query, before) {
+        const {data, dataUpdatedAt: updatedAt} = query.state;
+        if (contents.get(before?.blob) === data) return {...before, updatedAt};
+        const blob = BLOBS + crypto.randomUUID();
+        const bytes = encode(query);
+        await blobs.put(blob, bytes);
+        contents.set(blob, data);
+        return {queryKey: query.queryKey, blob, size: bytes.length, isBytes: bytes === data, updatedAt};
+    }
+
     async function write() {
         await store.refresh();
         const index = {...store.get(INDEX)};
         for (const hash of [...unsaved]) {
             unsaved.delete(hash);
-            delete index[hash];
             const query = cache.get(hash);
-            if (query?.state.data === undefined || !isKept(query)) continue;
-            const {queryKey, state} = query;
-            const bytes = encode(query);
-            const entry = {queryKey, blob: BLOBS + crypto.randomUUID(), size: bytes.length};
-            await blobs.put(entry.blob, bytes);
-            index[hash] = {...entry, isBytes: bytes === state.data, updatedAt: state.dataUpdatedAt};
+            if (query?.state.data !== undefined && isKept(query)) index[hash] = await writeAnswer(query, index[hash]);
+            else delete index[hash];
         }
         makeRoom(index);
         await store.set(INDEX, index);
         const listed = new Set(Object.values(index).map(({blob}) => blob));
-        for (const blob of await blobs.keys(BLOBS)) if (!listed.has(blob)) await blobs.remove(blob);
+        for (const blob of await blobs.keys(BLOBS)) {
+            if (listed.has(blob)) continue;
+            contents.delete(blob);
+            await blobs.remove(blob);
+        }
     }
 
     const save = () => exclusively(INDEX, write).catch(() => {});

@@ -2,6 +2,7 @@ import {Directory, File, Paths} from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import {createMMKV, deleteMMKV} from 'react-native-mmkv';
 import {createLocks} from '../turns';
+import {seal, unseal} from './sealing';
 
 // The background check runs while the phone is locked. No backup carries these to another device.
 const KEYCHAIN = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY};
@@ -42,14 +43,14 @@ export async function openDisk(name) {
     }
     const own = JSON.parse(await keys.get());
     const mmkv = createMMKV({id: name, encryptionKey: own.values, encryptionType: 'AES-256'});
-    const blobKey = Uint8Array.from(atob(own.blobs), (letter) => letter.charCodeAt(0));
+    const rawKey = Uint8Array.from(atob(own.blobs), (letter) => letter.charCodeAt(0));
+    const blobKey = await crypto.subtle.importKey('raw', rawKey, {name: 'AES-GCM'}, false, ['encrypt', 'decrypt']);
 
     const [blobs, files] = ['blobs', 'files'].map((part) => new Directory(home, part));
     for (const folder of [blobs, files]) folder.create({intermediates: true, idempotent: true});
     const at = (folder, key) => new File(folder, toFileName(key));
 
     return {
-        key: await crypto.subtle.importKey('raw', blobKey, {name: 'AES-GCM'}, false, ['encrypt', 'decrypt']),
         token,
         values: {
             readAll: () => new Map(mmkv.getAllKeys().map((key) => [key, JSON.parse(mmkv.getString(key))])),
@@ -57,14 +58,14 @@ export async function openDisk(name) {
             remove: (key) => mmkv.remove(key),
         },
         blobs: {
-            put(key, bytes) {
+            async put(key, bytes) {
                 // Being killed half way leaves the old bytes whole.
                 const unfinished = new File(home, 'unfinished');
                 unfinished.create({overwrite: true});
-                unfinished.write(bytes);
+                await seal(blobKey, bytes, (piece) => unfinished.write(piece, {append: true}));
                 return unfinished.move(at(blobs, key), {overwrite: true});
             },
-            get: (key) => (at(blobs, key).exists ? at(blobs, key).bytes() : undefined),
+            get: async (key) => (at(blobs, key).exists ? unseal(blobKey, await at(blobs, key).bytes()) : undefined),
             remove: (key) => removeIfThere(at(blobs, key)),
             keys: () => blobs.list().map((file) => fromFileName(file.name)),
         },

@@ -1,6 +1,6 @@
 import {deleteDB, openDB} from 'idb';
 import {decodeJson, encodeJson} from './json';
-import {seal, unseal} from './sealing';
+import {PIECE_BYTES, seal, unseal} from './sealing';
 
 const TABLES = ['secrets', 'values', 'blobs', 'files'];
 
@@ -10,6 +10,18 @@ async function findOrMakeKey(db) {
     const known = await store.get('key');
     await Promise.all([known ?? store.put(fresh, 'key'), done]);
     return known ?? fresh;
+}
+
+// IndexedDB copies bytes in one go, and takes a Blob as it is.
+async function toRecord(key, bytes) {
+    const isLarge = bytes.length > PIECE_BYTES;
+    const pieces = [];
+    await seal(key, bytes, (piece) => pieces.push(isLarge ? new Blob([piece]) : piece));
+    return isLarge ? new Blob(pieces) : pieces[0];
+}
+
+async function fromRecord(key, record) {
+    return record && unseal(key, record instanceof Blob ? new Uint8Array(await record.arrayBuffer()) : record);
 }
 
 /** A browser's part of a storage space: an IndexedDB database that its tabs share, under a key that cannot be exported. */
@@ -28,20 +40,18 @@ export async function openDisk(name) {
         blocking: letGo,
     });
     const key = await findOrMakeKey(db);
-    const open = async (sealed) => sealed && decodeJson(await unseal(key, sealed));
+    const open = async (record) => record && decodeJson(await fromRecord(key, record));
 
     async function changeValues(change) {
-        if (wiped) return;
         const {store, done} = db.transaction('values', 'readwrite');
         await Promise.all([change(store), done]);
-        if (!wiped) otherTabs.postMessage('changed');
+        otherTabs.postMessage('changed');
     }
 
     return {
-        key,
         token: {
             get: async () => open(await db.get('secrets', 'token')),
-            set: async (token) => db.put('secrets', await seal(key, encodeJson(token)), 'token'),
+            set: async (token) => db.put('secrets', await toRecord(key, encodeJson(token)), 'token'),
         },
         values: {
             async readAll() {
@@ -51,14 +61,14 @@ export async function openDisk(name) {
                 return new Map(names.map((id, index) => [id, values[index]]));
             },
             async put(id, value) {
-                const sealed = await seal(key, encodeJson(value));
+                const sealed = await toRecord(key, encodeJson(value));
                 await changeValues((store) => store.put(sealed, id));
             },
             remove: (id) => changeValues((store) => store.delete(id)),
         },
         blobs: {
-            put: (id, bytes) => db.put('blobs', bytes, id),
-            get: (id) => db.get('blobs', id),
+            put: async (id, bytes) => db.put('blobs', await toRecord(key, bytes), id),
+            get: async (id) => fromRecord(key, await db.get('blobs', id)),
             remove: (id) => db.delete('blobs', id),
             keys: () => db.getAllKeys('blobs'),
         },

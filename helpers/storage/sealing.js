@@ -1,17 +1,44 @@
+// AES-GCM in pieces, so that a large value never holds up the screen.
+// Each piece is a format byte, its nonce, and its ciphertext with the tag.
+import {MB} from '@/common/units';
+
 const FORMAT = 1;
 const NONCE_END = 13;
+const OVERHEAD = NONCE_END + 16;
+export const PIECE_BYTES = 2 * MB;
 
-/** AES-GCM: a format byte, the nonce, then the ciphertext. */
-export async function seal(key, bytes) {
-    const iv = crypto.getRandomValues(new Uint8Array(NONCE_END - 1));
-    const ciphertext = new Uint8Array(await crypto.subtle.encrypt({name: 'AES-GCM', iv}, key, bytes));
-    const sealed = new Uint8Array(NONCE_END + ciphertext.length);
-    sealed.set([FORMAT, ...iv]);
-    sealed.set(ciphertext, NONCE_END);
-    return sealed;
+// A piece opens only at its own place among as many as there were.
+const cipherFor = (iv, index, count) => ({
+    name: 'AES-GCM',
+    iv,
+    additionalData: new TextEncoder().encode(`${index}/${count}`),
+});
+
+/** Hands the sealed pieces of `bytes` to `write`, in order. */
+export async function seal(key, bytes, write) {
+    const count = Math.ceil(bytes.length / PIECE_BYTES) || 1;
+    for (let index = 0; index < count; index++) {
+        const iv = crypto.getRandomValues(new Uint8Array(NONCE_END - 1));
+        const plain = bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
+        const piece = new Uint8Array(plain.length + OVERHEAD);
+        piece.set([FORMAT, ...iv]);
+        piece.set(new Uint8Array(await crypto.subtle.encrypt(cipherFor(iv, index, count), key, plain)), NONCE_END);
+        write(piece);
+    }
 }
 
+/** Takes all the pieces, joined. */
 export async function unseal(key, sealed) {
-    const iv = sealed.slice(1, NONCE_END);
-    return new Uint8Array(await crypto.subtle.decrypt({name: 'AES-GCM', iv}, key, sealed.subarray(NONCE_END)));
+    const step = PIECE_BYTES + OVERHEAD;
+    const count = Math.ceil(sealed.length / step);
+    const bytes = new Uint8Array(sealed.length - count * OVERHEAD);
+    for (let index = 0; index < count; index++) {
+        const piece = sealed.subarray(index * step, (index + 1) * step);
+        const cipher = cipherFor(piece.slice(1, NONCE_END), index, count);
+        bytes.set(
+            new Uint8Array(await crypto.subtle.decrypt(cipher, key, piece.subarray(NONCE_END))),
+            index * PIECE_BYTES,
+        );
+    }
+    return bytes;
 }

@@ -1,6 +1,5 @@
 import {createEmitter} from '../emitter';
 import {createTurns} from '../turns';
-import {seal, unseal} from './sealing';
 
 /**
  * Storage under one key of its own, which `wipe` destroys with all that it protects.
@@ -15,11 +14,16 @@ export async function openSpace(disk) {
     const changes = createEmitter();
     const takeTurn = createTurns();
 
-    // Work that outlives a wipe must not bring anything back.
+    // Work that outlives a wipe neither brings anything back nor fails.
     const unlessWiped =
         (work) =>
-        async (...args) =>
-            disk.isWiped() ? undefined : work(...args);
+        async (...args) => {
+            try {
+                if (!disk.isWiped()) return await work(...args);
+            } catch (error) {
+                if (!disk.isWiped()) throw error;
+            }
+        };
 
     const inTurn = (work) => takeTurn(unlessWiped(work));
     const afterWrites = (read) => takeTurn(() => {}).then(unlessWiped(read));
@@ -50,7 +54,6 @@ export async function openSpace(disk) {
 
     disk.onOutsideChange(refresh);
     await refresh();
-    const putBlob = unlessWiped(disk.blobs.put);
     const startingWith = (prefix, keys) => [...keys].filter((key) => key.startsWith(prefix));
 
     return {
@@ -63,11 +66,8 @@ export async function openSpace(disk) {
             refresh,
         },
         blobs: {
-            put: (key, bytes) => inTurn(async () => putBlob(key, await seal(disk.key, bytes))),
-            async get(key) {
-                const sealed = await afterWrites(() => disk.blobs.get(key));
-                return sealed && unseal(disk.key, sealed);
-            },
+            put: (key, bytes) => inTurn(() => disk.blobs.put(key, bytes)),
+            get: (key) => afterWrites(() => disk.blobs.get(key)),
             remove: (key) => inTurn(() => disk.blobs.remove(key)),
             keys: async (prefix = '') => startingWith(prefix, (await afterWrites(disk.blobs.keys)) ?? []),
         },

@@ -1,4 +1,5 @@
 import {createEmitter} from '../../helpers/emitter.js';
+import {seal, unseal} from '../../helpers/storage/sealing.js';
 import {createLocks} from '../../helpers/turns.js';
 
 const tableOf = (map) => ({
@@ -25,8 +26,8 @@ export function createMemoryDisk() {
         if (!spaces.has(name)) spaces.set(name, createContents());
         const contents = spaces.get(name);
         const {values, changes} = contents;
+        const blobKey = await contents.key;
         const disk = {
-            key: await contents.key,
             token: {get: () => contents.token, set: (token) => void (contents.token = token)},
             values: {
                 readAll: () => new Map([...values].map(([key, json]) => [key, JSON.parse(json)])),
@@ -39,7 +40,15 @@ export function createMemoryDisk() {
                     changes.emit(disk);
                 },
             },
-            blobs: tableOf(contents.blobs),
+            blobs: {
+                ...tableOf(contents.blobs),
+                async put(key, bytes) {
+                    const pieces = [];
+                    await seal(blobKey, bytes, (piece) => pieces.push(piece));
+                    contents.blobs.set(key, Buffer.concat(pieces));
+                },
+                get: (key) => contents.blobs.get(key) && unseal(blobKey, contents.blobs.get(key)),
+            },
             files: tableOf(contents.files),
             onOutsideChange: (listener) => changes.subscribe((writer) => writer !== disk && listener()),
             exclusively: contents.exclusively,

@@ -21,7 +21,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock('expo-network', () => ({addNetworkStateListener: jest.fn()}));
+jest.mock('expo-intent-launcher', () => ({startActivityAsync: jest.fn(async () => {})}));
+jest.mock('expo-network', () => ({
+    addNetworkStateListener: jest.fn(),
+    useNetworkState: () => ({type: 'WIFI', isConnected: true}),
+    NetworkStateType: {CELLULAR: 'CELLULAR'},
+}));
+// jest-expo poses as Expo Go, which the app never runs in.
+jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: () => false, getExpoGoProjectConfig: () => null}));
 
 jest.mock('expo-constants', () => {
     const actual = jest.requireActual('expo-constants');

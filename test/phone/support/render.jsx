@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {act, cleanup, configure, render} from '@testing-library/react-native';
 import {ExpoRoot} from 'expo-router';
 import {Dimensions} from 'react-native';
@@ -23,6 +24,7 @@ export const USER = {
 const PHONE = {width: 390, height: 844, scale: 3, fontScale: 1};
 Dimensions.set({window: PHONE, screen: PHONE});
 configure({asyncUtilTimeout: 15_000});
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 function Layout() {
     return (

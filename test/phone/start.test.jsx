@@ -1,0 +1,48 @@
+import {readdirSync} from 'node:fs';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {ExpoRoot, router} from 'expo-router';
+import {answerWith} from './support/network';
+import {USER} from './support/render';
+
+jest.mock('expo-font', () => ({
+    ...jest.requireActual('expo-font'),
+    renderToImageAsync: async () => ({uri: 'file:///icon.png', width: 24, height: 24}),
+}));
+
+const files = readdirSync('app', {recursive: true}).filter((file) => /\.jsx?$/.test(file));
+const context = Object.assign((file) => jest.requireActual(`../../app/${file}`), {
+    keys: () => files.map((file) => `./${file}`),
+});
+
+test('the whole app starts at sign-in, and leads to the Inbox among its native tabs', async () => {
+    answerWith({
+        'POST /auth/login': {token: 'a token', user: USER},
+        'GET /account': USER,
+        'GET /mailboxes': {
+            items: [
+                {
+                    id: 'own',
+                    name: 'Ada',
+                    address: USER.address,
+                    aliases: [],
+                    right: 'manage',
+                    signature: '',
+                    workspaceId: null,
+                },
+            ],
+        },
+        'GET /mailboxes/own/folders': {
+            items: [{id: 'in', mailboxId: 'own', parentId: null, name: 'Inbox', system: 'inbox', total: 0, unread: 0}],
+        },
+        'GET /mailboxes/own/messages': {items: [], nextCursor: null},
+    });
+    render(<ExpoRoot context={context} location="/" />);
+
+    fireEvent.changeText(await screen.findByLabelText('Email'), USER.address);
+    fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
+    fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+    expect(await screen.findByText('No messages here.')).toBeOnTheScreen();
+
+    act(() => router.push('/workspaces'));
+    expect(await screen.findByText('No workspaces yet')).toBeOnTheScreen();
+});
