@@ -6,8 +6,10 @@ import {fieldValue, splitFields} from '../structure/headers.js';
 import {foldText, headerText, textRanges} from '../structure/text.js';
 import {concatenate, countTo, isAmong, keep, without} from './sortedLists.js';
 import {takeTurns} from './turns.js';
+import {ViewCache} from './viewCache.js';
 import {batchesOf, chunksOf, CONTENT, headerView, readViews, STRUCTURE} from './views.js';
 
+const POSITIONS_PER_TURN = 8192;
 const COSTS = {header: 1, sent: 1, and: 2, or: 2, not: 2, body: 3, text: 3};
 
 const GRAMS = {key: 'grams', columns: 'grams', derive: (grams) => grams.toString('latin1')};
@@ -37,15 +39,28 @@ async function siftBatches({ctx, index, isAbandoned, letOthersIn}, positions, vi
     return concatenate(kept);
 }
 
-function keepByView(search, positions, view, test) {
-    return siftBatches(search, positions, [view], (batch, values) => {
-        const kept = [];
-        for (let at = 0; at < batch.length; at++) {
-            if (values[at] !== undefined && test(values[at], batch[at])) kept.push(batch[at]);
-        }
-        return kept;
-    });
+/** @param testOf as for `ViewCache.sift` */
+async function keepByView(search, positions, view, testOf) {
+    const cache = new ViewCache(search.ctx, search.index, view);
+    const passes = (value, position) => value !== undefined && testOf(value)(0, value.length, position);
+    const siftLoaded = (batch, values) => batch.filter((position, at) => passes(values[at], position));
+
+    const found = [];
+    for (let start = 0; start < positions.length; start += POSITIONS_PER_TURN) {
+        const {kept, missing} = cache.sift(positions.subarray(start, start + POSITIONS_PER_TURN), testOf);
+        found.push(kept, await siftBatches(search, missing, [view], siftLoaded));
+        await search.letOthersIn();
+    }
+    return concatenate(found).sort();
 }
+
+const containing = (wanted) => (text) => {
+    let next = -1;
+    return (start, end) => {
+        if (next < start && (next = text.indexOf(wanted, start)) < 0) next = text.length + 1;
+        return next + wanted.length <= end;
+    };
+};
 
 async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
     for (const {start, end, decode, isHeader} of textRanges(JSON.parse(structure))) {
@@ -64,7 +79,12 @@ async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
 async function keepByBody(search, positions, wanted, withHeaders) {
     if (wanted === '') return positions;
     const hashes = hashGrams(wanted);
-    const candidates = await keepByView(search, positions, GRAMS, (filter) => mayContain(filter, hashes));
+    const candidates = await keepByView(
+        search,
+        positions,
+        GRAMS,
+        (filters) => (start, end) => mayContain(hashes, filters, start, end),
+    );
 
     return siftBatches(search, candidates, [CONTENT, STRUCTURE], async (batch, contents, structures) => {
         const kept = [];
@@ -98,20 +118,24 @@ const FILTERS = {
     size: ({index}, positions, range) => keep(positions, (at) => within(index.sizes[at], range)),
     received: ({index}, positions, range) => keep(positions, (at) => within(index.receivedAt[at], range)),
     sent: (search, positions, range) =>
-        keepByView(search, positions, fieldText('date'), (value, at) =>
-            within(writtenDay(value) ?? search.index.receivedAt[at], range),
+        keepByView(
+            search,
+            positions,
+            fieldText('date'),
+            (text) => (start, end, at) =>
+                within(writtenDay(text.slice(start, end)) ?? search.index.receivedAt[at], range),
         ),
 
     header(search, positions, {name, text}) {
         const wanted = foldText(text) || '\n';
-        return keepByView(search, positions, fieldText(name.toLowerCase()), (value) => value.includes(wanted));
+        return keepByView(search, positions, fieldText(name.toLowerCase()), containing(wanted));
     },
     body: (search, positions, {text}) => keepByBody(search, positions, foldText(text), false),
     text(search, positions, {text}) {
         const wanted = foldText(text);
         return either(
             positions,
-            (some) => keepByView(search, some, HEADER_TEXT, (header) => header.includes(wanted)),
+            (some) => keepByView(search, some, HEADER_TEXT, containing(wanted)),
             (some) => keepByBody(search, some, wanted, true),
         );
     },

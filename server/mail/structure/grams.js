@@ -33,11 +33,12 @@ export function buildFilter(text) {
     return filter;
 }
 
-/** @param {string} filter as a binary string */
-export function mayContain(filter, hashes) {
-    if (filter.length === 0) return true;
-    for (const hash of hashes) {
-        if (!(filter.charCodeAt((hash >> 3) % filter.length) & (1 << (hash & 7)))) return false;
+/** Whether the filter that lies from `start` to `end` of a binary string admits all these hashes. */
+export function mayContain(hashes, filters, start = 0, end = filters.length) {
+    if (start === end) return true;
+    for (let at = 0; at < hashes.length; at++) {
+        const hash = hashes[at];
+        if (!(filters.charCodeAt(start + ((hash >> 3) % (end - start))) & (1 << (hash & 7)))) return false;
     }
     return true;
 }

@@ -206,6 +206,21 @@ describe('SEARCH', () => {
         assert.deepEqual(await client.search('SEARCH BODY needlepoint'), []);
     });
 
+    test('gives the same answer from the cache, also after more mail has come', async () => {
+        const subjects = Array.from({length: 300}, (_, at) => (at % 128 === 127 ? 'wanted' : 'ed want'));
+        const client = await inNewFolder('Many', ...subjects.map((subject) => note(subject, subject)));
+        for (const expected of [
+            [128, 256],
+            [128, 256, 301],
+            [128, 256, 301, 302],
+        ]) {
+            for (const key of ['SUBJECT', 'BODY', 'TEXT'])
+                assert.deepEqual(await client.search(`SEARCH ${key} wanted`), expected);
+            assert.deepEqual(await client.search(`SEARCH SUBJECT ${literal('want\ned')}`), []);
+            await client.append('Many', note('wanted', 'wanted'));
+        }
+    });
+
     test('answers in the extended form', async () => {
         await imap.expect(
             'UID SEARCH RETURN (COUNT MIN MAX ALL) ALL',

@@ -50,7 +50,7 @@ test('the filter never rules out text that a message has', () => {
         fc.nat(20),
         (text, start, length) => {
             const filter = buildFilter(foldText(text)).toString('latin1');
-            return mayContain(filter, hashGrams(foldText(text).slice(start, start + length)));
+            return mayContain(hashGrams(foldText(text).slice(start, start + length)), filter);
         },
     );
     fc.assert(property);
@@ -59,7 +59,7 @@ test('the filter never rules out text that a message has', () => {
 test('filters stored by earlier releases stay valid', () => {
     const filter = buildFilter(foldText('Folded letters, résumé'));
     assert.equal(filter.toString('hex'), '898804184c00084944c000');
-    assert.equal(mayContain(filter.toString('latin1'), hashGrams('ENVELOPE')), false);
+    assert.equal(mayContain(hashGrams('ENVELOPE'), filter.toString('latin1')), false);
 });
 
 test('encoded text reads the same however it is cut into chunks', () => {
