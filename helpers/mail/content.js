@@ -6,9 +6,10 @@ import {MB} from '@/common/units';
 import {IN_MEMORY} from '@/helpers/accounts/queryClient';
 import {fileFromBytes} from '@/helpers/files/files';
 import {openMessage} from '@/helpers/keys/messages';
+import {messageQuery} from './queries';
 import {isSealed, revisionOf} from './rows';
 
-// Above this size, plain mail is not downloaded whole only to look at its Autocrypt header.
+// Larger mail is neither fetched ahead nor downloaded whole only to look at its Autocrypt header.
 const SMALL_MESSAGE = 1 * MB;
 const NEVER_STALE = {staleTime: Infinity, structuralSharing: false};
 const DECRYPTED = {...IN_MEMORY, ...NEVER_STALE};
@@ -31,6 +32,14 @@ const rawQuery = ({api}, message, onProgress) => ({
     queryFn: () => api.getBytes(`/messages/${message.id}/raw`, {onProgress}),
     ...NEVER_STALE,
 });
+
+/** Puts into the cache what opening a row will need, unless it is there or is large. It never fails. */
+export async function fetchAhead(row) {
+    const {account} = row;
+    if (row.onDevice || row.size > SMALL_MESSAGE) return;
+    const queries = [messageQuery(account, row.id), ...(isSealed(row) ? [rawQuery(account, row)] : [])];
+    await Promise.allSettled(queries.map((query) => account.queryClient.ensureQueryData(query)));
+}
 
 /** `files` are listed below the body and `pictures` shown in it. A photo between two texts is both. */
 function sortParts(parts, html) {

@@ -1,6 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import RecoveryBanner from '@/components/keys/RecoveryBanner';
 import SharedKeyNotice from '@/components/keys/SharedKeyNotice';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/ui';
 import {useUnsentRows} from '@/hooks/mail/useUnsentRows';
 import {useAccount} from '@/hooks/useAccount';

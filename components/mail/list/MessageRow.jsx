@@ -2,12 +2,12 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {HAIRLINE, Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
-import {messageQuery} from '@/helpers/mail/queries';
+import {fetchAhead} from '@/helpers/mail/content';
+import {reportFailure} from '@/helpers/notices';
 import {usePreview} from '@/hooks/mail/usePreview';
 import {asActions, commandsFor} from '../commands';
 import Swipeable from '../Swipeable';
 import RowFace, {TEXT_INSET} from './RowFace';
-import {reportFailure} from '@/helpers/notices';
 
 /** What a screen reader on a phone offers in place of the swipes. */
 function spokenActions(commands) {
@@ -32,12 +32,10 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
     const {archive, move, remove, toggleRead} = commands;
     const leftward = (swipeSetting === 'archive' && archive) || move || remove;
     const run = (command) => command && (() => reportFailure(command.onPress));
-    const prefetch = () =>
-        !selecting && !row.onDevice && row.account.queryClient.prefetchQuery(messageQuery(row.account, row.id));
 
     return (
         <View
-            style={styles.row}
+            style={direction !== 0 && styles.swiped}
             onPointerMove={({nativeEvent}) => nativeEvent.pointerType === 'mouse' && setHoveredId(row.id)}
             onPointerLeave={() => setHoveredId(null)}
         >
@@ -60,7 +58,7 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
                     testID="message-row"
                     checked={ticked}
                     selected={isOpen || undefined}
-                    onPressIn={prefetch}
+                    onPressIn={() => !selecting && fetchAhead(row)}
                     onPress={() => (selecting ? onTick(row) : onOpen(row))}
                     onLongPress={remove ? () => onTick(row) : undefined}
                     style={{backgroundColor: ticked || (isOpen && !selecting) ? colors.primarySoft : colors.surface}}
@@ -104,7 +102,7 @@ function SwipeHint({command, color, side}) {
 }
 
 const styles = StyleSheet.create({
-    row: {overflow: 'hidden'},
+    swiped: {overflow: 'hidden'},
     divider: {position: 'absolute', left: TEXT_INSET, right: 0, bottom: 0, height: HAIRLINE},
     behind: {paddingHorizontal: space.xl, justifyContent: 'center', alignItems: 'flex-start'},
     atRight: {alignItems: 'flex-end'},
