@@ -1,4 +1,5 @@
 import {MAX_FILE_NAME_LENGTH} from '../limits.js';
+import {foldText} from '../mail/words.js';
 
 /** What the name of every file in an encrypted folder ends with. */
 export const ENCRYPTED_SUFFIX = '.pgp';
@@ -11,6 +12,9 @@ export function nameFault(name) {
     if (name.replace(/\.pgp$/, '').length > MAX_FILE_NAME_LENGTH) return 'file_name_too_long';
     return /^\.\.?$|[/\0]/.test(name) ? 'file_name_characters' : null;
 }
+
+/** A search finds the items whose folded name holds all of these. */
+export const searchWords = (typed) => foldText(typed).split(/\s+/);
 
 /** "report (2).pdf", for the second file that is named "report.pdf". */
 export function numberedName(name, number, isFolder = false) {

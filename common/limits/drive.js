@@ -8,6 +8,8 @@ export const MAX_FILE_ENCRYPTION_OVERHEAD = 1 * MB;
 export const MAX_FILE_NAME_LENGTH = 255;
 /** Folders within folders. Real trees, node_modules included, stay below half of it. */
 export const MAX_DRIVE_DEPTH = 64;
+/** Files and folders directly in one folder, which WebDAV can only list whole. */
+export const MAX_FOLDER_ITEMS = 100_000;
 /** Earlier versions of one file; a program that saves every minute would otherwise fill the quota. */
 export const MAX_FILE_VERSIONS = 50;
 /** Files and folders in one copy, which is one transaction. Empty ones cost no quota, so only this bounds it. */

@@ -1,7 +1,10 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import {searchWords} from '@/common/drive/names';
+import {foldText} from '@/common/mail/words';
 import {SECOND} from '@/common/units';
 import {IN_MEMORY} from '../accounts/queryClient';
+import {isOwnDrive} from './items';
 
 const listingKey = (folderId) => ['drive', 'listing', folderId];
 const PAGED = {initialPageParam: undefined, getNextPageParam: ({nextCursor}) => nextCursor};
@@ -40,14 +43,27 @@ export const subfoldersQuery = ({api}, folderId) => ({
     queryFn: async () => (await api.get('/files', {params: {folderId, kind: 'folder'}})).items,
 });
 
-/** An item as a listing on this device has it: without its `path`, but at once and offline. */
-export function listedItem({queryClient}, id) {
-    const tops = queryClient.getQueryData(['drive', 'top']);
-    if (id === 'root') return tops?.[0];
-    const listings = queryClient.getQueriesData({queryKey: ['drive', 'listing']}).map(([, data]) => data?.items);
-    for (const items of [tops, ...listings]) {
-        const item = items?.find((each) => each.id === id);
-        if (item) return item;
+/** Every item that this device has listed. */
+function listedItems({queryClient}) {
+    const listings = queryClient
+        .getQueriesData({queryKey: ['drive', 'listing']})
+        .flatMap(([, data]) => data?.items ?? []);
+    return [...(queryClient.getQueryData(['drive', 'top']) ?? []), ...listings];
+}
+
+/** An item as a listing has it: without its `path`, but at once and offline. */
+export const listedItem = (account, id) =>
+    listedItems(account).find(id === 'root' ? isOwnDrive : (item) => item.id === id);
+
+async function search(account, {q = '', labelId}, {pageParam: cursor, signal}) {
+    try {
+        return await account.api.get('/drive/search', {params: {q, labelId, cursor}, signal});
+    } catch (error) {
+        if (error.code !== 'offline') throw error;
+        const words = searchWords(q);
+        const matches = ({name, labelIds}) =>
+            words.every((word) => foldText(name).includes(word)) && (!labelId || labelIds.includes(labelId));
+        return {items: listedItems(account).filter((item) => !isOwnDrive(item) && matches(item)), nextCursor: null};
     }
 }
 
@@ -68,9 +84,9 @@ export const versionsQuery = ({api}, id) => ({
     ...IN_MEMORY,
 });
 
-export const searchQuery = ({api}, filter) => ({
+export const searchQuery = (account, filter) => ({
     queryKey: ['drive', 'search', filter],
-    queryFn: ({pageParam: cursor, signal}) => api.get('/drive/search', {params: {...filter, cursor}, signal}),
+    queryFn: (context) => search(account, filter, context),
     ...PAGED,
     ...IN_MEMORY,
 });

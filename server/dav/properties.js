@@ -11,7 +11,8 @@ const IN_ALLPROP = new Set(
         .split(/\s+/)
         .map((name) => `D:${name}`),
 );
-const NODES_AT_ONCE = 1000;
+// After describing this much anew, an answer lets other requests run.
+const BYTES_IN_ONE_TURN = 256 * KB;
 const LARGEST_KEPT_DESCRIPTION = 2 * KB;
 
 const descriptions = new WeakMap();
@@ -75,15 +76,17 @@ async function describeAndKeep(node, wanted) {
 
 /** Turns batches of nodes into batches of `D:response` elements. */
 export async function* describeNodes(batches, wanted) {
+    let describedBytes = 0;
     for await (const nodes of batches) {
         let responses = [];
-        let described = 0;
         for (const node of nodes) {
             const known = recall(node, wanted);
             responses.push(known ?? (await describeAndKeep(node, wanted)));
-            if (known || ++described % NODES_AT_ONCE > 0) continue;
+            if (!known) describedBytes += responses.at(-1).length;
+            if (describedBytes < BYTES_IN_ONE_TURN) continue;
             yield responses;
             responses = [];
+            describedBytes = 0;
             await new Promise(setImmediate);
         }
         yield responses;

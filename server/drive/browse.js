@@ -1,16 +1,27 @@
 // What the app shows, in the shapes of common/drive/schemas.js.
 import sql from 'sql-template-tag';
+import {searchWords} from '../../common/drive/names.js';
 import {DRIVE_TRASH_TIME} from '../../common/limits.js';
-import {foldText} from '../../common/mail/words.js';
 import {rightLevelSql, rightName} from '../workspaces/rights.js';
 import {changeIn, departuresSince, folderState} from './contents.js';
-import {CONTENTS, ITEM_COLUMNS, kindOf, openFolder, openItem, ownerOf, pathIdsSql, RIGHTS_HOLDER} from './items.js';
+import {
+    CONTENTS,
+    ITEM_COLUMNS,
+    kindOf,
+    openFolder,
+    openItem,
+    ownerOf,
+    pathIdsSql,
+    RIGHTS_HOLDER,
+    shownSql,
+} from './items.js';
 import {isMovable} from './placing.js';
 import {publicUrlOf} from './publicLinks.js';
 import {listSharedFolders, reachableDrivesSql} from './sharedFolders.js';
 
 const FOLDER_PAGE = 5000;
 const RESULT_PAGE = 200;
+const SHOWN = shownSql(sql`i.name`);
 
 function present(item, parentLevel) {
     const {contents} = item;
@@ -70,7 +81,8 @@ async function itemsIn(ctx, actor, folder, condition) {
         select ${ITEM_COLUMNS}, case when i.is_folder then right_level(${actor.id}, i.id) end as level,
             ${CONTENTS} as contents
         from (
-            select * from drive_items i where i.parent_id = ${folder.id} and i.trashed_with is null and ${condition}
+            select * from drive_items i
+            where i.parent_id = ${folder.id} and i.trashed_with is null and ${SHOWN} and ${condition}
             order by i.name limit ${FOLDER_PAGE}
         ) i`);
     const {ownerUserId, workspaceId, level} = folder;
@@ -112,7 +124,7 @@ async function findEverywhere(ctx, actor, {condition, newestBy, needed, offset},
                 from (
                     select ${ITEM_COLUMNS}, i.trashed_at, drive.owner_user_id, drive.workspace_id
                     from ${reachableDrivesSql(actor)} drive join drive_items i on i.drive_id = drive.id
-                    where ${condition} order by ${newestBy} desc, i.id offset 0
+                    where ${condition} and ${SHOWN} order by ${newestBy} desc, i.id offset 0
                 ) i offset 0
             ) rated
             where level >= ${needed} offset ${offset} limit ${RESULT_PAGE + 1}
@@ -127,9 +139,7 @@ async function findEverywhere(ctx, actor, {condition, newestBy, needed, offset},
 
 /** Items whose name holds every word of `q`, ignoring capitals and accents, and that have the label if one is given. */
 export function searchDrive(ctx, actor, {q, labelId, cursor}) {
-    const patterns = foldText(q)
-        .split(/\s+/)
-        .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    const patterns = searchWords(q).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     const condition = sql`
         i.trashed_with is null and (i.parent_id is not null or drive.workspace_id is not null)
         and i.search_name like all(${patterns}) and i.label_ids @> ${labelId ? [labelId] : []}`;

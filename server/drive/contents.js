@@ -23,10 +23,20 @@ export async function departuresSince(ctx, folder, since) {
     return own?.map(({id, key}) => ({id, name: key.slice(prefix.length)})) ?? null;
 }
 
+// Explorer's and Finder's notes fit. An entry with longer ones has `false` in their place.
+const LONGEST_LISTED_PROPERTIES = 800;
+
+/** What DAV clients have noted on an item or entry. */
+export async function propertiesOf(ctx, {id, properties}) {
+    if (properties !== false) return properties ?? {};
+    return (await ctx.db.value(sql`select properties from drive_items where id = ${id}`)) ?? {};
+}
+
 function entriesAfter(ctx, folder, change) {
     return ctx.db.rows(sql`
         select id, is_folder, name, version_id as etag, mime, size, change, created_at, modified_at, key_folder_id,
-            properties, 2 * length(properties::text) as extra_bytes
+            case when coalesce(length(properties::text), 0) <= ${LONGEST_LISTED_PROPERTIES} then properties
+                else 'false' end as properties
         from drive_items where parent_id = ${folder.id} and change > ${change} and trashed_with is null`);
 }
 

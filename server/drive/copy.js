@@ -4,6 +4,7 @@ import {Refusal} from '../../common/errors.js';
 import {MAX_COPIED_ITEMS} from '../../common/limits.js';
 import {foldText} from '../../common/mail/words.js';
 import {requireSpace} from '../accounts/quota.js';
+import {requireRoomIn} from './capacity.js';
 import {changeItems, raiseItemChange} from './changes.js';
 import {checkSameKey} from './encryption.js';
 import {findChild, subtreeIdsSql} from './items.js';
@@ -38,9 +39,10 @@ function insertCopies(ctx, originals, {item, folder, name, change}) {
             from placed join drive_versions v on v.id = placed.version_id
         )
         insert into drive_items (id, drive_id, parent_id, is_folder, name, search_name, version_id, mime, size, change,
-                                 created_at, modified_at, key_folder_id, properties)
+                                 created_at, modified_at, key_folder_id, properties, most_items)
         select copy_id, ${folder.driveId}, copy_parent_id, is_folder, copy_name, copy_search_name,
-            case when not is_folder then copy_id end, mime, size, ${change}, ${now}, modified_at, key_folder_id, properties
+            case when not is_folder then copy_id end, mime, size, ${change}, ${now}, modified_at, key_folder_id,
+            properties, most_items
         from placed`);
 }
 
@@ -66,6 +68,7 @@ export function copyItem(ctx, actor, id, {folderId, name, deep, onConflict}, gua
         const inTheWay = await findChild(ctx, folder, name);
         if (inTheWay && onConflict !== 'replace') throw nameTaken();
         if (inTheWay && (await replaceWith(ctx, actor, inTheWay, item, guard))) return;
+        await requireRoomIn(ctx, folder.id);
         const change = await raiseItemChange(ctx, {driveId: folder.driveId, parentId: folder.id}, bytes);
         await insertCopies(ctx, originals, {item, folder, name, change});
     });

@@ -2,6 +2,7 @@
 import sql from 'sql-template-tag';
 import {requireLabels} from '../labels/labels.js';
 import {changeItems, lockDrives, raiseItemChange, updateItem} from './changes.js';
+import {RIGHTS_HOLDER} from './items.js';
 import {requireUnlocked} from './lockRules.js';
 
 export function setLabel(ctx, actor, id, labelId, isOn) {
@@ -12,14 +13,21 @@ export function setLabel(ctx, actor, id, labelId, isOn) {
     });
 }
 
+const drivesOfSql = (ownerId) => sql`
+    select id from resources
+    where (owner_user_id = ${ownerId} or workspace_id = ${ownerId}) and parent_id is null and kind = 'drive_folder'`;
+
+/** The folders whose rights hold for the items with this label. */
+export function foldersUsingLabel(ctx, {id, scope, ownerId}) {
+    if (scope !== 'drive') return [];
+    return ctx.db.column(sql`
+        select distinct ${RIGHTS_HOLDER} from drive_items i
+        where i.drive_id in (${drivesOfSql(ownerId)}) and ${id} = any(i.label_ids)`);
+}
+
 export async function dropLabel(ctx, {id, scope, ownerId}) {
     if (scope !== 'drive') return;
-    const driveIds = await lockDrives(
-        ctx,
-        sql`
-        select id from resources
-        where (owner_user_id = ${ownerId} or workspace_id = ${ownerId}) and parent_id is null and kind = 'drive_folder'`,
-    );
+    const driveIds = await lockDrives(ctx, drivesOfSql(ownerId));
     const places = await ctx.db.rows(sql`
         select drive_id, parent_id, array_agg(id) as item_ids from drive_items
         where drive_id = any(${driveIds}) and ${id} = any(label_ids) group by drive_id, parent_id`);

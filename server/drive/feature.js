@@ -1,6 +1,6 @@
 import {HOUR} from '../../common/units.js';
 import {auditDrive} from './audit.js';
-import {dropLabel} from './details.js';
+import {dropLabel, foldersUsingLabel} from './details.js';
 import {exportDrive} from './export.js';
 import {createDrive} from './folders.js';
 import {dropLocksWithoutRight, forgetExpiredLocks} from './locks.js';
@@ -13,6 +13,7 @@ export default {
         {name: 'drive locks', every: HOUR, run: forgetExpiredLocks},
     ],
     onAccountCreated: (ctx, actor) => createDrive(ctx, actor, {name: 'Drive'}),
+    resourcesUsingLabel: foldersUsingLabel,
     onLabelDeleted: dropLabel,
     onRightsChanged: dropLocksWithoutRight,
     exportFiles: exportDrive,

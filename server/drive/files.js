@@ -4,13 +4,14 @@ import {randomUUID} from 'node:crypto';
 import mimeTypes from 'mime';
 import sql from 'sql-template-tag';
 import {Refusal, tooLarge} from '../../common/errors.js';
-import {MAX_FILE_BYTES, MAX_FILE_ENCRYPTION_OVERHEAD} from '../../common/limits.js';
+import {MAX_FILE_BYTES, MAX_FILE_ENCRYPTION_OVERHEAD, MAX_FOLDER_ITEMS} from '../../common/limits.js';
 import {foldText} from '../../common/mail/words.js';
 import {MB} from '../../common/units.js';
 import {freeBytesSql, requireSpace} from '../accounts/quota.js';
 import {raiseChangeSql} from '../storage/changes.js';
 import {MAX_INLINE_BYTES, storeContent} from '../storage/content.js';
 import {checkRight} from '../workspaces/rights.js';
+import {ONE_MORE_ITEM, requireRoomIn} from './capacity.js';
 import {announceFolderChange, changeItems} from './changes.js';
 import {checkEncryptedName, requireCiphertext} from './encryption.js';
 import {findChild, openFile} from './items.js';
@@ -64,18 +65,19 @@ export async function receiveContent(ctx, source, save) {
     }
 }
 
-// One statement, which needs no transaction around it: if the name is taken, the folder has gone or the storage is
-// full by the time it has the drive's lock, it violates a constraint and changes nothing.
+// One statement, which needs no transaction around it: if the name is taken, the folder has gone or there is no
+// room by the time it has the drive's lock, it violates a constraint and changes nothing.
 async function insertFile(ctx, folder, upload) {
     const {id = randomUUID(), name, content, modifiedAt} = upload;
     const mime = mimeOf(upload);
     const now = ctx.clock.now();
     const raised = await ctx.db.row(sql`
         with raised as (${raiseChangeSql(folder.driveId, content.size)}), allowed as (
-            select raised.change from raised join drive_items folder on folder.drive_id = raised.collection_id
+            update drive_items folder set ${ONE_MORE_ITEM} from raised
             where folder.id = ${folder.id} and folder.trashed_with is null
+                and folder.drive_id is not distinct from raised.collection_id
                 and ${content.size} <= greatest(${freeBytesSql(ctx, folder.driveId)}, 0)
-            for share of folder
+            returning case when most_items <= ${MAX_FOLDER_ITEMS} then raised.change end as change
         ), file as (
             insert into drive_items (id, drive_id, parent_id, is_folder, name, search_name, version_id, mime, size,
                                      change, created_at, modified_at, key_folder_id)
@@ -110,8 +112,10 @@ export async function storeFile(ctx, actor, folder, upload, guard) {
     if (replaced?.isFolder) throw nameTaken();
     await requireUnlocked(ctx, actor, replaced || folder, guard);
     await requireSpace(ctx, folder.driveId, content.size);
-    if (!replaced)
+    if (!replaced) {
+        await requireRoomIn(ctx, folder.id);
         return insertFile(ctx, folder, existing ? {...upload, name: await freeName(ctx, folder.id, {name})} : upload);
+    }
 
     const modifiedAt = upload.modifiedAt ?? (keepsItsTime(replaced, guard) ? replaced.modifiedAt : undefined);
     return addVersion(ctx, replaced, {id: upload.id, mime: mimeOf(upload), content, modifiedAt});

@@ -6,6 +6,7 @@ import {createCollection} from '../storage/changes.js';
 import {transact} from '../storage/database.js';
 import {createResource} from '../workspaces/resources.js';
 import {checkRight} from '../workspaces/rights.js';
+import {requireRoomIn} from './capacity.js';
 import {changeItems, raiseItemChange} from './changes.js';
 import {ownsKey} from './encryption.js';
 import {findChild, pathIdsOf} from './items.js';
@@ -56,6 +57,7 @@ export function createFolder(ctx, actor, {parentId, onConflict, ...fields}, guar
         if (onConflict === 'reuse' && existing?.isFolder && ownsKey(existing) === fields.encrypted) return existing.id;
         if (existing && onConflict !== 'keepBoth') throw nameTaken();
         await requireUnlocked(ctx, actor, parent, guard);
+        await requireRoomIn(ctx, parent.id);
         checkDepth((await pathIdsOf(ctx, parent)).length);
         const name = existing ? await freeName(ctx, parent.id, {name: fields.name, isFolder: true}) : fields.name;
         return insertFolder(ctx, actor, {...fields, name}, parent);

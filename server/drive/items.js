@@ -11,10 +11,13 @@ export const ITEM_COLUMNS = sql`
 /** The resource whose rights hold for the item `i`. */
 export const RIGHTS_HOLDER = sql`(case when i.is_folder then i.id else i.parent_id end)`;
 
+/** Leaves out the hidden files in which Finder keeps its notes on each file and folder. */
+export const shownSql = (name) => sql`(${name} <> '.DS_Store' and not starts_with(${name}, '._'))`;
+
 /** What lies directly in the item `i` if that is a folder: `{items, folders, newest}`. */
 export const CONTENTS = sql`(case when i.is_folder then (
     select json_build_object('items', count(*), 'folders', count(*) filter (where is_folder), 'newest', max(modified_at))
-    from drive_items where parent_id = i.id and trashed_with is null) end)`;
+    from drive_items where parent_id = i.id and trashed_with is null and ${shownSql(sql`name`)}) end)`;
 
 /** What an item is found by in its folder, and what its tombstone says. */
 export const slotOf = (folderId, name) => `${folderId}/${name}`;

@@ -5,6 +5,7 @@ import {checkSpace, storageOfResource} from '../accounts/quota.js';
 import {announceResource, grantToMaker} from '../workspaces/resources.js';
 import {checkRight, requireRole} from '../workspaces/rights.js';
 import {announceWorkspace} from '../workspaces/workspaces.js';
+import {requireRoomIn} from './capacity.js';
 import {bytesHeldBy, changeItems, noteDeparture, raiseItemChange} from './changes.js';
 import {checkEncryptedName, checkSameKey, ownsKey} from './encryption.js';
 import {findChild, ownerOf, subtreeIdsSql} from './items.js';
@@ -82,6 +83,7 @@ async function moveInto(ctx, actor, item, folder, {name = item.name, onConflict}
     } else if (inTheWay && onConflict !== 'keepBoth') {
         throw nameTaken();
     }
+    if (folder.id !== item.parentId) await requireRoomIn(ctx, folder.id);
     await relocate(ctx, item, {...folder, parentId: folder.id, name: await freeName(ctx, folder.id, {...item, name})});
     return item.id;
 }

@@ -4,6 +4,7 @@ import {foldText} from '../../common/mail/words.js';
 import {HOUR} from '../../common/units.js';
 import {transact} from '../storage/database.js';
 import {announceResource, deleteResource, renameResource} from '../workspaces/resources.js';
+import {requireRoomIn} from './capacity.js';
 import {bytesHeldBy, changeItems, lockDrives, noteDeparture, raiseItemChange, updateItem} from './changes.js';
 import {ITEM_COLUMNS, openItem, RIGHTS_HOLDER, subtreeIdsSql} from './items.js';
 import {freeName} from './naming.js';
@@ -39,6 +40,7 @@ async function bringBack(ctx, actor, item) {
     const above = await ctx.db.value(sql`select trashed_with from drive_items where id = ${item.parentId}`);
     if (above) await bringBack(ctx, actor, await openItem(ctx, actor, above, 'write', {trashed: true}));
 
+    await requireRoomIn(ctx, item.parentId);
     const name = await freeName(ctx, item.parentId, item);
     await updateItem(ctx, item, sql`name = ${name}, search_name = ${foldText(name)}`);
     await ctx.db.run(sql`

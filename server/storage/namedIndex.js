@@ -1,16 +1,12 @@
 import {LRUCache} from 'lru-cache';
-import {MB} from '../../common/units.js';
 
-const CACHED_BYTES = 96 * MB;
-// An entry, with the description that DAV keeps of it.
-const BYTES_PER_ENTRY = 1200;
+// Each takes about a kilobyte, with the description that DAV keeps of it.
+const CACHED_ENTRIES = 120_000;
 
-const createCache = () => new LRUCache({maxSize: CACHED_BYTES, sizeCalculation: ({bytes}) => bytes + 1});
+const createCache = () => new LRUCache({maxSize: CACHED_ENTRIES, sizeCalculation: ({entries}) => entries.length + 1});
 
 /** Whether what `ctx` reads may be remembered. What a transaction sees may yet be rolled back. */
 export const mayCache = (ctx) => Boolean(ctx.db.pool);
-
-const weigh = (entry) => (entry ? BYTES_PER_ENTRY + (entry.extraBytes ?? 0) : 0);
 
 /**
  * The entries of a folder, calendar or book from memory, brought up to `change`, which the caller has just read.
@@ -24,21 +20,15 @@ export async function currentIndex(ctx, {key, change, loadAll, changesSince}) {
     if (known?.change === change) return known;
 
     const changes = known && (await changesSince(known.change));
-    let {byName, entries, bytes} = changes ? known : {bytes: 0};
+    let {byName, entries} = changes ? known : {};
     if (!changes || changes.changed.length + changes.removed.length > 0) {
         byName = new Map(byName);
-        for (const name of changes?.removed ?? []) {
-            bytes -= weigh(byName.get(name));
-            byName.delete(name);
-        }
-        for (const entry of changes?.changed ?? (await loadAll())) {
-            bytes += weigh(entry) - weigh(byName.get(entry.name));
-            byName.set(entry.name, entry);
-        }
+        for (const name of changes?.removed ?? []) byName.delete(name);
+        for (const entry of changes?.changed ?? (await loadAll())) byName.set(entry.name, entry);
         entries = [...byName.values()];
     }
 
-    const index = {change, byName, entries, bytes};
+    const index = {change, byName, entries};
     if (mayCache(ctx)) cache.set(key, index);
     return index;
 }

@@ -1,4 +1,5 @@
 import {forbidden, invalid} from '../../../common/errors.js';
+import {propertiesOf} from '../../drive/contents.js';
 import {copyItem} from '../../drive/copy.js';
 import {annotateItem} from '../../drive/details.js';
 import {covers} from '../../drive/lockRules.js';
@@ -74,7 +75,7 @@ export class ItemNode extends DavNode {
     }
 
     deadProperties() {
-        return this.item.properties ?? {};
+        return propertiesOf(this.ctx, this.item);
     }
 
     patch({fields, dead}, guard) {

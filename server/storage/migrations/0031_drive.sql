@@ -13,6 +13,8 @@ create table drive_items (
     version_id uuid,
     mime text,
     size bigint,
+    -- A folder holds no more items than this. What leaves it is not taken off.
+    most_items integer not null default 0,
     change bigint not null,
     created_at timestamptz not null,
     modified_at timestamptz not null,

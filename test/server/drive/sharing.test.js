@@ -135,3 +135,14 @@ test("a member's lock holds against the others' apps until they lose their right
     await team.grant(ben, folder.id, 'read');
     await replace(ada);
 });
+
+test("a member cannot delete a team's label that is on a file they may only read", async () => {
+    const {ada, ben, team, folder, file} = await newTeam();
+    const own = await ben.makeFolder('Sketches', {workspaceId: team.id});
+    const label = await ben.api.post('/labels', {scope: 'drive', name: 'Final', resourceId: own.id});
+    await ada.api.put(`/files/${file.id}/labels/${label.id}`);
+    await team.grant(ben, folder.id, 'read');
+    await assert.rejects(ben.api.delete(`/labels/${label.id}`), {status: 403});
+    await team.grant(ben, folder.id, 'write');
+    await ben.api.delete(`/labels/${label.id}`);
+});

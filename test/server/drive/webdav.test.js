@@ -34,6 +34,9 @@ test("Finder's chunked PUT under a lock stores the whole body, or fails visibly"
     assert.equal((await ada.put('film.mov', Readable.from(chunks.slice(1)), headers)).status, 400);
     assert.equal((await ada.put('film.mov', '', headers)).status, 400);
     assert.ok((await ada.send('GET', 'film.mov')).bytes.equals(bytes));
+
+    for (const name of ['._film.mov', '.DS_Store']) await ada.put(name, 'notes');
+    assert.deepEqual([(await ada.davNames()).length, await ada.names()], [3, ['film.mov']]);
 });
 
 test("Explorer's empty PUT, LOCK, PROPPATCH, PUT and UNLOCK leave the file with its modified time", async () => {
@@ -60,6 +63,17 @@ test("Explorer's empty PUT, LOCK, PROPPATCH, PUT and UNLOCK leave the file with 
     assert.equal((await ada.api.get(`/files/${file.id}/versions`)).items.length, 1);
     await ada.put('Budget.xlsx', 'edited later');
     assert.notEqual((await ada.list())[0].updatedAt, file.updatedAt);
+});
+
+test('a listing has what clients noted on each file, short or long', async () => {
+    const ada = await newUser();
+    const notes = {long: 'x'.repeat(20_000), short: 'y'};
+    for (const [name, note] of Object.entries(notes)) {
+        await ada.put(name, '');
+        await ada.dav.proppatch(ada.davPath(name), tag('{urn:example}note', note));
+    }
+    const listed = (await ada.dav.propfind(ada.davPath(''), null, 1)).slice(1);
+    assert.deepEqual(Object.fromEntries(listed.map(({name, props}) => [name, props['{urn:example}note']])), notes);
 });
 
 test('an upload that breaks off leaves the old file whole, and no blob', async () => {
