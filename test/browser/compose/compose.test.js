@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {MAX_ATTACHMENT_BYTES} from '../../../common/limits.js';
 import {DAY, MINUTE} from '../../../common/units.js';
-import {button, expectAccessible, field, readyForOffline, signIn, text} from '../../support/app.js';
+import {button, expectAccessible, field, readyForOffline, signIn, submitSignIn, text} from '../../support/app.js';
 import {launchBrowser, newDevice} from '../../support/browser.js';
 import {
     attachFiles,
@@ -15,7 +15,7 @@ import {
     sendOpenMessage,
 } from '../../support/compose.js';
 import {eventually} from '../../support/eventually.js';
-import {auditAndStop, decryptAs, OUTSIDER, signUpForMail} from '../../support/mail.js';
+import {auditAndStop, decryptAs, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {remoteContent} from '../../support/remoteContent.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -118,12 +118,13 @@ test('a reply goes out from the alias that was written to, and its quote asks no
     await ada.api.patch(ada.path, {signature: 'Ada <& Co>'});
     const asked = [];
     page.on('request', (request) => request.url().includes('/remote/') && asked.push(request.url()));
-    await ada.receive({
+    const raw = mailBytes({
         to: alias,
         cc: ben.address,
         subject: 'Offer',
         html: `<p>Half price</p>${remoteContent(`${server.url}/remote`).join('')}`,
     });
+    await server.receive({from: OUTSIDER, to: [alias], raw});
 
     await page.goto(`/app/compose?replyAll=${(await ada.find('Offer')).id}`);
     await page.frameLocator('iframe').getByText('Half price').waitFor({state: 'attached'});
@@ -154,6 +155,26 @@ test('a mailto: link fills in a message, and recipients come from contacts, list
     assert.deepEqual(sent.to, ['a+b@x.example', ben.address, 'alto@choir.example', 'jo@x.example', 'kim@x.example']);
     assert.deepEqual([sent.subject, sent.names['jo@x.example']], ['Q&A', 'Doe, Jo']);
     assert.match(sent.snippet, /^100% sure/);
+});
+
+test('files come from the drive and by a drop, and my key can go along', async () => {
+    await ada.api.upload('/files', {name: 'Budget.csv', mime: 'text/csv', bytes: '1,2'});
+    await page.goto(`/app/compose?to=${OUTSIDER}`);
+    for (const name of ['Attach', 'My public key', 'Attach', 'From Drive']) await button(page, name).click();
+    await text(page, 'Budget.csv').click();
+    await page
+        .getByRole('dialog')
+        .getByRole('button', {name: /^Attach/})
+        .click();
+    await button(page, 'Remove Budget.csv').waitFor();
+    const dataTransfer = await page.evaluateHandle(() => new DataTransfer());
+    await dataTransfer.evaluate(({items}) => items.add(new File(['3'], 'Dropped.txt')));
+    await bodyField(page).dispatchEvent('drop', {dataTransfer});
+    await button(page, 'Remove Dropped.txt').waitFor();
+
+    const {id, attachments} = await sendOpenMessage(page, server);
+    assert.match(attachments.map(({name}) => name).join(), /^Budget\.csv,Dropped\.txt,OpenPGP_0x\w+\.asc$/);
+    assert.match(String(await ada.api.get(`/messages/${id}/raw`)), /^Autocrypt: addr=ada@/m);
 });
 
 test('a draft is saved after ten seconds, encrypted; it reopens here at once, and elsewhere by passphrase', async () => {
@@ -202,6 +223,15 @@ test('encrypted mail that is sent later can be undone, and leaves at its time wh
     await server.advance(2 * DAY);
     const raw = await ben.api.get(`/messages/${(await newest(ben, isIt)).id}/raw`);
     assert.match(String(await decryptAs(ben, raw)), /Thirty-nine/);
+});
+
+test('what is being typed outlasts the end of the sign-in', async () => {
+    await bensPage.goto('/app/compose');
+    await fillMessage(bensPage, {body: 'Half a thought'});
+    const {items: devices} = await ben.api.get('/account/devices');
+    await ben.api.delete(`/account/devices/${devices.find(({current}) => !current).id}`);
+    await submitSignIn(bensPage, ben);
+    await bodyField(bensPage).getByText('Half a thought').waitFor();
 });
 
 async function expectSentOnce(subject) {

@@ -1,0 +1,79 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import * as openpgp from 'openpgp';
+import {redirectSystemPath} from '@/app/+native-intent';
+import ComposeScreen from '@/components/compose/ComposeScreen';
+import {holdShared} from '@/helpers/compose/shared';
+import {renderScreen, USER} from './support/render';
+
+// A web view that keeps what the editor's bridge says to its page.
+const mockToPage = [];
+jest.mock('react-native-webview', () => {
+    const {createElement, useImperativeHandle} = jest.requireActual('react');
+    const handle = {
+        postMessage: (json) => mockToPage.push(JSON.parse(json).payload),
+        injectJavaScript() {},
+        requestFocus() {},
+    };
+    function WebView({ref, ...props}) {
+        useImperativeHandle(ref, () => handle, []);
+        return createElement('WebView', props);
+    }
+    return {__esModule: true, default: WebView, WebView};
+});
+
+const MAILBOX = {id: 'own', name: 'Ada', address: USER.address, aliases: [], signature: 'Yours, Ada', right: 'manage'};
+const page = (...items) => ({items, nextCursor: null});
+const ROUTES = {
+    'GET /mailboxes': page(MAILBOX),
+    'GET /address-books': page(),
+    'GET /mailing-lists': page(),
+    'GET /correspondents': page({name: 'Ben Okoro', address: 'ben@sealed.test'}),
+    'POST /messages': {},
+};
+
+async function typeInEditor(content) {
+    const fromPage = (type, payload) =>
+        act(async () =>
+            fireEvent(screen.getByLabelText('Message'), 'message', {
+                nativeEvent: {data: JSON.stringify({type, payload})},
+            }),
+        );
+    await fromPage('content-update');
+    await fromPage('send-html-back', {...mockToPage.findLast(({type}) => type === 'get-html').payload, content});
+}
+
+test('text from another app becomes a message, written in TenTap and sent through the queue', async () => {
+    const {publicKey} = await openpgp.generateKey({userIDs: [{email: USER.address}]});
+    const shared = holdShared({subject: 'Look', text: 'https://example.org/?a&b'});
+    const {requests} = await renderScreen(<ComposeScreen params={{shared}} />, {
+        routes: ROUTES,
+        user: {...USER, publicKey},
+    });
+    const to = await screen.findByLabelText('To');
+    expect(screen.getByLabelText('Message').props.injectedJavaScriptBeforeContentLoaded).toContain('?a&amp;b');
+    expect(screen.getByLabelText('Message').props.injectedJavaScriptBeforeContentLoaded).not.toContain("'image'");
+
+    fireEvent(to, 'focus');
+    fireEvent.changeText(to, 'oko');
+    fireEvent.press(await screen.findByText('Ben Okoro'));
+    fireEvent.press(screen.getByLabelText('Bold'));
+    expect(mockToPage.at(-1).type).toBe('toggle-bold');
+    await typeInEditor('<p><strong>Hello</strong></p>');
+    fireEvent.press(screen.getByRole('button', {name: 'Send'}));
+
+    const sent = () => requests.find(({route}) => route === 'POST /messages');
+    await waitFor(() => expect(sent()).toBeDefined());
+    expect(sent().body).toMatchObject({
+        to: [{address: 'ben@sealed.test'}],
+        subject: 'Look',
+        bodyHtml: expect.stringMatching(/<strong>Hello<\/strong>.*Yours, Ada/),
+    });
+});
+
+test("the system's addresses lead to our routes", () => {
+    expect(redirectSystemPath({path: 'mailto:a@x.org?subject=Q%26A'})).toBe(
+        '/mailto?link=mailto%3Aa%40x.org%3Fsubject%3DQ%2526A',
+    );
+    expect(redirectSystemPath({path: 'letterlock://dataUrl=letterlockShareKey#file', initial: true})).toBe('/');
+    expect(redirectSystemPath({path: 'letterlock://message/1'})).toBe('letterlock://message/1');
+});
