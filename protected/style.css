@@ -53,7 +53,10 @@ body {
     color: var(--text);
     font:
         1rem/1.4 Inter,
-        system-ui,
+        -apple-system,
+        'Segoe UI',
+        Roboto,
+        Helvetica,
         sans-serif;
     overflow-wrap: anywhere;
 }

@@ -7,7 +7,9 @@ import {bestSignature} from './verify.js';
 
 function reasonFor({message}) {
     if (/maximum decompressed/i.test(message)) return 'pgp_too_large';
-    return /unsupported|unknown .*algorithm|not authenticated/i.test(message) ? 'pgp_unsupported' : 'pgp_damaged';
+    return /unsupported|unknown .*algorithm|non-preferred|not authenticated|no public key encrypted/i.test(message)
+        ? 'pgp_unsupported'
+        : 'pgp_damaged';
 }
 
 async function findSessionKeys(message, privateKeys) {
@@ -16,7 +18,8 @@ async function findSessionKeys(message, privateKeys) {
         return await openpgp.decryptSessionKeys({message, decryptionKeys, config: READING});
     } catch (error) {
         const isOurs = (keyId) => !keyId.isWildcard() && decryptionKeys.some((key) => key.getKeys(keyId).length > 0);
-        throw message.getEncryptionKeyIDs().some(isOurs) ? error : new KeyError('pgp_no_key');
+        const keyIds = message.getEncryptionKeyIDs();
+        throw keyIds.length === 0 || keyIds.some(isOurs) ? error : new KeyError('pgp_no_key');
     }
 }
 

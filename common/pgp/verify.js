@@ -6,6 +6,7 @@ import {packetsIn} from './armor.js';
 import {parseKeys} from './keys.js';
 import {allowingForClocks, READING} from './policy.js';
 
+const [LF, CR] = [10, 13];
 const BEST_FIRST = ['good', 'bad', 'outdated', 'unknown'];
 
 async function judge({keyID, verified}, keys) {
@@ -44,9 +45,17 @@ async function verifyDetached(bytes, signatureBytes, publicKeys) {
     }
 }
 
+function hasBareLineFeed(bytes) {
+    let at = bytes.indexOf(LF);
+    while (at >= 0 && bytes[at - 1] === CR) at = bytes.indexOf(LF, at + 1);
+    return at >= 0;
+}
+
 /** RFC 3156 §5: the part is signed with CRLF line ends, whatever it was stored with. */
 export function verifyPart(bytes, signatureBytes, publicKeys) {
-    const canonical = latin1fromString(latin1toString(bytes).replace(/(?<!\r)\n/g, '\r\n'));
+    const canonical = hasBareLineFeed(bytes)
+        ? latin1fromString(latin1toString(bytes).replace(/\r?\n/g, '\r\n'))
+        : bytes;
     return verifyDetached(canonical, signatureBytes, publicKeys);
 }
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {Button, Dialog, Field, FormDialog, VERBATIM} from '@/components/ui';
-import {unlockLatest} from '@/helpers/keys/ownKeys';
+import {openLatestKeys} from '@/helpers/keys/ownKeys';
 import {useAccount} from '@/hooks/useAccount';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import {createRecoveryCode} from './ownKeyActions';
@@ -19,7 +19,7 @@ function Confirmation({onConfirmed, onClose}) {
     const account = useAccount();
     const [creating, setCreating] = useState(false);
     const form = useZodForm(schema, {recoveryCode: ''});
-    const check = (typed) => unlockLatest(account, typed).then(() => onConfirmed());
+    const check = (typed) => openLatestKeys(account, typed).then(() => onConfirmed());
     const submit = useSubmit(form, check, {wrong_recovery_code: 'recoveryCode'});
 
     async function create() {

@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {isEmailAddress, normalizeAddress} from '@/common/addresses';
 import {KeyError} from '@/common/pgp/errors';
-import {EmptyState, Fab, List, ListRow, QueryState, Screen, SearchBar} from '@/components/ui';
+import {EmptyState, Fab, List, ListRow, QueryState, Screen, SearchBar, space} from '@/components/ui';
 import {readKeys} from '@/helpers/keys/importing';
 import {usePins} from '@/hooks/keys/useKeyLists';
 import {useAccount} from '@/hooks/useAccount';
@@ -46,7 +47,7 @@ export default function PeopleScreen() {
     );
     return (
         <Screen plain title={t('people.title')}>
-            <SearchBar value={search} onChange={setSearch} placeholder={t('search')} />
+            <SearchBar value={search} onChange={setSearch} placeholder={t('search')} style={styles.search} />
             <QueryState query={query}>
                 {(pins) => (
                     <List
@@ -63,3 +64,7 @@ export default function PeopleScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    search: {marginHorizontal: space.lg, marginBottom: space.sm},
+});

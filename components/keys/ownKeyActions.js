@@ -5,7 +5,7 @@ import {run} from '@/helpers/crypto/engine';
 import {fileFromBytes} from '@/helpers/files/files';
 import {saveFile} from '@/helpers/files/handOver';
 import {readPrivateKeys} from '@/helpers/keys/importing';
-import {backUpKeys, replaceKey, unlockLatest} from '@/helpers/keys/ownKeys';
+import {backUpKeys, replaceKey, openLatestKeys} from '@/helpers/keys/ownKeys';
 import ImportOwnKeyDialog from './ImportOwnKeyDialog';
 import NewPassphraseDialog from './NewPassphraseDialog';
 import RecoveryCodeDialog from './RecoveryCodeDialog';
@@ -42,7 +42,7 @@ export async function replace(account) {
 /** @returns {Promise<boolean>} whether a new code was made and confirmed */
 export async function createRecoveryCode(account) {
     const passphrase = await askPassphrase(account, 'recovery.create', (passphrase) =>
-        unlockLatest(account, {passphrase}),
+        openLatestKeys(account, {passphrase}),
     );
     return Boolean(
         passphrase && (await present(RecoveryCodeDialog, {account, passphrase, ...(await run('createRecovery'))})),

@@ -4,5 +4,6 @@ import {run} from '@/helpers/crypto/engine';
 export async function createKeyring({address, name, passphrase}) {
     const privateKeys = [await run('generateKey', {name, address})];
     const {record} = await run('lockKeyring', {privateKeys}, passphrase);
+    await run('forgetParsedKeys');
     return record;
 }

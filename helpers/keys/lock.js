@@ -38,19 +38,22 @@ export function ownPublicKeys(account) {
     return account.store.get(OWN_KEYS);
 }
 
-/** Unlocks with one of `{passphrase}`, `{recoveryCode}` and `{secret}`. */
-export async function unlock(account, credentials, record = account.user) {
+/** Opens the keyring with one of `{passphrase}`, `{recoveryCode}` and `{secret}`, and leaves the lock as it is. */
+export async function openOwnKeys(account, credentials, record = account.user) {
     const keys = await run('openKeyring', record, credentials);
     const publicKeys = await Promise.all(keys.privateKeys.map((key) => run('publicKeyOf', key)));
     const [known, ...found] = await run('describeKeys', [ownPublicKeys(account)[0], ...publicKeys]);
     // A keyring keeps its old keys, so one without the key that we knew was not made by its owner.
     if (!found.some(({fingerprint}) => fingerprint === known.fingerprint)) throw new KeyError('keys_not_mine');
+    return {...keys, publicKeys};
+}
 
+export async function unlock(account, credentials, record = account.user) {
+    const {publicKeys, ...keys} = await openOwnKeys(account, credentials, record);
     account.store.set(OWN_KEYS, publicKeys);
     opened.set(account.id, {...keys, publicKey: record.publicKey, shared: new Map()});
     announce(account);
     answerUnlockRequests(account);
-    return openedKeys(account);
 }
 
 export function lock(account) {

@@ -4,7 +4,7 @@ import {utf8Bytes} from '@/common/mime/bytes';
 import {KeyError} from '@/common/pgp/errors';
 import {KB} from '@/common/units';
 import {run} from '@/helpers/crypto/engine';
-import {openedKeys, ownPublicKeys} from './lock';
+import {openedKeys, ownPublicKeys, requestUnlock} from './lock';
 import {pinOnFirstUse} from './pins';
 import {findRecipientKeys, requireRecipientKeys} from './recipients';
 import {findKeyring, holderKeys, privateKeysOfKeyring, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
@@ -57,6 +57,11 @@ export async function sealWithPassword(account, fields, {mailboxId, password, hi
 }
 
 export async function ownKeyAttachment(account, {mailboxId} = {}) {
+    const [known, published] = await run('describeKeys', [ownPublicKeys(account)[0], account.user.publicKey]);
+    // A key that another device made is believed only once it has been unlocked here.
+    if (known.fingerprint !== published.fingerprint && !(await requestUnlock(account)))
+        throw new KeyError('keys_locked');
+
     const keyring = await findKeyring(account, mailboxId);
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
     const keyId = (await run('fingerprintOf', publicKey)).slice(-16);

@@ -2,18 +2,18 @@
 // even while unlocked, and locks it again under a new secret.
 import {utf8Bytes} from '@/common/mime/bytes';
 import {run} from '@/helpers/crypto/engine';
-import {unlock} from './lock';
+import {openOwnKeys, unlock} from './lock';
 import {pushPins} from './pins';
 import {heldKeys, loadKeyrings} from './sharedKeys';
 
-/** Unlocks the keys as the server has them now. */
-export async function unlockLatest(account, credentials) {
+/** Fails unless the credentials open the keys as the server has them now. */
+export async function openLatestKeys(account, credentials) {
     await account.refreshUser();
-    return unlock(account, credentials);
+    return openOwnKeys(account, credentials);
 }
 
 async function changeKeys(account, credentials, change, passphrase = credentials.passphrase) {
-    const keys = await unlockLatest(account, credentials);
+    const keys = await openLatestKeys(account, credentials);
     const current = account.user;
     const {record, secret} = await run('lockKeyring', await change(keys), passphrase);
     const signature = await run('signKeysChange', current, record, keys.privateKeys[0]);

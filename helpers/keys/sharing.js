@@ -1,5 +1,7 @@
 // Making and handing on the keyrings of shared mailboxes and encrypted folders.
+import i18next from 'i18next';
 import {run} from '@/helpers/crypto/engine';
+import {showSnackbar} from '@/helpers/notices';
 import {requestUnlock} from './lock';
 import {requireRecipientKeys} from './recipients';
 import {holdsKey, loadKeyrings, privateKeysOfKeyring, trustKeyring} from './sharedKeys';
@@ -28,6 +30,9 @@ async function refresh(account) {
 export async function createSharedKeyring(account, {resourceId}) {
     const keyring = await account.api.get(`/keyrings/${resourceId}`);
     await save(account, keyring, [await newKeyFor(keyring)], keyring.readers);
+    // The server named the readers, so the user gets to see them.
+    const others = keyring.readers.map(({address}) => address).filter((address) => address !== account.address);
+    if (others.length > 0) showSnackbar(i18next.t('keys:shared.given', {addresses: others.join(', ')}));
     await refresh(account);
 }
 
@@ -36,7 +41,7 @@ export const mayChange = (account, keyring) =>
 
 /**
  * Replaces each key that someone has left with, and gives the keys of what they may read to the addresses in
- * `admit`. Nobody gets a key on the server's word alone. Asks for the passphrase only if there is something to do.
+ * `admit`. Nobody is added on the server's word alone. Asks for the passphrase only if there is something to do.
  * @param {{admit?: string | string[], resourceId?: string}} options `resourceId` keeps it to one keyring
  */
 export async function updateSharedKeys(account, {admit = [], resourceId} = {}) {

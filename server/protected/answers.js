@@ -2,10 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {tooLarge} from '../../common/errors.js';
 import {MAX_PROTECTED_ANSWER_BYTES, PROTECTED_ANSWERS} from '../../common/limits.js';
 import {messageIdOf} from '../../common/mail/sendSchemas.js';
-import {wrapEncrypted} from '../../common/mime/pgpMime.js';
 import {limitAttempts} from '../accounts/attempts.js';
 import {deliverToInbox} from '../mail/arrival/deliver.js';
 import {holdInMemory} from '../mail/arrival/holding.js';
+import {offload} from '../mail/parsing/offload.js';
 import {requireProof} from './opening.js';
 
 /**
@@ -25,7 +25,8 @@ export async function acceptAnswer(ctx, token, proof, chunks) {
         references: [original],
     };
     const limit = {maxBytes: MAX_PROTECTED_ANSWER_BYTES, refusal: tooLarge('too_large', 'This answer is too large.')};
-    await holdInMemory(ctx, chunks, limit, (ciphertext) =>
-        deliverToInbox(ctx, mailboxId, wrapEncrypted(fields, ciphertext), {protected: true}),
-    );
+    await holdInMemory(ctx, chunks, limit, async (ciphertext) => {
+        const raw = await offload(ctx, ciphertext.length, 'wrapEncrypted', fields, ciphertext);
+        await deliverToInbox(ctx, mailboxId, raw, {protected: true});
+    });
 }

@@ -55,6 +55,15 @@ test('a key that asks for the newer encryption gets it', async () => {
     assert.deepEqual([...(await run('decrypt', sealed, {privateKeys: [privateKey]})).bytes], [7]);
 });
 
+test('an RSA key, as Thunderbird makes them, signs, verifies and decrypts', async () => {
+    const {publicKey, privateKey} = await openpgp.generateKey({type: 'rsa', rsaBits: 2048, userIDs: [{name: 'RSA'}]});
+    const rsa = {privateKeys: [privateKey], publicKeys: [publicKey], signingKey: privateKey};
+    const raw = wrapEncrypted({}, (await run('sealMail', {subject: 'Hello'}, rsa)).ciphertext);
+    for (const {message, signature} of [await run('openAnyMail', raw, rsa), await openMail(Buffer.from(raw), rsa)]) {
+        assert.deepEqual([message.subject, signature.result], ['Hello', 'good']);
+    }
+});
+
 test('keys are backed up, read back, and sign records', async () => {
     const [key] = await run('keysInFile', new Bytes(Buffer.from(await run('backUpKeys', privateKeys, passphrase))));
     const restored = await run('unprotectIfNeeded', key.privateKey, passphrase);

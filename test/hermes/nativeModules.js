@@ -46,6 +46,8 @@ export function createNativeModules(PhoneUint8Array) {
             exportKey: () => toPhone(key.export(DER[keyType])),
             exportJwk: (jwk) => ({...jwk, ...key.export({format: 'jwk'})}),
             getAsymmetricKeyType: () => key.asymmetricKeyType,
+            keyDetail: () => ({modulusLength: key.asymmetricKeyDetails.modulusLength, publicExponent: 65537}),
+            native: () => key,
             getSymmetricKeySize: () => key.symmetricKeySize,
         };
     }
@@ -74,6 +76,16 @@ export function createNativeModules(PhoneUint8Array) {
         };
     }
 
+    function signatureHandle(create) {
+        let state;
+        return {
+            init: (algorithm) => (state = create(algorithm)),
+            update: (data) => state.update(Buffer.from(data)),
+            sign: (handle) => toPhone(state.sign(handle.native())),
+            verify: (handle, signature) => state.verify(handle.native(), Buffer.from(signature)),
+        };
+    }
+
     async function argon2(_algorithm, message, nonce, parallelism, outputLen, memoryCost, timeCost) {
         const options = {salt: Buffer.from(nonce), parallelism, outputLen, memoryCost, timeCost};
         return toPhone(await hashRaw(Buffer.from(message), options));
@@ -90,6 +102,8 @@ export function createNativeModules(PhoneUint8Array) {
                 toPhone(Buffer.from(crypto.hkdfSync(hash, key, salt, info, length))),
         }),
         KeyObjectHandle,
+        SignHandle: () => signatureHandle(crypto.createSign),
+        VerifyHandle: () => signatureHandle(crypto.createVerify),
         Random: () => ({randomFillSync: crypto.randomFillSync}),
     };
 

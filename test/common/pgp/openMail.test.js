@@ -135,6 +135,8 @@ test('a message that cannot be opened says why', async () => {
     await assert.rejects(decrypt(packets.slice(0, -9), keys), {code: 'pgp_damaged'});
     await assert.rejects(decrypt(bytesOf('not OpenPGP'), keys), {code: 'pgp_damaged'});
 
+    const byPassword = await encrypt('Secret', {format: 'binary', encryptionKeys: [], passwords: 'word'});
+    await assert.rejects(decrypt(byPassword, keys), {code: 'pgp_unsupported'});
     const keyPacket = packets.slice(0, packets[1] + 2);
     const withoutIntegrityCheck = joinBytes([keyPacket, Uint8Array.of(0xc9, 40), new Uint8Array(40)]);
     await assert.rejects(decrypt(withoutIntegrityCheck, keys), {code: 'pgp_unsupported'});
