@@ -1,6 +1,7 @@
 // Moving out: one mbox for each folder, with what our import needs to put every message back as it was.
 import {Readable} from 'node:stream';
 import sql from 'sql-template-tag';
+import {KB} from '../../../common/units.js';
 import {labelsOf} from '../../labels/labels.js';
 import {readContent} from '../../storage/content.js';
 import {lineOf} from '../mailboxes/folders.js';
@@ -10,6 +11,7 @@ import {filingHeaders} from './filing.js';
 import {writeMboxEntry} from './mbox.js';
 
 const BATCH = 100;
+const PIECE_BYTES = 256 * KB;
 
 // Whatever a file system or a zip would refuse in a name, or read as a step up.
 const escapeName = (name) =>
@@ -41,6 +43,20 @@ async function* writeFolder(ctx, folderId, path, labels) {
     }
 }
 
+/** Each piece costs a trip to the compressor's thread, so small messages travel together. */
+async function* gathered(pieces) {
+    const held = [];
+    let size = 0;
+    for await (const piece of pieces) {
+        held.push(piece);
+        size += piece.length;
+        if (size < PIECE_BYTES) continue;
+        yield Buffer.concat(held.splice(0));
+        size = 0;
+    }
+    yield Buffer.concat(held);
+}
+
 export async function* exportMail(ctx, actor) {
     const mailbox = await requireMailbox(ctx, actor, null, 'read');
     const folders = await readFolders(ctx, actor, mailbox.id);
@@ -50,7 +66,7 @@ export async function* exportMail(ctx, actor) {
         yield {
             path: `mail/${path.map(escapeName).join('/')}.mbox`,
             modifiedAt: ctx.clock.now(),
-            open: () => Readable.from(writeFolder(ctx, folder.id, path, labels), {objectMode: false}),
+            open: () => Readable.from(gathered(writeFolder(ctx, folder.id, path, labels)), {objectMode: false}),
         };
     }
     for await (const {id, read} of listDraftUploads(ctx, actor, mailbox.id)) {

@@ -1,4 +1,5 @@
 // Moving in. Imported mail keeps its dates, runs through no rule, and notifies nobody.
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import {invalid, Refusal} from '../../../common/errors.js';
 import {MB} from '../../../common/units.js';
@@ -78,6 +79,7 @@ class Importer {
 
     /** @param {{name: string, raw: Buffer | null, date?: Date, path?: string[]}} found */
     async add(found) {
+        await letOthersRun();
         try {
             const message = await this.#read(found);
             if (!message) return void this.report.skipped++;
