@@ -32,9 +32,27 @@ export async function loadListing({api}, folderId, known) {
     return {items, syncToken};
 }
 
+/** Drops what the device keeps of items and all below them: they may have gone where the user cannot look. */
+function forgetItems({queryClient}, items) {
+    const ids = new Set(items.map(({id}) => id));
+    for (const id of ids) queryClient.getQueryData(listingKey(id))?.items.forEach((child) => ids.add(child.id));
+    queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey.some((part) => ids.has(part))});
+}
+
 export const listingQuery = (account, folderId) => ({
     queryKey: listingKey(folderId),
-    queryFn: () => loadListing(account, folderId, account.queryClient.getQueryData(listingKey(folderId))),
+    async queryFn() {
+        const known = account.queryClient.getQueryData(listingKey(folderId));
+        const listing = await loadListing(account, folderId, known);
+        if (known && known.items !== listing.items) {
+            const ids = new Set(listing.items.map(({id}) => id));
+            forgetItems(
+                account,
+                known.items.filter(({id}) => !ids.has(id)),
+            );
+        }
+        return listing;
+    },
     structuralSharing: false,
 });
 

@@ -2,16 +2,13 @@ import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, List, QueryState, Screen, SectionTitle, showActions, space, useWide} from '@/components/ui';
-import {isFolder} from '@/helpers/drive/items';
 import {refreshDrive} from '@/helpers/drive/queries';
-import {saveFile} from '@/helpers/files/handOver';
 import {useSelection} from '@/hooks/useSelection';
 import {useAccount} from '@/hooks/useAccount';
+import {useAndroidBack} from '@/hooks/useAndroidBack';
 import {useShortcuts} from '@/hooks/useShortcuts';
-import {moveToTrash} from '../actions/changing';
-import {handOver} from '../actions/handOver';
-import {move} from '../actions/moving';
 import ItemRow from './ItemRow';
+import SelectionBar from './SelectionBar';
 import {ColumnHeadings, useSortAction} from './sorting';
 import UploadTray from './UploadTray';
 
@@ -51,33 +48,13 @@ export default function Browser({query, sortable, menu = [], above, overlay, emp
         [asTable, openId, ids, onOpen, toggle],
     );
 
-    const forChosen = (icon, label, allows, act) =>
-        items.some(allows) && {
-            icon,
-            label,
-            disabled: chosen.length === 0 || !chosen.every(allows),
-            onPress() {
-                end();
-                return act(account, chosen);
-            },
-        };
-    const isMovable = ({movable}) => movable;
     const selecting = ids && {
         large: false,
         title: t('selected', {count: chosen.length}),
         subtitle: undefined,
         left: <IconButton icon="close" label={t('done')} onPress={end} />,
-        actions: [
-            {icon: 'checkmark-done-outline', label: t('selectAll'), onPress: selection.selectAll},
-            forChosen(
-                'download-outline',
-                t('download'),
-                (item) => !isFolder(item),
-                (...args) => handOver(...args, saveFile),
-            ),
-            forChosen('folder-open-outline', t('move'), isMovable, move),
-            forChosen('trash-outline', t('delete'), isMovable, moveToTrash),
-        ],
+        actions: [{label: t('selectAll'), onPress: selection.selectAll}],
+        footer: <SelectionBar items={items} chosen={chosen} onActed={end} />,
     };
 
     const moreActions = [
@@ -93,6 +70,7 @@ export default function Browser({query, sortable, menu = [], above, overlay, emp
             onPress: () => showActions({title: screen.title, actions: moreActions}),
         },
     ];
+    useAndroidBack(ids && end);
     useShortcuts([{keys: 'a', label: t('selectAll'), run: selection.selectAll}, ids && {keys: 'escape', run: end}]);
 
     return (

@@ -124,5 +124,5 @@ export default function FolderScreen({folderId, ...list}) {
 }
 
 const styles = StyleSheet.create({
-    search: {marginHorizontal: space.lg, marginBottom: space.sm},
+    search: {marginHorizontal: space.lg, marginTop: space.xs, marginBottom: space.sm},
 });

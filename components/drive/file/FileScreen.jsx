@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {goBack, ListRow, QueryState, Screen, Section} from '@/components/ui';
+import {goBack, ListRow, QueryState, Screen, Section, Text} from '@/components/ui';
 import {mayWrite, nameOf} from '@/helpers/drive/items';
 import {canShare, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatDateTime, formatSize} from '@/helpers/format';
@@ -71,6 +71,14 @@ function Details({item}) {
 
     return (
         <Section title={t('details')} footer={item.keyFolderId && t('encrypted.file')}>
+            <ListRow
+                title={t('name')}
+                mark={
+                    <Text selectable color="muted" style={styles.name}>
+                        {nameOf(item)}
+                    </Text>
+                }
+            />
             <ListRow title={t('size')} value={formatSize(item.size)} />
             <ListRow title={t('date')} value={formatDateTime(item.updatedAt)} />
             {Boolean(item.workspaceName) && <ListRow title={t('workspace')} value={item.workspaceName} />}
@@ -88,5 +96,6 @@ function Details({item}) {
 }
 
 const styles = StyleSheet.create({
+    name: {maxWidth: '72%', textAlign: 'right'},
     labels: {maxWidth: '65%', justifyContent: 'flex-end'},
 });

@@ -29,7 +29,7 @@ export default function PublicLink({item}) {
             />
             {Boolean(publicUrl) && (
                 <View style={styles.link}>
-                    <Text selectable variant="footnote" color="muted">
+                    <Text selectable variant="footnote" color="muted" numberOfLines={1} ellipsizeMode="middle">
                         {publicUrl}
                     </Text>
                     <View style={styles.buttons}>

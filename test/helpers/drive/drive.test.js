@@ -6,7 +6,7 @@ import {familyOf, nameOf, sortItems} from '@/helpers/drive/items';
 import {moveItem} from '@/helpers/drive/moving';
 import {openPgpFile} from '@/helpers/drive/pgpFiles';
 import {readAsText} from '@/helpers/drive/previews';
-import {loadListing} from '@/helpers/drive/queries';
+import {listingQuery, loadListing} from '@/helpers/drive/queries';
 import {queueUploads} from '@/helpers/drive/uploads';
 import {fileFromBytes} from '@/helpers/files/files';
 import {unlock} from '@/helpers/keys/lock';
@@ -79,6 +79,20 @@ test('a dropped tree arrives with its folders, and a kept listing catches up', a
         [['Trip', 2]],
     );
     assert.equal((await loadListing(account, 'root', caughtUp)).items, caughtUp.items);
+});
+
+test('the device forgets what was in a folder that has gone', async () => {
+    const {user, account} = await newDevice();
+    const outer = await user.makeFolder('Outer');
+    const inner = await user.makeFolder('Inner', {parentId: outer.id});
+    const load = (id) => account.queryClient.fetchQuery({...listingQuery(account, id), staleTime: 0});
+    for (const id of ['root', outer.id, inner.id]) await load(id);
+    await user.send('DELETE', 'Outer');
+    await load('root');
+    assert.deepEqual(
+        account.queryClient.getQueriesData({queryKey: ['drive']}).map(([key]) => key.at(-1)),
+        ['root'],
+    );
 });
 
 test("a dropped folder that has an encrypted one's name sends nothing", async (t) => {
