@@ -36,6 +36,7 @@ export function lastAllowedWall(start, until) {
 export class Rule {
     #engine;
     #firstWall;
+    #allWalls;
     #years = new Map();
     #remembered = 0;
 
@@ -69,7 +70,9 @@ export class Rule {
 
     #lastCounted(count) {
         if (!count || count > MAX_DENSE_REPEATS) return Infinity;
-        return this.#search((engine) => engine.all()).at(-1) ?? Infinity;
+        const walls = this.#search((engine) => engine.all());
+        if (walls.length > 0 && walls.length <= REMEMBERED_REPEATS) this.#allWalls = walls;
+        return walls.at(-1) ?? Infinity;
     }
 
     /** The engine throws once it has spent its effort without a match, as on "every 30 February". */
@@ -100,6 +103,7 @@ export class Rule {
     /** The wall times from `from` to `to`, both included, in order. */
     between(from, to) {
         const [first, last] = [Math.max(from, this.#firstWall), Math.min(to, this.lastWall, END_OF_REPEATS)];
+        if (this.#allWalls) return this.#allWalls.filter((wall) => wall >= first && wall <= last);
         const walls = [];
         for (let year = yearOf(first), lastYear = yearOf(last); first <= last && year <= lastYear; year++) {
             for (const wall of this.#wallsIn(year)) {

@@ -1,9 +1,7 @@
-import {router, useLocalSearchParams} from 'expo-router';
-import {useCallback, useRef, useState} from 'react';
+import {router} from 'expo-router';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {parseTime} from '@/common/calendar/times';
-import {startOfDay} from '@/common/calendar/zones';
 import {
     Banner,
     Button,
@@ -17,12 +15,13 @@ import {
     useColors,
     useWide,
 } from '@/components/ui';
-import {spellDay, turn, usualStart, wallOf} from '@/helpers/calendar/days';
+import {turn, usualStart, wallOf} from '@/helpers/calendar/days';
 import {newEventHref} from '@/helpers/calendar/links';
 import {formatMonth} from '@/helpers/calendar/wording';
 import {errorText} from '@/helpers/errorText';
 import {useAgenda} from '@/hooks/calendar/useAgenda';
 import {useToday} from '@/hooks/calendar/useClock';
+import {useShownDay} from '@/hooks/calendar/useShownDay';
 import {useShortcuts} from '@/hooks/useShortcuts';
 import {useStored} from '@/hooks/useStored';
 import LayerPanel from './LayerPanel';
@@ -46,17 +45,12 @@ export default function CalendarScreen() {
     const wide = useWide();
     const {width, fontScale} = useWindowDimensions();
     const today = useToday();
-    const {date = ''} = useLocalSearchParams();
-    const day = startOfDay(parseTime(date)?.wall ?? today);
+    const [day, goTo] = useShownDay(today);
     const [view, setView] = useStored('calendar.view.v1', wide ? 'week' : 'month');
     const [panelOpen, setPanelOpen] = useState(false);
     const topHourRef = useRef(firstTopHour());
     const {items, isLoading, error, refresh} = useAgenda(day);
 
-    const goTo = useCallback(
-        (wanted) => router.setParams({date: wanted === today ? undefined : spellDay(wanted)}),
-        [today],
-    );
     const turnBy = (steps) => goTo(turn(view, day, steps));
     const addEvent = () => router.push(newEventHref(usualStart(day, wallOf(new Date()))));
     function openDay(wanted) {

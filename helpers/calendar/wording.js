@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import {WEEKDAYS} from '@/common/calendar/repeats';
 import {startOfDay, wallTime} from '@/common/calendar/zones';
 import {DAY, MINUTE} from '@/common/units';
-import {formatDate} from '../format';
+import {currentLocale, formatDate} from '../format';
 import {lastDayOf} from './days';
 import {toChoices, WORKDAYS} from './repeatChoices';
 
@@ -12,10 +12,21 @@ const MINUTES_IN = {weeks: 7 * 24 * 60, days: 24 * 60, hours: 60, minutes: 1};
 const t = (key, values) => i18next.t(key, {ns: 'calendar', ...values});
 
 export const formatWall = (wall, options) => formatDate(wall, {...options, timeZone: 'UTC'});
-export const formatClock = (wall) => formatWall(wall, {hour: 'numeric', minute: '2-digit'});
+
+/** A month's view names the same few days and times hundreds of times. */
+function remembering(options) {
+    const known = new Map();
+    return (wall) => {
+        const key = `${currentLocale()} ${wall}`;
+        return known.get(key) ?? known.set(key, formatWall(wall, options)).get(key);
+    };
+}
+
+const formatTimeOfDay = remembering({hour: 'numeric', minute: '2-digit'});
+export const formatClock = (wall) => formatTimeOfDay(wall - startOfDay(wall));
 /** A twelve-hour clock reads as well without its zeros: "9 AM", but "09:00". */
 export const formatShortClock = (wall) => formatClock(wall).replace(/:00(?=\s*[ap]\.?\s?m)/i, '');
-export const formatDay = (wall) => formatWall(wall, {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});
+export const formatDay = remembering({weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});
 export const formatMonth = (wall, month = 'long') => formatWall(wall, {month, year: 'numeric'});
 const formatShortDay = (wall) => formatWall(wall, {weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'});
 

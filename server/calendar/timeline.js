@@ -32,6 +32,13 @@ export async function entriesNear(ctx, calendar, {kind = 'VEVENT', from = -Infin
     return entries.filter(({facts}) => !(facts.from >= to || facts.to <= from) && facts.kind === kind);
 }
 
+/** Keeps what a committed object says for the next request, and returns it as an event: its entry with `series`. */
+export function rememberEvent(ctx, {text, ...entry}, series) {
+    const event = {series, ...entry};
+    ctx.once(createSeriesCache).set(entry.id, event);
+    return event;
+}
+
 /**
  * Calls `visit` with each entry and its `series`, in no order, and lets other requests run in between.
  * Entries that were deleted meanwhile are left out.
@@ -47,10 +54,8 @@ export async function forEachEvent(ctx, calendar, entries, visit) {
         if (pace.isDue()) await pace.rest();
     }
     for await (const objects of readObjectsInBatches(ctx, calendar, unread)) {
-        for (const {text, ...entry} of objects) {
-            const event = {series: parseSeries(text), ...entry};
-            cache.set(entry.id, event);
-            visit(event);
+        for (const object of objects) {
+            visit(rememberEvent(ctx, object, parseSeries(object.text)));
             if (pace.isDue()) await pace.rest();
         }
     }

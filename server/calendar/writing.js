@@ -9,7 +9,7 @@ import {lockCollection, moveObject, putObject, removeObject} from '../objects/wr
 import {noteUnsent} from './meetings/delivery.js';
 import {scheduleChange} from './meetings/scheduling.js';
 import {hasReminder, planReminders} from './reminders/planning.js';
-import {factsOf} from './timeline.js';
+import {factsOf, rememberEvent} from './timeline.js';
 
 export function checkEventSize(text) {
     if (Buffer.byteLength(text) > MAX_EVENT_BYTES) {
@@ -42,6 +42,7 @@ export async function storeEvent(
     const facts = {...factsOf(series), scheduleTag};
     const stored = await putObject(ctx, calendar, {...options, uid: series.uid, text, facts});
     if (stored.object !== stored.previous) await remindOf(ctx, userId, calendar, [{...stored, series}]);
+    ctx.db.afterCommit(() => rememberEvent(ctx, stored.object, series));
     return stored;
 }
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Text, Touchable, useColors} from '@/components/ui';
+import {fonts, useColors} from '@/components/ui';
 import {isBand} from '@/helpers/calendar/agenda';
 import {formatDay, formatShortClock, titleOf} from '@/helpers/calendar/wording';
+import Bar from './Bar';
 import {showDayList} from './DayList';
 import {labelOf, lookOf, openItem} from './itemLook';
 
@@ -17,77 +17,62 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
     const {t} = useTranslation('calendar');
     const colors = useColors();
     const isRoomy = columnWidth >= ROOMY;
-    const frame = ({lane, first, last}) => ({
-        top: top + lane * laneHeight,
-        left: first * columnWidth + GAP,
-        width: (last - first + 1) * columnWidth - GAP - 1,
+    const shape = {
+        position: 'absolute',
         height: laneHeight - GAP,
-    });
-    const shape = [styles.bar, isRoomy && styles.roomy];
+        borderRadius: 4,
+        gap: 4,
+        paddingLeft: isRoomy ? 6 : 3,
+        paddingRight: isRoomy ? 4 : 0,
+    };
+    const type = {
+        fontFamily: fonts.medium,
+        ...(isRoomy ? {fontSize: 12, lineHeight: 16} : {fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2}),
+    };
 
     // Keyed by place, so that turning the page changes the bars instead of making them anew.
-    function drawBar(bar) {
-        const {item, lane, first} = bar;
-        const look = lookOf(item, colors);
-        const time = columnWidth >= FITS_TIME && !isBand(item) && formatShortClock(item.from);
+    function draw({lane, first, last}, look, props) {
+        const place = {
+            top: top + lane * laneHeight,
+            left: first * columnWidth + GAP,
+            width: (last - first + 1) * columnWidth - GAP - 1,
+        };
         return (
-            <Touchable
+            <Bar
                 key={`${lane} ${first}`}
-                label={labelOf(item, time ? [time] : [])}
-                onPress={() => openItem(item)}
-                style={[shape, frame(bar), look.box]}
-            >
-                <Text
-                    variant="caption"
-                    weight="medium"
-                    color={look.ink}
-                    numberOfLines={1}
-                    style={[!isRoomy && styles.small, look.title]}
-                >
-                    {titleOf(item.event)}
-                </Text>
-                {time && (
-                    <Text variant="caption" color={look.ink} style={styles.time}>
-                        {time}
-                    </Text>
-                )}
-            </Touchable>
+                box={{...shape, ...place, ...look.box}}
+                type={{color: look.ink, ...type, ...look.title}}
+                colors={colors}
+                {...props}
+            />
         );
     }
 
-    const drawCount = (count, place) =>
-        count > 0 && (
-            <Touchable
-                key={`${lanes - 1} ${place}`}
-                label={`${t('moreEvents', {count})}, ${formatDay(days[place])}`}
-                onPress={() => showDayList(days[place], items)}
-                style={[shape, frame({lane: lanes - 1, first: place, last: place})]}
-            >
-                <Text
-                    variant="caption"
-                    weight="medium"
-                    color="muted"
-                    numberOfLines={1}
-                    style={!isRoomy && styles.small}
-                >
-                    {isRoomy ? t('moreEvents', {count}) : `+${count}`}
-                </Text>
-            </Touchable>
+    function drawItem(bar) {
+        const {item} = bar;
+        const aside = columnWidth >= FITS_TIME && !isBand(item) && formatShortClock(item.from);
+        const label = labelOf(item, aside ? [aside] : []);
+        return draw(bar, lookOf(item, colors), {
+            label,
+            title: titleOf(item.event),
+            aside,
+            onPress: () => openItem(item),
+        });
+    }
+
+    function drawCount(count, place) {
+        if (count === 0) return null;
+        const more = t('moreEvents', {count});
+        return draw(
+            {lane: lanes - 1, first: place, last: place},
+            {ink: colors.muted},
+            {
+                label: `${more}, ${formatDay(days[place])}`,
+                title: isRoomy ? more : `+${count}`,
+                onPress: () => showDayList(days[place], items),
+            },
         );
+    }
 
-    return [...bars.map(drawBar), ...hidden.map(drawCount)];
+    return [...bars.map(drawItem), ...hidden.map(drawCount)];
 }
-
-const styles = StyleSheet.create({
-    bar: {
-        position: 'absolute',
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingLeft: 3,
-        borderRadius: 4,
-        overflow: 'hidden',
-    },
-    roomy: {paddingLeft: 6, paddingRight: 4, gap: 4},
-    small: {fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2},
-    time: {marginLeft: 'auto', flexShrink: 0, fontSize: 11},
-});

@@ -28,7 +28,7 @@ export function findCopies(ctx, userId, uid) {
             union all
             select shared.* from memberships m join resources shared using (workspace_id)
             where m.user_id = ${userId} and shared.kind = 'calendar' and right_level(${userId}, shared.id) >= 2
-        ) r join objects o on o.collection_id = r.id and o.uid = ${uid}
+        ) r join objects o on o.collection_id::text || o.uid = r.id::text || ${uid}
         order by r.workspace_id is not null, r.created_at`);
 }
 
