@@ -5,6 +5,7 @@ import {useWindowDimensions} from 'react-native';
 import {forDarkSurface} from '@/common/html/dark';
 import {frameDocument} from '@/common/html/frame';
 import {useColors} from '@/components/ui';
+import {holdShared} from '@/helpers/compose/shared';
 import {reportFailure} from '@/helpers/notices';
 import {useAccount} from '@/hooks/useAccount';
 import BodyFrame from './BodyFrame';
@@ -30,7 +31,7 @@ export default function MessageBody({html, images, allowRemote, foldsQuotes}) {
     }, [html, images, allowRemote, quoteLabel, colors, fontScale]);
 
     function follow(address) {
-        if (/^mailto:/i.test(address)) compose(account, {mailto: address});
+        if (/^mailto:/i.test(address)) compose(account, {shared: holdShared({mailto: address})});
         else if (/^(https?|tel):/i.test(address)) reportFailure(() => openURL(address));
     }
 
