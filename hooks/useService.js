@@ -10,7 +10,7 @@ publicClient.mount();
 
 /** The service's domains, how one signs up, and who operates it. */
 export function useService() {
-    return useQuery({queryKey: ['service'], queryFn: () => publicApi.get('/service')}, publicClient);
+    return useQuery({queryKey: ['service'], queryFn: () => publicApi.get('/service'), staleTime: 0}, publicClient);
 }
 
 /** @returns {'checking' | 'free' | 'taken' | null} null while the address is not a possible one, or nobody can say */

@@ -22,6 +22,27 @@
             #root {
                 display: flex;
             }
+            /* A spinner while the app's code is on its way, unless it comes at once. */
+            #root:empty::after {
+                content: '';
+                width: 20px;
+                height: 20px;
+                margin: auto;
+                border: 3px solid #8e8e9340;
+                border-top-color: #8e8e93;
+                border-radius: 50%;
+                opacity: 0;
+                animation: waiting 0.8s linear 0.5s infinite;
+            }
+            @keyframes waiting {
+                from {
+                    opacity: 1;
+                }
+                to {
+                    opacity: 1;
+                    rotate: 1turn;
+                }
+            }
             * {
                 scrollbar-width: thin;
             }

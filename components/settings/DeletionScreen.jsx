@@ -22,18 +22,20 @@ export default function DeletionScreen() {
         (workspace) => isOnlyAdmin(workspace, account.id) && workspace.memberCount > 1,
     );
 
-    async function request() {
-        const confirmed = await askPassword({
+    async function closeAccount(password) {
+        await account.api.post('/account/deletion', {password});
+        await leaveAccount(account);
+        inform({title: t('deletion.done'), message: t('deletion.doneMessage')});
+    }
+
+    const request = () =>
+        askPassword({
             title: t('deletion.question', {address}),
             message: t('confirmWithPassword'),
             confirmLabel: t('delete'),
             destructive: true,
-            onSubmit: (password) => account.api.post('/account/deletion', {password}),
+            onSubmit: closeAccount,
         });
-        if (!confirmed) return;
-        await leaveAccount(account);
-        inform({title: t('deletion.done'), message: t('deletion.doneMessage')});
-    }
 
     return (
         <Screen scroll title={t('deletion.title')} back="/settings">

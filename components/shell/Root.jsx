@@ -1,15 +1,16 @@
 import {useFonts} from 'expo-font';
 import {SplashScreen} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
-import {lazy, Suspense, useEffect, useState} from 'react';
+import {lazy, Suspense, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {EmptyState} from '@/components/ui/states';
 import {KeyboardProvider} from '@/components/ui/keyboard';
-import {Presenter} from '@/components/ui/Presenter';
+import {dismissPresented, Presenter} from '@/components/ui/Presenter';
 import {Snackbar} from '@/components/ui/Snackbar';
-import {startApp} from '@/helpers/start';
+import {accountsState} from '@/helpers/accounts/accounts';
 import {useAccounts} from '@/hooks/useAccount';
+import {start, useStart} from '@/hooks/useStart';
 import AccountScope from './AccountScope';
 import GestureRoot from './GestureRoot';
 import RootStack from './RootStack';
@@ -27,28 +28,23 @@ SplashScreen.preventAutoHideAsync();
 export default function Root() {
     const {t} = useTranslation();
     const accounts = useAccounts();
-    const [start, setStart] = useState('pending');
+    const status = useStart();
     const [fontsLoaded, fontError] = useFonts(
         Object.fromEntries(Object.entries(FONTS).map(([name, uri]) => [name, {uri, display: 'swap'}])),
     );
     // A browser swaps a font in when it arrives, and a phone does not.
-    const ready = start !== 'pending' && (Platform.OS === 'web' || fontsLoaded || Boolean(fontError));
+    const ready = status !== 'pending' && (Platform.OS === 'web' || fontsLoaded || Boolean(fontError));
 
-    useEffect(() => {
-        if (start !== 'pending') return;
-        startApp().then(
-            () => setStart('done'),
-            () => setStart('failed'),
-        );
-    }, [start]);
+    // A question that one account was asked is not another's to answer.
+    useEffect(() => accountsState.subscribe((now, before) => now.current !== before.current && dismissPresented()), []);
 
     useEffect(() => {
         if (ready) SplashScreen.hideAsync();
     }, [ready]);
 
     if (!ready) return null;
-    if (start === 'failed') {
-        const retry = {label: t('retry'), onPress: () => setStart('pending')};
+    if (status === 'failed') {
+        const retry = {label: t('retry'), onPress: start};
         return (
             <EmptyState
                 icon="alert-circle-outline"

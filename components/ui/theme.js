@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
-import {Platform, StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {Appearance, Dimensions, Platform, StyleSheet} from 'react-native';
 import tinycolor from 'tinycolor2';
+import {create} from 'zustand';
 
 // iOS system colours. A plain tone is for text and icons, and is shaded until it meets WCAG AA on every ground here;
 // its Fill carries `onFill` text, and its Soft is a ground for the plain tone.
@@ -83,14 +84,23 @@ export const fonts = {
     mono: Platform.select({ios: 'Menlo', android: 'monospace', web: 'ui-monospace, Menlo, Consolas, monospace'}),
 };
 
-export function useColors() {
-    return useColorScheme() === 'dark' ? dark : light;
-}
+const readDisplay = () => ({
+    colors: Appearance.getColorScheme() === 'dark' ? dark : light,
+    wide: Dimensions.get('window').width >= WIDE,
+});
+
+// One subscription serves every component, so that all of them change in the same frame.
+const useDisplay = create(readDisplay);
+Appearance.addChangeListener(() => useDisplay.setState(readDisplay));
+Dimensions.addEventListener('change', () => useDisplay.setState(readDisplay));
+
+const colorsOf = ({colors}) => colors;
+const isWide = ({wide}) => wide;
+
+export const useColors = () => useDisplay(colorsOf);
 
 /** Whether a list and its detail fit side by side. */
-export function useWide() {
-    return useWindowDimensions().width >= WIDE;
-}
+export const useWide = () => useDisplay(isWide);
 
 const tints = new Map();
 

@@ -2,7 +2,6 @@ import {onlineManager} from '@tanstack/react-query';
 import axios from 'axios';
 import {Refusal} from '@/common/errors';
 import {REQUEST_PATIENCE} from '@/common/limits';
-import {joinBytes} from '@/common/mime/bytes';
 import {asRequestPart, createFileWriter, discardFile, fileFromBytes} from '../files/files';
 import {refusalOf, unanswered} from './errors';
 
@@ -72,7 +71,7 @@ export function createApi({serverUrl, token, patience: usualPatience = REQUEST_P
             while (reader) {
                 const {done, value} = await reader.read().catch(unreachable);
                 if (done) return;
-                take(value);
+                take(value, progress);
                 progress.loaded += value.length;
                 progressed(progress);
             }
@@ -100,9 +99,19 @@ export function createApi({serverUrl, token, patience: usualPatience = REQUEST_P
         },
 
         async getBytes(url, options = {}) {
-            const chunks = [];
-            await receive(url, options, (chunk) => chunks.push(chunk));
-            return joinBytes(chunks);
+            let bytes = new Uint8Array();
+            let length = 0;
+            // Each chunk is copied as it comes: joining them all at the end would hold up the screen.
+            await receive(url, options, (chunk, {loaded, total}) => {
+                length = loaded + chunk.length;
+                if (length > bytes.length) {
+                    const larger = new Uint8Array(length <= total ? total : 2 * length);
+                    larger.set(bytes);
+                    bytes = larger;
+                }
+                bytes.set(chunk, loaded);
+            });
+            return length === bytes.length ? bytes : bytes.slice(0, length);
         },
 
         /** @returns a file, which is never held in memory as a whole */

@@ -12,12 +12,15 @@ export async function catchUpOnRights(account) {
 
     const joined = (await fetchNow(workspacesQuery(account))).filter((workspace) => workspace.joined);
     const details = await Promise.all(joined.map(({id}) => fetchNow(workspaceQuery(account, id))));
-    const shared = new Set(details.flatMap(({resources}) => resources.map(({id}) => id)));
+    const resources = details.flatMap((workspace) => workspace.resources);
+    const shared = new Set(resources.map(({id}) => id));
 
     if (store.get(SHARED_WITH_ME)?.some((id) => !shared.has(id))) {
         await offlineCache.restored;
         queryClient.removeQueries({predicate: (query) => query.getObserversCount() === 0});
         await Promise.all([queryClient.invalidateQueries(), offlineCache.save()]);
     }
-    await store.set(SHARED_WITH_ME, [...shared]);
+    // Subfolders come and go in daily work, and the drive forgets those by itself.
+    const outermostIds = resources.filter(({parentId}) => !shared.has(parentId)).map(({id}) => id);
+    await store.set(SHARED_WITH_ME, outermostIds);
 }

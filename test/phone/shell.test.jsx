@@ -106,6 +106,13 @@ test('a taken address disables sign-up', async () => {
     expect(screen.getByRole('button', {name: 'Create account'})).toBeDisabled();
 });
 
+test('a service that is by invitation asks for the code', async () => {
+    await renderScreen(<SignUpScreen />, {
+        routes: {'GET /service': {domains: ['a.test', 'b.test'], signUp: 'invitation'}},
+    });
+    expect(await screen.findByLabelText('Invitation code')).toBeVisible();
+});
+
 test("an account's bytes lie encrypted on the phone, and signing out removes them with their keys", async () => {
     const {account} = await renderScreen(<SettingsScreen />, {routes});
     const home = new Directory(Paths.document, `letterlock.account.${USER.id}`);

@@ -1,6 +1,7 @@
 import {ExpoRoot} from 'expo-router';
 import {useEffect, useState} from 'react';
 import {useCurrentAccount} from '@/hooks/useAccount';
+import {useStart} from '@/hooks/useStart';
 import CrashScreen from '../CrashScreen';
 
 // Any other address is not found among these, and so asks for a sign-in.
@@ -10,11 +11,18 @@ const openRoutes = require.context(
     /\/(_layout|index|\+not-found|sign-in|sign-up|reset-password|privacy)\.jsx$/,
 );
 
+/** Spares the start a pass through the route that only leads to the Inbox. */
+function firstPlace() {
+    const here = new URL(window.location);
+    return here.pathname === `${process.env.EXPO_BASE_URL ?? ''}/` ? new URL('mail', here) : here;
+}
+
 /**
  * The web client comes in two parts: what leads to a sign-in, and the rest. Expo's async routes would put all that
  * any two screens share before the sign-in, and make each screen wait the first time it is opened.
  */
 export default function WebApp() {
+    const starting = useStart() === 'pending';
     const signedIn = Boolean(useCurrentAccount());
     const [whole, setWhole] = useState(null);
     const waiting = signedIn && !whole;
@@ -22,10 +30,10 @@ export default function WebApp() {
     useEffect(() => {
         if (!waiting) return;
         import('./signedInPart').then(
-            ({allRoutes}) => setWhole(<ExpoRoot key="whole" context={allRoutes} location={new URL(window.location)} />),
+            ({allRoutes}) => setWhole(<ExpoRoot key="whole" context={allRoutes} location={firstPlace()} />),
             () => setWhole(<CrashScreen />),
         );
     }, [waiting]);
 
-    return waiting ? null : (whole ?? <ExpoRoot context={openRoutes} />);
+    return starting || waiting ? null : (whole ?? <ExpoRoot context={openRoutes} />);
 }

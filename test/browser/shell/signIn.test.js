@@ -155,6 +155,36 @@ test('an unsent change is warned of at sign-out, and outlives a sign-in that was
     await eventually(async () => (await cleo.api.get(`/messages/${id}`)).starred);
 });
 
+test("an open page follows the system's theme as a whole, and a pull refreshes its list", async (t) => {
+    const page = await install(t, {hasTouch: true, serviceWorkers: 'block'});
+    const emil = await server.signUp('emil');
+    await deliver(server, emil, {subject: 'By day and night'});
+    await signIn(page, emil);
+    await messageRow(page, 'By day and night').waitFor();
+    const styleOf = (locator, name) => locator.evaluate((element, wanted) => getComputedStyle(element)[wanted], name);
+    const colors = () =>
+        Promise.all([
+            styleOf(text(page, 'By day and night'), 'color'),
+            styleOf(page.getByRole('navigation', {name: 'Main'}), 'backgroundColor'),
+        ]);
+
+    for (const [colorScheme, expected] of [
+        ['dark', ['rgb(255, 255, 255)', 'rgb(28, 28, 30)']],
+        ['light', ['rgb(0, 0, 0)', 'rgb(255, 255, 255)']],
+    ]) {
+        await page.emulateMedia({colorScheme});
+        await eventually(async () => assert.deepEqual(await colors(), expected));
+        await expectAccessible(page);
+    }
+
+    const input = await page.context().newCDPSession(page);
+    const touch = (type, y) => input.send('Input.dispatchTouchEvent', {type, touchPoints: y ? [{x: 200, y}] : []});
+    await touch('touchStart', 450);
+    for (const y of [500, 550, 600, 650]) await touch('touchMove', y);
+    await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+    await Promise.all([page.waitForRequest(/\/messages\?/), touch('touchEnd')]);
+});
+
 test('the keyboard, Back, page titles and the language work, and last through a reload', async (t) => {
     const page = await install(t, {viewport: DESKTOP, colorScheme: 'dark'});
     await signIn(page, await server.signUp('dora'));

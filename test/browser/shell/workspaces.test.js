@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {button, expectAccessible, field, openTab, readyForOffline, signIn, text} from '../../support/app.js';
 import {DESKTOP, launchBrowser, newDevice} from '../../support/browser.js';
+import {eventually} from '../../support/eventually.js';
 import {bodyOf, deliver, messageRow} from '../../support/mailScreens.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -29,6 +30,14 @@ async function answer(values, action) {
     for (const [label, value] of Object.entries(values)) await field(dialog, label).fill(value);
     await button(dialog, action).click();
 }
+
+/** The device rewrites this record last, once it has dropped what it may no longer see. */
+const sizeOfRightsRecord = () =>
+    member.evaluate(async (name) => {
+        const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const db = await resultOf(indexedDB.open(name));
+        return (await resultOf(db.transaction('values').objectStore('values').get('sharedResourceIds'))).length;
+    }, `letterlock.account.${ben.id}`);
 
 test('an admin creates a workspace and invites by address, and the invitee accepts', async () => {
     await openTab(admin, 'Settings');
@@ -87,12 +96,14 @@ test('a removed member’s device drops what it had read', async () => {
     await messageRow(member, 'For the team').click();
     await bodyOf(member).getByText('Team business').waitFor();
 
+    const sizeAsMember = await sizeOfRightsRecord();
     await press(/^Ben/);
     await press('Remove from workspace');
     await button(dialog, 'Remove').click();
     await text(member, SHARED).waitFor({state: 'detached'});
     await text(member, 'For the team').waitFor({state: 'detached'});
 
+    await eventually(async () => (await sizeOfRightsRecord()) < sizeAsMember);
     await readyForOffline(member);
     await member.context().setOffline(true);
     await member.goto(`/app/message/${id}`);

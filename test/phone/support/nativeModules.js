@@ -27,8 +27,22 @@ jest.mock('expo-network', () => ({
     useNetworkState: () => ({type: 'WIFI', isConnected: true}),
     NetworkStateType: {CELLULAR: 'CELLULAR'},
 }));
-// jest-expo poses as Expo Go, which the app never runs in.
-jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: () => false, getExpoGoProjectConfig: () => null}));
+
+jest.mock('expo-notifications', () => ({
+    AndroidImportance: {},
+    AndroidNotificationVisibility: {},
+    SchedulableTriggerInputTypes: {DATE: 'date'},
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => {}),
+    getPermissionsAsync: jest.fn(async () => ({granted: true, status: 'granted'})),
+    requestPermissionsAsync: jest.fn(async () => ({granted: true, status: 'granted'})),
+    getAllScheduledNotificationsAsync: jest.fn(async () => []),
+    scheduleNotificationAsync: jest.fn(async () => {}),
+    cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    addNotificationResponseReceivedListener: jest.fn(() => ({remove() {}})),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+}));
 
 jest.mock('expo-constants', () => {
     const actual = jest.requireActual('expo-constants');
