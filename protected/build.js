@@ -10,7 +10,13 @@ const OUTPUT = path.join(ROOT, 'dist/protected');
 await rm(OUTPUT, {recursive: true, force: true});
 await build({
     absWorkingDir: ROOT,
-    entryPoints: ['protected/main.js', 'protected/style.css', 'protected/index.html', 'assets/images/logo.png'],
+    entryPoints: [
+        'protected/main.js',
+        'protected/worker.js',
+        'protected/style.css',
+        'protected/index.html',
+        'assets/images/logo.png',
+    ],
     entryNames: '[name]',
     loader: {'.html': 'copy', '.png': 'copy'},
     outdir: OUTPUT,
@@ -18,7 +24,7 @@ await build({
     splitting: true,
     minify: true,
     format: 'esm',
-    target: ['chrome100', 'firefox100', 'safari16.4'],
+    target: ['chrome100', 'firefox114', 'safari16.4'],
     charset: 'utf8',
     resolveExtensions: ['.web.js', '.js'],
     // This build loads rare algorithms only if a key asks for them.

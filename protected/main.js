@@ -1,7 +1,8 @@
-// The page for recipients of protected messages. OpenPGP and the HTML cleaner load only for the right password.
+// The page for recipients of protected messages.
 import {MINUTE, SECOND} from '@/common/units';
-import {stretchPassword, unwrapSessionKey} from '@/helpers/crypto/protection';
 import {fetchCiphertext, fetchKey, fetchLink} from './api';
+import {run} from './engine';
+import {showMessage} from './message';
 import {errorText, locale, personText, t} from './texts';
 import {onSubmit, show, translate} from './view';
 
@@ -24,14 +25,10 @@ function showLock(problem, timeLeft) {
 }
 
 async function open(link, password) {
-    const {contentKey, proof} = await stretchPassword(password, link.salt);
+    const {contentKey, proof} = await run('stretchPassword', password, link.salt);
     const {wrappedKey, address} = await fetchKey(proof);
-    const [{showMessage}, ciphertext] = await Promise.all([import('./message'), fetchCiphertext(proof)]);
-    await showMessage(ciphertext, await unwrapSessionKey(contentKey, wrappedKey), {
-        proof,
-        address,
-        sender: link.sender,
-    });
+    const message = await run('openMessage', await fetchCiphertext(proof), {contentKey, wrappedKey});
+    showMessage(message, {proof, address, sender: link.sender});
 }
 
 function showGate(link) {

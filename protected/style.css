@@ -258,6 +258,10 @@ button:disabled {
         display: block;
     }
 
+    .letter iframe {
+        width: var(--measured-width);
+    }
+
     .brand,
     .actions,
     .success,

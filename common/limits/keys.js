@@ -6,8 +6,10 @@ export const MIN_PASSPHRASE_LENGTH = 8;
 export const MAX_DECOMPRESSED_BYTES = 110 * MB;
 /** Layers of encryption and signing that are opened. Real mail has up to three. */
 export const MAX_PGP_LAYERS = 6;
-/** Armored blocks of one text, and keys of one message or file, that are read. Later blocks show as they are. */
+/** Armored blocks of one message that are read. Later ones show as they are. */
 export const MAX_PGP_BLOCKS = 50;
+/** Key files of one message, and keys in each, that are offered. Settings → Keys imports a whole file. */
+export const MAX_OFFERED_KEYS = 8;
 /** Text searched for inline PGP. Anything longer is a file, and opens as an attachment. */
 export const MAX_INLINE_PGP_BYTES = 4 * MB;
 /** Autocrypt Level 1 §3.1.1 allows a 10 KB header. A larger key is still published, and can be attached. */

@@ -60,11 +60,13 @@ export function readDeviceStorage(page) {
         }
 
         const texts = [JSON.stringify([localStorage, sessionStorage, history.state, location.href])];
+        // As helpers/storage/sealing.js marks a value that fits in one piece.
+        const additionalData = new TextEncoder().encode('0/1');
         const keys = values.filter((value) => value instanceof CryptoKey);
         for (const value of values.filter((value) => !keys.includes(value))) {
             const bytes = new Uint8Array(await new Blob([value]).arrayBuffer());
             const unseal = (key) =>
-                crypto.subtle.decrypt({name: 'AES-GCM', iv: bytes.slice(1, 13)}, key, bytes.slice(13));
+                crypto.subtle.decrypt({name: 'AES-GCM', iv: bytes.slice(1, 13), additionalData}, key, bytes.slice(13));
             texts.push(
                 typeof value === 'string'
                     ? value

@@ -45,7 +45,7 @@ async function servePage(app) {
         reply.header('content-security-policy', POLICY).header('x-robots-tag', 'noindex').sendFile('index.html'),
     );
     app.get('/m/assets/:file', options, ({params}, reply) =>
-        reply.header('cache-control', 'no-cache').sendFile(params.file),
+        reply.header('content-security-policy', POLICY).header('cache-control', 'no-cache').sendFile(params.file),
     );
 }
 

@@ -90,7 +90,7 @@ test('acceptance check 6: five wrong passwords lock the link for 15 minutes, the
 
     await t.test('all of that took less than 200 KB of compressed JavaScript', () => {
         const total = [...scriptSizes.values()].reduce((sum, size) => sum + size);
-        assert.ok(total < 200 * KB, `${total} bytes`);
+        assert.ok(total > 100 * KB && total < 200 * KB, `${total} bytes`);
     });
 });
 

@@ -30,6 +30,7 @@ for (const [form, content] of Object.entries({
 test('a file may hold several keys, or none', async () => {
     assert.deepEqual(await addressesIn(olga.publicKey + piet.privateKey), [olga.address, piet.address]);
     assert.deepEqual(await addressesIn(olga.publicKey.slice(0, 200)), []);
+    assert.equal((await addressesIn(olga.publicKey.repeat(60))).length, 60);
     assert.deepEqual(await addressesIn(''), []);
 });
 
