@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {isEmailAddress} from './addresses.js';
 import {MAX_NAME_LENGTH} from './limits.js';
 
-export const id = z.guid();
+export const id = z.guid().toLowerCase();
 export const idParams = z.object({id});
 
 /** One line of text that names something. */

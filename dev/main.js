@@ -3,7 +3,9 @@ import {spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {splitAddress} from '../common/addresses.js';
 import {createLog} from '../server/log.js';
+import {checkRecipient} from '../server/mail/arrival/receive.js';
 import {realParts} from '../server/realParts.js';
 import {readSettings} from '../server/settings.js';
 import {startServer} from '../server/startServer.js';
@@ -20,19 +22,30 @@ const {values: flags} = parseArgs({
     options: {lan: {type: 'boolean'}, reset: {type: 'boolean'}, 'app-port': {type: 'string', default: '8081'}},
 });
 
+// A real relay asks the inbound port the same before it takes a recipient.
+async function refuseUnknownUser(ctx, address) {
+    if (!ctx.settings.mailDomains.includes(splitAddress(address.toLowerCase()).domain)) return null;
+    return checkRecipient(ctx, address, 0).then(
+        () => null,
+        ({message}) => ({responseCode: 550, message}),
+    );
+}
+
 async function startBackend(host) {
     const settings = readSettings(devEnvironment(host));
     await createDatabaseIfMissing(settings.databaseUrl);
     const relay = await startRelay({
         domains: settings.mailDomains,
-        inboundPort: () => settings.smtpPort || server.ctx.ports.smtp,
+        inboundPort: () => server.ctx.ports.smtp,
         onOutsideMail: saveOutsideMail,
+        refuse: async (address) => refuseUnknownUser((await starting).ctx, address),
     });
-    const server = await startServer({
+    const starting = startServer({
         ...realParts({...settings, smtpRelayUrl: `smtp://127.0.0.1:${relay.port}`}),
         resolver: createResolver(),
         log: createLog(process.stderr, 'warn'),
     });
+    const server = await starting;
     if (flags.lan) await forwardPort(host, server.ctx.ports.http);
     return server;
 }

@@ -1,6 +1,6 @@
 // The change feed. A collection is a mail folder, calendar, address book or drive: anything a client syncs.
 // Its items carry the change number that last touched them, and removed items leave a tombstone.
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 import {notFound} from '../../common/errors.js';
 import {DAY} from '../../common/units.js';
 import {publish} from './feed.js';
@@ -71,16 +71,20 @@ export function watchCollection(ctx, collectionId, wake) {
     return () => stops.forEach((stop) => stop());
 }
 
-/** One collection at a time, so that this never holds two of their locks. */
-export async function forgetOldTombstones(ctx) {
-    const isOld = sql`removed_at < ${new Date(ctx.clock.now() - TOMBSTONE_LIFETIME)}`;
-    for (const id of await ctx.db.column(sql`select distinct collection_id from tombstones where ${isOld}`)) {
+/** Trims a table with a row for each `change`: one collection at a time, so that it never holds two of their locks. */
+export async function forgetOldChanges(ctx, {table, collectionColumn, timeColumn}) {
+    const [journal, collectionId] = [raw(table), raw(collectionColumn)];
+    const isOld = sql`${raw(timeColumn)} < ${new Date(ctx.clock.now() - TOMBSTONE_LIFETIME)}`;
+    for (const id of await ctx.db.column(sql`select distinct ${collectionId} from ${journal} where ${isOld}`)) {
         await ctx.db.run(sql`
-            with gone as (delete from tombstones where collection_id = ${id} and ${isOld} returning change)
+            with gone as (delete from ${journal} where ${collectionId} = ${id} and ${isOld} returning change)
             update collections set forgotten_change = greatest(forgotten_change, (select max(change) from gone))
             where id = ${id}`);
     }
 }
+
+export const forgetOldTombstones = (ctx) =>
+    forgetOldChanges(ctx, {table: 'tombstones', collectionColumn: 'collection_id', timeColumn: 'removed_at'});
 
 /** After a restore, clients hold numbers that would be handed out again. The clock is past all of them. */
 export function restartAllChanges(ctx) {

@@ -1,12 +1,12 @@
 import {publish} from './feed.js';
 
 /**
- * Runs each feature's `{name, every, run(ctx)}` on its interval, and at once when woken.
+ * Runs each feature's `{name, every, run(ctx, stopSignal)}` on its interval, and at once when woken.
  * Every process runs all of them, so `run` claims its rows with FOR UPDATE SKIP LOCKED and reads `ctx.clock`.
  */
 export function createTimedWork(ctx, jobs) {
     const stops = [];
-    let stopped = false;
+    const stopping = new AbortController();
 
     const runners = jobs.map(({name, every, run}) => {
         let last = Promise.resolve();
@@ -19,7 +19,7 @@ export function createTimedWork(ctx, jobs) {
             last = last
                 .then(() => {
                     waiting = false;
-                    return stopped || run(ctx);
+                    return stopping.signal.aborted || run(ctx, stopping.signal);
                 })
                 .catch((err) => ctx.log.error({err, job: name}, 'timed work failed'));
             return last;
@@ -38,7 +38,7 @@ export function createTimedWork(ctx, jobs) {
             runAll();
         },
         async stop() {
-            stopped = true;
+            stopping.abort();
             stops.forEach((stop) => stop());
             await runAll();
         },
