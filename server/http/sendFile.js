@@ -24,6 +24,19 @@ function rangeOf(headers, size, validators) {
     return ranges.length === 1 ? ranges[0] : null;
 }
 
+async function sendBlob(ctx, reply, content, range) {
+    if (!ctx.blobs.send) return reply.send(streamContent(ctx, content, range));
+    try {
+        await ctx.blobs.send(content.objectKey, range, () =>
+            reply.hijack().raw.writeHead(reply.statusCode, reply.getHeaders()),
+        );
+    } catch (err) {
+        if (!reply.sent) throw err;
+        ctx.log.error({err}, 'a download failed');
+        reply.raw.destroy();
+    }
+}
+
 /** Sends stored `content` as a download, with ranges and conditions, in constant memory. */
 export function sendFile(request, reply, {name, mime, charset, etag, modifiedAt, content}) {
     const {size} = content;
@@ -46,7 +59,6 @@ export function sendFile(request, reply, {name, mime, charset, etag, modifiedAt,
     if (charset) reply.type(`${mime}; charset=${charset}`);
 
     if (request.method === 'HEAD') return reply.send(Readable.from([]));
-    return reply.send(
-        content.inlineBytes?.subarray(start, end + 1) ?? streamContent(request.server.ctx, content, {start, end}),
-    );
+    if (content.inlineBytes) return reply.send(content.inlineBytes.subarray(start, end + 1));
+    return sendBlob(request.server.ctx, reply, content, {start, end});
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
+import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {Readable} from 'node:stream';
 import {after, before, test} from 'node:test';
@@ -87,6 +88,22 @@ test('an upload that breaks off leaves the old file whole, and no blob', async (
     request.destroy();
     await eventually(async () => (await countBlobs()) === blobs);
     assert.equal((await ada.send('GET', 'thesis.txt')).text, 'years of work');
+});
+
+test('a download that is read slowly arrives whole, and one that is dropped disturbs nothing', async () => {
+    const ada = await newUser();
+    const bytes = randomBytes(20 * MB);
+    await ada.put('film', bytes);
+    async function begin() {
+        const {request} = openRequest(server.url + ada.davPath('film'), {
+            headers: {authorization: ada.dav.authorization},
+        });
+        return (await once(request.end(), 'response'))[0];
+    }
+    const [stalled, dropped] = await Promise.all([begin(), begin()]);
+    dropped.destroy();
+    assert.ok((await ada.send('GET', 'film')).bytes.equals(bytes));
+    assert.ok(Buffer.concat(await stalled.toArray()).equals(bytes));
 });
 
 test('of several clients that create one name at once, one does, and nothing is lost', async () => {
