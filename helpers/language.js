@@ -29,7 +29,8 @@ export async function applyLanguage(chosen) {
     const wanted = getLocales();
     const language = [chosen, ...wanted.map(({languageCode}) => languageCode), 'en'].find((code) => code in LANGUAGES);
     const texts = await LANGUAGES[language].load();
-    for (const namespace of i18next.options.ns) i18next.addResourceBundle(language, namespace, texts[namespace]);
+    const missing = i18next.options.ns.filter((namespace) => !i18next.hasResourceBundle(language, namespace));
+    for (const namespace of missing) i18next.addResourceBundle(language, namespace, texts[namespace]);
 
     // The device's region sets the clock and the order of a date, whichever language names the months.
     const {regionCode} = wanted.find(({languageCode}) => languageCode === language) ?? wanted[0];

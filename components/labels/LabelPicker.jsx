@@ -28,7 +28,7 @@ function Picker({scope, resource, selectedIds, onToggle, onClose}) {
                         iconColor={label.color}
                         title={label.name}
                         lines={2}
-                        mark={checked && 'checkmark'}
+                        mark={checked ? 'checkmark-circle' : 'ellipse-outline'}
                         onPress={() => onToggle(label.id, !checked)}
                         right={
                             label.editable && (

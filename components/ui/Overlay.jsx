@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Animated, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {useOverlayId} from '@/hooks/useOverlays';
+import {useOverlayId, useOverlays} from '@/hooks/useOverlays';
 import {OverlayWindow} from './OverlayWindow';
 import {Snackbar} from './Snackbar';
 import {useColors} from './theme';
@@ -10,6 +10,7 @@ import {useColors} from './theme';
 export function Overlay({label, onClose, clear, children}) {
     const colors = useColors();
     const id = useOverlayId();
+    const covered = useOverlays(({ids}) => ids.slice(0, -1).includes(id));
     const [opacity] = useState(() => new Animated.Value(0));
 
     useEffect(() => {
@@ -17,7 +18,7 @@ export function Overlay({label, onClose, clear, children}) {
     }, [opacity]);
 
     return (
-        <OverlayWindow label={label} onClose={onClose}>
+        <OverlayWindow label={label} covered={covered} onClose={onClose}>
             <SafeAreaProvider>
                 <View style={styles.layer} onAccessibilityEscape={onClose}>
                     {children}

@@ -30,8 +30,8 @@ export function SegmentedControl({label, value, options, onChange, style}) {
 }
 
 const styles = StyleSheet.create({
-    track: {flexDirection: 'row', borderRadius: 10},
+    track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: 10},
     segment: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH, padding: 3, borderRadius: 10},
-    face: {flexGrow: 1, paddingHorizontal: space.md, borderRadius: radius.control, justifyContent: 'center'},
+    face: {flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.control, justifyContent: 'center'},
     thumb: {boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)'},
 });

@@ -14,10 +14,14 @@ const cipherFor = (iv, index, count) => ({
     additionalData: new TextEncoder().encode(`${index}/${count}`),
 });
 
+// Chromium settles the cipher's promise without letting the page draw.
+const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+
 /** Hands the sealed pieces of `bytes` to `write`, in order. */
 export async function seal(key, bytes, write) {
     const count = Math.ceil(bytes.length / PIECE_BYTES) || 1;
     for (let index = 0; index < count; index++) {
+        if (index > 0) await letScreenDraw();
         const iv = crypto.getRandomValues(new Uint8Array(NONCE_END - 1));
         const plain = bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
         const piece = new Uint8Array(plain.length + OVERHEAD);
@@ -33,6 +37,7 @@ export async function unseal(key, sealed) {
     const count = Math.ceil(sealed.length / step);
     const bytes = new Uint8Array(sealed.length - count * OVERHEAD);
     for (let index = 0; index < count; index++) {
+        if (index > 0) await letScreenDraw();
         const piece = sealed.subarray(index * step, (index + 1) * step);
         const cipher = cipherFor(piece.slice(1, NONCE_END), index, count);
         bytes.set(

@@ -4,6 +4,7 @@ import {ExpoRoot, router} from 'expo-router';
 import {answerWith} from './support/network';
 import {USER} from './support/render';
 
+jest.mock('expo-background-task', () => ({registerTaskAsync: async () => {}}));
 jest.mock('expo-font', () => ({
     ...jest.requireActual('expo-font'),
     renderToImageAsync: async () => ({uri: 'file:///icon.png', width: 24, height: 24}),

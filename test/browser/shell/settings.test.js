@@ -98,6 +98,24 @@ test('mail is imported once, with a report, and leaves again in the export', asy
     assert.match(await readFile(await download.path(), 'latin1'), /Inbox\.mbox/i);
 });
 
+test('a label is made from the picker and put on a message, and deleting it takes it off', async () => {
+    await openTab(page, 'Mail');
+    await messageRow(page, 'Late news').click();
+    await page.getByRole('heading', {name: 'Late news'}).waitFor();
+    await page.keyboard.press('l');
+    await button(dialog, 'New label').click();
+    await field(dialog, 'Name').waitFor();
+    await expectAccessible(page);
+    await submit(dialog, {Name: 'Clients'}, 'Create');
+    await dialog.getByRole('checkbox', {name: 'Clients', checked: true}).waitFor();
+
+    for (const step of ['Edit Clients', 'Delete label', 'Delete']) await button(dialog, step).click();
+    await text(dialog, 'No labels yet').waitFor();
+    assert.equal(await page.getByText('Clients').count(), 0);
+    await button(dialog, 'Close').click();
+    await leaveScreen();
+});
+
 test('an app password is shown once and revoked, and another device is signed out', async () => {
     await openSetting('App passwords');
     await button(page, 'New app password').click();
@@ -139,6 +157,7 @@ test('the password changes, but not to the passphrase, and a wrong one signs nob
     ada.password = 'the second password';
     await submit(dialog, {'New password': ada.password}, 'Save');
     await text(page, 'Password changed').waitFor();
+    await button(page, 'Change password').and(page.locator(':focus')).waitFor();
 });
 
 test('a recovery address is confirmed by its code, and then serves as a second step', async () => {
