@@ -21,7 +21,7 @@ export default function OpenedFiles({files, onDone}) {
     }, [unlocked, onDone]);
 
     return (
-        <Sheet title={t('pgp.opened', {count: files.length})} onClose={onDone}>
+        <Sheet title={t('pgp.opened')} onClose={onDone}>
             {files.map((file, position) => (
                 <Fragment key={position}>
                     {file.error ? (

@@ -15,7 +15,7 @@ const principals = {
     resolve: (session, path) => (path.length > 0 ? new Vacancy(session) : Principal.open(session, PROPERTIES)),
 };
 
-const TREES = [principals, files, ...[calendars, contacts].filter(Boolean).map(objectTree)];
+const TREES = [principals, files, objectTree(calendars), objectTree(contacts)];
 const PROPERTIES = principalProperties(TREES);
 
 /** The value of the DAV header. */

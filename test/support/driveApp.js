@@ -54,8 +54,3 @@ export async function downloaded(page, start) {
     const [download] = await Promise.all([page.waitForEvent('download'), start()]);
     return {name: download.suggestedFilename(), bytes: await readFile(await download.path())};
 }
-
-export async function unlock(page, {passphrase}) {
-    await field(page, 'Passphrase').fill(passphrase);
-    await button(page, 'Unlock').click();
-}

@@ -11,7 +11,7 @@ import {handOver} from '../actions/handOver';
 import {showItemMenu} from '../actions/menus';
 import ItemTile from '../ItemTile';
 
-export const TILE = 40;
+const TILE = 40;
 export const NAME_INSET = space.lg + TILE + space.md;
 
 /** The widths of a table's columns, which its heading shares. */

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {landscape} from '../../../dev/sampleFiles.js';
-import {button, expectAccessible, field, readyForOffline, text} from '../../support/app.js';
+import {button, expectAccessible, field, openTab, readyForOffline, text} from '../../support/app.js';
 import {DESKTOP, launchBrowser, newDevice} from '../../support/browser.js';
+import {enterPassphrase} from '../../support/compose.js';
 import {newDriveUser, stopAudited} from '../../support/drive.js';
 import * as app from '../../support/driveApp.js';
 import {eventually} from '../../support/eventually.js';
+import {deliver, messageRow} from '../../support/mailScreens.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
 
@@ -143,6 +145,26 @@ test('uploads wait in the queue while offline, through a reload, and can be canc
     assert.deepEqual([await ada.names(), (await ada.send('GET', 'keep.txt')).text], [['keep.txt'], 'kept']);
 });
 
+test('an attachment saves to the drive, and compose attaches it from there', async () => {
+    const ada = await newDriveUser(server);
+    const attachments = [{name: 'Ticket.pdf', mime: 'application/pdf', bytes: Buffer.from('Seat 14')}];
+    await deliver(server, ada, {subject: 'Your ferry', text: 'Have a good trip.', attachments});
+    const page = await openDrive(ada);
+    await openTab(page, 'Mail');
+    await messageRow(page, 'Your ferry').click();
+    await button(page, 'Actions for this file').click();
+    await choose(page, 'Save to Drive', 'Save here');
+    await eventually(async () => (await ada.send('GET', 'Ticket.pdf')).text === 'Seat 14');
+
+    await button(page, 'Back').click();
+    await button(page, 'Compose').click();
+    await button(page, 'Attach').click();
+    await dialog(page).getByRole('button', {name: 'Drive'}).click();
+    await page.getByRole('checkbox', {name: 'Ticket.pdf'}).click();
+    await choose(page, 'Attach');
+    await button(page, 'Remove Ticket.pdf').waitFor();
+});
+
 test('an encrypted folder stores ciphertext, and a member opens it once it is shared', async () => {
     const [ada, ben] = await Promise.all([newDriveUser(server), newDriveUser(server)]);
     const team = await createTeam(ada, [ben], 'Studio');
@@ -153,7 +175,7 @@ test('an encrypted folder stores ciphertext, and a member opens it once it is sh
     await text(page, 'Names and sizes remain visible to the server.').waitFor();
     await app.uploadInApp(page, {'safe.txt': secret});
     await row(page, 'safe.txt').click();
-    await app.unlock(page, ada);
+    await enterPassphrase(page, ada.passphrase);
     await text(page, secret).waitFor();
     const stored = await ada.send('GET', 'Vault/safe.txt.pgp');
     assert.ok(stored.status === 200 && !stored.bytes.includes(secret));
@@ -177,6 +199,6 @@ test('an encrypted folder stores ciphertext, and a member opens it once it is sh
     const other = await openDrive(ben);
     await row(other, 'Vault').click();
     await button(other, 'Download safe.txt').click();
-    const {name, bytes} = await downloaded(other, () => app.unlock(other, ben));
+    const {name, bytes} = await downloaded(other, () => enterPassphrase(other, ben.passphrase));
     assert.deepEqual([name, String(bytes)], ['safe.txt', secret]);
 });
