@@ -42,14 +42,14 @@
 
         <template id="message">
             <article class="card letter">
-                <header>
+                <header data-part="heading">
                     <h1 dir="auto" tabindex="-1" data-part="subject"></h1>
                     <p><bdi data-part="from"></bdi></p>
                     <small data-part="details"></small>
                 </header>
                 <small class="note" data-text="remoteBlocked" data-part="remote"></small>
                 <iframe
-                    sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"
+                    sandbox="allow-same-origin allow-modals allow-popups allow-popups-to-escape-sandbox"
                     data-part="body"
                 ></iframe>
                 <ul class="files" data-part="files"></ul>

@@ -15,6 +15,15 @@ function showBody(frame, page) {
     frame.srcdoc = page;
 }
 
+/** Printed by itself, the frame breaks between lines; as a part of the page it would be sliced like a picture. */
+function printBody({contentWindow, contentDocument}, heading) {
+    const copy = contentDocument.importNode(heading, true);
+    copy.style.padding = '0 16px';
+    contentDocument.body.prepend(copy);
+    contentWindow.addEventListener('afterprint', () => copy.remove(), {once: true});
+    contentWindow.print();
+}
+
 /** @param link `{proof, address, sender}`: who reads and who wrote, as the server knows them */
 export function showMessage(message, link) {
     const subject = message.subject || t('noSubject');
@@ -27,7 +36,7 @@ export function showMessage(message, link) {
     listFiles(view.files, message.files, t('download'), download);
     view.remote.hidden = !message.hasRemoteContent;
     view.save.onclick = () => download({name: `${subject.slice(0, 80)}.eml`, bytes: message.bytes});
-    view.print.onclick = () => print();
+    view.print.onclick = () => printBody(view.body, view.heading);
     view.answer.onclick = () => showAnswerForm(view, message.thread, link);
     view.subject.focus();
 }

@@ -66,5 +66,5 @@ export default function PeopleScreen() {
 }
 
 const styles = StyleSheet.create({
-    search: {marginHorizontal: space.lg, marginBottom: space.sm},
+    search: {marginHorizontal: space.lg, marginVertical: space.sm},
 });

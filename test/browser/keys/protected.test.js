@@ -68,6 +68,17 @@ test('acceptance check 6: five wrong passwords lock the link for 15 minutes, the
         assert.match((await downloadBy(button(page, 'Save'))).buffer.toString(), /^Subject: The lease/m);
     });
 
+    await t.test('printing takes the subject and the text', async () => {
+        await page.evaluate(() =>
+            frames[0].addEventListener('beforeprint', () => (window.printed = frames[0].document.body.innerText)),
+        );
+        await button(page, 'Print').click();
+        assert.match(
+            await (await page.waitForFunction(() => window.printed)).jsonValue(),
+            /The lease[^]*We sign on Friday/,
+        );
+    });
+
     await t.test('an answer arrives encrypted, and the reply to it has the same password', async () => {
         await button(page, 'Reply').click();
         await field(page, 'Your reply').fill('Friday suits me.');

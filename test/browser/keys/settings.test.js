@@ -8,10 +8,12 @@ import {replaceKey} from '../../../helpers/keys/ownKeys.js';
 import {button, expectAccessible, field, signIn, text} from '../../support/app.js';
 import {launchBrowser, newDevice} from '../../support/browser.js';
 import {enterPassphrase, fillMessage, sendOpenMessage} from '../../support/compose.js';
+import {eventually} from '../../support/eventually.js';
 import {signUpWithDevice} from '../../support/keys.js';
 import {bodyOf} from '../../support/mailScreens.js';
 import {newPerson} from '../../support/pgpMail.js';
 import {startTestServer} from '../../support/server.js';
+import {createTeam} from '../../support/workspaces.js';
 
 let server, browser;
 before(async () => ([server, browser] = await Promise.all([startTestServer(), launchBrowser()])));
@@ -128,4 +130,33 @@ test("a correspondent's key is imported from the clipboard, and marked verified"
     await text(page, 'Verified').waitFor();
     await expectAccessible(page);
     assert.deepEqual((await person.api.get('/contacts?q=olga')).items[0].emails, [olga.address]);
+});
+
+test("a member opens a shared mailbox's mail with their own passphrase, also after a removal replaced its key", async (t) => {
+    const [{person: emil, page: admin}, {person: finn, page}] = [await signedIn(t, 'emil'), await signedIn(t, 'finn')];
+    const gina = await server.signUp('gina');
+    const team = await createTeam(emil, [finn, gina]);
+    const {id, address} = await emil.api.post('/mailboxes', {
+        workspaceId: team.id,
+        local: 'orders',
+        domain: 'sealed.test',
+        name: 'Orders',
+    });
+    await admin.goto('/app/settings/keys');
+    await button(admin, 'Create key').click();
+    await button(admin, 'Create key').waitFor({state: 'detached'});
+    await emil.rawOf(await emil.sendSealed({to: [address]}), id);
+
+    for (const member of [finn, gina]) await team.grant(member, id, 'read');
+    await text(admin, `Waiting for the key of ${address}: ${finn.address}, ${gina.address}`).waitFor();
+    await button(admin, 'Share key').click();
+    await enterPassphrase(admin, emil.passphrase);
+    await admin.getByText('Waiting for the key').waitFor({state: 'detached'});
+    await team.remove(gina);
+    await eventually(async () => (await emil.api.get(`/keyrings/${id}`)).keys.encryptedPrivateKeys.length === 2);
+
+    const {items} = await finn.api.get(`/mailboxes/${id}/messages`);
+    await page.goto(`/app/message/${items[0].id}`);
+    await enterPassphrase(page, finn.passphrase);
+    await bodyOf(page).getByText('We sign on Friday.').waitFor();
 });
