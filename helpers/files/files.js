@@ -50,3 +50,6 @@ export function discardTemporaryFiles(folderNames = [OWN_FOLDER, ...PICKERS_FOLD
 
 /** The form in which React Native streams a file into a request. */
 export const asRequestPart = ({uri, name, mime}) => ({uri, name, type: mime});
+
+/** An address for an Image, and the function that releases it. */
+export const lendUri = ({uri}) => ({uri, release() {}});
