@@ -132,6 +132,12 @@ export class Component {
         return this;
     }
 
+    /** About the length of its text. */
+    get size() {
+        const own = this.properties.reduce((sum, {line}) => sum + line.length + 2, 0);
+        return this.children.reduce((sum, child) => sum + child.size, own + 2 * this.name.length + 14);
+    }
+
     clone() {
         const children = this.children.map((child) => child.clone());
         return new Component(this.name, [...this.properties], children);

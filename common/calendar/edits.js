@@ -6,7 +6,7 @@ import {setReminder} from './alarms.js';
 import {Component, newCalendar} from './component.js';
 import {dropInstances, endBefore, excludeAt, overrideAt, setTimes, startFrom} from './exceptions.js';
 import {ALL_TIME, firstOccurrence, occurrenceAt, ownOccurrence} from './occurrences.js';
-import {setGuests} from './people.js';
+import {addressOf, setGuests, withStatus} from './people.js';
 import {reschedule, setRule} from './reschedule.js';
 import {draftOf, readSeries, RECURRENCE_PROPERTIES} from './series.js';
 import {momentInSeries, momentOf, parseTime, timeAt} from './times.js';
@@ -139,7 +139,10 @@ export function editEvent(series, changes, author, spareUid) {
 
     const later = draftOf(series);
     startFrom(later, occurrence.key);
-    for (const event of later.calendar.childrenNamed('VEVENT')) event.setText('UID', spareUid);
+    // To its guests the later part is a new invitation.
+    const unanswered = (line) => (addressOf(line) === series.organizer ? line : withStatus(line, 'needsAction'));
+    for (const event of later.calendar.childrenNamed('VEVENT'))
+        event.setText('UID', spareUid).update('ATTENDEE', unanswered);
     return {calendar: earlier, following: editAll(readSeries(later.calendar), occurrence, changes, author)};
 }
 

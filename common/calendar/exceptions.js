@@ -1,10 +1,17 @@
 // Changes to which occurrences a series has. Each takes a draft (see `draftOf`) and changes its components.
-import {DAY, SECOND} from '../units.js';
+import {tooLarge} from '../errors.js';
+import {MAX_EVENT_BYTES} from '../limits.js';
+import {DAY, MB, SECOND} from '../units.js';
 import {occurrenceAt} from './occurrences.js';
 import {joinRule, splitRule} from './repeats.js';
 import {Rule} from './rules.js';
 import {readTime, RECURRENCE_PROPERTIES, timeProperty} from './series.js';
 import {formatIcalTime, momentInSeries, timeAt, utcTime} from './times.js';
+
+export function checkEventSize(bytes) {
+    if (bytes > MAX_EVENT_BYTES)
+        throw tooLarge('event_too_large', `An event can take up at most ${MAX_EVENT_BYTES / MB} MB.`);
+}
 
 export function setTimes(component, start, end) {
     const [startLine, endLine] = [timeProperty('DTSTART', start), timeProperty('DTEND', end)];
@@ -26,6 +33,7 @@ export function occurrenceComponent(series, {instance, key, from, to}) {
 export function overrideAt(draft, key) {
     if (draft.overrides.has(key)) return draft.overrides.get(key).component;
     const component = occurrenceComponent(draft, occurrenceAt(draft, key));
+    checkEventSize((draft.addedSize += component.size));
     draft.calendar.children.push(component);
     return component;
 }

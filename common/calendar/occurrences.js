@@ -7,17 +7,16 @@ import {toInstant, UTC} from './zones.js';
 
 const FIRST_STRETCH = 64 * DAY;
 
-/** The keys from `from` to `to` that the master gives, with a day to spare on each side. Overridden ones too. */
-function masterKeys({master, rules, exclusionRules, added, excluded}, from, to) {
+/** The keys that the master's start and rules give from `from` to `to`, with a day to spare on each side. */
+function ruleKeys({master, rules, exclusionRules}, from, to) {
     const {zone} = master.start;
     const keysOf = (rule) => rule.between(from - DAY, to + DAY).map((wall) => (zone ? toInstant(zone, wall) : wall));
-    if (rules.length === 1 && added.size + exclusionRules.length === 0 && master.from < from - DAY) {
-        return keysOf(rules[0]).filter((key) => !excluded.has(key));
-    }
-    const keys = new Set([master.from, ...added.keys()]);
-    for (const rule of rules) keysOf(rule).forEach((key) => keys.add(key));
-    for (const rule of exclusionRules) keysOf(rule).forEach((key) => keys.delete(key));
-    return [...keys].filter((key) => !excluded.has(key));
+    const isPlain = rules.length === 1 && rules[0].mostPerDay <= 1 && exclusionRules.length === 0;
+    if (isPlain && master.from < from - DAY) return keysOf(rules[0]);
+
+    const keys = new Set([master.from, ...rules.flatMap(keysOf)]);
+    for (const key of exclusionRules.flatMap(keysOf)) keys.delete(key);
+    return [...keys];
 }
 
 export const ownOccurrence = (instance) => ({
@@ -27,10 +26,7 @@ export const ownOccurrence = (instance) => ({
     to: instance.to,
 });
 
-const onwardOverrides = ({instances}) =>
-    instances.filter(({reachesOnward}) => reachesOnward).sort((a, b) => a.key - b.key);
-
-function repeatedOccurrence({master, added}, onward, key) {
+function repeatedOccurrence({master, added, onward}, key) {
     const instance = onward.findLast((override) => override.key < key);
     if (!instance) {
         const shape = added.has(key) ? {start: master.start, length: added.get(key)} : master;
@@ -73,32 +69,36 @@ export function occurrencesIn(series, range) {
     }
     if (master && !recurs) consider(ownOccurrence(master));
     if (master && recurs) {
-        const onward = onwardOverrides(series);
-        const shift = onward.reduce((most, {key, from}) => Math.max(most, Math.abs(from - key)), 0);
-        const length = [master, ...onward].reduce((most, {from, to}) => Math.max(most, to - from), 0);
-        for (const key of masterKeys(series, range.from - length - shift, range.to + shift)) {
-            if (!overrides.has(key)) consider(repeatedOccurrence(series, onward, key));
+        const keys = ruleKeys(
+            series,
+            range.from - series.reach,
+            range.to + (series.onward.length > 0 ? series.reach : 0),
+        );
+        for (const key of series.added.size > 0 ? new Set([...keys, ...series.added.keys()]) : keys) {
+            if (!overrides.has(key) && !series.excluded.has(key)) consider(repeatedOccurrence(series, key));
         }
     }
     return found;
 }
 
 /** Whether the master gives this key, be it overridden or not. */
-export const repeatsAt = (series, key) => Boolean(series.master) && masterKeys(series, key, key).includes(key);
+export function repeatsAt(series, key) {
+    if (!series.master || series.excluded.has(key)) return false;
+    return series.added.has(key) || ruleKeys(series, key, key).includes(key);
+}
 
 /** The occurrence with this key, cancelled or not, or null. */
 export function occurrenceAt(series, key) {
     if (series.excluded.has(key)) return null;
     if (series.overrides.has(key)) return ownOccurrence(series.overrides.get(key));
-    return repeatsAt(series, key) ? repeatedOccurrence(series, onwardOverrides(series), key) : null;
+    return repeatsAt(series, key) ? repeatedOccurrence(series, key) : null;
 }
 
 /** Instants between which all the occurrences lie, in whichever zone they are seen. */
 export function spanOf(series) {
     const {master, instances, rules, added} = series;
     const lastKeys = [...added.keys(), ...rules.map(({lastWall}) => Math.min(lastWall, END_OF_REPEATS))];
-    const onward = onwardOverrides(series);
-    const edges = [...instances, ...(master ? lastKeys.map((key) => repeatedOccurrence(series, onward, key)) : [])];
+    const edges = [...instances, ...(master ? lastKeys.map((key) => repeatedOccurrence(series, key)) : [])];
     return {
         from: edges.reduce((first, {from}) => Math.min(first, from), Infinity) - DAY,
         to: edges.reduce((last, {to}) => Math.max(last, to), -Infinity) + DAY,

@@ -61,7 +61,9 @@ export class Rule {
         this.lastWall = Math.min(until ? lastAllowedWall(start, until) : Infinity, this.#lastCounted(count));
 
         const perDay = mostPerDay(pattern);
+        this.mostPerDay = perDay;
         const most = Math.min(count ?? Infinity, (perDay * (this.lastWall - start.wall)) / DAY);
+        this.most = most;
         if (perDay > MAX_REPEATS_PER_DAY && (most > MAX_DENSE_REPEATS || this.lastWall === Infinity)) {
             const limit = `more than ${MAX_REPEATS_PER_DAY} times a day must end within ${MAX_DENSE_REPEATS} repeats`;
             throw invalid('repeat_too_dense', `An event that repeats ${limit}.`);

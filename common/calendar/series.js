@@ -2,7 +2,7 @@
 // `overrides` are its changed occurrences by `key`, the moment at which each would have started.
 // Both are instances: a component with its times and fields read out.
 import {invalid} from '../errors.js';
-import {MAX_RULES_PER_EVENT} from '../limits.js';
+import {MAX_DENSE_REPEATS, MAX_RULES_PER_EVENT, MAX_ZONES_PER_EVENT} from '../limits.js';
 import {DAY, HOUR} from '../units.js';
 import {parseDuration, readReminder} from './alarms.js';
 import {parseCalendar, Property, unreadable} from './component.js';
@@ -21,13 +21,21 @@ export function timeProperty(name, time) {
     return Property.of(name, formatIcalTime(time), {value: time.isDate && 'DATE', tzid: time.tzid});
 }
 
+const zonesByCalendar = new WeakMap();
+
+function zoneIn(calendar, tzid) {
+    const zones = zonesByCalendar.get(calendar) ?? zonesByCalendar.set(calendar, new Map()).get(calendar);
+    if (zones.size > MAX_ZONES_PER_EVENT) throw unreadable('It uses too many time zones.');
+    return zones.get(tzid) ?? zones.set(tzid, findZone(tzid, calendar.childrenNamed('VTIMEZONE'))).get(tzid);
+}
+
 /** Reads a time of one of the calendar's properties; `text` is one of its values, if it lists several. */
 export function readTime(calendar, property, text = property.value) {
     const time = parseTime(text);
     if (!time) throw unreadable(`${property.name} "${text.slice(0, 40)}" is not a date or time.`);
     const tzid = property.params.tzid?.trim();
     if (!tzid || time.zone || time.isDate) return time;
-    return {wall: time.wall, zone: findZone(tzid, calendar.childrenNamed('VTIMEZONE')), isDate: false, tzid};
+    return {wall: time.wall, zone: zoneIn(calendar, tzid), isDate: false, tzid};
 }
 
 /** The moment at which something of `length` ends that starts at `moment`, a moment of `start`'s kind. */
@@ -127,11 +135,26 @@ function readRecurrence(calendar, master) {
     };
 }
 
+/** How far from its key an occurrence can extend, which is how much wider than a range its repeats are searched. */
+function reachOf(instances, {rules, exclusionRules}) {
+    const reach = instances.reduce(
+        (most, {key, from, to}) => Math.max(most, Math.abs(from - (key ?? from)) + to - from),
+        0,
+    );
+    const overlapsTooOften = ({most, mostPerDay}) => Math.min(most, (mostPerDay * reach) / DAY) > MAX_DENSE_REPEATS;
+    const isSifted = exclusionRules.length > 0 && [...rules, ...exclusionRules].some(({mostPerDay}) => mostPerDay > 1);
+    if (isSifted || rules.some(overlapsTooOften)) {
+        throw invalid('repeat_too_dense', 'An event this long, or with an EXRULE, cannot repeat this often.');
+    }
+    return reach;
+}
+
 const NO_RECURRENCE = {repeat: null, rules: [], exclusionRules: [], added: new Map(), excluded: new Set()};
 export const RECURRENCE_PROPERTIES = ['RRULE', 'EXRULE', 'RDATE', 'EXDATE'];
 
 /** Reads a VCALENDAR that holds one UID, or refuses it with the reason. To-dos and journals get no instances. */
 export function readSeries(calendar) {
+    zonesByCalendar.delete(calendar);
     const items = itemsOf(calendar);
     if (items.length === 0) throw unreadable('It holds no event or to-do.');
     const [kind, uid] = [items[0].name, items[0].text('UID')];
@@ -154,8 +177,13 @@ export function readSeries(calendar) {
 
     const mayRecur = master && RECURRENCE_PROPERTIES.some((name) => master.component.first(name));
     const recurrence = mayRecur ? readRecurrence(calendar, master) : NO_RECURRENCE;
+    const onward = [...overrides.values()].filter(({reachesOnward}) => reachesOnward).sort((a, b) => a.key - b.key);
+    const reach = mayRecur ? reachOf([master, ...onward], recurrence) : 0;
     return {
         calendar,
+        /** The overrides that also change all later occurrences. */
+        onward,
+        reach,
         kind,
         uid,
         master,
@@ -172,4 +200,4 @@ export function readSeries(calendar) {
 export const parseSeries = (text) => readSeries(parseCalendar(text));
 
 /** A copy whose components may be changed. Read its `calendar` again to see the result. */
-export const draftOf = (series) => readSeries(series.calendar.clone());
+export const draftOf = (series) => ({addedSize: 0, ...readSeries(series.calendar.clone())});

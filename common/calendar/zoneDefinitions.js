@@ -2,16 +2,18 @@
 import {tzlib_get_ical_block as libraryDefinition} from 'timezones-ical-library';
 import {findIana} from 'windows-iana';
 import {invalid} from '../errors.js';
-import {MAX_ZONE_OBSERVANCES} from '../limits.js';
+import {LAST_REPEAT_YEAR, MAX_ZONE_OBSERVANCES, MAX_ZONE_RULE_YEARS} from '../limits.js';
 import {DAY, MINUTE} from '../units.js';
 import {Component, parseCalendar, unreadable} from './component.js';
-import {Rule} from './rules.js';
+import {END_OF_REPEATS, Rule} from './rules.js';
 import {formatIcalTime, parseOffset, parseTime} from './times.js';
 import {fixedZone, namedZone, wallTime, yearOf} from './zones.js';
 
 const REMEMBERED_DEFINITIONS = 200;
 const SPELLED_OUT_YEARS = 30;
+const BEFORE_TIME_ZONES = 1800;
 const WEEK = 7 * DAY;
+const TWO_YEARS = 106 * WEEK;
 
 function readObservance(component) {
     const [from, to] = ['TZOFFSETFROM', 'TZOFFSETTO'].map((name) => parseOffset(component.text(name)));
@@ -21,24 +23,35 @@ function readObservance(component) {
     const dates = component.all('RDATE').flatMap(({value}) => value.split(',').map(parseTime));
     const walls = [start, ...dates].filter(Boolean).map(({wall}) => wall);
     const ruleText = component.keyword('RRULE');
-    if (ruleText && !ruleText.includes('FREQ=YEARLY')) throw unreadable('A time zone must change by yearly rules.');
     const rule = ruleText && new Rule(ruleText, {...start, zone: fixedZone(from)});
+    const isYearly = () =>
+        ruleText.includes('FREQ=YEARLY') && rule.between(start.wall, start.wall + TWO_YEARS).length < 10;
+    if (rule && !isYearly()) throw unreadable('A time zone must change by yearly rules.');
 
     function changesAround(year) {
         const last = Math.min(wallTime(year + 1, 2, 1), rule ? rule.lastWall : Infinity);
-        const repeats = rule ? rule.between(last - 800 * DAY, last) : [];
+        const repeats = rule ? rule.between(last - TWO_YEARS, last) : [];
         return [...walls, ...repeats].map((wall) => ({at: wall - from, from, to}));
     }
-    return changesAround;
+    const ruleYears = rule ? Math.max(0, yearOf(Math.min(rule.lastWall, END_OF_REPEATS)) - yearOf(start.wall)) : 0;
+    return {changesAround, periods: walls.length, ruleYears};
 }
 
 function readDefinition({children}) {
-    if (children.length > MAX_ZONE_OBSERVANCES) throw unreadable('A time zone definition is too long.');
-    const observances = children.map(readObservance);
+    let [periods, ruleYears] = [0, 0];
+    const observances = children.map((component) => {
+        const observance = readObservance(component);
+        periods += observance.periods;
+        ruleYears += observance.ruleYears;
+        if (periods > MAX_ZONE_OBSERVANCES || ruleYears > MAX_ZONE_RULE_YEARS) {
+            throw unreadable('A time zone definition is too long.');
+        }
+        return observance.changesAround;
+    });
     const years = new Map();
 
     function offsetAt(instant) {
-        const year = yearOf(instant);
+        const year = Math.min(Math.max(yearOf(instant), BEFORE_TIME_ZONES), LAST_REPEAT_YEAR);
         if (!years.has(year)) {
             const all = observances.flatMap((changesAround) => changesAround(year)).sort((a, b) => a.at - b.at);
             const inForce = all.findLast(({at}) => yearOf(at) < year)?.to ?? all[0].from;

@@ -24,8 +24,12 @@ export const MAX_DENSE_REPEATS = 10_000;
 export const MAX_RULES_PER_EVENT = 4;
 /** Rules are followed up to the end of this year, which bounds the search in one that never matches. */
 export const LAST_REPEAT_YEAR = 2200;
-/** Periods in a time zone that a file defines. London's whole history has about a hundred. */
-export const MAX_ZONE_OBSERVANCES = 500;
+/** Time zones of one event with its changed occurrences, each of which may have to be worked out. */
+export const MAX_ZONES_PER_EVENT = 20;
+/** Periods in a time zone that a file defines. London's whole history has about 250. */
+export const MAX_ZONE_OBSERVANCES = 1000;
+/** Years that the rules of such a zone cover between them. Exchange's two rules begin in 1601. */
+export const MAX_ZONE_RULE_YEARS = 5000;
 /** One page of occurrences, by number, by size and by the time spent searching. A busy team's month fits in one. */
 export const OCCURRENCES_PER_PAGE = 20_000;
 export const OCCURRENCE_PAGE_BYTES = 16 * MB;
@@ -40,3 +44,5 @@ export const MAX_EVENT_FILTER_TESTS = 100;
 export const MAX_BUSY_PERIODS = 100_000;
 /** Reminders of one account that a phone schedules ahead. iOS keeps the 64 soonest of an app. */
 export const SCHEDULED_REMINDERS = 50;
+/** All the mail that one change to a meeting causes: 500 attendees, each sent a long series that lists them all. */
+export const MAX_MEETING_MAIL_BYTES = 128 * MB;

@@ -19,7 +19,7 @@ import {turn, usualStart, wallOf} from '@/helpers/calendar/days';
 import {newEventHref} from '@/helpers/calendar/links';
 import {formatMonth} from '@/helpers/calendar/wording';
 import {errorText} from '@/helpers/errorText';
-import {useAgenda} from '@/hooks/calendar/useAgenda';
+import {useAgenda, useItems} from '@/hooks/calendar/useAgenda';
 import {useToday} from '@/hooks/calendar/useClock';
 import {useShownDay} from '@/hooks/calendar/useShownDay';
 import {useShortcuts} from '@/hooks/useShortcuts';
@@ -39,6 +39,11 @@ function firstTopHour() {
     return hour >= 8 && hour < 17 ? 7.7 : Math.max(0, hour - 2.3);
 }
 
+function Period(props) {
+    const Grid = props.view === 'month' ? MonthView : TimeView;
+    return <Grid items={useItems(props.day)} {...props} />;
+}
+
 export default function CalendarScreen() {
     const {t} = useTranslation('calendar');
     const colors = useColors();
@@ -49,7 +54,7 @@ export default function CalendarScreen() {
     const [view, setView] = useStored('calendar.view.v1', wide ? 'week' : 'month');
     const [panelOpen, setPanelOpen] = useState(false);
     const topHourRef = useRef(firstTopHour());
-    const {items, isLoading, error, refresh} = useAgenda(day);
+    const {isLoading, error, refresh} = useAgenda(day);
 
     const turnBy = (steps) => goTo(turn(view, day, steps));
     const addEvent = () => router.push(newEventHref(usualStart(day, wallOf(new Date()))));
@@ -93,7 +98,6 @@ export default function CalendarScreen() {
             <IconButton icon="layers-outline" label={t('calendars')} onPress={() => setPanelOpen(true)} />
         </>
     );
-    const Period = view === 'month' ? MonthView : TimeView;
 
     return (
         <Screen
@@ -128,12 +132,7 @@ export default function CalendarScreen() {
                 )}
                 <Pager page={day} onTurn={turnBy} busy={isLoading}>
                     {(steps, size) => (
-                        <Period
-                            view={view}
-                            day={turn(view, day, steps)}
-                            onOpenDay={openDay}
-                            {...{items, size, topHourRef}}
-                        />
+                        <Period view={view} day={turn(view, day, steps)} onOpenDay={openDay} {...{size, topHourRef}} />
                     )}
                 </Pager>
                 <Fab label={t('newEvent')} onPress={addEvent} />

@@ -16,7 +16,13 @@ function prepare(pages, shown) {
     return prepared.get(pages).items;
 }
 
-/** The items around the month of `day`. The months beside it are made ready, so that turning to them is instant. */
+/** The items around the month of `day`. */
+export function useItems(day) {
+    const {data} = useQuery(agendaQuery(useAccount(), spellMonth(day)));
+    return prepare(data, useLayers().shown);
+}
+
+/** Loads the month of `day`, and then those beside it, so that turning to them is instant. */
 export function useAgenda(day) {
     const account = useAccount();
     const {shown} = useLayers();
@@ -39,7 +45,6 @@ export function useAgenda(day) {
 
     const error = missing.find((query) => query.error)?.error;
     return {
-        items: prepare(agenda.data, shown),
         isLoading: !isLoaded && !error,
         error,
         refresh: () => refreshCalendars(account),

@@ -12,6 +12,7 @@ import {transact} from '../storage/database.js';
 import {adoptZone, openCalendar, personalCalendarOf} from './calendars.js';
 import {undeliveredOf} from './meetings/delivery.js';
 import {findCopies} from './meetings/incoming.js';
+import {INVITED_SEQUENCE} from './meetings/notices.js';
 import {invitedAddress, participantOf, partIn} from './meetings/scheduling.js';
 import {stampOf} from './meetings/versions.js';
 import {detailsOf, myStatusIn, remindersSent, timesOf} from './presenting.js';
@@ -34,7 +35,7 @@ function stamped(ctx, calendar, before) {
     const unchanged = new Set(before?.calendar.childrenNamed('VEVENT').map(String));
     const now = stampOf(ctx.clock.now());
     for (const event of calendar.childrenNamed('VEVENT')) {
-        if (!before) event.set('CREATED', now).set('SEQUENCE', 0);
+        if (!before) event.set('CREATED', now).set('SEQUENCE', 0).remove(INVITED_SEQUENCE);
         if (!unchanged.has(String(event))) event.set('DTSTAMP', now).set('LAST-MODIFIED', now);
     }
     return readSeries(calendar);

@@ -9,7 +9,10 @@ import {KB, MB} from '../../common/units.js';
 import {listEntries, readObjectsInBatches} from '../objects/reading.js';
 import {createPace} from './pace.js';
 
-const createSeriesCache = () => new LRUCache({maxSize: 64 * MB, sizeCalculation: ({size}) => 4 * size + 4 * KB});
+// A rule remembers a few years of its repeats.
+const memoryOf = ({size, series}) =>
+    series.rules.reduce((sum, {mostPerDay}) => sum + (2 + mostPerDay) * 4 * KB, 4 * size + 4 * KB);
+const createSeriesCache = () => new LRUCache({maxSize: 64 * MB, sizeCalculation: memoryOf});
 
 /** The zone in which the calendar's all-day events and floating times take place. */
 export async function localZoneOf(ctx, calendar) {

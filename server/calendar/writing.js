@@ -1,21 +1,14 @@
 // The way into a calendar for one event, from the API, CalDAV and mail alike. Call these inside `transact`;
 // the caller has checked the right.
+import {checkEventSize} from '../../common/calendar/exceptions.js';
 import {parseSeries, readSeries} from '../../common/calendar/series.js';
-import {tooLarge} from '../../common/errors.js';
-import {MAX_EVENT_BYTES} from '../../common/limits.js';
-import {MB} from '../../common/units.js';
+import {conflict} from '../../common/errors.js';
 import {findObject} from '../objects/reading.js';
 import {lockCollection, moveObject, putObject, removeObject} from '../objects/writing.js';
 import {noteUnsent} from './meetings/delivery.js';
 import {scheduleChange} from './meetings/scheduling.js';
 import {hasReminder, planReminders} from './reminders/planning.js';
 import {factsOf, rememberEvent} from './timeline.js';
-
-export function checkEventSize(text) {
-    if (Buffer.byteLength(text) > MAX_EVENT_BYTES) {
-        throw tooLarge('event_too_large', `An event can take up at most ${MAX_EVENT_BYTES / MB} MB.`);
-    }
-}
 
 /** Plans the reminders of events that were just stored, given as `{object, previous, series}`. */
 export function remindOf(ctx, userId, calendar, stored, options) {
@@ -38,7 +31,7 @@ export async function storeEvent(
     calendar,
     {series, text = String(series.calendar), scheduleTag, ...options},
 ) {
-    checkEventSize(text);
+    checkEventSize(Buffer.byteLength(text));
     const facts = {...factsOf(series), scheduleTag};
     const stored = await putObject(ctx, calendar, {...options, uid: series.uid, text, facts});
     if (stored.object !== stored.previous) await remindOf(ctx, userId, calendar, [{...stored, series}]);
@@ -53,6 +46,8 @@ export async function storeEvent(
 export async function saveEvent(ctx, actor, calendar, {series, text, name, splitFrom, ...options}) {
     await lockCollection(ctx, calendar);
     const previous = await findObject(ctx, calendar, name ? {name} : {uid: series.uid});
+    options.precondition?.(previous);
+    if (previous && previous.uid !== series.uid) throw conflict('uid_taken', 'An event cannot change its UID.', {name});
     const before = previous && parseSeries(previous.text);
     if (!before?.organizer && !series.organizer)
         return storeEvent(ctx, actor.id, calendar, {...options, series, text, name});

@@ -2,29 +2,22 @@ import {router} from 'expo-router';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
 import RecipientField from '@/components/compose/RecipientField';
 import {Banner, Field, FormError, goBack, Screen, Section, Select, showSnackbar, SwitchRow} from '@/components/ui';
 import {changesIn, eventForm, fromForm} from '@/helpers/calendar/eventForm';
 import {dayHref} from '@/helpers/calendar/links';
 import {refreshEvents} from '@/helpers/calendar/queries';
 import {titleOf} from '@/helpers/calendar/wording';
-import {notificationPermission, requestNotificationPermission} from '@/helpers/notifications';
 import {isWritable, useLayers} from '@/hooks/calendar/useCalendars';
 import {useAccount} from '@/hooks/useAccount';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import {useLeaveGuard} from '@/components/forms/useLeaveGuard';
 import {useShortcuts} from '@/hooks/useShortcuts';
-import {askScope, isGuest} from './eventActions';
+import {askScope, isGuest, prepareForReminders} from './eventActions';
 import ReminderField from './ReminderField';
 import TimeFields from './TimeFields';
 
 const BLAMED = {too_many_attendees: 'attendees', attendee_invalid: 'attendees', event_ends_early: 'end'};
-
-async function allowNotifications() {
-    if (Platform.OS !== 'web' && (await notificationPermission()) === 'undetermined')
-        await requestNotificationPermission();
-}
 
 /** Edits `event`, or without one creates an event. `initial` are the form's first values. */
 export default function EventEditor({event, initial}) {
@@ -35,12 +28,8 @@ export default function EventEditor({event, initial}) {
     const form = useZodForm(eventForm, initial);
     const allDay = useWatch({control: form.control, name: 'allDay'});
     const leave = useLeaveGuard(form.formState.isDirty);
-    const asGuest =
-        event &&
-        isGuest(
-            event,
-            calendars.find(({id}) => id === event.calendarId),
-        );
+    const calendarWith = (wanted) => calendars.find(({id}) => id === wanted);
+    const asGuest = event && isGuest(event, calendarWith(event.calendarId));
 
     async function update(values) {
         const changes = changesIn(values, event);
@@ -52,9 +41,9 @@ export default function EventEditor({event, initial}) {
 
     async function store(values) {
         const fields = fromForm(values);
+        if (fields.reminderMinutes !== null) await prepareForReminders(account, calendarWith(fields.calendarId));
         const saved = await (event ? update(values) : account.api.post('/events', {...fields, id: newId}));
         if (!saved) return;
-        if (fields.reminderMinutes !== null) await allowNotifications();
         setShown(saved.calendarId, true);
         refreshEvents(account);
         showSnackbar(t('saved'));

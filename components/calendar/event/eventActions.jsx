@@ -1,7 +1,10 @@
 import i18next from 'i18next';
+import {Platform} from 'react-native';
 import {Button, confirm, Dialog, present} from '@/components/ui';
+import {deviceZone} from '@/helpers/calendar/days';
 import {guestsOf} from '@/helpers/calendar/eventForm';
 import {refreshEvents} from '@/helpers/calendar/queries';
+import {notificationPermission, requestNotificationPermission} from '@/helpers/notifications';
 
 const SCOPES = ['this', 'following', 'all'];
 
@@ -66,4 +69,14 @@ export async function answerEvent(account, event, status) {
         recurrenceId: scope === 'this' ? event.recurrenceId : null,
     });
     await refreshEvents(account);
+}
+
+/** A phone needs permission to ring, and an all-day reminder needs the calendar to have a zone. */
+export async function prepareForReminders(account, calendar) {
+    if (calendar?.right === 'manage' && !calendar.timeZone) {
+        await account.api.patch(`/calendars/${calendar.id}`, {timeZone: deviceZone()});
+    }
+    if (Platform.OS !== 'web' && (await notificationPermission()) === 'undetermined') {
+        await requestNotificationPermission();
+    }
 }

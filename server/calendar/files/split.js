@@ -1,6 +1,7 @@
 // Cuts an .ics file into what is stored as one object each: the components of a UID, with the zones that they use.
 import {hash} from 'node:crypto';
 import {newCalendar, parseCalendar, readComponents} from '../../../common/calendar/component.js';
+import {checkEventSize} from '../../../common/calendar/exceptions.js';
 import {ITEM_KINDS, readSeries} from '../../../common/calendar/series.js';
 import {invalid, Refusal, tooLarge} from '../../../common/errors.js';
 import {MAX_IMPORTED_EVENTS} from '../../../common/limits.js';
@@ -8,7 +9,6 @@ import {isStorableKey} from '../../objects/writing.js';
 import {compareVersions} from '../meetings/versions.js';
 import {createPace} from '../pace.js';
 import {factsOf} from '../timeline.js';
-import {checkEventSize} from '../writing.js';
 
 /** Stands in for a UID. It leaves out the stamp, which exporters write afresh each time. */
 function contentHash(component) {
@@ -46,7 +46,7 @@ function toObject(components, zones) {
     const used = [...new Set(zoned.map(({params}) => params.tzid?.trim()))].flatMap((tzid) => zones.get(tzid) ?? []);
     const series = readSeries(newCalendar([...used, ...components]));
     const text = String(series.calendar);
-    checkEventSize(text);
+    checkEventSize(Buffer.byteLength(text));
     return {uid: series.uid, text, series, facts: factsOf(series)};
 }
 

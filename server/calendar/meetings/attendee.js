@@ -1,10 +1,16 @@
 // An attendee's side of a meeting. `address` is the one by which they were invited.
 import {isEmailAddress} from '../../../common/addresses.js';
 import {newCalendar} from '../../../common/calendar/component.js';
-import {dropInstances, endBefore, occurrenceComponent, overrideAt} from '../../../common/calendar/exceptions.js';
-import {repeatsAt} from '../../../common/calendar/occurrences.js';
+import {
+    checkEventSize,
+    dropInstances,
+    endBefore,
+    occurrenceComponent,
+    overrideAt,
+} from '../../../common/calendar/exceptions.js';
+import {ownOccurrence, repeatsAt} from '../../../common/calendar/occurrences.js';
 import {addressOf, findAttendee, setStatus, statusOf} from '../../../common/calendar/people.js';
-import {draftOf, sequenceOf} from '../../../common/calendar/series.js';
+import {draftOf, endOf, sequenceOf} from '../../../common/calendar/series.js';
 import {momentInSeries} from '../../../common/calendar/times.js';
 import {makeNotice} from './notices.js';
 import {compareVersions, contentOf, counterpartIn, deletedOccurrences, isLeftToServer, timingOf} from './versions.js';
@@ -93,20 +99,45 @@ function isOutdated(stored, instance) {
     return order < 0 || (order === 0 && known.cancelled);
 }
 
+/** The occurrences that differ only by the attendee's own answer or alarm, as the new series has them. */
+function renewOwnExceptions(stored, request) {
+    const usual = contentOf(stored, ownOccurrence(stored.master));
+    const isOwn = (instance) =>
+        instance.from === instance.key &&
+        instance.to === endOf(stored.master, instance.key) &&
+        contentOf(stored, ownOccurrence(instance)) === usual;
+    let size = 0;
+    return [...stored.overrides.values()].filter(isOwn).flatMap((instance) => {
+        const occurrence = counterpartIn(request, instance);
+        if (occurrence?.instance !== request.master) return [];
+        checkEventSize((size += request.master.component.size));
+        return {
+            ...occurrence,
+            recurrenceId: instance.recurrenceId,
+            component: occurrenceComponent(request, occurrence),
+        };
+    });
+}
+
 /** The attendee's VCALENDAR after the organiser's REQUEST; `stored` is null for a new invitation. */
 export function withRequest(stored, request, address) {
     const zones = request.calendar.childrenNamed('VTIMEZONE');
     if (!stored) return newCalendar([...zones, ...request.instances.map((instance) => adopt(instance, null, address))]);
 
     const draft = draftOf(stored);
-    const news = request.instances.filter((instance) => !isOutdated(stored, instance));
-    if (news.length === 0 || (request.master && news[0] !== request.master)) return draft.calendar;
+    if (request.master && isOutdated(stored, request.master)) return draft.calendar;
+    const isNewException = (instance) => request.master && !counterpartIn(stored, instance)?.instance.recurrenceId;
+    const news = request.instances.filter((instance) => isNewException(instance) || !isOutdated(stored, instance));
+    if (news.length === 0) return draft.calendar;
+    if (request.master && request.recurs && stored.master) news.push(...renewOwnExceptions(stored, request));
 
     const keyKind = (request.master ? request : stored).keyKind;
     const keyOf = ({recurrenceId}) => recurrenceId && momentInSeries(keyKind, recurrenceId);
     const replaced = new Set(news.map(keyOf));
     // Google and Outlook send a series without its changed occurrences, which hold as long as it still has them.
-    const isLapsed = (instance) => request.master && !repeatsAt(request, keyOf(instance));
+    const isRestored = ({cancelled, component}) =>
+        cancelled && sequenceOf(component) < sequenceOf(request.master.component);
+    const isLapsed = (instance) => request.master && (!repeatsAt(request, keyOf(instance)) || isRestored(instance));
     dropInstances(draft, (instance) => replaced.has(keyOf(instance)) || isLapsed(instance));
 
     const isRedefined = (child) =>

@@ -58,7 +58,7 @@ async function attendeeCopy(ctx, user, uid) {
 const comesFromOrganizer = (sender, series, stored) =>
     [series, stored ?? series].every(({organizer}) => organizer === sender);
 
-// Someone invited as ada+work@ is answered for as ada@, which is the address that their mail comes from.
+// Someone invited through a mailing list is not named in the event.
 const answeringAddress = (series, user) => invitedAddress(series, user.addresses) ?? user.addresses[0];
 
 const MERGES = {REQUEST: withRequest, CANCEL: withCancellation};

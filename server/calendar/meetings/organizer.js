@@ -6,7 +6,7 @@ import {timeAt} from '../../../common/calendar/times.js';
 import {invalid} from '../../../common/errors.js';
 import {MAX_ATTENDEES} from '../../../common/limits.js';
 import {INVITED_SEQUENCE, makeNotice, REPLY_STAMP} from './notices.js';
-import {contentOf, counterpartIn, deletedOccurrences, guestsOf, timingOf} from './versions.js';
+import {checkMailSize, contentOf, counterpartIn, deletedOccurrences, guestsOf, timingOf} from './versions.js';
 
 /** @returns {'new' | 'moved' | 'edited' | null} how an instance of `after` differs from what attendees know */
 function changeOf(before, after, instance) {
@@ -28,7 +28,7 @@ const invitedSequence = (component) => Number(component.text(INVITED_SEQUENCE) |
  */
 export function reviseMeeting(before, after, ownAddresses) {
     for (const instance of after.instances) {
-        const known = counterpartIn(before, instance)?.instance.component;
+        const known = (counterpartIn(before, instance)?.instance ?? before.master)?.component;
         if (!known) continue;
         const {component} = instance;
         const change = changeOf(before, after, instance);
@@ -43,7 +43,7 @@ export function reviseMeeting(before, after, ownAddresses) {
         component.update('ATTENDEE', (line) => {
             const address = addressOf(line);
             if (!guests.has(address) || ownAddresses.includes(address)) return line;
-            const status = (change !== 'moved' && answers.get(address)) || 'needsAction';
+            const status = (change !== 'moved' && change !== 'new' && answers.get(address)) || 'needsAction';
             return status === statusOf(line) ? line : withStatus(line, status);
         });
     }
@@ -105,6 +105,7 @@ export function noticesToGuests(before, after, now) {
     // Nearly all guests are invited to the same instances, and get the same notices.
     const byInvitation = new Map();
     const notices = new Map();
+    let size = 0;
     for (const address of new Set([...were.keys(), ...are.keys()])) {
         const [was, is] = [were.get(address), are.get(address)];
         const invitation = JSON.stringify([was, is].map((instances) => instances?.map(({key}) => key)));
@@ -112,6 +113,7 @@ export function noticesToGuests(before, after, now) {
             byInvitation.set(invitation, noticesForGuest({before, after, changed, deleted, now}, was, is));
         }
         notices.set(address, byInvitation.get(invitation));
+        for (const {text} of notices.get(address)) checkMailSize((size += text.length));
     }
     return notices;
 }

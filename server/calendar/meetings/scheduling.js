@@ -18,12 +18,11 @@ export function participantOf(ctx, userId) {
         from users u where u.id = ${userId}`);
 }
 
-/** The first of `addresses` by which someone else has invited their owner, if any. */
+/** The address by which someone else has invited the owner of `addresses`, if any. It may have a +suffix. */
 export function invitedAddress({organizer, instances}, addresses) {
     if (!organizer || addresses.includes(organizer)) return undefined;
-    return addresses.find((address) =>
-        instances.some(({fields}) => fields.attendees.some(({email}) => email === address)),
-    );
+    const isOwn = ({email}) => addresses.includes(email.replace(/\+[^@]*/, ''));
+    return instances.find(({fields}) => fields.attendees.some(isOwn))?.fields.attendees.find(isOwn).email;
 }
 
 /** In a shared calendar, a colleague's change goes out from the organiser, since only their mail changes the event. */
@@ -68,7 +67,7 @@ async function lettersAbout(ctx, actor, calendar, {eventId, before, after}) {
  */
 export async function scheduleChange(ctx, actor, calendar, change) {
     const {before, after} = change;
-    if (!before || !after || (before.uid === after.uid && before.organizer === after.organizer)) {
+    if (!before || !after || before.organizer === after.organizer) {
         return lettersAbout(ctx, actor, calendar, change);
     }
     return [

@@ -5,6 +5,8 @@ import {addressOf} from '../../../common/calendar/people.js';
 import {splitRule} from '../../../common/calendar/repeats.js';
 import {sequenceOf} from '../../../common/calendar/series.js';
 import {formatIcalTime, momentInSeries, utcTime} from '../../../common/calendar/times.js';
+import {tooLarge} from '../../../common/errors.js';
+import {MAX_MEETING_MAIL_BYTES} from '../../../common/limits.js';
 
 export const stampOf = (date) => formatIcalTime(utcTime(date));
 
@@ -51,7 +53,17 @@ export function guestsOf({component}, organizer) {
 /** The occurrences of `before` that `after` has deleted one by one, and the changed ones that it lacks. */
 export function deletedOccurrences(before, after) {
     const keys = new Set([...(after?.excluded ?? []), ...before.overrides.keys()]);
-    return [...keys]
+    const deleted = [...keys]
         .filter((key) => !after || !occurrenceAt(after, key))
         .flatMap((key) => occurrenceAt(before, key) ?? []);
+    // Each is announced as a copy of the master.
+    checkMailSize(
+        deleted.filter(({instance}) => instance === before.master).length * (before.master?.component.size ?? 0),
+    );
+    return deleted;
+}
+
+export function checkMailSize(bytes) {
+    if (bytes > MAX_MEETING_MAIL_BYTES)
+        throw tooLarge('event_too_large', 'This meeting is too large to mail to all its attendees.');
 }

@@ -140,6 +140,21 @@ for (const [code, texts] of Object.entries(REFUSED)) {
     test(`refused as ${code}`, () => texts.forEach((text) => assert.throws(() => parseSeries(text), {code})));
 }
 
+test('repeats and zones that would take long to follow are refused', () => {
+    const hourly = ['DTSTART:20270101T090000Z', 'RRULE:FREQ=HOURLY'];
+    assert.equal(startsOf(event(hourly, 'DURATION:P300D'), 2).length, 2);
+    for (const more of ['DURATION:P500D', 'EXRULE:FREQ=HOURLY'])
+        assert.throws(() => parseSeries(event(hourly, more)), {code: 'repeat_too_dense'});
+
+    const zoned = ics(vtimezone('Z', 1), vevent('UID:u', 'DTSTART;TZID=Z:20270101T090000'));
+    for (const text of [
+        zoned.replace('BYDAY=-1SU;BYMONTH=3', 'BYDAY=SU'),
+        zoned.replace(/BEGIN:DAYLIGHT.*END:DAYLIGHT\r\n/s, (rule) => rule.repeat(10)),
+    ]) {
+        assert.throws(() => parseSeries(text), {code: 'calendar_unreadable'});
+    }
+});
+
 test('the densest rules that are allowed give all their occurrences', () => {
     const year = {from: Date.UTC(2028, 0), to: Date.UTC(2029, 0)};
     const count = (rule) => occurrencesIn(parseSeries(event('DTSTART:20280101T000000Z', `RRULE:${rule}`)), year).length;

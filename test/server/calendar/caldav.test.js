@@ -114,6 +114,7 @@ test('events and to-dos come back byte for byte, and bad data is refused with th
         ics(vevent('UID:bad', 'DTSTART:20310101T000000Z', 'RRULE:FREQ=SECONDLY')),
     );
     assert.match(`${refused.status} ${refused.text}`, /^403 .*valid-calendar-data.*times a day/s);
+    assert.match((await ada.put('work/once', OBJECTS.once.replace('UID:', 'UID:new'))).text, /no-uid-conflict/);
     assert.match((await ada.put('work/twin', OBJECTS.once)).text, /no-uid-conflict/);
 });
 

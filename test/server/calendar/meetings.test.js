@@ -135,6 +135,39 @@ test('one occurrence is cancelled, moved or answered without the others', async 
     assert.deepEqual([await seenBy(ben), (await takeMeetingMail(server, OLGA)).method], [[], 'REQUEST']);
 });
 
+test('both copies agree after a series with exceptions is renamed, moved and split', async () => {
+    const [ada, ben] = [await signUp(), await signUp()];
+    const attendees = [ben.address.replace('@', '+work@')];
+    const {id} = await ada.api.post('/events', {
+        title: 'A',
+        start: '2031-03-03T10:00Z',
+        repeat: 'FREQ=DAILY;COUNT=4',
+        attendees,
+    });
+    await ada.api.patch(`/events/${id}`, {recurrenceId: '2031-03-04T10:00Z', location: 'Pier'});
+    await deliver();
+    const [copy] = await listEvents(ben);
+    await ben.api.patch(`/events/${copy.id}`, {recurrenceId: '2031-03-05T10:00Z', reminderMinutes: 5});
+    const agenda = async (account) =>
+        (await listEvents(account)).map((one) => [one.start, one.title, one.location, answersOf(one)[1]]);
+
+    const changes = [
+        [{title: 'B'}, 4],
+        [{repeat: 'FREQ=DAILY;COUNT=3'}, 3],
+        [{start: '2031-03-03T12:00Z'}, 0],
+        [{scope: 'following', recurrenceId: '2031-03-05T12:00Z', title: 'C'}, 2],
+    ];
+    for (const [change, stillAccepted] of changes) {
+        await ben.api.post(`/events/${copy.id}/answer`, {status: 'accepted'});
+        await deliver();
+        await ada.api.patch(`/events/${id}`, change);
+        await deliver();
+        const seen = await agenda(ben);
+        assert.deepEqual(seen, await agenda(ada));
+        assert.equal(seen.filter((row) => row.includes('accepted')).length, stillAccepted);
+    }
+});
+
 test("only the organiser's mail changes an event, an older one never wins, and Spam adds nothing", async () => {
     const ben = await signUp();
     const stranger = {from: 'other@outside.example'};
