@@ -10,10 +10,18 @@ function digitsOf(phone) {
     return number.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
 }
 
-function isSpellingOf(typed, number) {
-    if (number.includes(typed)) return true;
-    const shared = Math.min(typed.length, number.length, TELLING_DIGITS.most);
-    return shared >= TELLING_DIGITS.least && typed.slice(-shared) === number.slice(-shared);
+/** Finds the typed digits within a line of digits, or another spelling of them as a whole line. */
+function spellingsOf(typed) {
+    const {least, most} = TELLING_DIGITS;
+    const shorter = Array.from({length: most - least}, (_, extra) => `^${typed.slice(-least - extra)}$`);
+    return new RegExp([typed, `${typed.slice(-most)}$`, ...shorter].join('|'), 'm');
+}
+
+function wordMatcher(word) {
+    const digits = PHONE_NUMBER.test(word) && digitsOf(word);
+    if (!digits) return ({text}) => text.includes(word);
+    const [ending, spellings] = [digits.slice(-TELLING_DIGITS.least), spellingsOf(digits)];
+    return ({text, numbers}) => text.includes(word) || (numbers.includes(ending) && spellings.test(numbers));
 }
 
 /** What a contact is found by. Make it once, as it takes longer than many searches. */
@@ -21,7 +29,7 @@ export function searchKeysOf({name, nickname, company, emails, phones, addresses
     const places = addresses.flatMap(({type: _type, ...parts}) => Object.values(parts));
     return {
         text: foldText([name, nickname, company, ...emails, ...phones, ...places, ...categories, comment].join('\n')),
-        numbers: phones.map(digitsOf).filter(Boolean),
+        numbers: phones.map(digitsOf).join('\n'),
     };
 }
 
@@ -46,14 +54,6 @@ export function inAlphabeticalOrder(a, b) {
 /** @returns {(keys) => boolean} whether a contact has every typed word, or the typed phone number */
 export function contactMatcher(typed) {
     const query = foldText(typed.replace(/\p{Cf}/gu, '')).trim();
-    const numberMatcher = (text) => {
-        const digits = PHONE_NUMBER.test(text) && digitsOf(text);
-        return ({numbers}) => Boolean(digits) && numbers.some((number) => isSpellingOf(digits, number));
-    };
     const words = PHONE_NUMBER.test(query) ? [query] : query.split(/[\s,]+/);
-    const matchers = words.map((word) => {
-        const hasNumber = numberMatcher(word);
-        return (keys) => keys.text.includes(word) || hasNumber(keys);
-    });
-    return (keys) => matchers.every((matches) => matches(keys));
+    return words.map(wordMatcher).reduce((earlier, next) => (keys) => earlier(keys) && next(keys));
 }

@@ -13,11 +13,21 @@ const CACHED_CHARACTERS = MAX_BOOK_TEXT_LENGTH + 8 * MB;
 const createCache = () => new LRUCache({maxSize: CACHED_CHARACTERS});
 
 /** A stored object without its text, and with the `fields`, search `keys` and `order` read from it. */
-export function indexCard({text, ...entry}) {
+export function indexCard({id, collectionId, uid, etag, change, text}) {
     // Through JSON, as a slice of the text would keep all of it in memory, photo included.
     const json = JSON.stringify(readCard(parseCard(text)));
     const fields = JSON.parse(json);
-    return {...entry, fields, keys: searchKeysOf(fields), order: orderOf(fields), characters: json.length};
+    return {
+        id,
+        collectionId,
+        uid,
+        etag,
+        change,
+        fields,
+        keys: searchKeysOf(fields),
+        order: orderOf(fields),
+        characters: json.length,
+    };
 }
 
 /** The book's cards, as `indexCard` gives them, in alphabetical order. */

@@ -1,9 +1,10 @@
-import {parameterValues, parseCard, unescapeText} from '../../common/contacts/vcard/syntax.js';
+import {allNamed, parameterValues, parseCard, unescapeText} from '../../common/contacts/vcard/syntax.js';
 import {listEntries, readObjectsInBatches} from '../objects/reading.js';
 
-// What mail programs ask for as the user types a recipient. These are kept for as long as the card's entry is.
-const OFTEN_ASKED = new Set(['FN', 'N', 'NICKNAME', 'EMAIL', 'TEL', 'ORG', 'UID']);
-const oftenAsked = new WeakMap();
+// What mail programs ask for as the user types a recipient. A card's digest is these values as one folded text.
+const OFTEN_ASKED = ['FN', 'N', 'NICKNAME', 'EMAIL', 'TEL', 'ORG', 'UID'];
+const LONGEST_DIGEST = 1000;
+const digests = new WeakMap();
 
 /** RFC 4790 §9 and RFC 5051. */
 export const COLLATIONS = new Map([
@@ -20,37 +21,54 @@ export const MATCH_TYPES = new Map([
     ['ends-with', (value, text) => value.endsWith(text)],
 ]);
 
-function searchable(text, names) {
-    return parseCard(text)
-        .filter(({name}) => names.has(name))
-        .map(({group, name, parameters, value}) => {
-            const text = unescapeText(value);
-            return {group, name, parameters, text, folded: COLLATIONS.get(DEFAULT_COLLATION)(text)};
-        });
-}
-
 const combine = (needsAll, tests) => (subject) =>
     needsAll || tests.length === 0 ? tests.every((test) => test(subject)) : tests.some((test) => test(subject));
 
 function textTest({text, collation, matchType, negated}) {
     const [fold, matches] = [COLLATIONS.get(collation), MATCH_TYPES.get(matchType)];
     const wanted = fold(text);
-    const isDefault = collation === DEFAULT_COLLATION;
-    return (value) => matches((isDefault && value.folded) || fold(value.text), wanted) !== negated;
+    return (value) => matches(fold(value), wanted) !== negated;
 }
 
 function parameterTest({name, absent, texts}) {
     const matches = combine(true, texts.map(textTest));
     return (property) => {
         const values = parameterValues(property, name);
-        return absent ? values.length === 0 : values.some((text) => matches({text}));
+        return absent ? values.length === 0 : values.some(matches);
     };
 }
 
+const ofValue = (test) => (property) => test(unescapeText(property.value));
+
 function propertyTest({group, name, absent, needsAll, texts, parameters}) {
     const isNamed = (property) => property.name === name && (!group || property.group.toUpperCase() === group);
-    const matches = combine(needsAll, [...texts.map(textTest), ...parameters.map(parameterTest)]);
+    const matches = combine(needsAll, [...texts.map(textTest).map(ofValue), ...parameters.map(parameterTest)]);
     return (card) => (absent ? !card.some(isNamed) : card.some((property) => isNamed(property) && matches(property)));
+}
+
+function digestOf(text) {
+    const values = allNamed(parseCard(text), ...OFTEN_ASKED).map(({value}) => unescapeText(value));
+    const digest = COLLATIONS.get(DEFAULT_COLLATION)(`${values.join('\n')}\n`);
+    return digest.length <= LONGEST_DIGEST ? digest : null;
+}
+
+const looksForText = ({name, absent, texts, parameters}) =>
+    OFTEN_ASKED.includes(name) &&
+    !absent &&
+    parameters.length === 0 &&
+    texts.length > 0 &&
+    texts.every(({collation, negated}) => collation === DEFAULT_COLLATION && !negated);
+
+/** Spares the usual query the reading of cards that hold none of its texts. */
+async function candidates(ctx, book, entries, properties) {
+    if (!properties.every(looksForText)) return entries;
+    const unread = new Map(entries.filter((entry) => !digests.has(entry)).map((entry) => [entry.id, entry]));
+    for await (const objects of readObjectsInBatches(ctx, book, unread.values())) {
+        for (const {id, text} of objects) digests.set(unread.get(id), digestOf(text));
+    }
+    const texts = new Set(properties.flatMap(({texts}) => texts.map(({text}) => text)));
+    const wanted = [...texts].map(COLLATIONS.get(DEFAULT_COLLATION));
+    return entries.filter((entry) => wanted.some((text) => digests.get(entry)?.includes(text) ?? true));
 }
 
 /**
@@ -61,23 +79,9 @@ export async function queryCards(ctx, book, {needsAll, properties}) {
     const entries = await listEntries(ctx, book);
     if (properties.length === 0) return entries;
     const passes = combine(needsAll, properties.map(propertyTest));
-    const names = new Set(properties.map(({name}) => name));
-    const isCommon = [...names].every((name) => OFTEN_ASKED.has(name));
-
     const found = [];
-    const unread = new Map();
-    for (const entry of entries) {
-        const card = isCommon && oftenAsked.get(entry);
-        if (!card) unread.set(entry.id, entry);
-        else if (passes(card)) found.push(entry);
-    }
-    for await (const objects of readObjectsInBatches(ctx, book, unread.values())) {
-        for (const {id, text} of objects) {
-            // A copy, as slices of the text would keep all of it in memory.
-            const card = isCommon ? structuredClone(searchable(text, OFTEN_ASKED)) : searchable(text, names);
-            if (isCommon) oftenAsked.set(unread.get(id), card);
-            if (passes(card)) found.push(unread.get(id));
-        }
+    for await (const objects of readObjectsInBatches(ctx, book, await candidates(ctx, book, entries, properties))) {
+        for (const {text, ...entry} of objects) if (passes(parseCard(text))) found.push(entry);
     }
     return found;
 }

@@ -37,6 +37,14 @@ function readCursor(cursor) {
     }
 }
 
+function firstMatches(cards, matches, after, count) {
+    const found = [];
+    for (let at = 0; at < cards.length && found.length < count; at++) {
+        if (matches(cards[at].keys) && (!after || inAlphabeticalOrder(cards[at], after) > 0)) found.push(cards[at]);
+    }
+    return found;
+}
+
 /** Fewer than `limit` where they are very long. */
 function firstPage(cards, limit) {
     let length = 0;
@@ -52,13 +60,10 @@ export async function searchContacts(ctx, actor, {bookId, q, cursor, limit}) {
     let page = [];
     let hasMore = false;
     for (const book of books) {
-        const found = [];
-        for (const card of await indexedCards(ctx, book)) {
-            if (after && inAlphabeticalOrder(card, after) <= 0) continue;
-            if (hasMore && inAlphabeticalOrder(card, page.at(-1)) > 0) break;
-            if (matches(card.keys) && found.push(card) > limit) break;
-        }
-        const merged = [...page, ...found].sort(inAlphabeticalOrder);
+        const found = firstMatches(await indexedCards(ctx, book), matches, after, limit + 1);
+        // What lies beyond a page that was cut short must wait too, or the cursor would skip what was cut.
+        const fitting = hasMore ? found.filter((card) => inAlphabeticalOrder(card, page.at(-1)) < 0) : found;
+        const merged = [...page, ...fitting].sort(inAlphabeticalOrder);
         page = firstPage(merged, limit);
         hasMore ||= page.length < merged.length;
     }

@@ -8,14 +8,15 @@ import {renderScreen, USER} from './support/render';
 // A web view that keeps what the editor's bridge says to its page.
 const mockToPage = [];
 jest.mock('react-native-webview', () => {
-    const {createElement, useImperativeHandle} = jest.requireActual('react');
+    const {createElement, useLayoutEffect} = jest.requireActual('react');
     const handle = {
         postMessage: (json) => mockToPage.push(JSON.parse(json).payload),
         injectJavaScript() {},
         requestFocus() {},
     };
     function WebView({ref, ...props}) {
-        useImperativeHandle(ref, () => handle, []);
+        // It is never taken back, as the bridge still speaks a moment after its screen has closed.
+        useLayoutEffect(() => void Object.assign(ref, {current: handle}), [ref]);
         return createElement('WebView', props);
     }
     return {__esModule: true, default: WebView, WebView};
