@@ -1,8 +1,8 @@
-import {createReadStream, createWriteStream} from 'node:fs';
+import {createReadStream} from 'node:fs';
 import {mkdir, open, readdir, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
 import {MB} from '../../common/units.js';
+import {sendRange, writeFlushed} from './largeFiles.js';
 import {StartupError} from './startupError.js';
 
 const UNFINISHED = '.part';
@@ -26,8 +26,7 @@ export async function openDiskBlobs(dataDir) {
             const file = fileOf(key);
             if (await mkdir(path.dirname(file), {recursive: true, mode: 0o700})) await syncFolder(root);
             try {
-                const options = {flags: 'wx', mode: 0o600, flush: true, highWaterMark: 2 * MB};
-                await pipeline(chunks, createWriteStream(file + UNFINISHED, options));
+                await writeFlushed(file + UNFINISHED, chunks);
                 await rename(file + UNFINISHED, file);
             } catch (error) {
                 await rm(file + UNFINISHED, {force: true});
@@ -38,6 +37,9 @@ export async function openDiskBlobs(dataDir) {
 
         /** `end` is inclusive, as in HTTP. */
         read: (key, {start, end} = {}) => createReadStream(fileOf(key), {start, end, highWaterMark: 1 * MB}),
+
+        /** A faster way from the disk to a socket, which other stores do not have. */
+        send: (key, range, begin) => sendRange(fileOf(key), range, begin),
 
         remove: (key) => rm(fileOf(key), {force: true}),
 
