@@ -11,6 +11,13 @@ export const VIEWS = ['all', 'starred', 'snoozed', 'scheduled'];
 
 export const instant = z.iso.datetime({offset: true});
 
+/** A folder's id, or one of `names`. */
+const folderAmong = (names) =>
+    z
+        .string()
+        .toLowerCase()
+        .pipe(z.union([z.enum(names), id], 'unknown_folder'));
+
 export const mailbox = z.object({
     id,
     ownerUserId: id.nullable(),
@@ -117,11 +124,7 @@ export const message = messageSummary.extend({
 });
 
 export const messageQuery = z.object({
-    folder: z
-        .string()
-        .toLowerCase()
-        .pipe(z.union([z.enum(['', ...SYSTEM_FOLDERS, ...VIEWS]), id], 'unknown_folder'))
-        .optional(),
+    folder: folderAmong(['', ...SYSTEM_FOLDERS, ...VIEWS]).optional(),
     q: z.string().max(1000, 'search_too_long').default(''),
     labelId: id.optional(),
     encrypted: z.stringbool().default(false).describe('Only encrypted mail; across folders, in Trash and Spam too'),
@@ -139,7 +142,7 @@ export const messageChanges = z
         labelIds,
         addLabelIds: labelIds,
         removeLabelIds: labelIds,
-        folderId: z.union([z.enum(SYSTEM_FOLDERS), id], 'unknown_folder'),
+        folderId: folderAmong(SYSTEM_FOLDERS),
         snoozedUntil: instant.nullable(),
     })
     .partial();
@@ -155,7 +158,7 @@ export const mailChanges = z.object({
 
 export const correspondent = z.object({address: z.string(), name: z.string()});
 
-export const mailImportFields = z.object({folder: z.union([z.enum(SYSTEM_FOLDERS), id]).default('inbox')});
+export const mailImportFields = z.object({folder: folderAmong(SYSTEM_FOLDERS).default('inbox')});
 export const mailImportReport = z.object({
     imported: z.int(),
     skipped: z.int().describe('Messages that the mailbox had already, or that the file marks as deleted'),

@@ -11,7 +11,9 @@ const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 // Thai, kana, Han and Hangul, where spaces do not set words apart.
 const UNSPACED = String.raw`\u0e01-\u0e4e\u3005\u3041-\u309f\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3\u{20000}-\u{3134f}`;
 const UNSPACED_RUN = new RegExp(`[${UNSPACED}]+`, 'gu');
-const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+// With two, 東京都 would be found in any text that has both 東京 and 京都.
+const PIECE_LENGTH = 3;
+const WORD = /[\p{L}\p{N}\p{M}]+|\p{Extended_Pictographic}/gu;
 const NOT_ASCII = /[\u0080-\uffff]/;
 
 /** Text without capitals and accents, and with full-width forms as the usual ones. */
@@ -29,13 +31,13 @@ const shorten = (word) =>
     word.length > WORD_LENGTH ? [...word.slice(0, 2 * WORD_LENGTH)].slice(0, WORD_LENGTH).join('') : word;
 
 /**
- * The distinct folded words of a text. Text without spaces gives each character together with the next, so that
- * any piece of it is found by matching the beginnings of words.
+ * The distinct folded words of a text. Text without spaces gives each character together with the next two, so
+ * that any piece of it is found by matching the beginnings of words.
  */
 export function wordsOf(text) {
     const words = new Set();
     const spaced = foldText(text).replace(UNSPACED_RUN, (run) => {
-        [...run].forEach((character, index, characters) => words.add(character + (characters[index + 1] ?? '')));
+        [...run].forEach((_, index, characters) => words.add(characters.slice(index, index + PIECE_LENGTH).join('')));
         return ' ';
     });
     for (const word of spaced.match(WORD) ?? []) words.add(shorten(word));

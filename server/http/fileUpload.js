@@ -13,6 +13,7 @@ const brokeOff = () => invalid('upload_incomplete', 'The upload broke off. Try a
  * by `schema`: some clients send theirs after the file.
  */
 export async function withUploadedFile(request, schema, work) {
+    if (!request.isMultipart()) throw oneFileNeeded();
     const parts = request.parts({limits: LIMITS});
     const given = {...request.query};
 

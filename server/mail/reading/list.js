@@ -15,6 +15,8 @@ import {findConversations} from './threads.js';
 const FIRST_LOOK = 1000;
 const LONGEST_LOOK = 6000;
 const MARGIN = 2;
+// These begin no word, so they find nothing. A quotation mark is only the start of a search.
+const ONLY_SIGNS = /^[\p{P}\p{Sc}\p{Sm}\p{Sk}]+$/u;
 
 const cursorParts = z.tuple([z.iso.datetime(), z.guid()]);
 const writeCursor = ({listedAt, id}) => Buffer.from(`${listedAt.toISOString()} ${id}`).toString('base64url');
@@ -91,6 +93,7 @@ export async function listMessages(ctx, actor, mailboxId, query) {
     const allFolders = await readFolders(ctx, actor, mailboxId);
     const search = readSearch(query);
     const terms = queriesFor(mailboxId, search);
+    if (ONLY_SIGNS.test(query.q.replace(/[\s"]/g, ''))) return {items: [], nextCursor: null};
     const conditions = placeConditions(query, search);
     const folders = foldersToList(allFolders, query).filter(({total, unread}) =>
         search.read === false ? unread : total,

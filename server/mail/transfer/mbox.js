@@ -8,9 +8,10 @@ const QUOTE = '>'.charCodeAt(0);
 const LOOKAHEAD = 1200;
 
 // "From SENDER DATE", or Thunderbird's "From " and "From -". Some programs leave "From " in a body unquoted, so a
-// line counts only if it has one of these forms and a header follows it.
+// line counts only if it has one of these forms and a header follows it. Mailman and procmail quote an earlier
+// separator right below their own.
 const SEPARATOR =
-    /^From (?:.*? (\w{3},? +\w{1,3} +\w{1,3} .*\d:\d\d.*)|-|MAILER-DAEMON|[^\s@]+@\S+)?[ \t]*\r?\n(?=[!-9;-~]+[ \t]*:)/;
+    /^From (?:.*? (\w{3},? +\w{1,3} +\w{1,3} .{0,12}\d:\d\d.{0,80})|-|MAILER-DAEMON|[^\s@]+@\S+)?[ \t]*\r?\n(?:>From .*\r?\n)*(?=[!-9;-~]+[ \t]*:)/;
 
 const separatorAt = (bytes, at) => SEPARATOR.exec(bytes.toString('latin1', at, at + LOOKAHEAD));
 

@@ -1,3 +1,4 @@
+import {isAscii, isUtf8} from 'node:buffer';
 import {crc32} from 'node:zlib';
 import {invalid} from '../../../common/errors.js';
 import {SYSTEM_FOLDERS} from '../../../common/mail/schemas.js';
@@ -5,13 +6,25 @@ import {importFile, notMail, sniff} from './files.js';
 
 const MAIL_FILE = /\.(eml|mbox|mbx)$|(^|\/)mbox$/i;
 const HIDDEN_FILE = /(^|\/)(__MACOSX\/|\._)/;
+// What Apple Mail, Outlook, Gmail and Thunderbird call our system folders.
+const OTHER_NAMES = {
+    Sent: /^sent (items|mail|messages)$/i,
+    Trash: /^deleted (items|messages)$/i,
+    Spam: /^junk( e-?mail)?$/i,
+};
 
 const damaged = () => invalid('zip_damaged', 'The zip is damaged, or locked with a password.');
 const refuseAsDamaged = () => Promise.reject(damaged());
 
+/** macOS writes names in UTF-8 without saying so, and with accents apart from their letters. */
+function nameOf({fileName, fileNameRaw}) {
+    const isUnmarkedUtf8 = !isAscii(fileNameRaw) && isUtf8(fileNameRaw);
+    return (isUnmarkedUtf8 ? fileNameRaw.toString().replaceAll('\\', '/') : fileName).normalize();
+}
+
 async function* entriesOf(zip) {
     try {
-        yield* zip.eachEntry();
+        for await (const entry of zip.eachEntry()) yield Object.assign(entry, {fileName: nameOf(entry)});
     } catch {
         throw damaged();
     }
@@ -43,10 +56,14 @@ async function surveyNames(zip) {
 function folderPathOf(fileName, {indexed, isOurExport}) {
     const steps = fileName.replace(/(\.mbox)?(\/mbox)?$/i, '').split('/');
     if (isOurExport) return steps.slice(1).map((step) => step.replace(/%[0-7][\dA-F]/g, decodeURIComponent));
-    // Thunderbird keeps an index beside each folder's file, and its subfolders in NAME.sbd.
-    const parents = steps.filter((step) => step.endsWith('.sbd')).map((step) => step.slice(0, -'.sbd'.length));
-    const name = steps.at(-1).replace(/^junk$/i, 'Spam');
-    const isFolder = indexed.has(fileName) || parents.length > 0 || SYSTEM_FOLDERS.includes(name.toLowerCase());
+    // Thunderbird keeps an index beside each folder's file, and its subfolders in NAME.sbd. Apple Mail has NAME.mbox/mbox.
+    const parents = steps.slice(0, -1).flatMap((step) => /^(.+)\.(sbd|mbox)$/.exec(step)?.[1] ?? []);
+    const name = Object.keys(OTHER_NAMES).find((ours) => OTHER_NAMES[ours].test(steps.at(-1))) ?? steps.at(-1);
+    const isFolder =
+        indexed.has(fileName) ||
+        fileName.endsWith('.mbox/mbox') ||
+        parents.length > 0 ||
+        SYSTEM_FOLDERS.includes(name.toLowerCase());
     return isFolder ? [...parents, name] : undefined;
 }
 

@@ -43,6 +43,15 @@ test('a message past the size limit is passed over, and the next one is read', a
     );
 });
 
+test('a separator that a list archive has doubled still parts two messages', async () => {
+    const separator = 'From a@b.example  Mon Jan  2 10:00:00 2023\n';
+    const found = await readAll([Buffer.from(`${separator}A: 1\n\n${separator}>${separator}A: 2\n`)]);
+    assert.deepEqual(
+        found.map(({raw}) => String(raw)),
+        ['A: 1\n', 'A: 2\n'],
+    );
+});
+
 test('line ends and trace headers do not change the content, but any text does', () =>
     fc.assert(
         fc.property(message, (raw) => {
@@ -69,7 +78,7 @@ test('words lose their capitals, accents and widths', () => {
         'abc1',
         'istanbul',
     ]);
-    assert.deepEqual(wordsOf('会議室3F'), ['会議', '議室', '室', '3f']);
+    assert.deepEqual(wordsOf('会議室3F'), ['会議室', '議室', '室', '3f']);
 });
 
 test('a search is read with its operators, in the time zone of whoever typed it', () => {

@@ -47,7 +47,7 @@ test('search', async (t) => {
             to: 'zoe@atelier.example',
             attachments: [{name: 'Q3_budget.pdf', bytes: Buffer.from('x')}],
         },
-        {subject: 'Tokyo', text: '明日の会議室は東京タワーです。我们在北京开会'},
+        {subject: 'Tokyo', text: '明日の会議室は東京タワーです。我们在北京开会🗼'},
         {subject: 'News', text: '', html: '<style>.secret{}</style><p>caf&eacute; <b>Stra</b>ße</p><p>open</p>'},
     );
     await api.patch('/messages', {ids: ids.slice(1), read: true});
@@ -68,6 +68,10 @@ test('search', async (t) => {
         北京: ['Tokyo'],
         京: ['Tokyo'],
         東北: [],
+        明日の会議室: ['Tokyo'],
+        東京开: [],
+        '🗼': ['Tokyo'],
+        '%': [],
         'cafe strasse open': ['News'],
         secret: [],
         "tok' & !(:*\\": ['Tokyo'],

@@ -107,7 +107,7 @@ test('`folder` is heard also when it follows a long file', async () => {
     const {api, path, list} = await newAccount();
     const form = new FormData();
     form.append('file', new Blob([mboxOf(numbered(300))]), 'old.mbox');
-    form.append('folder', 'archive');
+    form.append('folder', 'Archive');
     await api.post(`${path}/import`, form);
     assert.deepEqual([(await list()).length, (await list('archive', {limit: 500})).length], [0, 300]);
 });
@@ -137,8 +137,27 @@ test('a zip gives up its mail, and the report names what could not be read', asy
     );
 });
 
+test("Apple Mail's mailboxes, zipped by the Finder, keep their names and places", async () => {
+    const {load, api, path} = await newAccount();
+    const [one, two] = numbered(2);
+    const zip = await zipOf({
+        'Export/Sent Messages.mbox/mbox': mboxOf([one]),
+        ['Export/Société.mbox/Reçus.mbox/mbox'.normalize('NFD')]: mboxOf([two]),
+    });
+    // Takes the mark of UTF-8 off each entry in the zip's index.
+    for (let at = 0; (at = zip.indexOf('PK\x01\x02', at + 1)) > 0;) zip[at + 9] = 0;
+    await load(zip);
+    const folders = (await api.get(`${path}/folders`)).items;
+    const parentOf = ({parentId}) => folders.find(({id}) => id === parentId)?.name ?? '';
+    assert.deepEqual(
+        folders.filter(({total}) => total > 0).map((folder) => `${parentOf(folder)}/${folder.name}`),
+        ['/Sent', 'Société/Reçus'],
+    );
+});
+
 test('what is not mail is refused with the reason', async () => {
-    const {load, id} = await newAccount();
+    const {load, id, api, path} = await newAccount();
+    await assert.rejects(api.post(`${path}/import`, {}), {status: 400, code: 'file_missing'});
     await assert.rejects(load(''), {status: 400, code: 'not_mail'});
     await assert.rejects(load(Buffer.alloc(3_000_000, 'x')), {code: 'not_mail'});
     await assert.rejects(load('BEGIN:VCARD\r\nFN:Ana\r\nEND:VCARD\r\n'), {code: 'not_mail'});
