@@ -49,6 +49,10 @@ export function refundAttempt(ctx, subject) {
     return ctx.db.run(sql`update attempts set count = count - 1 where key = ${keyOf(ctx, subject)} and count > 0`);
 }
 
+export function forgetAttempts(ctx, subject) {
+    return ctx.db.run(sql`delete from attempts where key = ${keyOf(ctx, subject)}`);
+}
+
 export function forgetOldAttempts(ctx) {
     return ctx.db.run(sql`delete from attempts where resets_at < ${ctx.clock.now()}`);
 }

@@ -5,7 +5,7 @@ import {transact} from '../storage/database.js';
 import {limitAttempts, networkOf} from './attempts.js';
 import {addCredential, revokeCredentials} from './credentials.js';
 import {cancelCodes, checkCode, issueCode, limitCodeRequests} from './mailedCodes.js';
-import {confirmPassword, hashPassword} from './passwords.js';
+import {confirmPassword, forgetFailedSignIns, hashPassword} from './passwords.js';
 import {getSecurity} from './recovery.js';
 import {passSecondStep} from './secondStep.js';
 
@@ -39,7 +39,7 @@ export async function requestReset(ctx, address, ip) {
     );
 }
 
-/** Ends every sign-in and app password. */
+/** Ends every sign-in and app password. The guesses that led to it do not delay the next sign-in. */
 export async function resetPassword(ctx, {address, code, newPassword, secondCode}, ip) {
     await limitResets(ctx, ip);
     const {userId, redeem} = await checkCode(ctx, address, 'reset', code);
@@ -50,5 +50,6 @@ export async function resetPassword(ctx, {address, code, newPassword, secondCode
     await transact(ctx, async (ctx) => {
         await redeem(ctx);
         await replacePassword(ctx, userId, secretHash, sql`true`);
+        await forgetFailedSignIns(ctx, address, ip);
     });
 }

@@ -11,7 +11,15 @@ import {
 } from '../../common/limits.js';
 import {MINUTE} from '../../common/units.js';
 import {hashToken, withoutSpacing} from '../storage/secrets.js';
-import {attemptsSql, countAttempt, limitAttempts, networkOf, refundAttempt, tooManyAttempts} from './attempts.js';
+import {
+    attemptsSql,
+    countAttempt,
+    forgetAttempts,
+    limitAttempts,
+    networkOf,
+    refundAttempt,
+    tooManyAttempts,
+} from './attempts.js';
 import {noteUse} from './credentials.js';
 
 // Argon2id with the first of OWASP's recommended settings.
@@ -31,6 +39,8 @@ function subjectsOf(address, ip) {
     const network = networkOf(ip);
     return {pair: ['sign-in', address, network], network: ['sign-in from', network], account: ['sign-in to', address]};
 }
+
+export const forgetFailedSignIns = (ctx, address, ip) => forgetAttempts(ctx, subjectsOf(address, ip).pair);
 
 // One statement, because DAV clients send their password with every request.
 function lookUp(ctx, address, password, subjects) {
@@ -98,8 +108,11 @@ export async function checkPassword(ctx, {address: typed, password, ip}) {
 
     const subjects = subjectsOf(address, ip);
     const found = await lookUp(ctx, address, password, subjects);
-    if (found.blockedUntil) throw tooManyAttempts(ctx, found.blockedUntil);
-    if (found.kind !== 'app_password') await verifyOnce(ctx, found, password, subjects);
+    // An app password cannot be guessed, so one device with a stale password does not shut out the others.
+    if (found.kind !== 'app_password') {
+        if (found.blockedUntil) throw tooManyAttempts(ctx, found.blockedUntil);
+        await verifyOnce(ctx, found, password, subjects);
+    }
     if (found.suspended) throw forbidden('account_suspended', 'This account is suspended. Contact the operator.');
     if (!found.active) throw wrongPassword();
 

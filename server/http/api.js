@@ -25,6 +25,12 @@ export async function api(app) {
     // Response schemas describe the API; the tests hold answers to them, so a request does not pay for it.
     app.setSerializerCompiler(() => JSON.stringify);
 
+    // Scripts name JSON in every request, also in those that have no body.
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.addContentTypeParser('application/json', {parseAs: 'string'}, (request, text, done) =>
+        text ? parseJson(request, text, done) : done(null),
+    );
+
     // Any origin may call: tokens travel in a header that a browser never adds by itself.
     await app.register(cors, {
         origin: '*',

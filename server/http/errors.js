@@ -2,8 +2,8 @@ import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 import {invalid, Refusal} from '../../common/errors.js';
 import {isOutage} from '../storage/database.js';
 
-// PostgreSQL's codes for text that holds a NUL character.
-const UNSTORABLE_TEXT = new Set(['22021', '22P05']);
+// PostgreSQL's codes for text that holds a NUL character or, in JSON, half of a surrogate pair.
+const UNSTORABLE_TEXT = new Set(['22021', '22P05', '22P02']);
 
 // Shared schemas carry a code such as `name_too_long` as their message, so that the app can translate it.
 function describeInvalidRequest([{instancePath, message}]) {
@@ -17,7 +17,8 @@ function describeInvalidRequest([{instancePath, message}]) {
 export function toRefusal(ctx, err) {
     if (err instanceof Refusal) return err;
     if (hasZodFastifySchemaValidationErrors(err)) return describeInvalidRequest(err.validation);
-    if (UNSTORABLE_TEXT.has(err.code)) return invalid('invalid_request', 'Text cannot hold a NUL character.');
+    if (UNSTORABLE_TEXT.has(err.code))
+        return invalid('invalid_request', 'Text cannot hold a NUL character, or half of an emoji.');
     if (err.statusCode >= 400 && err.statusCode < 500) {
         return new Refusal(err.statusCode, err.statusCode === 413 ? 'too_large' : 'invalid_request', err.message);
     }

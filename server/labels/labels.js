@@ -8,6 +8,7 @@ import {tellUser} from '../storage/feed.js';
 import {requireRight, rightLevelSql} from '../workspaces/rights.js';
 
 const UNIQUE_VIOLATION = '23505';
+const RESOURCE_KINDS = {mail: 'mailbox', drive: 'drive_folder', contact: 'address_book'};
 const COLUMNS = sql`l.id, l.owner_id, l.workspace_id, l.scope, l.name, l.color`;
 
 const nameTaken = () => conflict('label_exists', 'A label with this name already exists.');
@@ -22,8 +23,8 @@ function visibleLabelsSql(actor) {
         join labels l on l.owner_id = m.workspace_id,
         lateral (
             select max(g.level) as level from grants g join resources r on r.id = g.resource_id
-            where g.workspace_id = m.workspace_id and g.user_id = m.user_id and r.kind =
-                case l.scope when 'mail' then 'mailbox' when 'drive' then 'drive_folder' else 'address_book' end
+            where g.workspace_id = m.workspace_id and g.user_id = m.user_id
+                and r.kind = ${RESOURCE_KINDS}::jsonb ->> l.scope
         ) best
         where m.user_id = ${actor.id} and m.joined_at is not null and (m.role = 'admin' or best.level > 0)`;
 }
@@ -73,6 +74,9 @@ export async function createLabel(ctx, actor, {scope, resourceId, ...fields}) {
     const owner = resourceId
         ? await requireRight(ctx, actor, resourceId, 'write')
         : {ownerUserId: actor.id, workspaceId: null};
+    if (resourceId && owner.kind !== RESOURCE_KINDS[scope]) {
+        throw invalid('invalid_request', `This resource takes no ${scope} labels.`, {field: 'resourceId'});
+    }
     const [label] = await insertLabels(ctx, owner, scope, [fields]);
     if (!label) throw nameTaken();
     return label;

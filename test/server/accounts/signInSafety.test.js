@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {after, before, test} from 'node:test';
 import {io} from 'socket.io-client';
+import {FAILED_SIGN_INS} from '../../../common/limits.js';
 import {MINUTE} from '../../../common/units.js';
 import {authenticateClient} from '../../../server/accounts/passwords.js';
 import {createClient} from '../../support/client.js';
@@ -48,6 +49,26 @@ test('a reset works once, ends every sign-in, and leaves the keys as they were',
     await assert.rejects(ben.api.get('/account'), {status: 401});
     await assert.rejects(clientSignIn(ben, appPassword), {status: 401});
     assert.equal((await signIn(ben, {password: newPassword})).user.encryptedPrivateKey, ben.encryptedPrivateKey);
+});
+
+test('failed sign-ins shut out neither an app password nor whoever then resets the password', async () => {
+    const nina = await server.signUp('nina');
+    const {appPassword} = await makeAppPassword(nina);
+    const code = await askForResetCode(nina, await addRecoveryAddress(server, nina));
+    for (let guess = 0; guess < FAILED_SIGN_INS.count; guess++) await assert.rejects(clientSignIn(nina, 'stale'));
+    await assert.rejects(signIn(nina), {status: 429});
+
+    await clientSignIn(nina, appPassword);
+    await reset(nina, code);
+    assert.equal((await signIn(nina, {password: newPassword})).user.id, nina.id);
+});
+
+test('a request may name JSON and have no body', async () => {
+    const {api} = await server.signUp('omar');
+    const withoutBody = (path) => api.post(path, undefined, {'content-type': 'application/json'});
+    await assert.rejects(withoutBody('/account/deletion'), {status: 400});
+    await withoutBody('/auth/logout');
+    await assert.rejects(api.get('/account'), {status: 401});
 });
 
 test('a code dies after five guesses, after twenty minutes, and with its address', async () => {

@@ -32,3 +32,9 @@ test("a team's label cannot be changed by someone who only reads one of its item
     await team.grant(ben, clients.id, 'write');
     assert.equal((await ben.api.patch(`/labels/${label.id}`, {name: 'Paid'})).name, 'Paid');
 });
+
+test("the right to a team's address book makes none of its mail labels", async () => {
+    const team = await createTeam(ada, [ben]);
+    const book = await ben.api.post('/address-books', {name: "Ben's", workspaceId: team.id});
+    await assert.rejects(ben.api.post('/labels', {name: 'Mine', scope: 'mail', resourceId: book.id}), {status: 400});
+});
