@@ -1,4 +1,4 @@
-import {DAY, KB, MB, SECOND} from '../units.js';
+import {DAY, HOUR, KB, MB, SECOND} from '../units.js';
 
 /** Attachments of one message together, counted on the files as attached. Most providers take no more. */
 export const MAX_ATTACHMENT_BYTES = 25 * MB;
@@ -10,6 +10,8 @@ export const MAX_MAIL_UPLOAD_BYTES = 45 * MB;
 export const MAX_MAIL_JSON_BYTES = 16 * MB;
 /** Mail that one process holds in memory while it arrives. Past this, senders are asked to try again. */
 export const MAX_ARRIVING_BYTES = 8 * MAX_MESSAGE_BYTES;
+/** Mail for postmaster and abuse that waits for OPERATOR_EMAIL to take it. Past this, senders are asked to try again. */
+export const MAX_OPERATOR_MAIL_BYTES = 256 * MB;
 /** Received headers of arriving mail. Past this it is going round in circles (RFC 5321 §6.3). */
 export const MAX_HOPS = 100;
 /** From and Received headers together, which checking the sender reads closely: a long one for each hop. */
@@ -24,6 +26,8 @@ export const MAX_SUBJECT_LENGTH = 998;
 export const MAX_SIGNATURE_LENGTH = 20 * KB;
 /** The waits before the three retries of a failed send. Longer outages are the relay's job. */
 export const SEND_RETRY_DELAYS = [5 * SECOND, 20 * SECOND, 60 * SECOND];
+/** The time in which a send can be undone. Mail that waits longer is sent later, at a stated time. */
+export const MAX_UNDO_TIME = HOUR;
 /** How far ahead mail can be sent or snoozed. */
 export const MAX_MAIL_DELAY = 5 * 366 * DAY;
 

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import {isEmailAddress, splitAddress} from '../addresses.js';
 import {protection} from '../keys/schemas.js';
-import {MAX_ATTACHMENTS, MAX_RECIPIENTS, MAX_SUBJECT_LENGTH} from '../limits.js';
+import {MAX_ATTACHMENTS, MAX_RECIPIENTS, MAX_SUBJECT_LENGTH, MAX_UNDO_TIME} from '../limits.js';
 import {id} from '../schemas.js';
+import {SECOND} from '../units.js';
 import {instant} from './schemas.js';
 
 /** The Message-ID of the message with this id. The device needs it too, for the headers inside the encryption. */
@@ -11,7 +12,12 @@ export const messageIdOf = (messageId, from) => `<${messageId}@${splitAddress(fr
 export const emailAddress = z.string().trim().refine(isEmailAddress, 'address_format');
 
 const recipients = z
-    .array(z.union([z.string().max(1000), z.object({address: z.string().max(1000), name: z.string().max(1000)})]))
+    .array(
+        z.union([
+            z.string().max(1000),
+            z.object({address: z.string().max(1000), name: z.string().max(1000).optional()}),
+        ]),
+    )
     .max(MAX_RECIPIENTS, 'too_many_recipients')
     .default([])
     .describe('Each is "ana@example.org", "Ana <ana@example.org>" or {name, address}');
@@ -20,6 +26,11 @@ const messageIdHeader = z.string().max(998);
 
 export const sendRequest = z.object({
     id: id.optional().describe("The draft's id. A repeated request with one id makes one message"),
+    // Passing over it would send what was meant to be kept.
+    status: z
+        .string()
+        .refine((status) => status !== 'draft', 'this route sends, and PUT /drafts/:id saves a draft')
+        .optional(),
     mailboxId: id.optional(),
     from: z.string().max(1000).optional().describe("The mailbox's address or one of its aliases"),
     to: recipients,
@@ -30,7 +41,12 @@ export const sendRequest = z.object({
     answersId: id.optional().describe('The message to mark as answered'),
     forwardsId: id.optional().describe('The message to mark as forwarded'),
     sendAt: instant.optional(),
-    delaySeconds: z.int().min(0).max(3600).optional().describe('Time in which the send can be cancelled'),
+    delaySeconds: z
+        .int()
+        .min(0)
+        .max(MAX_UNDO_TIME / SECOND)
+        .optional()
+        .describe('Time in which the send can be cancelled'),
 
     subject: z.string().max(MAX_SUBJECT_LENGTH, 'subject_too_long').default(''),
     bodyHtml: z.string().default(''),

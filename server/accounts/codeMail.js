@@ -48,6 +48,6 @@ function sendNextCode(ctx) {
     });
 }
 
-export async function sendDueCodes(ctx) {
-    while (await sendNextCode(ctx));
+export async function sendDueCodes(ctx, stopSignal) {
+    while (!stopSignal.aborted && (await sendNextCode(ctx)));
 }

@@ -46,6 +46,8 @@ export function checkSpace(freeBytes, addedBytes) {
     }
 }
 
+export const freeBytesOf = (ctx, resourceId) => ctx.db.value(sql`select ${freeBytesSql(ctx, resourceId)}`);
+
 export async function requireSpace(ctx, resourceId, addedBytes) {
-    checkSpace(await ctx.db.value(sql`select ${freeBytesSql(ctx, resourceId)}`), addedBytes);
+    checkSpace(await freeBytesOf(ctx, resourceId), addedBytes);
 }

@@ -1,5 +1,6 @@
 import {X509Certificate} from 'node:crypto';
 import {isIP} from 'node:net';
+import {checkOperator} from '../mail/arrival/operator.js';
 import {dkimRecords} from '../mail/sending/dkim.js';
 import {checkRelay} from '../mail/sending/relay.js';
 import {watchCertificate} from '../net/certificate.js';
@@ -28,6 +29,7 @@ const CHECKS = {
     'Blob store': checkBlobStore,
     Relay: checkRelay,
     Certificate: checkCertificate,
+    Operator: checkOperator,
 };
 
 /** Prints one line for each check, and returns whether all passed. */

@@ -51,7 +51,7 @@ const confirming =
 /** `run` resolves to false where the command should end with a failure status. */
 export const COMMANDS = [
     {usage: 'dns', summary: 'Print the DNS records to publish', run: printDnsRecords},
-    {usage: 'check', summary: 'Check the database, blob store, relay and certificate', run: checkSetup},
+    {usage: 'check', summary: 'Check the database, blob store, relay, certificate and OPERATOR_EMAIL', run: checkSetup},
     {usage: 'audit', summary: 'Check counters, UIDs and blobs against each other', run: audit},
     {
         usage: 'after-restore',

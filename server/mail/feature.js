@@ -1,14 +1,15 @@
-import {HOUR, SECOND} from '../../common/units.js';
+import {HOUR, MINUTE, SECOND} from '../../common/units.js';
 import {forgetOldArrivals} from './arrival/deliver.js';
+import {handOverOperatorMail, OPERATOR_WORK} from './arrival/operator.js';
 import {forgetOldNotices, sendVacationReplies, VACATION_WORK} from './arrival/vacation.js';
 import {renewUidValidities} from './mailboxes/folders.js';
 import {createMailbox} from './mailboxes/mailboxes.js';
 import {announceRenamedLabel, mailboxesUsingLabel, takeLabelOff} from './organising/labelChanges.js';
 import {wakeSnoozedMail} from './organising/snooze.js';
+import {detachWorkspaceMail, withdrawAllWaiting} from './sending/closing.js';
 import {deliverDueMail} from './sending/delivery.js';
 import {checkDkimKeys} from './sending/dkim.js';
 import {countWaitingMail, DELIVERY_WORK} from './sending/queue.js';
-import {withdrawAllWaiting} from './sending/secondThoughts.js';
 import {dropOldUploads} from './sending/uploads.js';
 import {auditMail} from './store/audit.js';
 import {forgetOldFlagChanges} from './store/flags.js';
@@ -19,6 +20,7 @@ export default {
     timedWork: [
         {name: DELIVERY_WORK, every: SECOND, run: deliverDueMail},
         {name: VACATION_WORK, every: 5 * SECOND, run: sendVacationReplies},
+        {name: OPERATOR_WORK, every: MINUTE, run: handOverOperatorMail},
         {name: 'snoozed mail', every: 5 * SECOND, run: wakeSnoozedMail},
         {name: 'old arrivals', every: HOUR, run: forgetOldArrivals},
         {name: 'old flag changes', every: 6 * HOUR, run: forgetOldFlagChanges},
@@ -28,6 +30,7 @@ export default {
     onStart: checkDkimKeys,
     onAccountCreated: (ctx, actor) => createMailbox(ctx, actor, {address: actor.address}),
     onAccountClosed: withdrawAllWaiting,
+    onWorkspaceDeleted: detachWorkspaceMail,
     onLabelRenamed: announceRenamedLabel,
     onLabelDeleted: takeLabelOff,
     onRestored: renewUidValidities,

@@ -54,14 +54,17 @@ export function readableResourcesSql(actor, kind) {
         ) rated where level > 0)`;
 }
 
-/** Whether the resource's public links work: they stop when nobody who owns it has an open account. */
-export function publishableSql(resourceId) {
+/** Whether the resource's owner, or some member of its workspace, meets `condition` as the row `keeper` of `users`. */
+export function hasKeeperSql(resourceId, condition) {
     return sql`exists (
-        select from resources published
-        left join memberships team on team.workspace_id = published.workspace_id and team.joined_at is not null
-        join users publisher on publisher.id = coalesce(published.owner_user_id, team.user_id)
-        where published.id = ${resourceId} and publisher.active)`;
+        select from resources kept
+        left join memberships team on team.workspace_id = kept.workspace_id and team.joined_at is not null
+        join users keeper on keeper.id = coalesce(kept.owner_user_id, team.user_id)
+        where kept.id = ${resourceId} and ${condition} offset 0)`;
 }
+
+/** Whether the resource's public links work: they stop when nobody who owns it has an open account. */
+export const publishableSql = (resourceId) => hasKeeperSql(resourceId, sql`keeper.active`);
 
 /** The resource's kind, and the ids of the users who may read it. */
 export async function findReaders(ctx, resourceId) {

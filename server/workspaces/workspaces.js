@@ -60,6 +60,7 @@ export function renameWorkspace(ctx, actor, workspaceId, name) {
 /** Deletes the workspace with all its mail, files, calendars and contacts. */
 export function deleteWorkspace(ctx, actor, workspaceId) {
     return changeAsAdmin(ctx, actor, workspaceId, async (ctx) => {
+        await ctx.callHooks('onWorkspaceDeleted', ctx, workspaceId);
         await ctx.db.run(sql`delete from workspaces where id = ${workspaceId}`);
     });
 }

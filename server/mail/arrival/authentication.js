@@ -7,10 +7,13 @@ import {splitAddress} from '../../../common/addresses.js';
 import {Refusal} from '../../../common/errors.js';
 import {headerOf} from '../../../common/mime/parts.js';
 import {SECOND} from '../../../common/units.js';
+import {headOf} from '../parsing/rawText.js';
 import {dkimRecord, inSlices} from '../sending/dkim.js';
 
 // For all the look-ups of one message together.
 const DNS_PATIENCE = 8 * SECOND;
+// SpamAssassin's and Rspamd's. Filters put it above or below what the sender wrote, so it counts wherever it stands.
+const SPAM_MARK = /^x-spam(-flag|-status)?:\s*yes\b/im;
 
 const dnsError = (code) => Object.assign(new Error(code), {code});
 const domainOf = (address) => domainToASCII(splitAddress(address).domain).replace(/\.$/, '');
@@ -54,18 +57,6 @@ function failsPolicy({dkim, spf, dmarc}) {
 }
 
 /**
- * SpamAssassin replaces its headers at each hop. Rspamd leaves an earlier X-Spam in place, so one below the
- * Delivered-To of a mailbox that forwarded the message is taken for that system's verdict and not our relay's.
- */
-function isMarkedByFilter({headers}) {
-    const telling = headers
-        .filter(({key, value}) => key === 'delivered-to' || /^yes\b/i.test(value))
-        .map(({key}) => key);
-    const byRspamd = telling.find((key) => key === 'x-spam' || key === 'delivered-to') === 'x-spam';
-    return byRspamd || telling.includes('x-spam-flag') || telling.includes('x-spam-status');
-}
-
-/**
  * @param {{ip: string, helo: string, sender: string}} client who is connected, and the envelope sender
  * @returns {Promise<{headers: string, spamReason: 'forged' | 'policy' | 'filter' | null}>} `headers` record the results
  */
@@ -88,6 +79,6 @@ export async function checkAuthenticity(ctx, client, raw, envelope) {
     let spamReason = null;
     if (claimedDomain && !isSignedByUs(results, claimedDomain)) spamReason = 'forged';
     else if (!claimedDomain && failsPolicy(results)) spamReason = 'policy';
-    else if (viaRelay && isMarkedByFilter(envelope)) spamReason = 'filter';
+    else if (viaRelay && SPAM_MARK.test(headOf(raw).toString('latin1'))) spamReason = 'filter';
     return {headers: results.headers, spamReason};
 }

@@ -1,50 +1,36 @@
 // The one way in for mail from other servers, and from our own users by way of the relay.
-import {splitAddress} from '../../../common/addresses.js';
 import {forbidden, invalid, Refusal, tooLarge} from '../../../common/errors.js';
 import {MAX_HOPS, MAX_MESSAGE_BYTES, MAX_ORIGIN_HEADER_BYTES} from '../../../common/limits.js';
 import {headerBlock} from '../../../common/mime/writeHeaders.js';
-import {storageOfResource} from '../../accounts/quota.js';
-import {baseAddress, findMailboxAt} from '../mailboxes/lookup.js';
+import {freeBytesOf} from '../../accounts/quota.js';
+import {findOpenMailboxAt, isOurAddress} from '../mailboxes/lookup.js';
 import {analyse, readHead, toWireForm} from '../parsing/offload.js';
 import {messageTooLarge} from '../sending/queue.js';
-import {sendThroughRelay} from '../sending/relay.js';
 import {checkAuthenticity} from './authentication.js';
 import {deliverToMailbox} from './deliver.js';
 import {holdInMemory} from './holding.js';
+import {freeBytesForOperator, isForOperator, keepForOperator} from './operator.js';
 
-const OPERATOR_ROLES = ['postmaster', 'abuse'];
-
-const unknownRecipient = () => new Refusal(404, 'unknown_recipient', 'There is no such address here.');
-
-/** @returns {Promise<{mailbox: object} | {forwardTo: string}>} */
-async function findDestination(ctx, recipient) {
-    const {mailDomains, operatorEmail} = ctx.settings;
-    const isOurs = (address) => mailDomains.includes(splitAddress(address).domain);
-    let address = baseAddress(recipient);
-    if (!isOurs(address)) throw forbidden('relaying_denied', 'This server relays for nobody.');
-
-    if (OPERATOR_ROLES.includes(splitAddress(address).local)) {
-        if (!operatorEmail) {
-            ctx.log.warn('mail for the operator waits at its sender until OPERATOR_EMAIL is set');
-            throw new Refusal(503, 'no_operator', "The operator's address is not set up yet. Try again later.");
-        }
-        if (!isOurs(operatorEmail)) return {forwardTo: operatorEmail};
-        address = operatorEmail;
-    }
-    const mailbox = await findMailboxAt(ctx, address);
-    if (!mailbox || mailbox.closed) throw unknownRecipient();
-    return {mailbox};
+function checkRoom(freeBytes, size) {
+    if (Math.max(size, 1) > freeBytes) throw new Refusal(507, 'quota_exceeded', "The recipient's mailbox is full.");
 }
 
-async function requireRoom(ctx, mailbox, size) {
-    const {usedBytes, quotaBytes} = await storageOfResource(ctx, mailbox.id);
-    if (usedBytes + size > quotaBytes) throw new Refusal(507, 'quota_exceeded', "The recipient's mailbox is full.");
+/** @returns the recipient's mailbox, or null for the operator; refuses unless there is room for `size` bytes */
+async function findDestination(ctx, recipient, size) {
+    if (isForOperator(ctx, recipient)) {
+        checkRoom(await freeBytesForOperator(ctx), size);
+        return null;
+    }
+    if (!isOurAddress(ctx, recipient)) throw forbidden('relaying_denied', 'This server relays for nobody.');
+    const mailbox = await findOpenMailboxAt(ctx, recipient);
+    if (!mailbox) throw new Refusal(404, 'unknown_recipient', 'There is no such address here.');
+    checkRoom(await freeBytesOf(ctx, mailbox.id), size);
+    return mailbox;
 }
 
 /** Refuses an address that is not ours, or whose mailbox has no room for `size` bytes. */
 export async function checkRecipient(ctx, recipient, size) {
-    const {mailbox} = await findDestination(ctx, recipient);
-    if (mailbox) await requireRoom(ctx, mailbox, Math.max(size, 1));
+    await findDestination(ctx, recipient, size);
 }
 
 function checkRoute({headers}) {
@@ -64,11 +50,6 @@ function traceHeaders(ctx, {ip, helo, sender}, authenticationHeaders) {
     return Buffer.from(field('Return-Path', `<${sender}>`) + authenticationHeaders + field('Received', received));
 }
 
-async function forward(ctx, address, raw) {
-    const [{sent}] = await sendThroughRelay(ctx, {from: '', to: [address], raw, author: null});
-    if (!sent) throw new Refusal(503, 'unavailable', 'The operator cannot be reached. Try again later.');
-}
-
 async function distribute(ctx, client, recipients, bytes) {
     const received = await toWireForm(ctx, bytes);
     const envelope = await readHead(ctx, received);
@@ -79,13 +60,11 @@ async function distribute(ctx, client, recipients, bytes) {
 
     const served = new Set();
     async function serve(recipient) {
-        const {mailbox, forwardTo} = await findDestination(ctx, recipient);
-        if (served.has(forwardTo ?? mailbox.id)) return;
-        served.add(forwardTo ?? mailbox.id);
-        if (forwardTo) return forward(ctx, forwardTo, raw);
-        await requireRoom(ctx, mailbox, raw.length);
-        const notes = {deliveredTo: recipient.toLowerCase(), spamReason};
-        await deliverToMailbox(ctx, mailbox, {raw, analysis, sender: client.sender, notes});
+        const mailbox = await findDestination(ctx, recipient, raw.length);
+        const mail = {raw, analysis, sender: client.sender, notes: {deliveredTo: recipient.toLowerCase(), spamReason}};
+        if (served.has(mailbox?.id)) return;
+        served.add(mailbox?.id);
+        await (mailbox ? deliverToMailbox(ctx, mailbox, mail) : keepForOperator(ctx, mail));
     }
 
     // SMTP has one answer for all recipients. Those who can be served are, and drop the sender's next try as a duplicate.

@@ -115,8 +115,8 @@ async function sendNextReply(ctx) {
     return true;
 }
 
-export async function sendVacationReplies(ctx) {
-    while (await transact(ctx, sendNextReply));
+export async function sendVacationReplies(ctx, stopSignal) {
+    while (!stopSignal.aborted && (await transact(ctx, sendNextReply)));
 }
 
 export const forgetOldNotices = (ctx) =>

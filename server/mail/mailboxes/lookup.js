@@ -3,22 +3,26 @@ import sql from 'sql-template-tag';
 import {splitAddress} from '../../../common/addresses.js';
 import {notFound} from '../../../common/errors.js';
 import {announceResource} from '../../workspaces/resources.js';
-import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
+import {checkRight, hasKeeperSql, rightLevelSql} from '../../workspaces/rights.js';
 
 export const MAILBOX_COLUMNS = sql`
     m.id, r.owner_user_id, r.workspace_id, coalesce(owner.display_name, r.name) as name, m.address, m.encrypt_incoming,
     array(select address from addresses where mailbox_id = m.id and address <> m.address order by address) as aliases`;
 
-const mailboxSql = (mailboxId, level) => sql`
-    select ${MAILBOX_COLUMNS}, m.vacation, coalesce(owner.active, true) as active,
-        owner.deletion_requested_at is not null as closed, ${level} as level
+const mailboxSql = (mailboxId, moreColumns) => sql`
+    select ${MAILBOX_COLUMNS}, m.vacation, ${moreColumns}
     from mailboxes m join resources r using (id) left join users owner on owner.id = r.owner_user_id
     where m.id = ${mailboxId}`;
+
+// A suspended account's mailbox is not active, but still open for mail.
+const STATE_COLUMNS = sql`
+    ${hasKeeperSql(sql`m.id`, sql`keeper.active`)} as active,
+    ${hasKeeperSql(sql`m.id`, sql`keeper.deletion_requested_at is null`)} as open`;
 
 const mailboxIdOfSql = (address) => sql`(select mailbox_id from addresses where address = ${address})`;
 
 /** Checks no right: for work that the server does by itself. */
-export const findMailbox = (ctx, mailboxId) => ctx.db.row(mailboxSql(mailboxId, sql`null`));
+export const findMailbox = (ctx, mailboxId) => ctx.db.row(mailboxSql(mailboxId, STATE_COLUMNS));
 
 /** An address as we gave it out: without capitals, and without the tag after a plus sign. */
 export function baseAddress(address) {
@@ -26,14 +30,21 @@ export function baseAddress(address) {
     return `${local.split('+')[0]}@${domain}`;
 }
 
-export const findMailboxAt = (ctx, address) => findMailbox(ctx, mailboxIdOfSql(baseAddress(address)));
+export const isOurAddress = (ctx, address) =>
+    ctx.settings.mailDomains.includes(splitAddress(address).domain.toLowerCase());
+
+/** The mailbox that takes mail for an address or alias, if any does. */
+export async function findOpenMailboxAt(ctx, address) {
+    const mailbox = await findMailbox(ctx, mailboxIdOfSql(baseAddress(address)));
+    return mailbox?.open ? mailbox : undefined;
+}
 
 export const isAddressOf = (mailbox, address) => [mailbox.address, ...mailbox.aliases].includes(baseAddress(address));
 
 /** Without `mailboxId` it is the actor's own. */
 export async function requireMailbox(ctx, actor, mailboxId, needed) {
     const wanted = mailboxId ?? mailboxIdOfSql(actor.address);
-    const mailbox = await ctx.db.row(mailboxSql(wanted, rightLevelSql(actor, sql`m.id`)));
+    const mailbox = await ctx.db.row(mailboxSql(wanted, sql`${rightLevelSql(actor, sql`m.id`)} as level`));
     checkRight(mailbox?.level, needed);
     return mailbox;
 }
@@ -49,7 +60,7 @@ export async function readFolders(ctx, actor, mailboxId) {
 
 /** @param {string} wanted an id, or a system folder's name such as `inbox` */
 export function pickFolder(folders, wanted) {
-    const folder = folders.find(({id, system}) => id === wanted.toLowerCase() || system === wanted);
+    const folder = folders.find(({id, system}) => id === wanted || system === wanted);
     if (!folder) throw notFound('This folder does not exist in this mailbox.');
     return folder;
 }

@@ -9,6 +9,7 @@ import {transact} from '../../storage/database.js';
 import {createResource, deleteResource, renameResource} from '../../workspaces/resources.js';
 import {readableResourcesSql, rightName} from '../../workspaces/rights.js';
 import {offload} from '../parsing/offload.js';
+import {detachQueuedMail} from '../sending/closing.js';
 import {createSystemFolders} from './folders.js';
 import {announceMailbox, MAILBOX_COLUMNS, requireMailbox} from './lookup.js';
 
@@ -25,7 +26,7 @@ export async function listMailboxes(ctx, actor) {
 }
 
 export async function getMailbox(ctx, actor, mailboxId) {
-    const mailbox = (await listMailboxes(ctx, actor)).find(({id}) => id === mailboxId.toLowerCase());
+    const mailbox = (await listMailboxes(ctx, actor)).find(({id}) => id === mailboxId);
     if (!mailbox) throw notFound();
     return mailbox;
 }
@@ -95,10 +96,7 @@ export function deleteSharedMailbox(ctx, actor, mailboxId) {
     return transact(ctx, async (ctx) => {
         const {workspaceId} = await requireMailbox(ctx, actor, mailboxId, 'manage');
         if (!workspaceId) throw forbidden('own_mailbox', 'Your own mailbox goes only with your account.');
-        const sending = await ctx.db.value(
-            sql`select exists (select from mail_contents where mailbox_id = ${mailboxId} and status = 'queued')`,
-        );
-        if (sending) throw conflict('mail_waiting', 'Mail from this mailbox has yet to leave. Wait, or cancel it.');
+        await detachQueuedMail(ctx, mailboxId);
         await deleteResource(ctx, mailboxId);
     });
 }

@@ -3,9 +3,9 @@ import {leavesOf} from '../../../common/mime/parts.js';
 import {MAX_INLINE_BYTES} from '../../storage/content.js';
 
 /** Where a part's undecoded body lies in the message; `end` is inclusive. */
-export function locateBody(raw, {body, encoding}) {
+export function locateBody(raw, {body}) {
     const start = body.byteOffset - raw.byteOffset;
-    return {start, end: start + body.length - 1, encoding};
+    return {start, end: start + body.length - 1};
 }
 
 /**

@@ -17,7 +17,8 @@ function describeAttachments(raw, {root, attachments}) {
     const parts = new Map(leavesOf(root).map((part) => [part.id, part]));
     const short = (text) => text && storable(text, MAX_SUBJECT_LENGTH);
     return attachments.map(({id, name, mime, size, contentId, inline}) => {
-        const location = locateBody(raw, parts.get(id));
+        const part = parts.get(id);
+        const location = {...locateBody(raw, part), encoding: short(part.encoding)};
         return {id, name: short(name), mime: short(mime), size, contentId: short(contentId), inline, location};
     });
 }

@@ -2,9 +2,9 @@
 // sends it too, and a crash frees it at once.
 import {setTimeout as sleep} from 'node:timers/promises';
 import sql from 'sql-template-tag';
-import {SECOND} from '../../../common/units.js';
 import {readContent} from '../../storage/content.js';
 import {transact} from '../../storage/database.js';
+import {hasKeeperSql} from '../../workspaces/rights.js';
 import {offload} from '../parsing/offload.js';
 import {withoutFields} from '../parsing/rawText.js';
 import {lockMailbox} from '../store/bookkeeping.js';
@@ -15,8 +15,6 @@ import {nextAttemptAt, RELAY_UNREACHABLE, sendThroughRelay} from './relay.js';
 
 // Each message on its way holds a database connection.
 const SHARE_OF_CONNECTIONS = 0.3;
-// A run ends after this long so that the server can stop; the next one goes on.
-const RUN_TIME = 5 * SECOND;
 const LOOK_AGAIN = 50;
 
 const isBcc = (name) => name === 'bcc' || name === 'resent-bcc';
@@ -29,9 +27,7 @@ const dueSql = (ctx) => sql`
         and c.id = any(array(
             select distinct on (mailbox_id) id from mail_contents
             where status = 'queued' and send_at <= ${ctx.clock.now()} order by mailbox_id, send_at, id))
-        and not exists (
-            select from resources r join users u on u.id = r.owner_user_id
-            where r.id = c.mailbox_id and u.suspended_at is not null offset 0)
+        and (c.mailbox_id is null or ${hasKeeperSql(sql`c.mailbox_id`, sql`keeper.suspended_at is null`)})
     order by c.send_at, c.id limit 1`;
 
 async function bytesFor(ctx, contentId, {sealedCopy, keyPacket}) {
@@ -77,7 +73,8 @@ async function recordAttempt(ctx, message, results) {
         with copies as (delete from sealed_copies where content_id = ${message.id} and ${failures.length === 0})
         update mail_contents set status = ${status}, send_at = ${retryAt}, send_attempts = send_attempts + 1
         where id = ${message.id}`);
-    if (failures.length > 0 && !retryAt && message.sentBy === 'smtp') await reportFailure(ctx, message, failures);
+    const needsBounce = message.sentBy === 'smtp' && message.mailboxId;
+    if (needsBounce && failures.length > 0 && !retryAt) await reportFailure(ctx, message, failures);
     await announceStatus(ctx, message);
 }
 
@@ -108,21 +105,21 @@ async function startNext(ctx) {
 }
 
 /** Keeps looking for more while any message is on its way, so that nobody's mail waits behind a slow one. */
-export async function deliverDueMail(ctx) {
-    const end = performance.now() + RUN_TIME;
+export async function deliverDueMail(ctx, stopSignal) {
     const most = Math.max(1, Math.floor(ctx.settings.databaseConnections * SHARE_OF_CONNECTIONS));
     const underWay = new Set();
     const errors = [];
-    while (errors.length === 0 && (underWay.size > 0 || performance.now() < end)) {
+    const noteError = (error) => void errors.push(error);
+    while (errors.length === 0 && !stopSignal.aborted) {
         const waitedFor = [...underWay];
-        const started = underWay.size < most && (await startNext(ctx));
+        const started = underWay.size < most && (await startNext(ctx).catch(noteError));
         if (started) {
-            const ended = started.ended.catch((error) => errors.push(error)).then(() => underWay.delete(ended));
+            const ended = started.ended.catch(noteError).then(() => underWay.delete(ended));
             underWay.add(ended);
         } else if (waitedFor.length > 0) {
             await Promise.race([...waitedFor, sleep(LOOK_AGAIN)]);
         } else {
-            return;
+            break;
         }
     }
     await Promise.all(underWay);

@@ -16,6 +16,11 @@ const REASON_LENGTH = 500;
 
 export const RELAY_UNREACHABLE = 'The mail relay could not be reached.';
 
+/** On loopback STARTTLS protects nothing, but a relay may ask for it before a login, with its public name's certificate. */
+function startTlsOptions(host, logsIn) {
+    return isLoopback(host) ? {ignoreTLS: !logsIn, tls: {rejectUnauthorized: false}} : {requireTLS: true};
+}
+
 function openTransport({smtpRelayUrl, publicUrl}) {
     const {protocol, hostname, port, username, password} = new URL(smtpRelayUrl);
     const host = hostname.replace(/[[\]]/g, '');
@@ -24,7 +29,7 @@ function openTransport({smtpRelayUrl, publicUrl}) {
         host,
         port: Number(port) || (secure ? 465 : 25),
         secure,
-        ...(isLoopback(host) ? {ignoreTLS: true} : {requireTLS: true}),
+        ...(!secure && startTlsOptions(host, Boolean(username))),
         auth: username ? {user: decodeURIComponent(username), pass: decodeURIComponent(password)} : undefined,
         name: new URL(publicUrl).hostname,
         pool: true,

@@ -83,14 +83,3 @@ export function retrySend(ctx, actor, messageId) {
         wakeWork(ctx, DELIVERY_WORK);
     });
 }
-
-/** Nothing leaves later in the name of an account that is being deleted. */
-export async function withdrawAllWaiting(ctx, userId) {
-    const waiting = await ctx.db.rows(sql`
-        select c.mailbox_id, array_agg(m.id) as ids
-        from resources r join mail_contents c on c.mailbox_id = r.id join messages m on m.content_id = c.id
-        where r.owner_user_id = ${userId} and c.status = 'queued' group by 1`);
-    for (const {mailboxId, ids} of waiting) {
-        await transact(ctx, async (ctx) => withdrawWaiting(ctx, await lockMailbox(ctx, mailboxId), ids));
-    }
-}

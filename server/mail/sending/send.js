@@ -111,7 +111,7 @@ async function queueRequest(ctx, actor, {id, mailbox, from}, request) {
 
 /** @param request as `sendRequest` gives it */
 export async function sendMessage(ctx, actor, request) {
-    const id = request.id?.toLowerCase() ?? orderedId(ctx);
+    const id = request.id ?? orderedId(ctx);
     const {mailbox, from} = await findSender(ctx, actor, request);
     async function wasSent() {
         const found = await findById(ctx, id, mailbox.id);

@@ -69,7 +69,7 @@ export async function lockFolders(ctx, actor, ...wanted) {
     const level = rightLevelSql(actor, sql`f.mailbox_id`);
     const locked = await ctx.db.rows(lockSql(sql`c.id = any(${wanted.map(([id]) => id)})`, level));
     return wanted.map(([id, needed]) => {
-        const folder = locked.find((row) => row.id === id.toLowerCase());
+        const folder = locked.find((row) => row.id === id);
         if (!folder) throw notFound();
         checkRight(folder.level, needed);
         return folder;

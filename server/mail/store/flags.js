@@ -1,14 +1,10 @@
 import sql from 'sql-template-tag';
-import {DAY} from '../../../common/units.js';
 import {requireLabels} from '../../labels/labels.js';
-import {announceChange} from '../../storage/changes.js';
+import {announceChange, forgetOldChanges} from '../../storage/changes.js';
 import {transact} from '../../storage/database.js';
 import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.js';
 import {hasUidSql, isUnreadSql, lockFolders} from './bookkeeping.js';
 import {SEEN} from './flagBits.js';
-
-// An app that was away for longer loads its lists afresh.
-const JOURNAL_LIFETIME = 90 * DAY;
 
 const changesLabels = ({addLabelIds, removeLabelIds, setLabelIds}) =>
     Boolean(setLabelIds || addLabelIds?.length || removeLabelIds?.length);
@@ -87,12 +83,5 @@ export function changeFlags(ctx, actor, folderId, uids, changes) {
     });
 }
 
-export async function forgetOldFlagChanges(ctx) {
-    const isOld = sql`changed_at < ${new Date(ctx.clock.now() - JOURNAL_LIFETIME)}`;
-    for (const id of await ctx.db.column(sql`select distinct folder_id from flag_changes where ${isOld}`)) {
-        await ctx.db.run(sql`
-            with gone as (delete from flag_changes where folder_id = ${id} and ${isOld} returning change)
-            update collections set forgotten_change = greatest(forgotten_change, (select max(change) from gone))
-            where id = ${id}`);
-    }
-}
+export const forgetOldFlagChanges = (ctx) =>
+    forgetOldChanges(ctx, {table: 'flag_changes', collectionColumn: 'folder_id', timeColumn: 'changed_at'});

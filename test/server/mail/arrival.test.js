@@ -8,10 +8,9 @@ import {DAY} from '../../../common/units.js';
 import {auditAndStop, mailBytes, nestedMail, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 
-const OPERATOR = 'ops@outside.example';
 let server;
 let accounts = 0;
-before(async () => (server = await startTestServer({OPERATOR_EMAIL: OPERATOR})));
+before(async () => (server = await startTestServer()));
 afterEach(() => server.resolver.records.clear());
 after(() => auditAndStop(server));
 
@@ -42,13 +41,6 @@ test('capitals and plus tags reach the mailbox, once', async () => {
         (await list()).map(({deliveredTo}) => deliveredTo),
         [address.replace('@', '+shop@')],
     );
-});
-
-test('postmaster and abuse reach the operator, without our signature', async () => {
-    for (const role of ['Postmaster@letterlock.test', 'abuse@sealed.test']) {
-        await deliver(role, mailBytes({from: 'ada@letterlock.test'}));
-        assert.doesNotMatch(String((await server.relay.takeMailTo(OPERATOR)).raw), /^DKIM-Signature/im);
-    }
 });
 
 test('a recent repeat is dropped, but other content under the same Message-ID is not', async () => {
@@ -122,10 +114,12 @@ test('a client that is not a trusted relay cannot name another address for itsel
     assert.equal(await verdictOn(via('192.0.2.7') + mailBytes({from}), from), 'policy');
 });
 
-test("the relay's filter is heard", async () => {
+test("the relay's filter is heard, whatever the sender writes", async () => {
     assert.equal(await verdictOn(`X-Spam-Flag: YES\r\n${mailBytes()}`), 'filter');
     assert.equal(await verdictOn(mailBytes({headers: {'X-Spam': 'Yes'}})), 'filter');
-    assert.equal(await verdictOn(`Delivered-To: old@far.example\r\nX-Spam: Yes\r\n${mailBytes()}`), 'inbox');
+    for (const written of ['Delivered-To: old@far.example', 'X-Spam: No', 'no header at all']) {
+        assert.equal(await verdictOn(`From: ${OUTSIDER}\r\n${written}\r\nX-Spam: Yes\r\n\r\nBuy`), 'filter', written);
+    }
     assert.equal(await verdictOn(`X-Spam-Status: No, score=0.1\r\n${mailBytes()}`), 'inbox');
 });
 
@@ -199,4 +193,9 @@ test('nesting and headers are read up to their limits, and refused past them', a
     for (const raw of [nestedMail(MAX_MIME_DEPTH + 1), nestedMail(20_000), padded(MAX_HEADER_BYTES + 100)]) {
         await assert.rejects(deliver(address, raw), {responseCode: 552});
     }
+});
+
+test('a NUL in the headers of an attachment does not turn the message away', async () => {
+    const part = 'Content-Type: application/pdf; name="a\0.pdf"\r\nContent-Transfer-Encoding: 7\0bit\r\n\r\nPDF';
+    assert.equal(await verdictOn(`Content-Type: multipart/mixed; boundary=b\r\n\r\n--b\r\n${part}\r\n--b--`), 'inbox');
 });

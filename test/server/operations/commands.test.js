@@ -56,7 +56,7 @@ test('dns prints both domains, in strings that fit a record', async () => {
 
 test('check passes a good setup, and names each part of a bad one', async (t) => {
     const environment = {...server.environment, ...(await createCertificate()).environment};
-    const good = await runAdmin(environment, 'check');
+    const good = await runAdmin({...environment, OPERATOR_EMAIL: 'ops@outside.example'}, 'check');
     assert.equal(good.status, 0, good.output);
 
     await server.relay.stop();
@@ -66,7 +66,7 @@ test('check passes a good setup, and names each part of a bad one', async (t) =>
         'check',
     );
     assert.equal(bad.status, 1);
-    assert.deepEqual(bad.output.match(/(?<=^FAILED {2})[^:]+/gm), ['Secret key', 'Relay', 'Certificate']);
+    assert.deepEqual(bad.output.match(/(?<=^FAILED {2})[^:]+/gm), ['Secret key', 'Relay', 'Certificate', 'Operator']);
 });
 
 test('metrics are on their own port, and name no user', async () => {
