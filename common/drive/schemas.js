@@ -42,7 +42,7 @@ export const itemChanges = z.object({
     onConflict: z.enum(['refuse', 'keepBoth']).default('refuse'),
 });
 
-export const driveItem = z.object({
+const driveItem = z.object({
     id,
     kind: z.enum(['file', 'folder']),
     name: z.string(),

@@ -116,7 +116,7 @@ export async function listFolder(ctx, actor, {folderId, cursor = '', since, kind
 async function findEverywhere(ctx, actor, {condition, newestBy, needed, offset}, describe = () => {}) {
     const rows = await ctx.db.rows(sql`
         select *, right_level(${actor.id}, parent_id) as parent_level,
-            (select name from resources where id = page.parent_id and (parent_id is not null or workspace_id is not null))
+            (select name from resources where id = page.parent_id and num_nonnulls(parent_id, workspace_id) > 0)
                 as folder_name
         from (
             select * from (

@@ -31,7 +31,8 @@ function insertCopies(ctx, originals, {item, folder, name, change}) {
             from ${originals} originals
         ), folders as (
             insert into resources (id, kind, name, parent_id, owner_user_id, workspace_id, created_at)
-            select copy_id, 'drive_folder', copy_name, copy_parent_id, ${folder.ownerUserId}, ${folder.workspaceId}, ${now}
+            select copy_id, 'drive_folder', copy_name, copy_parent_id, ${folder.ownerUserId}, ${folder.workspaceId},
+                ${now}
             from placed where is_folder
         ), versions as (
             insert into drive_versions (id, file_id, mime, size, saved_at, object_key, inline_bytes)

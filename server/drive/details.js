@@ -32,8 +32,9 @@ export async function dropLabel(ctx, {id, scope, ownerId}) {
         select drive_id, parent_id, array_agg(id) as item_ids from drive_items
         where drive_id = any(${driveIds}) and ${id} = any(label_ids) group by drive_id, parent_id`);
     for (const place of places) {
+        const change = await raiseItemChange(ctx, place);
         await ctx.db.run(sql`
-            update drive_items set label_ids = array_remove(label_ids, ${id}), change = ${await raiseItemChange(ctx, place)}
+            update drive_items set label_ids = array_remove(label_ids, ${id}), change = ${change}
             where id = any(${place.itemIds})`);
     }
 }

@@ -96,14 +96,16 @@ async function insertFile(ctx, folder, upload) {
 // Explorer makes an empty file, locks it, sets its time, and only then sends its bytes.
 const keepsItsTime = (file, {lockTokens}) => file.redated && file.size === 0 && lockTokens?.length > 0;
 
+function itemOfUpload(ctx, id) {
+    return ctx.db.value(sql`
+        select file_id from drive_versions where id = ${id} union select id from drive_items where id = ${id}`);
+}
+
 /** Stores an upload in a folder that was opened under its drive's lock. */
 export async function storeFile(ctx, actor, folder, upload, guard) {
     const {name, content, onConflict} = upload;
     checkUpload(folder, {name, size: content.size});
-    const repeated =
-        upload.id &&
-        (await ctx.db.value(sql`
-        select file_id from drive_versions where id = ${upload.id} union select id from drive_items where id = ${upload.id}`));
+    const repeated = upload.id && (await itemOfUpload(ctx, upload.id));
     if (repeated) return openFile(ctx, actor, repeated, 'write');
 
     const existing = await findChild(ctx, folder, name);

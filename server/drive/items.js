@@ -24,9 +24,9 @@ export const slotOf = (folderId, name) => `${folderId}/${name}`;
 
 /** An item's id, where `root` stands for the actor's own drive. */
 export function itemIdSql(actor, id) {
-    return id === 'root'
-        ? sql`(select id from resources where owner_user_id = ${actor.id} and parent_id is null and kind = 'drive_folder')`
-        : sql`${id}::uuid`;
+    if (id !== 'root') return sql`${id}::uuid`;
+    return sql`(
+        select id from resources where owner_user_id = ${actor.id} and parent_id is null and kind = 'drive_folder')`;
 }
 
 /** A subquery of an item and all below it, those in the trash too: `id`, and `depth` from 0. */

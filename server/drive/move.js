@@ -34,7 +34,8 @@ async function relocate(ctx, item, place) {
     await noteDeparture(ctx, item, bytes);
     const change = await raiseItemChange(ctx, place, bytes);
     await ctx.db.run(sql`
-        update drive_items set parent_id = ${parentId}, name = ${name}, search_name = ${foldText(name)}, change = ${change}
+        update drive_items
+        set parent_id = ${parentId}, name = ${name}, search_name = ${foldText(name)}, change = ${change}
         where id = ${item.id}`);
     if (changesDrive) {
         await ctx.db.run(sql`
@@ -103,7 +104,7 @@ export function moveItem(ctx, actor, id, {folderId, ...how}, guard = {}) {
     });
 }
 
-export function renameItem(ctx, actor, id, name) {
+function renameItem(ctx, actor, id, name) {
     return changeItems(ctx, actor, [{id, needs: 'write'}], async (ctx, item) => {
         await requireMovable(ctx, actor, item, {});
         if (name === item.name) return item.id;
@@ -116,7 +117,7 @@ export function renameItem(ctx, actor, id, name) {
 }
 
 /** Moves a folder to the top of a workspace, where it is a drive of its own. Admins then say who may see it. */
-export function shareFolder(ctx, actor, id, {workspaceId, name}) {
+function shareFolder(ctx, actor, id, {workspaceId, name}) {
     return changeItems(ctx, actor, [{id, needs: 'manage'}], async (ctx, folder) => {
         await requireRole(ctx, actor, workspaceId, 'member');
         if (!folder.isFolder) throw invalid('folder_needed', "Move a file into one of the workspace's folders.");

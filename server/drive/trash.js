@@ -79,12 +79,9 @@ async function purgeAll(ctx, condition) {
 
 /** Empties the trash of the user's own drive, or of the folders that they manage in a workspace. */
 export function emptyTrash(ctx, actor, workspaceId = null) {
-    return purgeAll(
-        ctx,
-        sql`
-        i.drive_id in (select id from ${reachableDrivesSql(actor)} drive where workspace_id is not distinct from ${workspaceId}::uuid)
-        and right_level(${actor.id}, ${RIGHTS_HOLDER}) = 3`,
-    );
+    const drives = sql`
+        select id from ${reachableDrivesSql(actor)} drive where workspace_id is not distinct from ${workspaceId}::uuid`;
+    return purgeAll(ctx, sql`i.drive_id in (${drives}) and right_level(${actor.id}, ${RIGHTS_HOLDER}) = 3`);
 }
 
 export function purgeOldTrash(ctx) {

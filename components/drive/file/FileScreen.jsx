@@ -96,6 +96,6 @@ function Details({item}) {
 }
 
 const styles = StyleSheet.create({
-    name: {maxWidth: '72%', textAlign: 'right'},
-    labels: {maxWidth: '65%', justifyContent: 'flex-end'},
+    name: {maxWidth: '62%', textAlign: 'right'},
+    labels: {maxWidth: '50%', justifyContent: 'flex-end'},
 });
