@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     group: {paddingTop: space.sm, paddingBottom: space.xs},
     title: {paddingHorizontal: space.lg, paddingBottom: space.xs},
     layer: {flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.xs},
-    checkbox: {flex: 1},
+    checkbox: {flex: 1, minWidth: 0},
 });

@@ -8,7 +8,7 @@ import {labelOf, lookOf, openItem} from './itemLook';
 
 const GAP = 2;
 const ROOMY = 96;
-const FITS_TIME = 140;
+const FITS_TIME = 175;
 
 export const laneHeightFor = (columnWidth, fontScale) => Math.round((columnWidth < ROOMY ? 14 : 17) * fontScale) + 5;
 
