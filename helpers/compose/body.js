@@ -17,7 +17,7 @@ export const editorHtml = (text) => (text ? `<p>${linesOf(text).join('</p><p>')}
 /** Mail programs put space around paragraphs and drop empty ones, so each line of the editor becomes a `div`. */
 export function joinBody({html, signature, quote}) {
     return [
-        html.replaceAll('<p></p>', '<p><br></p>').replace(/<(\/?)p>/g, '<$1div>'),
+        html.replaceAll('<p></p>', '<p><br></p>').replaceAll('<p>', '<div dir="auto">').replaceAll('</p>', END),
         signature && SIGNATURE + linesOf(signature.replace(/^-- ?\r?\n/, '')).join('<br>') + END,
         quote && QUOTE + withRemoteContent(quote) + END,
     ].join('');
@@ -33,7 +33,7 @@ export function splitBody(body) {
     const [own, quote] = cutAt(body, QUOTE);
     const [html, signature] = cutAt(own, SIGNATURE);
     return {
-        html: cleanHtml(html).replace(/<div><br ?\/?><\/div>/g, '<p></p>'),
+        html: cleanHtml(html).replace(/<div[^>]*><br ?\/?><\/div>/g, '<p></p>'),
         signature: decode(signature.replaceAll('<br>', '\n')),
         quote: cleanHtml(quote),
     };

@@ -104,6 +104,9 @@ test('a reply is addressed as its message asks, from the address that was writte
 test('a body comes apart as it was joined, also when it quotes one of ours', () => {
     const quoted = joinBody({html: '<p>Earlier</p>', signature: 'Jo', quote: 'Earliest'});
     const parts = splitBody(joinBody({html: '<p>One</p><p></p><p>Two</p>', signature: 'A <b>\nB', quote: quoted}));
-    assert.deepEqual([parts.html, parts.signature], ['<div>One</div><p></p><div>Two</div>', 'A <b>\nB']);
+    assert.deepEqual(
+        [parts.html, parts.signature],
+        ['<div dir="auto">One</div><p></p><div dir="auto">Two</div>', 'A <b>\nB'],
+    );
     assert.match(parts.quote, /Earlier.*Jo.*Earliest/);
 });
