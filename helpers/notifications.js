@@ -57,3 +57,11 @@ export function onNotificationTap(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener(take);
     return () => subscription.remove();
 }
+
+/** Takes an account's notifications off the screen, for when it is signed out. */
+export async function withdrawNotifications(accountId) {
+    for (const {request} of await Notifications.getPresentedNotificationsAsync()) {
+        if (request.content.data?.accountId === accountId)
+            await Notifications.dismissNotificationAsync(request.identifier);
+    }
+}

@@ -1,6 +1,7 @@
 import {createEmitter} from '@/helpers/emitter';
 
 const taps = createEmitter();
+const shown = new Set();
 // Safari on phones has notifications only for pages on the home screen.
 const {Notification} = globalThis;
 
@@ -15,6 +16,8 @@ export async function showNotification({id, title, body, data}) {
     const options = {body, tag: id, data};
     try {
         const notification = new Notification(title, options);
+        shown.add(notification);
+        notification.onclose = () => shown.delete(notification);
         notification.onclick = () => {
             window.focus();
             notification.close();
@@ -29,3 +32,10 @@ export async function showNotification({id, title, body, data}) {
 globalThis.navigator?.serviceWorker?.addEventListener('message', ({data}) => data.tapped && taps.emit(data.tapped));
 
 export const onNotificationTap = taps.subscribe;
+
+export async function withdrawNotifications(accountId) {
+    const ofWorker = await (await navigator.serviceWorker?.getRegistration())?.getNotifications?.();
+    for (const notification of [...shown, ...(ofWorker ?? [])]) {
+        if (notification.data?.accountId === accountId) notification.close();
+    }
+}

@@ -11,6 +11,13 @@ async function loadNextPage({isRefetching, refetch, fetchNextPage}) {
     await fetchNextPage({cancelRefetch: false});
 }
 
+/** The user asked, so they hear when a list could not be fetched. */
+async function refreshOrFail(queries) {
+    await Promise.all([...new Set(queries.map(({account}) => account))].map(refreshMail));
+    const errors = queries.map(({account, options}) => account.queryClient.getQueryState(options.queryKey)?.error);
+    if (errors.some(Boolean)) throw errors.find(Boolean);
+}
+
 /**
  * The server's list for `filter` in each of several mailboxes.
  * @param {[accountId: string, mailboxId: string][]} sources
@@ -48,7 +55,7 @@ export function useLists(sources, filter) {
             error: results.find(({data, error}) => !data && error)?.error,
             isFetching: results.some(({isFetching}) => isFetching),
             loadMore: () => Promise.all(results.filter(({hasNextPage}) => hasNextPage).map(loadNextPage)),
-            refresh: () => Promise.all([...new Set(queries.map(({account}) => account))].map(refreshMail)),
+            refresh: () => refreshOrFail(queries),
         }),
         [queries, results],
     );

@@ -3,7 +3,7 @@ import {after, afterEach, test} from 'node:test';
 import {button, expectAccessible, field, readyForOffline, signIn, text} from '../../support/app.js';
 import {DESKTOP, launchBrowser, newDevice} from '../../support/browser.js';
 import {eventually} from '../../support/eventually.js';
-import {signUpForMail} from '../../support/mail.js';
+import {mailBytes, signUpForMail} from '../../support/mail.js';
 import {bodyOf, chooseInDialog, gone, messageRow, openFolder, swipe} from '../../support/mailScreens.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -94,6 +94,24 @@ test('many messages are labelled, filed and deleted at once, and nothing goes fo
     await listed(ben, 'trash', ['Two', 'One']);
     await chooseInDialog(page, 'Delete permanently');
     await listed(ben, 'trash', []);
+});
+
+test('a long list loads as it scrolls, and is still at its place after a message was read', async () => {
+    const gus = await start('gus', []);
+    const entry = (n) => `From -\r\n${mailBytes({subject: `Number ${n}`, date: new Date(2026, 0, 200 - n)})}\r\n\r\n`;
+    await gus.api.upload(`${gus.path}/import`, {
+        name: 'old.mbox',
+        bytes: Array.from({length: 70}, (_, n) => entry(n)).join(''),
+    });
+    await row('Number 3').hover();
+    await eventually(() => page.mouse.wheel(0, 1500).then(() => row('Number 69').isVisible()));
+
+    await row('Number 66').click();
+    await bodyOf(page).getByText('Some text.').waitFor();
+    await button(page, 'Archive').click();
+    await listed(gus, 'archive', ['Number 66']);
+    const {y} = await row('Number 65').boundingBox();
+    assert.ok(y > 0 && y < page.viewportSize().height);
 });
 
 test('offline, mail stays readable and searchable, and changes wait across a reload', async () => {
