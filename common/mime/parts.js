@@ -5,10 +5,12 @@
 import PostalMime, {decodeWords} from 'postal-mime';
 import {tooLarge} from '../errors.js';
 import {MAX_HEADER_BYTES, MAX_MIME_DEPTH, MAX_MIME_PARTS} from '../limits.js';
+import {decodeText} from './decode.js';
 import {parseParameters} from './parameters.js';
 
 const [TAB, LF, CR, SPACE, DASH, COLON, TILDE] = Array.from('\t\n\r -:~', (sign) => sign.charCodeAt(0));
 const encoder = new TextEncoder();
+const decoder = new TextDecoder();
 const MBOX_LINE = encoder.encode('From ');
 const BYTE_ORDER_MARK = encoder.encode('\ufeff');
 
@@ -106,15 +108,29 @@ async function splitPart(bytes, path, defaultMime, budget) {
     return part.children.length > 0 ? part : {...part, mime: 'text/plain'};
 }
 
+/** Old programs write headers unencoded, in the charset of the text. */
+async function withLegacyHeaders(root) {
+    const head = root.bytes.subarray(0, root.bytes.length - root.body.length);
+    if (!decoder.decode(head).includes('\ufffd')) return root;
+    const charset = leavesOf(root).find(({parameters}) => parameters.charset)?.parameters.charset;
+    if (!charset || /^utf|2022/i.test(charset)) return root;
+
+    const recoded = await readHeaders(encoder.encode(await decodeText(head, charset)));
+    // A charset may change what a header says, but never which headers there are.
+    const keysOf = (headers) => headers.map(({key}) => key).join();
+    return keysOf(recoded) === keysOf(root.headers) ? {...root, headers: recoded} : root;
+}
+
 /**
  * The tree of a message's parts. Each has its `id` (its IMAP section number), `headers`, `mime`, `parameters`,
  * `disposition`, `name`, `contentId`, `encoding`, exact `bytes`, undecoded `body` and `children`.
  * @param {Uint8Array} message which may begin as saved files do, with a byte-order mark or an mbox line
  */
-export function splitMessage(message) {
+export async function splitMessage(message) {
     let start = startsWith(message, 0, BYTE_ORDER_MARK) ? BYTE_ORDER_MARK.length : 0;
     if (startsWith(message, start, MBOX_LINE) && !startsField(message, start)) start = nextLine(message, start);
-    return splitPart(message.subarray(start), [], 'text/plain', {parts: MAX_MIME_PARTS, headerBytes: MAX_HEADER_BYTES});
+    const budget = {parts: MAX_MIME_PARTS, headerBytes: MAX_HEADER_BYTES};
+    return withLegacyHeaders(await splitPart(message.subarray(start), [], 'text/plain', budget));
 }
 
 /** The first value of the header `key`, given in lower case. */

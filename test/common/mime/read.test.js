@@ -129,6 +129,48 @@ test('the envelope flattens groups and holds no control characters', async () =>
     assert.deepEqual([message.subject, message.references, message.date], ['a b c', ['<1@x>', '<2@x>'], null]);
 });
 
+test('an unquoted name may hold an @, but no address is ever taken from inside a name', async () => {
+    const from = async (value) => (await read(`From: ${value}\r\n\r\n`)).from;
+    assert.deepEqual(await from('jo@corp.example via List <list@example.org>'), {
+        name: 'jo@corp.example via List',
+        address: 'list@example.org',
+    });
+    assert.deepEqual(await from('ana@example.org <ana@example.org>'), {
+        name: '',
+        address: 'ana@example.org',
+    });
+    for (const disguise of ['"Boss <boss@example.org>"', '=?utf-8?Q?Boss_=3Cboss=40example.org=3E?=']) {
+        assert.equal((await from(disguise)).address, '');
+    }
+    const {to} = await read('To: a@example.org, b@example.org <b@example.org>, "C@D, E" <c@example.org>\r\n\r\n');
+    assert.deepEqual(
+        to.map(({address}) => address),
+        ['a@example.org', 'b@example.org', 'c@example.org'],
+    );
+});
+
+test('dates are read with the zones that programs write, and nonsense is no date', async () => {
+    const hours = {
+        'Tue, 3 Mar 2020 10:00:00 +0100 (CET)': 9,
+        '3 Mar 2020 10:00:00 +0100 CET': 9,
+        '3 Mar 2020 10:00:00 CEST': 8,
+        '3 Mar 20 10:00 EST': 15,
+        '3 Mar 2020 10:00:00 XYZ': 10,
+        'Tue Mar  3 10:00:00 2020': 10,
+        'March 3, 2020 10:00 PM': 22,
+        '2020-03-03T10:00:00+02:00': 8,
+    };
+    for (const [value, hour] of Object.entries(hours)) {
+        assert.deepEqual((await read(`Date: ${value}\r\n\r\n`)).date, new Date(Date.UTC(2020, 2, 3, hour)), value);
+    }
+    assert.equal((await read('Date: foo 1\r\n\r\n')).date, null);
+});
+
+test('unencoded headers that are not UTF-8 are read in the charset of the text', async () => {
+    const raw = `Subject: \xf0\xd2\xc9\xd7\xc5\xd4\r\n${multipart('mixed', [part('text/plain; charset=koi8-r', 'x')])}`;
+    assert.equal((await read(raw, 'latin1')).subject, 'Привет');
+});
+
 test('any bytes survive each transfer encoding', async () => {
     const encoders = {
         base64: (bytes) => bytes.toString('base64').replace(/.{19}/g, '$&\r\n'),
