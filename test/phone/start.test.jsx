@@ -11,9 +11,10 @@ jest.mock('expo-font', () => ({
 }));
 
 const files = readdirSync('app', {recursive: true}).filter((file) => /\.jsx?$/.test(file));
-const context = Object.assign((file) => jest.requireActual(`../../app/${file}`), {
-    keys: () => files.map((file) => `./${file}`),
-});
+// Everything is loaded here, so that no wait in the test includes compiling it.
+const routes = new Map(files.map((file) => [`./${file}`, jest.requireActual(`../../app/${file}`)]));
+jest.requireActual('@/components/shell/AccountServices');
+const context = Object.assign((file) => routes.get(file), {keys: () => [...routes.keys()]});
 
 test('the whole app starts at sign-in, and leads to the Inbox among its native tabs', async () => {
     answerWith({
