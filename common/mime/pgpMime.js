@@ -3,7 +3,7 @@ import {armorMessage} from '../pgp/armor.js';
 import {contentParts, writeMessage} from './build.js';
 import {messageHeaders} from './writeHeaders.js';
 
-export const HIDDEN_SUBJECT = '[...]';
+const HIDDEN_SUBJECT = '[...]';
 
 /** Marks mail that the server encrypted on arrival. A sender who forges it only lowers their mail's standing. */
 export const STORED_HEADER = 'Letterlock-Stored-Encrypted';

@@ -1,5 +1,30 @@
 // Both ends of calling functions in a Web Worker.
 import {KeyError} from '@/common/pgp/errors';
+import {MB} from '@/common/units';
+
+const SLICE = 8 * MB;
+
+function buffersIn(value) {
+    if (value instanceof Uint8Array) return [value.buffer];
+    return value && typeof value === 'object' ? Object.values(value).flatMap(buffersIn) : [];
+}
+
+/** postMessage would copy a large file in one go and hold up the page; this pauses between slices. */
+async function withCopiedBytes(value, copies) {
+    if (!buffersIn(value).some(({byteLength}) => byteLength > SLICE)) return value;
+    if (value instanceof Uint8Array) {
+        const copy = new Uint8Array(value.length);
+        for (let start = 0; start < value.length; start += SLICE) {
+            await new Promise((resolve) => setTimeout(resolve));
+            copy.set(value.subarray(start, start + SLICE), start);
+        }
+        copies.push(copy.buffer);
+        return copy;
+    }
+    const copy = Array.isArray(value) ? [] : {};
+    for (const [key, item] of Object.entries(value)) copy[key] = await withCopiedBytes(item, copies);
+    return copy;
+}
 
 /** The page's end: returns `run(operation, ...args)`, which starts the worker when it is first needed. */
 export function callWorker(createWorker) {
@@ -22,20 +47,16 @@ export function callWorker(createWorker) {
         waiting.clear();
     }
 
-    return (operation, ...args) =>
-        new Promise((resolve, reject) => {
-            worker ??= Object.assign(createWorker(), {onmessage, onerror});
-            worker.postMessage({id: ++lastId, operation, args});
-            waiting.set(lastId, {resolve, reject});
-        });
+    return async (operation, ...given) => {
+        const copies = [];
+        const args = await withCopiedBytes(given, copies);
+        worker ??= Object.assign(createWorker(), {onmessage, onerror});
+        worker.postMessage({id: ++lastId, operation, args}, copies);
+        return new Promise((resolve, reject) => waiting.set(lastId, {resolve, reject}));
+    };
 }
 
-function buffersIn(value) {
-    if (value instanceof Uint8Array) return [value.buffer];
-    return value && typeof value === 'object' ? Object.values(value).flatMap(buffersIn) : [];
-}
-
-/** The worker's end. The bytes of a result are handed over, not copied: copying 25 MB would hold up the page. */
+/** The worker's end. The bytes of a result are handed over, not copied. */
 export function answerCalls(operations) {
     self.onmessage = async ({data: {id, operation, args}}) => {
         try {

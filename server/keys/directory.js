@@ -3,7 +3,7 @@ import {notFound} from '../../common/errors.js';
 import {autocryptHeader} from '../../common/pgp/keys.js';
 
 /** A subquery of `(id, public_key)` for every mailbox with a key: its owner's, or a shared mailbox's own. */
-export const mailboxKeysSql = sql`(
+const mailboxKeysSql = sql`(
     select r.id, coalesce(k.public_key, u.public_key) as public_key
     from resources r
     left join users u on u.id = r.owner_user_id and u.deletion_requested_at is null

@@ -9,10 +9,6 @@ import {announceResource} from '../workspaces/resources.js';
 import {requireRight, rightLevelSql, rightName} from '../workspaces/rights.js';
 import {keysChanged, requireKeyPair} from './ownKeys.js';
 
-export function hasKeyring(ctx, resourceId) {
-    return ctx.db.value(sql`select exists (select from shared_keyrings where resource_id = ${resourceId})`);
-}
-
 async function describeKeyrings(ctx, actor, condition) {
     const rows = await ctx.db.rows(sql`
         select r.id as resource_id, r.workspace_id, r.name, ${rightLevelSql(actor, sql`r.id`)} as level,
