@@ -3,8 +3,8 @@ import {withInlineImages, withRemoteContent} from './remote.js';
 
 const PAPER = {surface: '#FFFFFF', text: '#000000', link: '#0062CC', muted: '#6C6C70', border: '#C7C7CC'};
 
-/** Content that is too wide is shrunk down to this scale. If that is not enough, `main` gets the class `reflowed`. */
-export const SMALLEST_SCALE = 0.42;
+/** Content up to this width is shrunk to fit. Wider content would get too small, so `main` gets the class `reflowed`. */
+export const WIDEST_DESIGN = 800;
 
 /** A second guard behind the cleaner: whatever it missed can neither run nor load. */
 const policy = (allowRemote) =>

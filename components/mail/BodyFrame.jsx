@@ -1,14 +1,14 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
-import {SMALLEST_SCALE} from '@/common/html/frame';
+import {WIDEST_DESIGN} from '@/common/html/frame';
 
 // The page's policy forbids every script of its own; one that the app injects is exempt.
 const FIT_AND_MEASURE = `
 const main = document.querySelector('main');
 function fit() {
     main.style.width = main.style.transform = '';
-    if (main.clientWidth < main.scrollWidth * ${SMALLEST_SCALE}) main.className = 'reflowed';
+    if (main.scrollWidth > Math.max(main.clientWidth, ${WIDEST_DESIGN})) main.className = 'reflowed';
     const scale = Math.min(1, main.clientWidth / main.scrollWidth);
     if (scale < 1) Object.assign(main.style, {width: 100 / scale + '%', transform: 'scale(' + scale + ')'});
     window.ReactNativeWebView.postMessage(String(Math.ceil(main.getBoundingClientRect().height)));

@@ -1,4 +1,4 @@
-import {SMALLEST_SCALE} from '@/common/html/frame';
+import {WIDEST_DESIGN} from '@/common/html/frame';
 
 // The frame runs no scripts, so sharing our origin gives it nothing, and lets this page measure it.
 const SANDBOX = 'allow-same-origin allow-popups allow-popups-to-escape-sandbox';
@@ -6,7 +6,7 @@ const SANDBOX = 'allow-same-origin allow-popups allow-popups-to-escape-sandbox';
 /** Shrinks content that is wider than the frame, and makes the frame as tall as the result. */
 function fit(frame, main) {
     main.style.width = main.style.transform = '';
-    if (main.clientWidth < main.scrollWidth * SMALLEST_SCALE) main.className = 'reflowed';
+    if (main.scrollWidth > Math.max(main.clientWidth, WIDEST_DESIGN)) main.className = 'reflowed';
     const scale = Math.min(1, main.clientWidth / main.scrollWidth);
     if (scale < 1) Object.assign(main.style, {width: `${100 / scale}%`, transform: `scale(${scale})`});
     // A screen further back is hidden, and measures nothing.

@@ -77,7 +77,7 @@ function EncryptedCoverage() {
 }
 
 const styles = StyleSheet.create({
-    bar: {marginHorizontal: space.lg, marginBottom: space.sm},
+    bar: {marginHorizontal: space.lg, marginTop: space.xs, marginBottom: space.sm},
     chips: {paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm},
     chip: {flexShrink: 0, maxWidth: 240},
 });
