@@ -102,7 +102,7 @@ function verifyOnce(ctx, found, password, subjects) {
  * Checks the account's password or one of its app passwords, under the limits that all protocols share.
  * @returns {Promise<{actor, kind: 'password' | 'app_password', secondStep: 'email' | 'totp' | null}>}
  */
-export async function checkPassword(ctx, {address: typed, password, ip}) {
+async function checkPassword(ctx, {address: typed, password, ip}) {
     const address = normalizeAddress(typed);
     if (address.includes('\0') || password.length > MAX_PASSWORD_LENGTH) throw wrongPassword();
 

@@ -40,11 +40,6 @@ export async function raiseChange(ctx, collectionId, addedBytes) {
     return raised.change;
 }
 
-/** Books bytes that were not yet known when the change was raised. */
-export function bookBytes(ctx, collectionId, addedBytes) {
-    return ctx.db.run(sql`update collections set bytes = bytes + ${addedBytes} where id = ${collectionId}`);
-}
-
 /** @param {{id: string, key: string}[]} items `key` is what the protocol calls the item: a UID or a DAV name */
 export function addTombstones(ctx, collectionId, change, items) {
     return ctx.db.run(sql`

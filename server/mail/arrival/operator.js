@@ -30,9 +30,9 @@ export const freeBytesForOperator = async (ctx) =>
 export async function keepForOperator(ctx, {raw, analysis, sender, notes}) {
     const {size, inlineBytes, objectKey} = await sealCopy(ctx, raw);
     await ctx.db.run(sql`
-        insert into operator_mail (digest, sender, notes, size, inline_bytes, object_key, hand_over_at)
-        values (${contentDigest(ctx, 'operator', analysis.contentHash)}, ${sender}, ${notes}, ${size}, ${inlineBytes},
-                ${objectKey}, ${ctx.clock.now()})
+        insert into operator_mail (digest, sender, spam_reason, size, inline_bytes, object_key, hand_over_at)
+        values (${contentDigest(ctx, 'operator', analysis.contentHash)}, ${sender}, ${notes.spamReason}, ${size},
+                ${inlineBytes}, ${objectKey}, ${ctx.clock.now()})
         on conflict do nothing`);
     wakeWork(ctx, OPERATOR_WORK);
 }
@@ -47,10 +47,11 @@ async function findOperator(ctx) {
 }
 
 /** @returns {Promise<boolean>} whether the operator now has it */
-async function handOver(ctx, {address, mailbox}, {sender, notes, ...content}) {
+async function handOver(ctx, {address, mailbox}, {sender, spamReason, ...content}) {
     if (mailbox && content.size > (await freeBytesOf(ctx, mailbox.id))) return false;
     const raw = await unsealCopy(ctx, content);
     if (!mailbox) return (await sendThroughRelay(ctx, {from: '', to: [address], raw, author: null}))[0].sent;
+    const notes = {deliveredTo: address, spamReason};
     await deliverToMailbox(ctx, mailbox, {raw, analysis: await analyse(ctx, raw), sender, notes});
     return true;
 }

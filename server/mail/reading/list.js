@@ -7,7 +7,7 @@ import {parseSearch} from '../../../common/mail/search.js';
 import {pickFolder, readFolders} from '../mailboxes/lookup.js';
 import {FLAGGED, SEEN} from '../store/flagBits.js';
 import {queriesFor} from '../store/searchTerms.js';
-import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT, WITH_MESSAGES} from './summaries.js';
+import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT} from './summaries.js';
 import {findConversations} from './threads.js';
 
 // A common word fills a page from the newest messages, and how often it occurs there tells whether a longer look
@@ -60,8 +60,9 @@ const newestSql = ({folderIds, condition}, count) => sql`
     ${NEWEST_FIRST} limit ${count}`;
 
 const fromContentsSql = ({folderIds, condition}, contentCondition, count) => sql`
-    with c as materialized (select id from mail_contents where ${contentCondition})
-    select m.* from c ${WITH_MESSAGES}
+    select * from (
+        select * from messages where content_id = any(array(select id from mail_contents where ${contentCondition}))
+        offset 0) m
     where folder_id = any(${folderIds}) and ${condition} ${NEWEST_FIRST} limit ${count}`;
 
 const summariesOf = (ctx, messages) =>
@@ -82,10 +83,9 @@ async function findByTerms(ctx, scope, terms, count) {
         if (found.length === count || scope.total <= newest) return found;
         newest = Math.ceil((MARGIN * newest * count) / found.length);
     }
-    return summariesOf(
-        ctx,
-        fromContentsSql(scope, sql`terms @@ (select ${terms.indexed}::tsquery) and ${matches}`, count),
-    );
+    const indexed = sql`terms @@ (select ${terms.indexed}::tsquery)`;
+    const exact = terms.indexed === terms.exact ? indexed : sql`${indexed} and ${matches}`;
+    return summariesOf(ctx, fromContentsSql(scope, exact, count));
 }
 
 /** @param query as `messageQuery` gives it */

@@ -3,7 +3,7 @@ import {setImmediate as letOthersRun} from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import {invalid, Refusal} from '../../../common/errors.js';
 import {MB} from '../../../common/units.js';
-import {checkSpace, storageOfResource} from '../../accounts/quota.js';
+import {storageOfResource} from '../../accounts/quota.js';
 import {transact} from '../../storage/database.js';
 import {tellUser} from '../../storage/feed.js';
 import {pickFolder, readFolders, requireMailbox} from '../mailboxes/lookup.js';
@@ -126,6 +126,15 @@ function moveRuns(ctx, actor, runs, toFolderId) {
     });
 }
 
+/** Neither a zip nor the mail in it may be larger than the whole storage, which bounds the work of unpacking it. */
+async function importSpooled(ctx, importer, {chunks}) {
+    const {quotaBytes} = await storageOfResource(ctx, importer.home.mailboxId);
+    function checkSize(size) {
+        if (size > quotaBytes) throw new Refusal(507, 'quota_exceeded', 'This zip holds more than your storage can.');
+    }
+    await withSpooledZip(ctx, chunks, checkSize, (openZip) => importZip(importer, openZip, checkSize));
+}
+
 /**
  * Imports an mbox, an .eml file or a zip of them, in constant memory. What came before a failure stays.
  * @param {{name: string, chunks: AsyncIterable<Buffer>, fields: () => {folder: string}}} upload
@@ -138,13 +147,7 @@ export async function importMail(ctx, actor, mailboxId, upload) {
     const importer = new Importer(ctx, actor, await createPlaces(ctx, actor, mailbox), chosenFolder());
 
     try {
-        if (file.kind === 'zip') {
-            const {quotaBytes} = await storageOfResource(ctx, mailboxId);
-            const checkSize = (size) => checkSpace(quotaBytes, size);
-            await withSpooledZip(ctx, file.chunks, checkSize, (openZip) => importZip(importer, openZip));
-        } else {
-            await importFile(importer, upload.name, file);
-        }
+        await (file.kind === 'zip' ? importSpooled(ctx, importer, file) : importFile(importer, upload.name, file));
     } finally {
         await importer.finish();
     }

@@ -67,11 +67,15 @@ function folderPathOf(fileName, {indexed, isOurExport}) {
     return isFolder ? [...parents, name] : undefined;
 }
 
-/** Imports the mail in a zip, and passes over whatever else it holds. */
-export async function importZip(importer, openZip) {
+/**
+ * Imports the mail in a zip, and passes over whatever else it holds.
+ * @param {(size: number) => void} checkSize throws before too much is unpacked
+ */
+export async function importZip(importer, openZip, checkSize) {
     const survey = await surveyNames(await openZip().catch(refuseAsDamaged));
     const zip = await openZip();
     let holdsMail = false;
+    let unpacked = 0;
 
     async function importEntry(entry) {
         const {fileName} = entry;
@@ -84,6 +88,8 @@ export async function importZip(importer, openZip) {
         const file = await sniff(bytesOf(zip, entry));
         if (!isNamedAsMail && file.kind !== 'mbox' && file.kind !== 'eml') return;
         holdsMail = true;
+        unpacked += entry.uncompressedSize;
+        checkSize(unpacked);
         await importFile(importer, fileName, file, file.kind === 'mbox' ? path : undefined);
     }
 

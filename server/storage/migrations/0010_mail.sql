@@ -176,7 +176,7 @@ create table recent_arrivals (
 create table operator_mail (
     digest uuid primary key,
     sender text not null,
-    notes jsonb not null,
+    spam_reason text,
     size integer not null,
     inline_bytes bytea,
     object_key text,

@@ -32,6 +32,7 @@ test('mail for postmaster and abuse is kept sealed until the operator has a mail
     const operator = await signUpForMail(server, 'ops', {domain: 'sealed.test'});
     await server.advance(0);
     assert.deepEqual([await operator.subjects(), await firstComer.subjects()], [['A complaint'], []]);
+    assert.equal((await operator.list())[0].deliveredTo, operator.address);
     assert.match(await checkOperator(server.ctx), /0 waiting/);
 });
 

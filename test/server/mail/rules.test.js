@@ -23,9 +23,13 @@ test('every matching rule acts, the first move wins, and only unread mail is ann
     const folder = await api.post(`${path}/folders`, {name: 'Garden'});
     const label = await api.post('/labels', {scope: 'mail', name: 'Money'});
     const addRule = (actions, ...conditions) => api.post(`${path}/rules`, {conditions, actions});
-    await addRule({folderId: folder.id, markRead: true}, {field: 'list', test: 'is', value: 'garden.lists.example'});
+    await addRule(
+        {folderId: folder.id.toUpperCase(), markRead: true},
+        {field: 'list', test: 'is', value: 'garden.lists.example'},
+    );
     await addRule({labelIds: [label.id]}, {field: 'subject', value: 'recu'});
     await addRule({trash: true}, {field: 'sender', value: '@ads.example'}, {field: 'recipient', value: 'ada@'});
+    await assert.rejects(addRule({trash: true}, {field: 'subject', value: '🌱'[0]}), {status: 400});
 
     await receive({subject: 'Reçu', from: 'x@ads.example', headers: {'List-Id': 'Garden <garden.lists.example>'}});
     await receive({subject: 'Buy', from: 'x@ADS.example'});

@@ -166,6 +166,10 @@ test('what is not mail is refused with the reason', async () => {
     await assert.rejects(load((await zipOf({'a.eml': mailBytes()})).subarray(0, -30)), {code: 'zip_damaged'});
     await server.ctx.db.run(sql`update users set quota_bytes = 1000 where id = ${id}`);
     await assert.rejects(load(mboxOf(numbered(5))), {status: 507, code: 'quota_exceeded'});
+    await assert.rejects(
+        load(await zipOf({'a.mbox': mboxOf(Array(1000).fill('To: a@b.example\r\n'))})),
+        /zip holds more/,
+    );
 });
 
 async function describeMailbox({api, path, list}) {
