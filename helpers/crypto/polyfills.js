@@ -11,7 +11,8 @@ install();
 navigator.userAgent ??= 'Letterlock';
 
 // The standard's base64, in native code. Libraries look for it as they load.
-define(Uint8Array, 'fromBase64', (text) => toByteArray(text));
+const SKIP_LINE_BREAKS = true;
+define(Uint8Array, 'fromBase64', (text) => toByteArray(text, SKIP_LINE_BREAKS));
 define(Uint8Array.prototype, 'toBase64', function toBase64({alphabet, omitPadding} = {}) {
     const text = fromByteArray(this);
     const spelled = alphabet === 'base64url' ? text.replaceAll('+', '-').replaceAll('/', '_') : text;

@@ -112,8 +112,10 @@ export function createNativeModules(PhoneUint8Array) {
             work.base64Written += bytes.byteLength;
             return Buffer.from(bytes).toString(urlSafe ? 'base64url' : 'base64');
         },
-        base64ToArrayBuffer(text) {
-            if (/[^\w\s+/=-]/.test(text)) throw new Error('Input is not valid base64-encoded data');
+        base64ToArrayBuffer(text, removeLinebreaks) {
+            if (/[^\w\t\n\f\r +/=-]/.test(text) || (text.includes('\n') && !removeLinebreaks)) {
+                throw new Error('Input is not valid base64-encoded data');
+            }
             const bytes = Buffer.from(text, 'base64');
             work.base64Read += bytes.length;
             return toPhone(bytes);
