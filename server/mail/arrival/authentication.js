@@ -2,7 +2,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {domainToASCII} from 'node:url';
 import ipaddr from 'ipaddr.js';
-import {authenticate} from 'mailauth';
+import {authenticate, dmarc as checkDmarc} from 'mailauth';
 import {splitAddress} from '../../../common/addresses.js';
 import {Refusal} from '../../../common/errors.js';
 import {headerOf} from '../../../common/mime/parts.js';
@@ -43,9 +43,22 @@ function isSignedByUs({dkim}, domain) {
     return dkim.fromFields === 1 && dkim.results.some(vouches);
 }
 
-function failsPolicy({dkim, spf, dmarc}) {
+/** The library looks up no policy for a malformed From, in which a reader is still shown an author. */
+function checkShownAuthor({dkim, spf}, author, resolver) {
+    const passed = (results) => results.filter((result) => result?.status?.result === 'pass');
+    return checkDmarc({
+        headerFrom: author,
+        spfDomains: passed([spf]).map(({domain}) => domain),
+        dkimDomains: passed(dkim.results).map(({signingDomain}) => ({domain: signingDomain})),
+        resolver,
+    });
+}
+
+async function failsPolicy(results, author, resolver) {
+    const {dkim, spf} = results;
     // RFC 7489 §6.6.1: a second author would otherwise get a message past the first one's policy.
     if (dkim.fromFields > 1 || new Set(dkim.headerFrom.map(domainOf)).size > 1) return true;
+    const dmarc = results.dmarc || (await checkShownAuthor(results, author, resolver));
     if (dmarc?.status?.result !== 'fail' || !['quarantine', 'reject'].includes(dmarc.policy)) return false;
 
     const mightHavePassed = ({status, signingDomain, domain = signingDomain}) =>
@@ -63,14 +76,16 @@ function failsPolicy({dkim, spf, dmarc}) {
 export async function checkAuthenticity(ctx, client, raw, envelope) {
     const {mailDomains, publicUrl} = ctx.settings;
     const isOurs = (domain) => mailDomains.includes(domain);
-    const ownDomain = [domainOf(envelope.from?.address ?? '')].find(isOurs);
+    const author = envelope.from?.address ?? '';
+    const ownDomain = [domainOf(author)].find(isOurs);
+    const resolver = await createResolver(ctx, ownDomain);
     const viaRelay = isTrustedRelay(ctx.settings, client.ip);
 
     const results = await authenticate(inSlices(raw), {
         // The relay has written the real client's address into the topmost Received header.
         ...(viaRelay && headerOf(envelope, 'received') ? {trustReceived: true, sender: client.sender} : client),
         mta: new URL(publicUrl).hostname,
-        resolver: await createResolver(ctx, ownDomain),
+        resolver,
         disableArc: true,
         disableBimi: true,
     });
@@ -78,7 +93,7 @@ export async function checkAuthenticity(ctx, client, raw, envelope) {
 
     let spamReason = null;
     if (claimedDomain && !isSignedByUs(results, claimedDomain)) spamReason = 'forged';
-    else if (!claimedDomain && failsPolicy(results)) spamReason = 'policy';
+    else if (!claimedDomain && (await failsPolicy(results, author, resolver))) spamReason = 'policy';
     else if (viaRelay && SPAM_MARK.test(headOf(raw).toString('latin1'))) spamReason = 'filter';
     return {headers: results.headers, spamReason};
 }

@@ -65,6 +65,21 @@ test("a domain's policy is held against the client that the relay saw", async ()
     assert.equal(await verdictOn(via('198.51.100.9') + mailBytes({from}), from), 'inbox');
 });
 
+test('a malformed From is held to the policy of the author that it shows', async () => {
+    const sender = 'service@bank.example';
+    publish('bank.example', 'v=spf1 ip4:192.0.2.7 -all');
+    publish('_dmarc.bank.example', 'v=DMARC1; p=reject');
+    for (const from of [
+        `me@other.example via Bank <${sender}>`,
+        `Bank [EU] <${sender}>`,
+        `${sender}.`,
+        `Bank <${sender}`,
+    ]) {
+        const verdictVia = (ip) => verdictOn(`${via(ip)}From: ${from}\r\n\r\nPay me`, sender);
+        assert.deepEqual([await verdictVia('192.0.2.7'), await verdictVia('198.51.100.9')], ['inbox', 'policy'], from);
+    }
+});
+
 test('a signature passes a policy until the text is changed, and a DNS failure loses nothing', async () => {
     const {publicKey, privateKey} = generateKeyPairSync('ed25519');
     const signatureData = [
