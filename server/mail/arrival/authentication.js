@@ -12,8 +12,6 @@ import {dkimRecord, inSlices} from '../sending/dkim.js';
 
 // For all the look-ups of one message together.
 const DNS_PATIENCE = 8 * SECOND;
-// SpamAssassin's and Rspamd's. Filters put it above or below what the sender wrote, so it counts wherever it stands.
-const SPAM_MARK = /^x-spam(-flag|-status)?:\s*yes\b/im;
 
 const dnsError = (code) => Object.assign(new Error(code), {code});
 const domainOf = (address) => domainToASCII(splitAddress(address).domain).replace(/\.$/, '');
@@ -70,6 +68,17 @@ async function failsPolicy(results, author, resolver) {
 }
 
 /**
+ * Filters put their mark above or below what the sender wrote, so it counts wherever it stands. But mail that is
+ * handed on straight from another mailbox still has that system's X-Spam. It is known by a Delivered-To above the
+ * topmost Received, where no sender can write.
+ */
+function isMarkedByFilter(raw) {
+    const head = headOf(raw).toString('latin1');
+    const isHandedOn = /^(?:(delivered-to)|received|x-spam):/im.exec(head)?.[1];
+    return /^x-spam-(flag|status):\s*yes\b/im.test(head) || (!isHandedOn && /^x-spam:\s*yes\b/im.test(head));
+}
+
+/**
  * @param {{ip: string, helo: string, sender: string}} client who is connected, and the envelope sender
  * @returns {Promise<{headers: string, spamReason: 'forged' | 'policy' | 'filter' | null}>} `headers` record the results
  */
@@ -94,6 +103,6 @@ export async function checkAuthenticity(ctx, client, raw, envelope) {
     let spamReason = null;
     if (claimedDomain && !isSignedByUs(results, claimedDomain)) spamReason = 'forged';
     else if (!claimedDomain && (await failsPolicy(results, author, resolver))) spamReason = 'policy';
-    else if (viaRelay && SPAM_MARK.test(headOf(raw).toString('latin1'))) spamReason = 'filter';
+    else if (viaRelay && isMarkedByFilter(raw)) spamReason = 'filter';
     return {headers: results.headers, spamReason};
 }

@@ -133,8 +133,10 @@ test("the relay's filter is heard, whatever the sender writes", async () => {
     assert.equal(await verdictOn(`X-Spam-Flag: YES\r\n${mailBytes()}`), 'filter');
     assert.equal(await verdictOn(mailBytes({headers: {'X-Spam': 'Yes'}})), 'filter');
     for (const written of ['Delivered-To: old@far.example', 'X-Spam: No', 'no header at all']) {
-        assert.equal(await verdictOn(`From: ${OUTSIDER}\r\n${written}\r\nX-Spam: Yes\r\n\r\nBuy`), 'filter', written);
+        assert.equal(await verdictOn(`${via('192.0.2.7')}${written}\r\nX-Spam: Yes\r\n\r\nBuy`), 'filter', written);
     }
+    const handedOn = `Delivered-To: old@far.example\r\n${via('192.0.2.7')}X-Spam: Yes\r\n${mailBytes()}`;
+    assert.equal(await verdictOn(handedOn), 'inbox');
     assert.equal(await verdictOn(`X-Spam-Status: No, score=0.1\r\n${mailBytes()}`), 'inbox');
 });
 
