@@ -19,6 +19,7 @@ export function devEnvironment(host) {
         SIGN_UPS_PER_HOUR: '1000',
         OPERATOR_NAME: 'Letterlock development server',
         OPERATOR_COUNTRY: 'Belgium',
+        OPERATOR_EMAIL: 'ada@letterlock.test',
         ...process.env,
         DATABASE_URL: process.env.DATABASE_URL || databaseUrlFor(OWN_DATABASE),
         SMTP_RELAY_URL: 'smtp://127.0.0.1',
