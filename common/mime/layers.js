@@ -1,6 +1,7 @@
 // Finds the OpenPGP layers in a part from `splitMessage`, without opening them. RFC 9787 §4 has the terms.
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {MAX_INLINE_PGP_BYTES, MAX_PGP_BLOCKS} from '../limits.js';
+import {isMerelySigned} from '../pgp/armor.js';
 import {partBytes} from './decode.js';
 import {headerOf, leavesOf} from './parts.js';
 import {STORED_HEADER} from './pgpMime.js';
@@ -26,7 +27,8 @@ export async function inlineBlocks(part) {
         const end = text.indexOf(BLOCK_ENDS[found[1]], found.index);
         if (end < 0) break;
         beginning.lastIndex = end + BLOCK_ENDS[found[1]].length;
-        blocks.push({signed: found[1] !== 'MESSAGE', start: found.index, end: beginning.lastIndex});
+        const signed = found[1] !== 'MESSAGE' || isMerelySigned(text.slice(found.index, end));
+        blocks.push({signed, start: found.index, end: beginning.lastIndex});
     }
     return {text, blocks};
 }
@@ -77,9 +79,11 @@ export async function outerLayer(part) {
 
 export const isMarkedStored = (root) => headerOf(root, STORED_HEADER.toLowerCase()) !== undefined;
 
-/** @returns {Promise<'end-to-end' | 'stored' | null>} by the outermost layer alone */
+/** @returns {Promise<'end-to-end' | 'stored' | null>} by the layers that cover all of the message */
 export async function encryptionOf(root) {
-    if (!(await outerLayer(root))?.encrypted) return null;
+    const layer = await outerLayer(root);
+    if (layer?.signature) return (await encryptionOf(layer.part)) && 'end-to-end';
+    if (!layer?.encrypted) return null;
     return isMarkedStored(root) ? 'stored' : 'end-to-end';
 }
 

@@ -1,4 +1,5 @@
 import * as openpgp from 'openpgp';
+import {MAX_DECOMPRESSED_BYTES} from '../limits.js';
 import {packetsIn} from './armor.js';
 import {KeyError} from './errors.js';
 import {parseKeys} from './keys.js';
@@ -25,22 +26,23 @@ async function findSessionKeys(message, privateKeys) {
 
 /**
  * Decrypts OpenPGP data, armored or not. No plaintext comes out unless all of it is intact.
- * @param {{privateKeys?: string[], sessionKey?: object, publicKeys?: string[]}} keys with neither of the first two,
- *   it fails as locked; `publicKeys` check the signature
+ * @param {{privateKeys?: string[], sessionKey?: object, publicKeys?: string[], maxBytes?: number}} keys with neither of
+ *   the first two, it fails as locked; `publicKeys` check the signature; compressed data may grow to `maxBytes`
  * @returns {Promise<{bytes: Uint8Array, signature}>}
  */
-export async function decrypt(data, {privateKeys, sessionKey, publicKeys = []}) {
+export async function decrypt(data, {privateKeys, sessionKey, publicKeys = [], maxBytes = MAX_DECOMPRESSED_BYTES}) {
     if (!privateKeys && !sessionKey) throw new KeyError('keys_locked');
     const verificationKeys = await parseKeys(publicKeys);
+    const config = {...READING, maxDecompressedMessageSize: maxBytes};
     try {
-        const message = await openpgp.readMessage({binaryMessage: packetsIn(data), config: READING});
+        const message = await openpgp.readMessage({binaryMessage: packetsIn(data), config});
         const {data: bytes, signatures} = await openpgp.decrypt({
             message,
             sessionKeys: sessionKey ?? (await findSessionKeys(message, privateKeys)),
             verificationKeys,
             date: allowingForClocks(),
             format: 'binary',
-            config: READING,
+            config,
         });
         return {bytes, signature: await bestSignature(signatures, verificationKeys)};
     } catch (error) {

@@ -7,7 +7,7 @@ import {joinBytes} from '../mime/bytes.js';
 import {partBytes} from '../mime/decode.js';
 import {findEncryptedPair, inlineBlocks} from '../mime/layers.js';
 import {encryptedPart} from '../mime/pgpMime.js';
-import {verifyCleartext} from './verify.js';
+import {verifyInline} from './verify.js';
 
 async function fromText(part, publicKeys, found) {
     const {text, blocks} = await inlineBlocks(part);
@@ -19,7 +19,7 @@ async function fromText(part, publicKeys, found) {
         position = end;
         found.blocks++;
         if (signed) {
-            const {bytes, signature} = await verifyCleartext(text.slice(start, end), publicKeys);
+            const {bytes, signature} = await verifyInline(text.slice(start, end), publicKeys);
             pieces.push(bytes);
             found.signature ??= signature;
         } else {

@@ -5,16 +5,24 @@ import {MAX_PGP_LAYERS} from '../limits.js';
 import {partBytes} from '../mime/decode.js';
 import {readEnvelope} from '../mime/envelope.js';
 import {isMarkedStored, outerLayer} from '../mime/layers.js';
-import {splitMessage} from '../mime/parts.js';
+import {headerOf, splitMessage} from '../mime/parts.js';
 import {decrypt} from './decrypt.js';
-import {verifyCleartext, verifyPart} from './verify.js';
+import {verifyInline, verifyPart} from './verify.js';
 
 export const senderOf = (part) => normalizeAddress(readEnvelope(part).from?.address ?? '');
 
+/**
+ * Signatures are checked against the outer sender, so nobody else's name may come out of the envelope. But whoever
+ * sent on another's ciphertext must not get its text quoted back: a reply goes to the one who wrote it.
+ */
+function senderAsReplyTo({headers}) {
+    if (headerOf({headers}, 'reply-to')) return headers.filter(({key}) => key !== 'from');
+    return headers.map((header) => (header.key === 'from' ? {...header, key: 'reply-to'} : header));
+}
+
 /** RFC 9788 §4: headers inside the protection take the place of those outside. */
 function withOuterHeaders(inner, outer) {
-    // Signatures are checked against the outer sender, so nobody else's name may come out of the envelope.
-    const own = inner.headers.filter(({key}) => key !== 'from' || senderOf(inner) === senderOf(outer));
+    const own = senderOf(inner) === senderOf(outer) ? inner.headers : senderAsReplyTo(inner);
     // Where the sender protected the headers, a reply must not follow any that were added on the way.
     const replaced = new Set([...own.map(({key}) => key), ...(senderOf(inner) ? ['cc', 'reply-to'] : [])]);
     const kept = outer.headers.filter(({key}) => !replaced.has(key) && !key.startsWith('content-'));
@@ -27,7 +35,7 @@ function withOuterHeaders(inner, outer) {
 async function openInline({encrypted, part, block}, keys) {
     const {bytes, signature} = encrypted
         ? await decrypt(latin1fromString(block), keys)
-        : await verifyCleartext(block, keys.publicKeys);
+        : await verifyInline(block, keys.publicKeys);
     const charset = (encrypted && /^Charset: *([\w-]+)/im.exec(block)?.[1]) || part.parameters.charset;
     return {signature, inner: {...part, headers: [], parameters: {charset}, encoding: '8bit', body: bytes}};
 }
@@ -56,6 +64,8 @@ export async function unwrap(outermost, keys) {
         found = layer.encrypted
             ? {root, signature, encryption: depth === 0 && isMarkedStored(outermost) ? 'stored' : 'end-to-end'}
             : {...found, root, signature: found.signature ?? signature};
+        // Signed text that quotes a block of ciphertext is no encrypted message.
+        if (layer.block && !layer.encrypted) break;
     }
     return found;
 }

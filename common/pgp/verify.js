@@ -2,6 +2,7 @@
 // outdated (the key was revoked or expired, or the hash is broken) or unknown (none of the given keys made it).
 import * as openpgp from 'openpgp';
 import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
+import {MAX_DECOMPRESSED_BYTES, MAX_PGP_BLOCKS} from '../limits.js';
 import {packetsIn} from './armor.js';
 import {parseKeys} from './keys.js';
 import {allowingForClocks, READING} from './policy.js';
@@ -28,18 +29,18 @@ export async function bestSignature(signatures, keys) {
     return judged.sort((a, b) => BEST_FIRST.indexOf(a.result) - BEST_FIRST.indexOf(b.result))[0] ?? null;
 }
 
-async function verifyDetached(bytes, signatureBytes, publicKeys) {
+async function verify(signed, publicKeys) {
     const verificationKeys = await parseKeys(publicKeys);
+    const options = {verificationKeys, date: allowingForClocks(), format: 'binary', config: READING};
+    const {data: bytes, signatures} = await openpgp.verify({...signed, ...options});
+    return {bytes, signature: (await bestSignature(signatures, verificationKeys)) ?? {result: 'bad'}};
+}
+
+async function verifyDetached(bytes, signatureBytes, publicKeys) {
     try {
-        const {signatures} = await openpgp.verify({
-            message: await openpgp.createMessage({binary: bytes}),
-            signature: await openpgp.readSignature({binarySignature: packetsIn(signatureBytes), config: READING}),
-            verificationKeys,
-            date: allowingForClocks(),
-            format: 'binary',
-            config: READING,
-        });
-        return (await bestSignature(signatures, verificationKeys)) ?? {result: 'bad'};
+        const message = await openpgp.createMessage({binary: bytes});
+        const signature = await openpgp.readSignature({binarySignature: packetsIn(signatureBytes), config: READING});
+        return (await verify({message, signature}, publicKeys)).signature;
     } catch {
         return {result: 'bad'};
     }
@@ -60,7 +61,7 @@ export function verifyPart(bytes, signatureBytes, publicKeys) {
 }
 
 /** RFC 9580 §7. The library's own reader takes UTF-8 only; `block` has one character for each byte of any charset. */
-export async function verifyCleartext(block, publicKeys) {
+async function verifyCleartext(block, publicKeys) {
     const lines = block.split(/\r?\n/);
     const start = lines.findIndex((line, index) => index > 0 && !/^(Hash|Charset): [\w, -]+$/.test(line));
     const end = lines.findIndex((line) => line.startsWith('-----BEGIN PGP SIGNATURE-----'));
@@ -69,4 +70,19 @@ export async function verifyCleartext(block, publicKeys) {
         .map((line) => line.replace(/^- /, '').replace(/(?<![\t ])[\t ]+$/, ''));
     const bytes = latin1fromString(text.join('\r\n'));
     return {bytes, signature: await verifyDetached(bytes, latin1fromString(lines.slice(end).join('\n')), publicKeys)};
+}
+
+/** The `bytes` and the `signature` of a signed block of inline PGP, whether its text is readable or armored too. */
+export async function verifyInline(block, publicKeys) {
+    if (block.startsWith('-----BEGIN PGP SIGNED')) return verifyCleartext(block, publicKeys);
+    const bytes = latin1fromString(block);
+    const config = {...READING, maxDecompressedMessageSize: MAX_DECOMPRESSED_BYTES / MAX_PGP_BLOCKS};
+    try {
+        return await verify(
+            {message: await openpgp.readMessage({binaryMessage: packetsIn(bytes), config})},
+            publicKeys,
+        );
+    } catch {
+        return {bytes, signature: {result: 'bad'}};
+    }
 }

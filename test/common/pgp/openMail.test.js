@@ -58,7 +58,7 @@ test('the ciphertext is found by its type, whatever its name, also for a hidden 
 test('a signature nested inside the encryption counts, and one around it does not', async () => {
     assert.deepEqual(summary(await open(await encrypted(await signed(plain('Secret')), {signingKeys: []}))), SEALED);
     const around = await signed((await encrypted(plain('Secret'), {signingKeys: []})).replace(/\r?\n/g, '\r\n'));
-    assert.equal((await openMail(mail(around), keys)).signature, null);
+    assert.deepEqual(summary(await open(around)), ['Secret', 'end-to-end', undefined, undefined]);
 });
 
 test('mail that Exchange or Google rewrote with an empty part is repaired', async () => {
@@ -78,6 +78,17 @@ test('ciphertext amid other content earns no lock, and stays apart from what a r
         assert.deepEqual(opened.message.attachments, []);
         assert.equal(bodyText((await openMail(opened.apart[0], keys)).message), 'Secret');
     }
+});
+
+test('an armored message that is merely signed is read and verified, and earns no lock', async () => {
+    const armored = await openpgp.sign({message: await literal('Pay 10'), signingKeys});
+    assert.deepEqual(summary(await open(plain(armored))), ['Pay 10', null, 'good', true]);
+    assert.equal((await open(plain(armored.replace(/(\n.{60}\n).{60}\n/, '$1')))).signature.result, 'bad');
+});
+
+test('signed text that quotes ciphertext earns no lock', async () => {
+    const {encryption, apart} = await open(plain(await clearsigned(await encrypt('Secret'))));
+    assert.deepEqual([encryption, apart.length], [null, 1]);
 });
 
 test('plaintext is decoded by the stated charset only after decryption', async () => {
@@ -115,10 +126,11 @@ test('signed mail verifies with either line end, and not after a change', async 
     assert.equal((await openMail(mail(entity), {publicKeys: [ada.publicKey]})).signature.result, 'unknown');
 });
 
-test('protected headers replace the outer ones, but cannot name another sender', async () => {
+test('protected headers replace the outer ones, and another sender in them only gets the reply', async () => {
     const inner = `From: boss@letterlock.test\r\nSubject: Inside\r\n${plain('Secret')}`;
     const {message} = await open(`Reply-To: eve@outside.example\r\n${await encrypted(inner)}`);
-    assert.deepEqual([message.subject, message.from.address, message.replyTo], ['Inside', olga.address, []]);
+    assert.deepEqual([message.subject, message.from.address], ['Inside', olga.address]);
+    assert.deepEqual(message.replyTo, [{name: '', address: 'boss@letterlock.test'}]);
 });
 
 test('stored mail keeps its own signature, and is told from end-to-end mail', async () => {
@@ -161,6 +173,11 @@ test('compressed data stops at the limit', async () => {
     );
     const sealed = await openpgp.encrypt({message: new openpgp.Message(packets), encryptionKeys, format: 'binary'});
     await assert.rejects(decrypt(sealed, keys), {code: 'pgp_too_large'});
+
+    const config = {preferredCompressionAlgorithm: openpgp.enums.compression.zlib};
+    const small = mail(plain(await encrypt('a'.repeat(5000), {config})));
+    await assert.rejects(openMail(small, {...keys, maxBytes: 4000}), {code: 'pgp_too_large'});
+    assert.equal(bodyText((await openMail(small, {...keys, maxBytes: 6000})).message).length, 5000);
 });
 
 test("our armor and the library's read each other", async () => {
