@@ -27,6 +27,7 @@ export const ownKeysChange = z.object({
 
 export const keyLookup = z.object({addresses: z.array(address).max(MAX_KEY_LOOKUP_ADDRESSES)});
 export const addressParams = z.object({address});
+export const aliasKey = z.object({publicKey: armoredKey});
 export const foundKey = z.object({address, source: z.enum(['directory', 'contact', 'pinned']), publicKey: armoredKey});
 
 /** `version` counts the saves; a change names the one it builds on. */

@@ -3,9 +3,9 @@ import {toBase64} from '@exodus/bytes/base64.js';
 import * as openpgp from 'openpgp';
 import {normalizeAddress} from '../addresses.js';
 import {MAX_AUTOCRYPT_KEY_BYTES} from '../limits.js';
-import {HOUR, MB} from '../units.js';
+import {MB} from '../units.js';
 import {failAs, KeyError} from './errors.js';
-import {READING, SENDING} from './policy.js';
+import {inEveryonesPast, READING, SENDING} from './policy.js';
 
 const CACHED_TEXT = 4 * MB;
 
@@ -33,14 +33,18 @@ export const fingerprintOf = async (armoredKey) => (await parseKey(armoredKey)).
 
 export const publicKeyOf = async (armoredKey) => (await parseKey(armoredKey)).toPublic().armor();
 
+export const userIdOf = ({name, address}) => ({
+    name: (name ?? '').replace(/[<>()@]/g, ' ').trim(),
+    email: address ?? '',
+});
+
 /** A new private key, unprotected, of the newest kind that GnuPG, RNP and Sequoia all read. */
-export async function generateKey({name, address}) {
+export async function generateKey(identity) {
     const {privateKey} = await openpgp.generateKey({
         type: 'ecc',
         curve: 'curve25519Legacy',
-        userIDs: [{name: (name ?? '').replace(/[<>()@]/g, ' ').trim(), email: address ?? ''}],
-        // A key from the future is not valid yet, and a correspondent's clock may be behind.
-        date: new Date(Date.now() - HOUR),
+        userIDs: [userIdOf(identity)],
+        date: inEveryonesPast(),
     });
     return privateKey;
 }
@@ -67,6 +71,7 @@ export async function describeKey(armoredKey) {
         fingerprint: await fingerprintOf(armoredKey),
         name: key.users.find(({userID}) => userID?.name)?.userID.name ?? '',
         addresses: [...new Set(key.users.map(addressOfUser).filter(Boolean))],
+        keyIds: key.getKeyIDs().map((keyId) => keyId.toHex()),
         createdAt: key.getCreationTime().toISOString(),
         expiresAt: expiry instanceof Date ? expiry.toISOString() : null,
         status: await statusOf(key),

@@ -2,8 +2,8 @@ import * as openpgp from 'openpgp';
 import {joinBytes} from '../mime/bytes.js';
 import {SECOND} from '../units.js';
 import {failAs} from './errors.js';
-import {addressOfUser, parseKey, parseKeys} from './keys.js';
-import {READING} from './policy.js';
+import {addressOfUser, minimalKey, parseKey, parseKeys, userIdOf} from './keys.js';
+import {inEveryonesPast, READING} from './policy.js';
 
 // The count byte of the standard's own stretching. A random secret needs none; a typed one gets all there is.
 const [LEAST_STRETCHING, MOST_STRETCHING] = [0, 255];
@@ -54,14 +54,21 @@ export async function withAddress(armoredKey, {name, address}) {
     const {privateKey: renamed} = await openpgp
         .reformatKey({
             privateKey: key,
-            userIDs: [{name, email: address}],
+            userIDs: [userIdOf({name, address})],
             keyExpirationTime: expiry instanceof Date ? (expiry - key.getCreationTime()) / SECOND : 0,
+            date: new Date(Math.max(key.getCreationTime(), inEveryonesPast())),
             format: 'object',
             config: READING,
         })
         .catch(failAs('key_cannot_certify'));
     key.users.push(...renamed.users);
     return key.armor();
+}
+
+/** The public key of a private one, naming this address and no other. */
+export async function publicKeyFor(armoredKey, identity) {
+    const binaryKey = await minimalKey(await withAddress(armoredKey, identity), identity.address);
+    return (await openpgp.readKey({binaryKey, config: READING})).armor();
 }
 
 /** Each key once, in the order of its first copy, with the subkeys and signatures of all its copies. */

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Banner, ListRow, QueryState, Screen, Section, showActions} from '@/components/ui';
 import {formatDate} from '@/helpers/format';
+import {provenPublicKey} from '@/helpers/keys/ownKeys';
 import {useOwnKeys} from '@/hooks/keys/useKeyLists';
 import {useAccount} from '@/hooks/useAccount';
 import {shortFingerprint} from './Fingerprint';
@@ -48,7 +49,7 @@ function Sections({current, retired, isProtected}) {
                 <ListRow
                     icon="share-outline"
                     title={t('exportKey.title')}
-                    onPress={() => exportPublicKey(address, user.publicKey)}
+                    onPress={async () => exportPublicKey(address, await provenPublicKey(account))}
                 />
                 <ListRow icon="archive-outline" title={t('backUp.title')} onPress={() => backUp(account)} />
                 <ListRow icon="download-outline" title={t('importOwn.title')} onPress={chooseKey} />

@@ -16,10 +16,13 @@ const VERSION = 1;
 
 const sha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
 const newSecret = () => toBase64(randomBytes(32));
+// Under the same passphrase, the server could put a retired key, which may have leaked, in the current one's place.
+const forRetired = (secret) => `${secret} retired`;
 const unprotectAll = (armoredKeys, secret) => Promise.all(armoredKeys.map((key) => unprotectKey(key, secret)));
-const wrapToKeys = async (secret, publicKeys) => toBase64(await encryptToHolders(utf8Bytes(secret), publicKeys));
+const wrapToKeys = async (value, publicKeys) =>
+    toBase64(await encryptToHolders(utf8Bytes(JSON.stringify(value)), publicKeys));
 const unwrapWithKeys = async (wrapped, privateKeys) =>
-    utf8Text((await decrypt(fromBase64(wrapped), {privateKeys})).bytes);
+    JSON.parse(utf8Text((await decrypt(fromBase64(wrapped), {privateKeys})).bytes));
 
 // The code is random, and needs no stretching.
 const keyOfRecoveryCode = (typed) => sha256(utf8Bytes(normalizeRecoveryCode(typed)));
@@ -38,12 +41,12 @@ export async function createRecovery() {
 /** Makes the record, under a new secret: whoever knew the old one gains nothing from it. */
 export async function lockKeyring({privateKeys, recovery = null}, passphrase) {
     const [secret, salt] = [newSecret(), newSalt()];
-    const [encryptedPrivateKey, ...retiredKeys] = await protectWithSecret(privateKeys, secret);
+    const [encryptedPrivateKey] = await protectWithSecret(privateKeys.slice(0, 1), secret);
     const keyring = {
         version: VERSION,
         salt,
         wrappedSecret: await wrapValue(await stretch(passphrase, salt), secret),
-        retiredKeys,
+        retiredKeys: await protectWithSecret(privateKeys.slice(1), forRetired(secret)),
         recovery: recovery && {
             wrappedKey: recovery.wrappedKey,
             wrappedPublicKey: await wrapValue(fromBase64(secret), recovery.publicKey),
@@ -78,7 +81,10 @@ export async function openKeyring({encryptedPrivateKey, keyring}, {passphrase, r
         : secretByPassphrase(keyring, passphrase));
     return {
         secret,
-        privateKeys: await unprotectAll([encryptedPrivateKey, ...keyring.retiredKeys], secret),
+        privateKeys: [
+            await unprotectKey(encryptedPrivateKey, secret),
+            ...(await unprotectAll(keyring.retiredKeys, forRetired(secret))),
+        ],
         recovery: keyring.recovery && {
             wrappedKey: keyring.recovery.wrappedKey,
             publicKey: await unwrapValue(fromBase64(secret), keyring.recovery.wrappedPublicKey),
@@ -86,23 +92,30 @@ export async function openKeyring({encryptedPrivateKey, keyring}, {passphrase, r
     };
 }
 
-/** The keys of a shared mailbox or folder, under a new secret that each of `holderKeys` unwraps. */
-export async function lockSharedKeyring(privateKeys, holderKeys) {
+/**
+ * The keys of a shared mailbox or folder, under a new secret that each of `holderKeys` unwraps. The addresses of the
+ * `holders` travel with the secret, where the server cannot add to them.
+ */
+export async function lockSharedKeyring(privateKeys, holderKeys, holders = []) {
     const secret = newSecret();
     const publicKey = await publicKeyOf(privateKeys[0]);
     return {
         publicKey,
         endorsements: await Promise.all(privateKeys.slice(1).map((key) => signRecord('successor', publicKey, key))),
         encryptedPrivateKeys: await protectWithSecret(privateKeys, secret),
-        wrappedSecret: await wrapToKeys(secret, holderKeys),
+        wrappedSecret: await wrapToKeys({secret, holders}, holderKeys),
     };
 }
 
-export async function openSharedKeyring({encryptedPrivateKeys, wrappedSecret}, ownKeys) {
-    const secret = await unwrapWithKeys(wrappedSecret, ownKeys).catch(() => {
+/** @returns {Promise<{privateKeys: string[], holders: string[]}>} */
+export async function openSharedKeyring({publicKey, encryptedPrivateKeys, wrappedSecret}, ownKeys) {
+    const {secret, holders} = await unwrapWithKeys(wrappedSecret, ownKeys).catch(() => {
         throw new KeyError('shared_key_not_held');
     });
-    return unprotectAll(encryptedPrivateKeys, secret);
+    const privateKeys = await unprotectAll(encryptedPrivateKeys, secret);
+    // Anyone can wrap keys to us. Only a holder can have wrapped the one that belongs to the public key.
+    if ((await publicKeyOf(privateKeys[0])) !== (await publicKeyOf(publicKey))) throw new KeyError('keys_not_mine');
+    return {privateKeys, holders};
 }
 
 /** Whether someone who held `earlierKey` made this keyring's current key. */

@@ -4,7 +4,14 @@ export {encryptToHolders} from '@/common/pgp/encrypt';
 export {keysInFile} from '@/common/pgp/keyFiles';
 export {describeKey, describeKeys, fingerprintOf, forgetParsedKeys, generateKey, publicKeyOf} from '@/common/pgp/keys';
 export {senderIn} from '@/common/pgp/openMail';
-export {backUpKeys, isProtected, mergeKeys, unprotectIfNeeded, withAddress} from '@/common/pgp/privateKeys';
+export {
+    backUpKeys,
+    isProtected,
+    mergeKeys,
+    publicKeyFor,
+    unprotectIfNeeded,
+    withAddress,
+} from '@/common/pgp/privateKeys';
 export {signKeysChange, signRecord, verifyRecord} from '@/common/pgp/records';
 export * from './keyring';
 export * from './mail';

@@ -3,6 +3,7 @@ import {KeyError} from '@/common/pgp/errors';
 import {saveKeyOnContact} from '@/helpers/contacts/queries';
 import {run} from '@/helpers/crypto/engine';
 import {pinKey} from './pins';
+import {findRecipientKeys} from './recipients';
 
 /** The keys in a file's bytes or a pasted text; at least one. */
 export async function readKeys(source) {
@@ -16,8 +17,14 @@ export const readPublicKey = async (source) => (await readKeys(source))[0].publi
 
 /** Stores a correspondent's key on their contact, and makes it the one trusted for their address. */
 export async function importKey(account, key, name) {
-    await saveKeyOnContact(account, {address: key.address, name: name || key.name, publicKey: key.publicKey});
-    await pinKey(account, key);
+    const [{keys}] = await findRecipientKeys(account, [key.address]);
+    // Anyone can send a copy that leaves a revocation out, so a copy only ever adds to those at hand.
+    const copies = [...keys, key]
+        .filter(({fingerprint}) => fingerprint === key.fingerprint)
+        .map((copy) => copy.publicKey);
+    const [publicKey] = await run('mergeKeys', copies);
+    await saveKeyOnContact(account, {address: key.address, name: name || key.name, publicKey});
+    await pinKey(account, {...key, publicKey});
 }
 
 function exportedKeyring(bytes) {

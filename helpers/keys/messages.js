@@ -4,10 +4,11 @@ import {utf8Bytes} from '@/common/mime/bytes';
 import {KeyError} from '@/common/pgp/errors';
 import {KB} from '@/common/units';
 import {run} from '@/helpers/crypto/engine';
-import {openedKeys, ownPublicKeys, requestUnlock} from './lock';
+import {openedKeys, ownPublicKeys} from './lock';
+import {provenPublicKey} from './ownKeys';
 import {pinOnFirstUse} from './pins';
 import {findRecipientKeys, requireRecipientKeys} from './recipients';
-import {findKeyring, holderKeys, privateKeysOfKeyring, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
+import {findKeyring, holderKeys, openShared, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
 import {offerKind, signatureStatus} from './trust';
 
 // Enough of a message to find its sender in. If it is not, the signature merely stays unverified.
@@ -16,10 +17,13 @@ const HEAD_BYTES = 256 * KB;
 const addressesOf = (...lists) =>
     lists.flatMap((list) => list ?? []).map((one) => normalizeAddress(one.address ?? one));
 
-async function senderKeys(account, mailboxId) {
+/** Mail from the account's address uses the account's key, whichever mailbox the server says that it is in. */
+const sharedId = (account, {from}, mailboxId) => ((from?.address ?? from) === account.address ? undefined : mailboxId);
+
+export async function senderKeys(account, mailboxId) {
     const keyring = await findKeyring(account, mailboxId);
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
-    const [signingKey] = keyring ? await privateKeysOfKeyring(account, keyring) : openedKeys(account).privateKeys;
+    const [signingKey] = (keyring ? await openShared(account, keyring) : openedKeys(account)).privateKeys;
     if ((await run('describeKey', publicKey)).status !== 'ok') throw new KeyError('own_key_unusable');
     return {publicKey, signingKey};
 }
@@ -29,7 +33,7 @@ async function senderKeys(account, mailboxId) {
  * @param fields as `buildMessage` takes them
  */
 export async function sealMessage(account, fields, {mailboxId} = {}) {
-    const {publicKey, signingKey} = await senderKeys(account, mailboxId);
+    const {publicKey, signingKey} = await senderKeys(account, sharedId(account, fields, mailboxId));
     const [open, blind] = [addressesOf(fields.to, fields.cc), [...new Set(addressesOf(fields.bcc))]];
     const keys = await requireRecipientKeys(account, [...open, ...blind]);
     const {ciphertext, keyPackets} = await run('sealMail', fields, {
@@ -42,14 +46,14 @@ export async function sealMessage(account, fields, {mailboxId} = {}) {
 
 /** Encrypts a draft, Bcc and all, for those who write from the mailbox. It needs no passphrase. */
 export async function sealDraft(account, fields, {mailboxId} = {}) {
-    return run('sealUnsentMail', fields, await holderKeys(account, mailboxId));
+    return run('sealUnsentMail', fields, await holderKeys(account, sharedId(account, fields, mailboxId)));
 }
 
 /** Protects mail with a new `password` and `hint`, or with those of the `conversation` that `openMessage` found. */
 export async function sealWithPassword(account, fields, {mailboxId, password, hint, conversation, language}) {
     const fault = !conversation && protectionFault({password, hint});
     if (fault) throw new KeyError(fault.code);
-    const sender = await senderKeys(account, mailboxId);
+    const sender = await senderKeys(account, sharedId(account, fields, mailboxId));
     const secrets = conversation ?? (await run('startConversation', password, hint));
     const addresses = addressesOf([fields.from], fields.to, fields.cc, fields.bcc);
     const {ciphertext, protection} = await run('sealProtectedMail', fields, {...secrets, addresses}, sender);
@@ -57,19 +61,14 @@ export async function sealWithPassword(account, fields, {mailboxId, password, hi
 }
 
 export async function ownKeyAttachment(account, {mailboxId} = {}) {
-    const [known, published] = await run('describeKeys', [ownPublicKeys(account)[0], account.user.publicKey]);
-    // A key that another device made is believed only once it has been unlocked here.
-    if (known.fingerprint !== published.fingerprint && !(await requestUnlock(account)))
-        throw new KeyError('keys_locked');
-
     const keyring = await findKeyring(account, mailboxId);
-    const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
+    const publicKey = keyring ? publicKeyOfKeyring(keyring) : await provenPublicKey(account);
     const keyId = (await run('fingerprintOf', publicKey)).slice(-16);
     return {name: `OpenPGP_0x${keyId}.asc`, mime: 'application/pgp-keys', bytes: utf8Bytes(publicKey)};
 }
 
-async function findSender(account, raw) {
-    const address = await run('senderIn', raw.slice(0, HEAD_BYTES));
+async function findSender(account, raw, from) {
+    const address = from ?? (await run('senderIn', raw.slice(0, HEAD_BYTES)));
     const [sender] = await findRecipientKeys(account, [address.slice(0, 254)]);
     return sender;
 }
@@ -88,18 +87,24 @@ async function judgeOffers(account, offers, sender) {
 
 /**
  * Reads a message, with whatever OpenPGP it has. It fails as locked only if there is something to decrypt.
+ * @param {string} [options.from] the sender that the screen shows, if it does not take them from `raw`
+ * @param {number} [options.maxBytes] a lower limit than the usual one on what compressed data may grow to
  * @param {boolean} [options.verify] false skips the sender's keys, and gives no `signature` or `offeredKeys`
  * @returns {Promise<{message, encryption, signature, offeredKeys, apart, conversation}>}
  */
-export async function openMessage(account, raw, {mailboxId, verify = true} = {}) {
-    const sender = verify ? await findSender(account, raw) : null;
+export async function openMessage(account, raw, {mailboxId, from, maxBytes, verify = true} = {}) {
+    const sender = verify ? await findSender(account, raw, from) : null;
     const publicKeys = sender?.keys.map(({publicKey}) => publicKey) ?? [];
     const opened = await withPrivateKeys(account, mailboxId, (privateKeys) =>
-        run('openAnyMail', raw, {privateKeys, publicKeys}),
+        run('openAnyMail', raw, {privateKeys, publicKeys, maxBytes}),
     );
     if (!verify) return {...opened, signature: null, offeredKeys: []};
 
-    const signature = opened.signature && {...opened.signature, status: signatureStatus(opened.signature, sender)};
+    const isSender = normalizeAddress(opened.message.from?.address ?? '') === sender.address;
+    const signature = opened.signature && {
+        ...opened.signature,
+        status: isSender ? signatureStatus(opened.signature, sender) : 'unknown',
+    };
     if (signature?.status === 'verified' && !sender.pin) pinOnFirstUse(account, [sender]);
     return {...opened, signature, offeredKeys: await judgeOffers(account, opened.offeredKeys, sender)};
 }

@@ -1,8 +1,9 @@
 // What Settings → Keys does to the account's own keys. Each change opens the keyring with what the user types,
 // even while unlocked, and locks it again under a new secret.
 import {utf8Bytes} from '@/common/mime/bytes';
+import {KeyError} from '@/common/pgp/errors';
 import {run} from '@/helpers/crypto/engine';
-import {openOwnKeys, unlock} from './lock';
+import {openOwnKeys, ownPublicKeys, requestUnlock, unlock} from './lock';
 import {pushPins} from './pins';
 import {heldKeys, loadKeyrings} from './sharedKeys';
 
@@ -49,6 +50,14 @@ export function addKeys(account, passphrase, keys, {useForNewMail}) {
         const first = useForNewMail ? await run('withAddress', keys[0], identityOf(account)) : current;
         return {privateKeys: await run('mergeKeys', [first, current, ...keys, ...retired]), recovery};
     });
+}
+
+/** The key to hand to others. One that another device made is believed only once it has been unlocked here. */
+export async function provenPublicKey(account) {
+    const [known, published] = await run('describeKeys', [ownPublicKeys(account)[0], account.user.publicKey]);
+    const isProven = known.fingerprint === published.fingerprint || (await requestUnlock(account));
+    if (!isProven) throw new KeyError('keys_locked');
+    return ownPublicKeys(account)[0];
 }
 
 const keyFile = (name, armored) => ({name, mime: 'application/pgp-keys', bytes: utf8Bytes(armored)});

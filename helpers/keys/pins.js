@@ -13,7 +13,7 @@ const readLocal = (account) => account.store.get(STORED) ?? {pins: [], signature
 const updateLocal = (account, change) => account.store.set(STORED, {...readLocal(account), ...change});
 const byAddress = (pins) => new Map(pins.map((pin) => [pin.address, pin]));
 
-/** Of two pins for one address the later holds. */
+/** Of two pins for one address, the one with the higher `at` holds. */
 const merge = (...lists) => [...byAddress(lists.flat().sort((a, b) => a.at - b.at)).values()];
 
 async function pull(account) {
@@ -68,11 +68,15 @@ function savePins(account, keys, pins) {
     return syncPins(account);
 }
 
-/** Pins those of `keys` whose address has no pin. At time 0, such a pin never wins over one that is synced already. */
+/**
+ * Pins those of `keys` whose address has no pin. Their time counts backwards, so that they lose to any decision and
+ * to any earlier first use, which the server may have kept from this device.
+ */
 export async function pinOnFirstUse(account, keys) {
     const pinned = byAddress(readLocal(account).pins);
     const fresh = keys.filter(({address, source}) => source !== 'own' && !pinned.has(address));
-    const pins = fresh.map(({address, fingerprint}) => ({address, fingerprint, earlier: [], verified: false, at: 0}));
+    const at = -Date.now();
+    const pins = fresh.map(({address, fingerprint}) => ({address, fingerprint, earlier: [], verified: false, at}));
     if (fresh.length > 0) await savePins(account, fresh, pins);
 }
 

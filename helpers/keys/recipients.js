@@ -4,12 +4,14 @@ import {normalizeAddress} from '@/common/addresses';
 import {MAX_KEY_LOOKUP_ADDRESSES} from '@/common/limits';
 import {KeyError} from '@/common/pgp/errors';
 import {run} from '@/helpers/crypto/engine';
+import {mailboxesQuery} from '@/helpers/mail/queries';
 import {ownPublicKeys} from './lock';
 import {whenOffline} from './offline';
 import {loadPins, pinOnFirstUse} from './pins';
-import {knownKeyrings} from './sharedKeys';
+import {knownKeyrings, openShared} from './sharedKeys';
 
 const storedItem = (address) => `keys:known:${address}`;
+const ownAliases = (account) => account.queryClient.getQueryData(mailboxesQuery(account).queryKey)?.[0].aliases ?? [];
 
 async function refreshKnownKeys(account, allAddresses) {
     for (let start = 0; start < allAddresses.length; start += MAX_KEY_LOOKUP_ADDRESSES) {
@@ -23,23 +25,24 @@ async function refreshKnownKeys(account, allAddresses) {
     }
 }
 
-/** The device knows the keys of its own mailboxes better than the directory does. */
-function ownKeysFor(account, address) {
+/** The device knows the keys of its own mailboxes, earlier ones too, better than the directory does. */
+async function ownKeysFor(account, address, pin) {
+    if (address === account.address) return ownPublicKeys(account);
+    // That another address is ours is only the server's word, which must not get round a pin.
+    if (pin) return [];
+    if (ownAliases(account).includes(address)) return ownPublicKeys(account);
+
     const keyring = knownKeyrings(account).find((shared) => shared.trusted && shared.address === address);
-    const keys = address === account.address ? ownPublicKeys(account) : keyring ? [keyring.keys.publicKey] : [];
-    return keys.map((publicKey) => ({address, source: 'own', publicKey}));
+    if (!keyring) return [];
+    const {privateKeys} = await openShared(account, keyring).catch(() => ({privateKeys: []}));
+    return [keyring.keys.publicKey, ...(await Promise.all(privateKeys.slice(1).map((key) => run('publicKeyOf', key))))];
 }
 
-async function keysFor(account, address) {
-    const found = [...ownKeysFor(account, address), ...(account.store.get(storedItem(address)) ?? [])];
-    const described =
-        found.length > 0
-            ? await run(
-                  'describeKeys',
-                  found.map(({publicKey}) => publicKey),
-              )
-            : [];
-    return found.flatMap((key, index) => (described[index] ? [{...key, ...described[index]}] : []));
+async function keysFor(account, address, pin) {
+    const own = (await ownKeysFor(account, address, pin)).map((publicKey) => ({address, source: 'own', publicKey}));
+    const found = [...own, ...(account.store.get(storedItem(address)) ?? [])];
+    const described = await Promise.allSettled(found.map(({publicKey}) => run('describeKey', publicKey)));
+    return described.flatMap(({value}, index) => (value ? [{...found[index], ...value}] : []));
 }
 
 /** Copies of one key may differ in age. Revoking is final, while an expiry can be put off. */
@@ -70,7 +73,8 @@ export async function findRecipientKeys(account, typedAddresses) {
     const [pins] = await Promise.all([loadPins(account), refreshKnownKeys(account, addresses).catch(whenOffline())]);
     return Promise.all(
         addresses.map(async (address) => {
-            const [keys, pin] = [await keysFor(account, address), pins.get(address) ?? null];
+            const pin = pins.get(address) ?? null;
+            const keys = await keysFor(account, address, pin);
             return {...choose(keys, pin), address, pin, keys};
         }),
     );

@@ -1,11 +1,13 @@
 // Using the keyrings of shared mailboxes and encrypted folders. sharing.js makes and changes them.
 import {KeyError} from '@/common/pgp/errors';
 import {run} from '@/helpers/crypto/engine';
+import {cachedMailbox} from '@/helpers/mail/queries';
 import {isUnlocked, openedKeys, ownPublicKeys} from './lock';
 import {whenOffline} from './offline';
 
 const STORED = 'keys:keyrings';
-const trustedItem = ({resourceId}) => `keys:trusted:${resourceId}`;
+// A user knows a mailbox by its address, so the same address under another id is not a first sight.
+const trustedItem = ({address, resourceId}) => `keys:trusted:${address ?? resourceId}`;
 
 export const knownKeyrings = (account) => account.store.get(STORED) ?? [];
 
@@ -30,9 +32,10 @@ export async function loadKeyrings(account) {
     return knownKeyrings(account);
 }
 
-/** Undefined for the account's own mailbox. */
+/** Undefined for the account's own mailbox, whatever the server lists for it. */
 export async function findKeyring(account, resourceId) {
-    return resourceId && (await loadKeyrings(account)).find((keyring) => keyring.resourceId === resourceId);
+    if (!resourceId || cachedMailbox(account, resourceId)?.address === account.address) return undefined;
+    return (await loadKeyrings(account)).find((keyring) => keyring.resourceId === resourceId);
 }
 
 export function publicKeyOfKeyring({keys, trusted, name}) {
@@ -41,7 +44,8 @@ export function publicKeyOfKeyring({keys, trusted, name}) {
     return keys.publicKey;
 }
 
-export async function privateKeysOfKeyring(account, keyring) {
+/** @returns {Promise<{privateKeys: string[], holders: string[]}>} */
+export async function openShared(account, keyring) {
     if (!holdsKey(account, keyring)) throw new KeyError('shared_key_not_held');
     const {privateKeys, shared} = openedKeys(account);
     const {wrappedSecret} = keyring.keys;
@@ -59,8 +63,8 @@ export async function holderKeys(account, resourceId) {
 /** The account's private keys, and those it holds of the `keyrings`. */
 export async function heldKeys(account, keyrings) {
     const held = keyrings.filter((keyring) => holdsKey(account, keyring));
-    const shared = await Promise.allSettled(held.map((keyring) => privateKeysOfKeyring(account, keyring)));
-    return [...openedKeys(account).privateKeys, ...shared.flatMap(({value = []}) => value)];
+    const shared = await Promise.allSettled(held.map((keyring) => openShared(account, keyring)));
+    return [...openedKeys(account).privateKeys, ...shared.flatMap(({value}) => value?.privateKeys ?? [])];
 }
 
 /**

@@ -1,24 +1,24 @@
 // Making and handing on the keyrings of shared mailboxes and encrypted folders.
 import i18next from 'i18next';
+import {KeyError} from '@/common/pgp/errors';
 import {run} from '@/helpers/crypto/engine';
 import {showSnackbar} from '@/helpers/notices';
 import {requestUnlock} from './lock';
 import {requireRecipientKeys} from './recipients';
-import {holdsKey, loadKeyrings, privateKeysOfKeyring, trustKeyring} from './sharedKeys';
+import {holdsKey, loadKeyrings, openShared, trustKeyring} from './sharedKeys';
 
 const newKeyFor = ({name, address}) => run('generateKey', {name, address});
 
 async function save(account, keyring, privateKeys, holders) {
-    const holderKeys = await requireRecipientKeys(
-        account,
-        holders.map(({address}) => address),
-    );
-    const saved = await account.api.put(`/keyrings/${keyring.resourceId}`, {
-        ...(await run('lockSharedKeyring', privateKeys, [...holderKeys.values()])),
+    const addresses = holders.map(({address}) => address);
+    const holderKeys = await requireRecipientKeys(account, addresses);
+    const keys = await run('lockSharedKeyring', privateKeys, [...holderKeys.values()], addresses);
+    await account.api.put(`/keyrings/${keyring.resourceId}`, {
+        ...keys,
         version: keyring.keys?.version ?? 0,
         holderIds: holders.map(({userId}) => userId),
     });
-    trustKeyring(account, saved);
+    trustKeyring(account, {...keyring, keys});
 }
 
 async function refresh(account) {
@@ -53,14 +53,12 @@ export async function updateSharedKeys(account, {admit = [], resourceId} = {}) {
     if (due.length === 0 || !(await requestUnlock(account))) return;
 
     for (const keyring of due) {
-        const earlier = await privateKeysOfKeyring(account, keyring);
+        const {privateKeys: earlier, holders} = await openShared(account, keyring);
+        const next = keyring.readers.filter((reader) => reader.holdsKey || isAdmitted(reader));
+        const vouchedFor = [account.address, ...holders, ...admitted];
+        if (!next.every(({address}) => vouchedFor.includes(address))) throw new KeyError('keys_not_mine');
         const privateKeys = keyring.needsNewKey ? [await newKeyFor(keyring), ...earlier] : earlier;
-        await save(
-            account,
-            keyring,
-            privateKeys,
-            keyring.readers.filter((reader) => reader.holdsKey || isAdmitted(reader)),
-        );
+        await save(account, keyring, privateKeys, next);
     }
     await refresh(account);
 }

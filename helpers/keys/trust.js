@@ -22,13 +22,22 @@ export function signatureStatus({result, whole, fingerprint}, sender) {
     return speaksFor(fingerprint, sender) ? 'verified' : 'otherAddress';
 }
 
+const endOf = ({expiresAt}) => (expiresAt ? Date.parse(expiresAt) : Infinity);
+
+/** Whether a copy of a key revokes it, puts its expiry off, or brings a new subkey. */
+function addsTo(known, offer) {
+    if (offer.keyIds.some((keyId) => !known.keyIds.includes(keyId))) return true;
+    if (known.status === 'revoked') return false;
+    const lastsLonger = known.status === 'expired' || endOf(offer) > endOf(known);
+    return offer.status === 'revoked' || (offer.status === 'ok' && lastsLonger);
+}
+
 /** @returns {'new' | 'different' | 'update' | 'known'} what importing the key would do; nothing, if it is known */
 export function offerKind(offer, known) {
     // Mail cannot change the key of one of our own addresses.
     if (known.source === 'own' || known.source === 'directory') return 'known';
     if (offer.fingerprint === known.fingerprint && known.status !== 'changed') {
-        const isNewer = offer.status === 'revoked' || (offer.status === 'ok' && known.status === 'expired');
-        return isNewer && known.status !== 'revoked' ? 'update' : 'known';
+        return addsTo(known, offer) ? 'update' : 'known';
     }
     if (known.status !== 'missing' && known.pin?.earlier.includes(offer.fingerprint)) return 'known';
     const accepted = known.pin?.fingerprint ?? known.fingerprint;

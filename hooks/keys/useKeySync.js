@@ -1,10 +1,18 @@
+import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {publishAliasKeys} from '@/helpers/keys/aliases';
 import {syncPins} from '@/helpers/keys/pins';
 import {mayChange, updateSharedKeys} from '@/helpers/keys/sharing';
+import {mailboxesQuery} from '@/helpers/mail/queries';
 import {useAccount} from '@/hooks/useAccount';
 import {useRealtime} from '@/hooks/useRealtime';
 import {useKeyrings} from './useKeyLists';
 import {useLock} from './useLock';
+
+const withAliases = (mailboxes) =>
+    mailboxes
+        .filter(({right, aliases}) => right === 'manage' && aliases.length > 0)
+        .map(({id, name, aliases}) => ({id, name, aliases}));
 
 /** Keeps keys and pins current, and replaces a shared key as soon as someone has left with it. */
 export function useKeySync() {
@@ -22,6 +30,13 @@ export function useKeySync() {
     useEffect(() => {
         if (unlocked) syncPins(account);
     }, [account, unlocked]);
+
+    const aliased = useQuery({...mailboxesQuery(account), select: withAliases, enabled: unlocked}).data;
+    const {publicKey} = account.user;
+    useEffect(() => {
+        // A new key needs new copies. What fails is tried again at the next unlocking.
+        if (unlocked && aliased) Promise.allSettled(aliased.map((mailbox) => publishAliasKeys(account, mailbox)));
+    }, [account, unlocked, aliased, publicKey, keyrings]);
 
     const isDue = unlocked && keyrings?.some((keyring) => keyring.needsNewKey && mayChange(account, keyring));
     useEffect(() => {

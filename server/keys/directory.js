@@ -17,7 +17,8 @@ export async function mailboxPublicKey(ctx, mailboxId) {
 /** The keys of those `addresses` that are ours, aliases and plus addresses included. */
 export function findDirectoryKeys(ctx, addresses) {
     return ctx.db.rows(sql`
-        select asked.address, 'directory' as source, keys.public_key
+        select asked.address, 'directory' as source,
+            case when a.alias_key_original = keys.public_key then a.alias_key else keys.public_key end as public_key
         from unnest(${addresses}::text[]) asked (address)
         join addresses a on a.address = regexp_replace(asked.address, '[+][^@]*@', '@')
         join ${mailboxKeysSql} keys on keys.id = a.mailbox_id`);
@@ -29,8 +30,10 @@ export async function getDirectoryKey(ctx, address) {
     return found;
 }
 
-/** The header that tells recipients the mailbox's key, as `buildMessage` takes it. */
-export async function autocryptHeaders(ctx, mailboxId, address) {
-    const publicKey = await mailboxPublicKey(ctx, mailboxId);
-    return publicKey ? autocryptHeader(publicKey, address) : {};
+/** The header that tells recipients the sender's key, as `buildMessage` takes it. */
+export async function autocryptHeadersFor(ctx, address) {
+    const [found] = await findDirectoryKeys(ctx, [address]);
+    return found ? autocryptHeader(found.publicKey, address) : {};
 }
+
+export const autocryptHeaders = (ctx, _mailboxId, address) => autocryptHeadersFor(ctx, address);

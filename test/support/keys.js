@@ -12,9 +12,9 @@ export async function signUpWithDevice(server, local, fields) {
     const device = await openDeviceAccount(server, person);
     await unlock(device, {passphrase: person.passphrase});
 
-    async function post({to, cc, bcc, mailboxId}, {ciphertext, bccKeys, protection}) {
+    async function post({from, to, cc, bcc, mailboxId}, {ciphertext, bccKeys, protection}) {
         const {id} = await person.api.upload('/attachments', {name: 'mail', bytes: ciphertext}, {mailboxId});
-        return person.api.post('/messages', {mailboxId, to, cc, bcc, ciphertext: {id, bcc: bccKeys}, protection});
+        return person.api.post('/messages', {mailboxId, from, to, cc, bcc, ciphertext: {id, bcc: bccKeys}, protection});
     }
     const usual = {from: person.address, mailboxId: person.mailboxId, subject: 'Merger', text: 'We sign on Friday.'};
 

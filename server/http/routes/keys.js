@@ -3,6 +3,7 @@ import {user} from '../../../common/accounts/schemas.js';
 import * as schemas from '../../../common/keys/schemas.js';
 import {MAX_KEY_RECORD_BYTES} from '../../../common/limits.js';
 import {idParams, pageOf, wholePage} from '../../../common/schemas.js';
+import {saveAliasKey} from '../../keys/aliasKeys.js';
 import {getDirectoryKey} from '../../keys/directory.js';
 import {lookUpKeys} from '../../keys/lookUp.js';
 import {replaceOwnKeys} from '../../keys/ownKeys.js';
@@ -42,6 +43,15 @@ export default async function keyRoutes(app) {
         '/keys/:address',
         route('The public key of one of our addresses', {params: schemas.addressParams, answer: schemas.foundKey}),
         ({params}) => getDirectoryKey(ctx, params.address),
+    );
+
+    app.put(
+        '/keys/:address',
+        route("Publish a copy of my mailbox's key that names an alias", {
+            params: schemas.addressParams,
+            body: schemas.aliasKey,
+        }),
+        ({actor, params, body}) => saveAliasKey(ctx, actor, params.address, body.publicKey),
     );
 
     app.post(

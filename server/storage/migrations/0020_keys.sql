@@ -38,3 +38,6 @@ create index on keyring_holders (user_id);
 -- The name by which the Web Key Directory is asked for the address's key.
 alter table addresses add column wkd_hash text;
 create index on addresses (wkd_hash);
+
+-- A copy of the mailbox's key that names this alias, and the key that it is a copy of.
+alter table addresses add column alias_key text, add column alias_key_original text;

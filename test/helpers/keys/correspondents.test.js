@@ -6,11 +6,13 @@ import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {autocryptHeader} from '../../../common/pgp/keys.js';
 import {saveKeyOnContact} from '../../../helpers/contacts/queries.js';
 import {sealMail} from '../../../helpers/crypto/mail.js';
+import {publishAliasKeys} from '../../../helpers/keys/aliases.js';
 import {importKey} from '../../../helpers/keys/importing.js';
 import {openMessage} from '../../../helpers/keys/messages.js';
 import {replaceKey} from '../../../helpers/keys/ownKeys.js';
 import {pinKey} from '../../../helpers/keys/pins.js';
 import {findRecipientKeys} from '../../../helpers/keys/recipients.js';
+import {mailboxesQuery} from '../../../helpers/mail/queries.js';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
 import {signUpWithDevice} from '../../support/keys.js';
 import {armorIn} from '../../support/openPgpPrograms.js';
@@ -99,6 +101,41 @@ test("a known key does not verify mail from another's address", async () => {
     assert.equal((await openFrom(piet, ada.address)).signature.status, 'unknown');
     await saveKeyOnContact(ada.device, {...piet, address: 'boss@outside.example'});
     assert.equal((await openFrom(piet, 'boss@outside.example')).signature.status, 'otherAddress');
+});
+
+test('a copy of a known key with a new subkey is offered, and no copy takes a subkey away', async () => {
+    const quin = await newPerson('quin@outside.example');
+    const [first] = (await openFrom(quin)).offeredKeys;
+    await importKey(ada.device, first);
+    const key = await (await openpgp.readPrivateKey({armoredKey: quin.privateKey})).addSubkey({sign: true});
+    const renewed = {...quin, privateKey: key.armor(), publicKey: key.toPublic().armor()};
+
+    const {signature, offeredKeys} = await openFrom(renewed);
+    assert.deepEqual([signature.status, offeredKeys[0].kind], ['unknown', 'update']);
+    await importKey(ada.device, offeredKeys[0]);
+    await importKey(ada.device, first);
+    assert.equal((await openFrom(renewed)).signature.status, 'verified');
+    assert.equal((await openFrom(quin)).offeredKeys[0].kind, 'known');
+});
+
+test('an alias gets a key that names it alone, and its mail verifies, also after a new key', async () => {
+    const gus = await signUpWithDevice(server, 'gus');
+    const mailbox = await gus.api.post(`${gus.path}/aliases`, {local: 'gus.shop', domain: 'sealed.test'});
+    await gus.device.queryClient.fetchQuery(mailboxesQuery(gus.device));
+    const [address] = mailbox.aliases;
+    await publishAliasKeys(gus.device, mailbox);
+
+    const sent = await gus.sendSealed({from: address, to: [ada.address, gus.address]});
+    const {signature, offeredKeys} = await ada.open(sent);
+    assert.deepEqual([signature.status, offeredKeys[0].addresses], ['verified', [address]]);
+
+    const {publicKey} = await keyOf({address});
+    await replaceKey(gus.device, gus.passphrase);
+    assert.equal((await gus.open(sent)).signature.status, 'verified');
+    assert.equal((await keyOf({address})).publicKey, gus.device.user.publicKey);
+    await assert.rejects(gus.api.put(`/keys/${address}`, {publicKey}), {code: 'key_mismatch'});
+    await publishAliasKeys(gus.device, mailbox);
+    assert.deepEqual((await keyOf({address})).addresses, [address]);
 });
 
 test('expired and revoked keys never encrypt, and the refusal names them', async () => {

@@ -51,7 +51,7 @@ test('members read, send and share drafts once an admin has given them the key',
 test('removing a member replaces the key for new mail, and old mail still opens for the others', async () => {
     const press = await sharedMailbox('press', [ben, cleo]);
     await admit(ben, cleo);
-    const early = await ada.sendSealed({to: [press.address]});
+    const early = await ada.sendSealed({from: press.address, mailboxId: press.id, to: [press.address]});
     const keyring = await findKeyring(cleo.device, press.id);
     const privateKeys = await heldKeys(cleo.device, [keyring]);
 
@@ -61,8 +61,12 @@ test('removing a member replaces the key for new mail, and old mail still opens 
     await assert.rejects(ada.api.put(`/keyrings/${press.id}`, sameKey), {status: 409});
     await admit();
 
+    assert.equal(await press.needOf(ben), null);
     const late = await dora.sendSealed({to: [press.address]});
-    for (const sent of [early, late]) assert.equal((await ben.open(sent, press.id)).message.subject, 'Merger');
+    for (const sent of [early, late]) {
+        const {message, signature} = await ben.open(sent, press.id);
+        assert.deepEqual([message.subject, signature.status], ['Merger', 'verified']);
+    }
     await run('openAnyMail', await ben.rawOf(early, press.id), {privateKeys});
     await assert.rejects(run('openAnyMail', await ben.rawOf(late, press.id), {privateKeys}), {code: 'pgp_no_key'});
 });

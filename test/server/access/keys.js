@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {protectWithSecret, unprotectKey} from '../../../common/pgp/privateKeys.js';
+import {protectWithSecret, publicKeyFor, unprotectKey} from '../../../common/pgp/privateKeys.js';
 import {signKeysChange} from '../../../common/pgp/records.js';
 import {lockSharedKeyring} from '../../../helpers/crypto/keyring.js';
 import {takeProtectedLink} from '../../support/keys.js';
@@ -25,7 +25,14 @@ async function sharedMailbox({owner, workspaceId, share}) {
 async function newKeyring(world) {
     const {privateKey} = await newPerson('keys@sealed.test');
     const keys = await lockSharedKeyring([privateKey], [world.owner.publicKey]);
-    return {...(await sharedMailbox(world)), keyring: {...keys, version: 0, holderIds: [world.owner.id]}};
+    return {...(await sharedMailbox(world)), privateKey, keyring: {...keys, version: 0, holderIds: [world.owner.id]}};
+}
+
+async function aliasKey(world) {
+    const {id, owner, privateKey, keyring} = await newKeyring(world);
+    await owner.api.put(`/keyrings/${id}`, keyring);
+    const {aliases} = await owner.api.post(`/mailboxes/${id}/aliases`, {local: uniqueName(), domain: 'sealed.test'});
+    return {address: aliases[0], publicKey: await publicKeyFor(privateKey, {address: aliases[0]})};
 }
 
 async function protectedMessage(world) {
@@ -56,6 +63,11 @@ export default {
         [`GET ${WKD}/{domain}/policy`]: open(`${WKD}/letterlock.test/policy`),
         [`GET ${WKD}/{domain}/hu/{hash}`]: open(`${WKD}/letterlock.test/hu/${HASH_OF_OWNER}`),
         'GET /keys/{address}': {needs: 'signedIn', send: (api) => api.get('/keys/owner@letterlock.test')},
+        'PUT /keys/{address}': {
+            needs: 'manage',
+            prepare: aliasKey,
+            send: (api, {address, publicKey}) => api.put(`/keys/${address}`, {publicKey}),
+        },
         'POST /keys/lookup': {
             needs: 'signedIn',
             send: (api) => api.post('/keys/lookup', {addresses: ['owner@letterlock.test']}),

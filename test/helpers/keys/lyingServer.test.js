@@ -1,0 +1,96 @@
+// A phone loads no code from the server, so its checks must hold against answers that our server would never give.
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {after, before, test} from 'node:test';
+import {decrypt} from '../../../common/pgp/decrypt.js';
+import {lockSharedKeyring} from '../../../helpers/crypto/keyring.js';
+import {encryptBytes} from '../../../helpers/keys/bytes.js';
+import {unlock} from '../../../helpers/keys/lock.js';
+import {openMessage, sealDraft, sealMessage} from '../../../helpers/keys/messages.js';
+import {replaceKey} from '../../../helpers/keys/ownKeys.js';
+import {requireRecipientKeys} from '../../../helpers/keys/recipients.js';
+import {createSharedKeyring, updateSharedKeys} from '../../../helpers/keys/sharing.js';
+import {mailboxesQuery} from '../../../helpers/mail/queries.js';
+import {openDeviceAccount} from '../../support/deviceAccount.js';
+import {signUpWithDevice} from '../../support/keys.js';
+import {newPerson} from '../../support/pgpMail.js';
+import {startTestServer} from '../../support/server.js';
+
+const spy = await newPerson('spy@outside.example');
+let server, ada, ben;
+before(async () => {
+    server = await startTestServer();
+    [ada, ben] = await Promise.all(['ada', 'ben'].map((name) => signUpWithDevice(server, name)));
+    await requireRecipientKeys(ada.device, [ben.address]);
+});
+after(() => server.stop());
+
+/** Until the test ends, the device gets `answer` to this request. */
+function lie(t, {api}, method, path, answer) {
+    const honest = api[method];
+    t.mock.method(api, method, async (asked, ...rest) => (asked === path ? answer : honest(asked, ...rest)));
+}
+
+const assertHidden = (ciphertext) =>
+    assert.rejects(decrypt(ciphertext, {privateKeys: [spy.privateKey]}), {code: 'pgp_no_key'});
+const holder = ({id, address}) => ({userId: id, address, holdsKey: true});
+const spyKeys = (holders) => lockSharedKeyring([spy.privateKey], [ada.publicKey], holders);
+
+test("a keyring listed for the user's own mailbox, or for a pinned address, is never encrypted to", async (t) => {
+    const {device, mailboxId} = ada;
+    const keyring = {keys: await spyKeys(), readers: [holder(ada)]};
+    const items = [{resourceId: mailboxId}, {resourceId: randomUUID(), address: ben.address}];
+    lie(t, device, 'get', '/keyrings', {items: items.map((item) => ({...keyring, ...item}))});
+    await updateSharedKeys(device);
+
+    const mail = {from: ada.address, to: [ben.address], text: 'Secret'};
+    await assertHidden((await sealMessage(device, mail, {mailboxId})).ciphertext);
+    await assertHidden(await sealDraft(device, mail, {mailboxId}));
+    await device.queryClient.fetchQuery(mailboxesQuery(device));
+    await assertHidden(await encryptBytes(device, Uint8Array.of(7), {resourceId: mailboxId}));
+});
+
+test('a shared key is not handed to someone who is only said to hold it', async (t) => {
+    const {id: resourceId} = await ada.api.post('/drive/folders', {name: 'Contracts', encrypted: true});
+    await createSharedKeyring(ada.device, {resourceId});
+    const honest = await ada.api.get(`/keyrings/${resourceId}`);
+    const keyring = {...honest, needsNewKey: true, readers: [ada, ben].map(holder)};
+    lie(t, ada.device, 'get', '/keyrings', {items: [keyring]});
+    await assert.rejects(updateSharedKeys(ada.device), {code: 'keys_not_mine'});
+
+    keyring.keys = {...honest.keys, ...(await spyKeys([ben.address])), publicKey: honest.keys.publicKey};
+    await assert.rejects(updateSharedKeys(ada.device), {code: 'keys_not_mine'});
+});
+
+test('a first use on a device that was kept from the pins does not replace an earlier one', async (t) => {
+    const laptop = await openDeviceAccount(server, ada);
+    await unlock(laptop, {passphrase: ada.passphrase});
+    lie(t, laptop, 'get', '/account/pins', {...(await ada.api.get('/account/pins')), text: '', signature: ''});
+    const items = [{address: ben.address, source: 'directory', publicKey: spy.publicKey}];
+    for (const device of [laptop, ada.device]) lie(t, device, 'post', '/keys/lookup', {items});
+
+    await requireRecipientKeys(laptop, [ben.address]);
+    await assert.rejects(requireRecipientKeys(ada.device, [ben.address]), {code: 'recipient_key'});
+});
+
+test('a signature is not verified under another sender than the message has', async () => {
+    const raw = await ada.rawOf(await ben.sendSealed({to: [ada.address]}));
+    const statusFor = async (from) => (await openMessage(ada.device, raw, {from})).signature.status;
+    assert.deepEqual([await statusFor(ben.address), await statusFor(ada.address)], ['verified', 'unknown']);
+
+    const padded = raw
+        .toString()
+        .replace(/^From: .*/m, `From: ${ben.address}${' '.repeat(300_000)}<boss@outside.example>`);
+    const {message, signature} = await openMessage(ada.device, Buffer.from(padded));
+    assert.deepEqual([message.from.address, signature.status], ['boss@outside.example', 'unknown']);
+});
+
+test("a retired key cannot be put in the current one's place", async () => {
+    await replaceKey(ben.device, ben.passphrase);
+    const {encryptedPrivateKey, keyring} = ben.device.user;
+    const swapped = {
+        encryptedPrivateKey: keyring.retiredKeys[0],
+        keyring: {...keyring, retiredKeys: [encryptedPrivateKey]},
+    };
+    await assert.rejects(unlock(ben.device, {passphrase: ben.passphrase}, swapped), {code: 'wrong_passphrase'});
+});
