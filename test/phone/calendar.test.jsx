@@ -59,7 +59,11 @@ const routes = {
     'GET /events/e1': event,
 };
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, {name}));
+async function press(name, role = 'button') {
+    const control = await screen.findByRole(role, {name});
+    await act(async () => fireEvent.press(control));
+}
+
 const sent = (requests, route, body) =>
     waitFor(() => expect(requests.find((request) => request.route === route).body).toMatchObject(body));
 

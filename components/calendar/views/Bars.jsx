@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {fonts, useColors} from '@/components/ui';
 import {isBand} from '@/helpers/calendar/agenda';
 import {formatDay, formatShortClock, titleOf} from '@/helpers/calendar/wording';
-import Bar from './Bar';
 import {showDayList} from './DayList';
+import {GridButton, GridText} from './gridParts';
 import {labelOf, lookOf, openItem} from './itemLook';
 
 const GAP = 2;
@@ -19,6 +19,8 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
     const isRoomy = columnWidth >= ROOMY;
     const shape = {
         position: 'absolute',
+        flexDirection: 'row',
+        alignItems: 'center',
         height: laneHeight - GAP,
         borderRadius: 4,
         gap: 4,
@@ -31,20 +33,18 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
     };
 
     // Keyed by place, so that turning the page changes the bars instead of making them anew.
-    function draw({lane, first, last}, look, props) {
+    function draw({lane, first, last}, look, {title, aside, ...props}) {
         const place = {
             top: top + lane * laneHeight,
             left: first * columnWidth + GAP,
             width: (last - first + 1) * columnWidth - GAP - 1,
         };
+        const ink = {color: look.ink, ...type, ...look.title};
         return (
-            <Bar
-                key={`${lane} ${first}`}
-                box={{...shape, ...place, ...look.box}}
-                type={{color: look.ink, ...type, ...look.title}}
-                colors={colors}
-                {...props}
-            />
+            <GridButton key={`${lane} ${first}`} style={{...shape, ...place, ...look.box}} {...props}>
+                <GridText style={{flex: 1, ...ink}}>{title}</GridText>
+                {aside && <GridText style={ink}>{aside}</GridText>}
+            </GridButton>
         );
     }
 

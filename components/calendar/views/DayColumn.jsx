@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     edge: {position: 'absolute', left: 0, top: 0, bottom: 0, width: 3},
     line: {lineHeight: LINE_HEIGHT, textAlign: 'left'},
     detail: {fontSize: 11},
-    small: {fontSize: 10.5, lineHeight: 13, letterSpacing: -0.2},
+    small: {fontSize: 10.5, lineHeight: 13, letterSpacing: -0.2, wordWrap: 'normal'},
     now: {position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none'},
     nowDot: {position: 'absolute', left: -5, top: -4, width: 10, height: 10, borderRadius: 5},
 });

@@ -1,29 +1,31 @@
 import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radius, space, Touchable} from '@/components/ui';
+import {radius, space, useColors} from '@/components/ui';
 import {startOfMonth, WEEK, weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {useToday} from '@/hooks/calendar/useClock';
-import DayNumber from './DayNumber';
+import DayButton from './DayButton';
 import WeekdayNames from './WeekdayNames';
 
 // Always six weeks, so that what lies below it does not jump from month to month.
 const WEEKS = [0, 1, 2, 3, 4, 5];
 
 const Weeks = memo(function Weeks({chosen, onChoose}) {
+    const colors = useColors();
     const today = useToday();
     const month = startOfMonth(chosen);
     const firstWeek = weekOf(month, firstWeekday());
     const cell = (day, place) => (
-        <Touchable key={place} tabIndex={-1} onPress={() => onChoose(day)} style={styles.cell}>
-            <DayNumber
-                day={day}
-                size={28}
-                isToday={day === today}
-                isChosen={day === chosen}
-                isFaint={startOfMonth(day) !== month}
-            />
-        </Touchable>
+        <DayButton
+            key={place}
+            size={28}
+            tabIndex={-1}
+            isToday={day === today}
+            isChosen={day === chosen}
+            isFaint={startOfMonth(day) !== month}
+            style={styles.cell}
+            {...{day, colors, onChoose}}
+        />
     );
     return (
         <View aria-hidden style={styles.month}>
@@ -46,5 +48,5 @@ const styles = StyleSheet.create({
     month: {padding: space.md, paddingTop: space.xs},
     week: {flexDirection: 'row'},
     names: {paddingBottom: space.xs},
-    cell: {flex: 1, aspectRatio: 1, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+    cell: {flex: 1, height: 34, borderRadius: radius.pill, justifyContent: 'center'},
 });

@@ -1,12 +1,11 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {HAIRLINE, Touchable, useColors} from '@/components/ui';
+import {HAIRLINE, useColors} from '@/components/ui';
 import {startOfMonth, weeksOfMonth} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {layOutBars} from '@/helpers/calendar/layout';
-import {formatDay} from '@/helpers/calendar/wording';
 import {useToday} from '@/hooks/calendar/useClock';
 import Bars, {laneHeightFor} from './Bars';
-import DayNumber from './DayNumber';
+import DayButton from './DayButton';
 import WeekdayNames from './WeekdayNames';
 
 const NAMES_HEIGHT = 24;
@@ -23,19 +22,16 @@ export default function MonthView({day: chosen, items, size, onOpenDay}) {
     const ruled = {borderColor: colors.divider};
 
     const cell = (day, place) => (
-        <Touchable
+        <DayButton
             key={place}
-            label={formatDay(day)}
-            onPress={() => onOpenDay(day)}
-            style={[styles.cell, place > 0 && styles.divided, ruled]}
-        >
-            <DayNumber
-                day={day}
-                size={24}
-                isToday={day === today}
-                isFaint={startOfMonth(day) !== startOfMonth(chosen)}
-            />
-        </Touchable>
+            day={day}
+            size={24}
+            isToday={day === today}
+            isFaint={startOfMonth(day) !== startOfMonth(chosen)}
+            colors={colors}
+            onChoose={onOpenDay}
+            style={{borderLeftWidth: place > 0 ? HAIRLINE : 0, ...styles.cell, ...ruled}}
+        />
     );
 
     return (
@@ -58,6 +54,5 @@ export default function MonthView({day: chosen, items, size, onOpenDay}) {
 const styles = StyleSheet.create({
     names: {height: NAMES_HEIGHT},
     week: {flex: 1, flexDirection: 'row', borderTopWidth: HAIRLINE, overflow: 'hidden'},
-    cell: {width: `${100 / 7}%`, alignItems: 'center', paddingTop: 3},
-    divided: {borderLeftWidth: HAIRLINE},
+    cell: {width: `${100 / 7}%`, paddingTop: 3, borderStyle: 'solid'},
 });

@@ -2,16 +2,16 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HOUR} from '@/common/units';
-import {FAB_SPACE, HAIRLINE, radius, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
+import {FAB_SPACE, HAIRLINE, radius, space, Text, TOUCH, useColors} from '@/components/ui';
 import {isBand, touches} from '@/helpers/calendar/agenda';
 import {weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {layOutBars} from '@/helpers/calendar/layout';
-import {formatDay, formatShortClock} from '@/helpers/calendar/wording';
+import {formatShortClock} from '@/helpers/calendar/wording';
 import {useToday} from '@/hooks/calendar/useClock';
 import Bars, {laneHeightFor} from './Bars';
 import DayColumn from './DayColumn';
-import DayNumber, {MOST_GRID_SCALE} from './DayNumber';
+import DayButton, {MOST_GRID_SCALE} from './DayButton';
 import WeekdayNames from './WeekdayNames';
 
 const HOURS = Array.from({length: 24}, (_, hour) => hour);
@@ -48,14 +48,16 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
             <WeekdayNames week={week} style={indent} />
             <View style={[styles.row, indent]}>
                 {week.map((day, place) => (
-                    <Touchable key={place} label={formatDay(day)} onPress={() => onOpenDay(day)} style={styles.heading}>
-                        <DayNumber
-                            day={day}
-                            size={32}
-                            isToday={day === today}
-                            isChosen={view === 'day' && day === chosen}
-                        />
-                    </Touchable>
+                    <DayButton
+                        key={place}
+                        day={day}
+                        size={32}
+                        isToday={day === today}
+                        isChosen={view === 'day' && day === chosen}
+                        colors={colors}
+                        onChoose={onOpenDay}
+                        style={styles.heading}
+                    />
                 ))}
             </View>
             <View
@@ -105,7 +107,7 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row'},
-    heading: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TOUCH, borderRadius: radius.control},
+    heading: {flex: 1, justifyContent: 'center', minHeight: TOUCH, borderRadius: radius.control},
     // Without this a browser keeps sideways drags on the grid from the pager.
     grid: {flex: 1, borderTopWidth: HAIRLINE, touchAction: 'pan-y pinch-zoom'},
     hours: {paddingBottom: FAB_SPACE},

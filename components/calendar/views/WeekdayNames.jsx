@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from '@/components/ui';
 import {formatWall} from '@/helpers/calendar/wording';
-import {MOST_GRID_SCALE} from './DayNumber';
+import {MOST_GRID_SCALE} from './DayButton';
 
 export default function WeekdayNames({week, form = 'short', style}) {
     return (

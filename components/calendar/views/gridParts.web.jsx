@@ -1,0 +1,50 @@
+// A month has some two hundred of each. As plain elements they halve the script time of turning it.
+import {useState} from 'react';
+import {useColors} from '@/components/ui';
+
+function Wash({state}) {
+    return <span style={{...WASH, backgroundColor: useColors()[state]}} />;
+}
+
+export function GridButton({label, onPress, tabIndex, style, children}) {
+    const [state, setState] = useState(null);
+    return (
+        <button
+            type="button"
+            aria-label={label}
+            title={state ? label : undefined}
+            tabIndex={tabIndex}
+            onClick={onPress}
+            onPointerEnter={() => setState('hover')}
+            onPointerDown={() => setState('pressed')}
+            onPointerUp={() => setState('hover')}
+            onPointerLeave={() => setState(null)}
+            style={{...BUTTON, ...style}}
+        >
+            {children}
+            {state && <Wash state={state} />}
+        </button>
+    );
+}
+
+export function GridText({style, children}) {
+    return (
+        <span dir="auto" style={{...TEXT, ...style, lineHeight: `${style.lineHeight}px`}}>
+            {children}
+        </span>
+    );
+}
+
+const BUTTON = {
+    position: 'relative',
+    display: 'flex',
+    flexDirection: 'column',
+    padding: 0,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+    cursor: 'pointer',
+    contain: 'strict',
+    outlineOffset: -2,
+};
+const WASH = {position: 'absolute', inset: 0, pointerEvents: 'none'};
+const TEXT = {overflow: 'hidden', whiteSpace: 'nowrap', textOverflow: 'ellipsis', textAlign: 'left'};
