@@ -1,5 +1,5 @@
 // On a phone a file is {name, mime, size, uri}. Its bytes stay on the disk until they are asked for.
-import {Directory, File, Paths} from 'expo-file-system';
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {safeFileName, UNKNOWN_TYPE} from './names';
 
 const OWN_FOLDER = 'temporary';
@@ -34,6 +34,16 @@ export function fileFromBytes({bytes, ...description}) {
 }
 
 export const readBytes = ({uri}) => new File(uri).bytes();
+
+export function readPiece({uri}, start, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+        handle.offset = start;
+        return handle.readBytes(length);
+    } finally {
+        handle.close();
+    }
+}
 
 /** Removes our copy of a file, and never the user's original. */
 export function discardFile({uri}) {

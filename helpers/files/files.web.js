@@ -18,6 +18,8 @@ export const fileFromBytes = ({name = 'file', mime, bytes}) => fileFrom(new File
 
 export const readBytes = async ({blob}) => new Uint8Array(await blob.arrayBuffer());
 
+export const readPiece = ({blob}, start, length) => readBytes({blob: blob.slice(start, start + length)});
+
 // A Blob goes with its last reference.
 export function discardFile() {}
 export function discardTemporaryFiles() {}

@@ -1,28 +1,32 @@
+import {blobKeysOf, describeParts, readParts, storeParts} from './parts';
+
 const FORMAT = 1;
 
-/** The queue as it lies in its storage space. An entry's bytes and files are stored before it, and go after it. */
-export function createEntries({store, blobs, files}) {
-    const partKey = (entry, index) => `${entry.revision}-${index}`;
-    const homeOf = (part) => (part.file ? files : blobs);
-    const removeParts = (entry) =>
-        Promise.all(entry.parts.map((part, index) => homeOf(part).remove(partKey(entry, index))));
-
+/**
+ * The queue as it lies in its storage space. An entry's parts are stored before it, and go after it. It lies under
+ * its revision, so that a tab that has done it cannot remove the newer one that another tab put in its place.
+ */
+export function createEntries({store, blobs}) {
     const all = () =>
         store
             .keys()
             .map(store.get)
             .sort((one, other) => one.order - other.order);
+    const withId = (id) => all().filter((entry) => entry.id === id);
 
-    function describePart([name, content]) {
-        if (content instanceof Uint8Array) return {name};
-        return {name, file: {name: content.name, mime: content.mime, size: content.size}};
+    async function remove(entry) {
+        await store.remove(entry.revision);
+        await Promise.all(blobKeysOf(entry).map(blobs.remove));
     }
 
     return {
         all,
-        get: store.get,
+        remove,
+        get: (id) => withId(id).at(-1),
         /** False once the entry has been removed, or replaced by a newer one with its id. */
-        isCurrent: (entry) => store.get(entry.id)?.revision === entry.revision,
+        isCurrent: (entry) => store.get(entry.revision) !== undefined,
+        readParts: (entry) => readParts(blobs, entry),
+        setError: (entry, error) => store.set(entry.revision, {...entry, error}),
 
         async add({id, kind, payload, parts}) {
             const entry = {
@@ -32,35 +36,26 @@ export function createEntries({store, blobs, files}) {
                 payload,
                 revision: crypto.randomUUID(),
                 createdAt: new Date().toISOString(),
-                parts: Object.entries(parts).map(describePart),
+                parts: describeParts(parts),
             };
-            let replaced;
+            const replaced = withId(id);
             try {
-                for (const [index, part] of entry.parts.entries())
-                    await homeOf(part).put(partKey(entry, index), parts[part.name]);
-                replaced = store.get(id);
+                await storeParts(blobs, entry, parts);
                 // The clock orders the entries of several tabs, but may be set back.
-                await store.set(id, {...entry, order: Math.max(Date.now(), (all().at(-1)?.order ?? 0) + 1)});
+                const order = Math.max(Date.now(), (all().at(-1)?.order ?? 0) + 1);
+                await store.set(entry.revision, {...entry, order});
             } catch (error) {
-                await Promise.all([store.refresh(), removeParts(entry)]);
+                await remove(entry);
                 throw error;
             }
-            if (replaced) await removeParts(replaced);
+            await Promise.all(replaced.map(remove));
         },
 
-        async readParts(entry) {
-            const read = async (part, index) => {
-                const content = await homeOf(part).get(partKey(entry, index));
-                return [part.name, part.file ? {...part.file, ...content} : content];
-            };
-            return Object.fromEntries(await Promise.all(entry.parts.map(read)));
-        },
-
-        setError: (entry, error) => store.set(entry.id, {...entry, error}),
-
-        async remove(entry) {
-            await store.remove(entry.id);
-            await removeParts(entry);
+        /** Removes the parts that were left behind when the app was closed half way through storing an entry. */
+        async sweep() {
+            await store.refresh();
+            const listed = new Set(all().flatMap(blobKeysOf));
+            await Promise.all((await blobs.keys()).filter((key) => !listed.has(key)).map(blobs.remove));
         },
     };
 }

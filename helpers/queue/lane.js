@@ -1,6 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
 import {MAX_QUEUE_SERVER_FAILURES} from '@/common/limits';
 import {backoff} from '../api/backoff';
+import {discardFile} from '../files/files';
 import {showError} from '../notices';
 import {handlerOf} from './handlers';
 
@@ -41,8 +42,9 @@ export function createLane(name, {account, space, entries, onChange}) {
         };
         running = attempt;
         onChange();
+        let parts = {};
         try {
-            const parts = await entries.readParts(entry);
+            parts = await entries.readParts(entry);
             if (!entries.isCurrent(entry)) return;
             await handler.run(account, entry.payload, {
                 id: entry.id,
@@ -52,13 +54,14 @@ export function createLane(name, {account, space, entries, onChange}) {
             });
         } finally {
             running = null;
+            for (const {name, file} of entry.parts) if (file && parts[name]) discardFile(parts[name]);
         }
     }
 
     async function drain() {
         nextRound = null;
+        if (onlineManager.isOnline()) await space.store.refresh();
         while (!stopped && onlineManager.isOnline()) {
-            await space.store.refresh();
             const entry = entries.all().find((each) => laneOf(each) === name && !each.error);
             const handler = entry && handlerOf(entry.kind);
             if (!handler || stopped) return;

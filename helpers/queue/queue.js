@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {createEmitter} from '../emitter';
-import {createTurns} from '../turns';
+import {showError} from '../notices';
 import {createEntries} from './entries';
 import {onHandlerRegistered} from './handlers';
 import {createLane, laneOf} from './lane';
@@ -10,8 +10,8 @@ export function createQueue(account, space) {
     const entries = createEntries(space);
     const changes = createEmitter();
     const lanes = new Map();
-    // A small entry may not overtake one whose parts are still being stored.
-    const inTurn = createTurns();
+    // Neither a small entry nor another tab's sweep may overtake an entry whose parts are still being stored.
+    const inTurn = (work) => space.exclusively(':entries', work);
     let listing = null;
     let stopped = false;
 
@@ -34,6 +34,8 @@ export function createQueue(account, space) {
         const status = error ? 'failed' : progress === undefined ? 'waiting' : 'running';
         return {id, kind, payload, createdAt, status, progress: progress ?? 0, error};
     }
+
+    inTurn(entries.sweep).catch(showError);
 
     const subscriptions = [
         onlineManager.subscribe(flush),

@@ -1,6 +1,6 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import {createMMKV, deleteMMKV} from 'react-native-mmkv';
+import {createMMKV} from 'react-native-mmkv';
 import {createLocks} from '../turns';
 import {seal, unseal} from './sealing';
 
@@ -31,7 +31,6 @@ export async function openDisk(name) {
 
     async function destroy() {
         await Promise.all([keys.remove(), token.remove()]);
-        deleteMMKV(name);
         removeIfThere(home);
     }
 
@@ -39,16 +38,18 @@ export async function openDisk(name) {
         // Files restored from a backup came without their keys.
         await destroy();
         // MMKV takes a key of at most 32 characters.
-        await keys.set(JSON.stringify({version: 1, values: randomText(24), blobs: randomText(32)}));
+        const fresh = {version: 1, id: crypto.randomUUID(), values: randomText(24), blobs: randomText(32)};
+        await keys.set(JSON.stringify(fresh));
     }
     const own = JSON.parse(await keys.get());
-    const mmkv = createMMKV({id: name, encryptionKey: own.values, encryptionType: 'AES-256'});
+    // An open MMKV keeps the key that it was first opened with, so each key has one of its own.
+    const mmkv = createMMKV({id: own.id, encryptionKey: own.values, encryptionType: 'AES-256'});
     const rawKey = Uint8Array.from(atob(own.blobs), (letter) => letter.charCodeAt(0));
     const blobKey = await crypto.subtle.importKey('raw', rawKey, {name: 'AES-GCM'}, false, ['encrypt', 'decrypt']);
 
-    const [blobs, files] = ['blobs', 'files'].map((part) => new Directory(home, part));
-    for (const folder of [blobs, files]) folder.create({intermediates: true, idempotent: true});
-    const at = (folder, key) => new File(folder, toFileName(key));
+    const blobs = new Directory(home, 'blobs');
+    blobs.create({intermediates: true, idempotent: true});
+    const at = (key) => new File(blobs, toFileName(key));
 
     return {
         token,
@@ -63,16 +64,11 @@ export async function openDisk(name) {
                 const unfinished = new File(home, 'unfinished');
                 unfinished.create({overwrite: true});
                 await seal(blobKey, bytes, (piece) => unfinished.write(piece, {append: true}));
-                return unfinished.move(at(blobs, key), {overwrite: true});
+                return unfinished.move(at(key), {overwrite: true});
             },
-            get: async (key) => (at(blobs, key).exists ? unseal(blobKey, await at(blobs, key).bytes()) : undefined),
-            remove: (key) => removeIfThere(at(blobs, key)),
+            get: async (key) => (at(key).exists ? unseal(blobKey, await at(key).bytes()) : undefined),
+            remove: (key) => removeIfThere(at(key)),
             keys: () => blobs.list().map((file) => fromFileName(file.name)),
-        },
-        files: {
-            put: (key, {uri}) => new File(uri).copy(at(files, key)),
-            get: (key) => ({uri: at(files, key).uri}),
-            remove: (key) => removeIfThere(at(files, key)),
         },
         // The app and its background task share one JavaScript engine, so nobody else writes here.
         onOutsideChange() {},
@@ -80,6 +76,8 @@ export async function openDisk(name) {
         isWiped: () => wiped,
         wipe() {
             wiped = true;
+            // deleteMMKV would free an instance that the library calls again whenever the app comes to the front.
+            mmkv.clearAll();
             return destroy();
         },
     };

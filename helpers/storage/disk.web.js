@@ -2,7 +2,7 @@ import {deleteDB, openDB} from 'idb';
 import {decodeJson, encodeJson} from './json';
 import {PIECE_BYTES, seal, unseal} from './sealing';
 
-const TABLES = ['secrets', 'values', 'blobs', 'files'];
+const TABLES = ['secrets', 'values', 'blobs'];
 
 async function findOrMakeKey(db) {
     const fresh = await crypto.subtle.generateKey({name: 'AES-GCM', length: 256}, false, ['encrypt', 'decrypt']);
@@ -71,12 +71,6 @@ export async function openDisk(name) {
             get: async (id) => fromRecord(key, await db.get('blobs', id)),
             remove: (id) => db.delete('blobs', id),
             keys: () => db.getAllKeys('blobs'),
-        },
-        files: {
-            // A picked File only points at the original, which may be changed or gone by the time it is sent.
-            put: async (id, {blob}) => db.put('files', await new Response(blob.stream()).blob(), id),
-            get: async (id) => ({blob: await db.get('files', id)}),
-            remove: (id) => db.delete('files', id),
         },
         onOutsideChange: (listener) => otherTabs.addEventListener('message', listener),
         exclusively: (lock, work) => navigator.locks.request(`${name} ${lock}`, work),

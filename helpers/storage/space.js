@@ -5,7 +5,6 @@ import {createTurns} from '../turns';
  * Storage under one key of its own, which `wipe` destroys with all that it protects.
  * - `store` holds small JSON values, and reads them without waiting; its writes settle once they are durable.
  * - `blobs` holds bytes.
- * - `files` holds copies of files that wait to be uploaded, as they are.
  * @param disk the platform's part: see disk.js
  */
 export async function openSpace(disk) {
@@ -13,6 +12,7 @@ export async function openSpace(disk) {
     const unwritten = new Map();
     const changes = createEmitter();
     const takeTurn = createTurns();
+    let nextRefresh = null;
 
     // Work that outlives a wipe neither brings anything back nor fails.
     const unlessWiped =
@@ -41,16 +41,17 @@ export async function openSpace(disk) {
         await written.finally(() => unwritten.get(key) === written && unwritten.delete(key));
     }
 
-    /** Takes in what another tab has written. */
+    /** Takes in what another tab has written. All who ask before a reading starts share it. */
     const refresh = () =>
-        inTurn(async () => {
+        (nextRefresh ??= inTurn(async () => {
+            nextRefresh = null;
             const stored = await disk.values.readAll();
             const changed = [...new Set([...values.keys(), ...stored.keys()])].filter(
                 (key) => !unwritten.has(key) && JSON.stringify(values.get(key)) !== JSON.stringify(stored.get(key)),
             );
             for (const key of changed) remember(key, stored.get(key));
             if (changed.length > 0) changes.emit();
-        });
+        }));
 
     disk.onOutsideChange(refresh);
     await refresh();
@@ -70,11 +71,6 @@ export async function openSpace(disk) {
             get: (key) => afterWrites(() => disk.blobs.get(key)),
             remove: (key) => inTurn(() => disk.blobs.remove(key)),
             keys: async (prefix = '') => startingWith(prefix, (await afterWrites(disk.blobs.keys)) ?? []),
-        },
-        files: {
-            put: unlessWiped(disk.files.put),
-            get: unlessWiped(disk.files.get),
-            remove: unlessWiped(disk.files.remove),
         },
         token: disk.token,
         exclusively: disk.exclusively,

@@ -2,18 +2,10 @@ import {createEmitter} from '../../helpers/emitter.js';
 import {seal, unseal} from '../../helpers/storage/sealing.js';
 import {createLocks} from '../../helpers/turns.js';
 
-const tableOf = (map) => ({
-    put: (key, value) => void map.set(key, value),
-    get: (key) => map.get(key),
-    remove: (key) => void map.delete(key),
-    keys: () => [...map.keys()],
-});
-
 const createContents = () => ({
     key: crypto.subtle.generateKey({name: 'AES-GCM', length: 256}, false, ['encrypt', 'decrypt']),
     values: new Map(),
     blobs: new Map(),
-    files: new Map(),
     changes: createEmitter(),
     exclusively: createLocks(),
 });
@@ -41,7 +33,8 @@ export function createMemoryDisk() {
                 },
             },
             blobs: {
-                ...tableOf(contents.blobs),
+                keys: () => [...contents.blobs.keys()],
+                remove: (key) => void contents.blobs.delete(key),
                 async put(key, bytes) {
                     const pieces = [];
                     await seal(blobKey, bytes, (piece) => pieces.push(piece));
@@ -49,7 +42,6 @@ export function createMemoryDisk() {
                 },
                 get: (key) => contents.blobs.get(key) && unseal(blobKey, contents.blobs.get(key)),
             },
-            files: tableOf(contents.files),
             onOutsideChange: (listener) => changes.subscribe((writer) => writer !== disk && listener()),
             exclusively: contents.exclusively,
             isWiped: () => spaces.get(name) !== contents,
