@@ -1,15 +1,11 @@
 import i18next from 'i18next';
 import {confirm} from '@/components/ui/questions';
 import {signOut} from '@/helpers/accounts/accounts';
-import {discardTemporaryFiles} from '@/helpers/files/files';
-import {discardHandedFiles} from '@/helpers/files/handOver';
 import {goToInbox} from './navigation';
 
 export async function leaveAccount(account) {
     await signOut(account);
     goToInbox();
-    discardHandedFiles();
-    discardTemporaryFiles();
 }
 
 /** Signs out once the user has heard what leaves the device, and above all what was never sent. */

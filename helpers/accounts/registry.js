@@ -60,14 +60,18 @@ export function createRegistry({serverUrl, openDisk}) {
         await followRecords();
     }
 
+    // One tab at a time, and on what the others have written: a sign-out in one shows as a 401 in the next.
+    const changeRecords = (change) =>
+        inTurn(async () => (await spaceOf('device')).exclusively(RECORD, () => device.refresh().then(change)));
+
     const expire = (account) =>
-        inTurn(async () => {
+        changeRecords(async () => {
             const record = device.get(RECORD + account.id);
             if (record?.signInId === account.signInId) await wipe(account.id, {...record, signInId: null});
         });
 
     /** Removes all that the device holds of an account, signed in or expired, its unsent work included. */
-    const forget = (id) => inTurn(() => wipe(id));
+    const forget = (id) => changeRecords(() => wipe(id));
 
     async function load() {
         device = (await spaceOf('device')).store;
@@ -97,7 +101,7 @@ export function createRegistry({serverUrl, openDisk}) {
 
         /** Takes the server's answer to a sign-in or sign-up, and makes that account the current one. */
         addAccount: ({token, user}) =>
-            inTurn(async () => {
+            changeRecords(async () => {
                 const {id, address} = user;
                 const replaced = state.getState().accounts.find((account) => account.id === id);
                 const [space] = await spacesOf(id);

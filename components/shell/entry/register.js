@@ -1,1 +1,2 @@
+import '@/helpers/accounts/traces';
 import 'expo-router/entry';

@@ -6,6 +6,7 @@ import {MAX_QUEUE_SERVER_FAILURES} from '../../../common/limits.js';
 import {fileFromBytes} from '../../../helpers/files/files.web.js';
 import {notices} from '../../../helpers/notices.js';
 import {registerQueueHandler} from '../../../helpers/queue/handlers.js';
+import {PIECE_BYTES} from '../../../helpers/storage/sealing.js';
 import {openDevice} from '../../support/deviceAccount.js';
 import {eventually} from '../../support/eventually.js';
 import {startMemoryApi} from '../../support/memoryApi/index.js';
@@ -97,6 +98,25 @@ test('queued work survives a restart, and goes out in order', async () => {
     );
 });
 
+test('a waiting file lies encrypted and arrives whole, and what a closed app half stored is cleared', async () => {
+    onlineManager.setOnline(false);
+    const contents = [Buffer.alloc(0), Buffer.alloc(2 * PIECE_BYTES + 1, 'private words')];
+    for (const bytes of contents) await account.queue.add('parcel:send', {}, {parts: {file: fileFromBytes({bytes})}});
+    const {blobs} = device.disk.spaces.get(`letterlock.queue.${ada.id}`);
+    assert.equal(blobs.size, 3);
+    assert.ok(![...blobs.values()].some((stored) => stored.includes('private')));
+
+    blobs.set('left behind', Buffer.alloc(1));
+    await restart();
+    onlineManager.setOnline(true);
+    await emptied(account);
+    assert.deepEqual(
+        [...server.data.files.values()].map(({bytes}, index) => bytes.equals(contents[index])),
+        [true, true],
+    );
+    assert.equal(blobs.size, 0);
+});
+
 test('a 401 wipes the cache and the keys, and keeps the queue for the next sign-in', async (t) => {
     const forgetKeys = t.mock.fn();
     account.onClose(forgetKeys);
@@ -143,6 +163,16 @@ test('two tabs do each piece of work once, and sign out together', async () => {
 
     await device.signOut(account);
     await eventually(() => otherTab.state.getState().current === null);
+});
+
+test('a tab that is late to hear of a new sign-in does not end it with its old token', async () => {
+    const openDisk = async (name) => ({...(await device.disk.openDisk(name)), onOutsideChange() {}});
+    const lateTab = await openDevice(server, {openDisk});
+    const stale = lateTab.state.getState().current;
+    await signIn(device, ada);
+    await eventually(() => stale.checkIn().then(() => lateTab.state.getState().current !== stale));
+    await restart();
+    assert.equal(account?.address, ada.address);
 });
 
 test('refused work steps aside: kept for a retry, or dropped with a message', async () => {
