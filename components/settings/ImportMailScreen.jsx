@@ -1,9 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {MAX_PHONE_IMPORT_BYTES} from '@/common/limits';
 import {allows} from '@/common/workspaces/rights';
 import {folderPath} from '@/components/mail/wording';
-import {Button, ListRow, pickFiles, QueryState, runImport, Screen, Section, Select} from '@/components/ui';
+import {Button, inform, ListRow, pickFiles, QueryState, runImport, Screen, Section, Select} from '@/components/ui';
 import {importMail} from '@/helpers/accounts/importMail';
+import {discardFile} from '@/helpers/files/files';
+import {formatSize} from '@/helpers/format';
 import {inTreeOrder} from '@/helpers/mail/folders';
 import {useFolders, useMailboxes} from '@/hooks/mail/useMailboxes';
 import {useAccount} from '@/hooks/useAccount';
@@ -37,8 +41,13 @@ function Importer({mailboxes}) {
     async function chooseAndImport() {
         const [file] = await pickFiles();
         if (!file) return;
-        const upload = (watching) => importMail(account, {mailboxId, folder, file, ...watching});
-        await runImport({title: file.name, upload});
+        if (Platform.OS !== 'web' && file.size > MAX_PHONE_IMPORT_BYTES) {
+            inform({title: file.name, message: t('importMail.tooLarge', {size: formatSize(MAX_PHONE_IMPORT_BYTES)})});
+        } else {
+            const upload = (watching) => importMail(account, {mailboxId, folder, file, ...watching});
+            await runImport({title: file.name, upload});
+        }
+        discardFile(file);
     }
 
     return (

@@ -1,5 +1,7 @@
 import {Modal} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
+/** On Android a Modal is a window of its own, which the app's gesture root does not reach. */
 export function OverlayWindow({label, onClose, children}) {
     return (
         <Modal
@@ -9,7 +11,7 @@ export function OverlayWindow({label, onClose, children}) {
             aria-label={label}
             onRequestClose={() => onClose?.()}
         >
-            {children}
+            <GestureHandlerRootView>{children}</GestureHandlerRootView>
         </Modal>
     );
 }

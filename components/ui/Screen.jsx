@@ -13,6 +13,9 @@ const ABOVE_KEYBOARD = 88;
 /** True in the side panes of a split view, which leave the banner to the list. */
 export const SidePane = createContext(false);
 
+/** The edges at which a screen keeps clear of the system's bars, if not all. */
+export const SafeEdges = createContext();
+
 /**
  * A whole screen, or one pane of a split view: safe areas, header, the Offline banner and the page's title.
  * With `scroll` its content is a padded column that keeps clear of the keyboard; with `plain` it lies on the surface.
@@ -24,7 +27,10 @@ export function Screen({large, back = !large, scroll, plain, footer, pageTitle, 
     usePageTitle(inSidePane ? null : (pageTitle ?? header.title));
 
     return (
-        <SafeAreaView style={[styles.fill, {backgroundColor: plain ? colors.surface : colors.background}]}>
+        <SafeAreaView
+            edges={use(SafeEdges)}
+            style={[styles.fill, {backgroundColor: plain ? colors.surface : colors.background}]}
+        >
             <View style={scroll && styles.column}>
                 <Header large={large} back={back} {...header} />
             </View>

@@ -6,7 +6,7 @@ const SEGMENT_WIDTH = 64;
 
 export function SegmentedControl({label, value, options, onChange, style}) {
     return (
-        <Host style={[{height: TOUCH, minWidth: options.length * SEGMENT_WIDTH}, style]}>
+        <Host ignoreSafeArea="all" style={[{height: TOUCH, minWidth: options.length * SEGMENT_WIDTH}, style]}>
             <Picker label={label} selection={value} onSelectionChange={onChange} modifiers={[pickerStyle('segmented')]}>
                 {options.map((option) => (
                     <Text key={option.value} modifiers={[tag(option.value)]}>

@@ -1,7 +1,6 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useRef} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAvoidingView} from './keyboard';
 import {Overlay} from './Overlay';
@@ -19,9 +18,7 @@ export function Sheet({visible = true, ...props}) {
     return (
         <Overlay label={props.title} onClose={slideAway}>
             <KeyboardAvoidingView behavior="padding" style={styles.through}>
-                <GestureHandlerRootView style={styles.through}>
-                    <Panel ref={sheet} slideAway={slideAway} {...props} />
-                </GestureHandlerRootView>
+                <Panel ref={sheet} slideAway={slideAway} {...props} />
             </KeyboardAvoidingView>
         </Overlay>
     );

@@ -4,7 +4,7 @@ import {useColors} from './theme';
 
 export function SwitchMark({on}) {
     return (
-        <Host matchContents>
+        <Host matchContents ignoreSafeArea="all">
             <Toggle isOn={on} modifiers={[labelsHidden(), tint(useColors().accent)]} />
         </Host>
     );

@@ -1,6 +1,7 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {fileFrom} from './files';
+import {inSystemSheet} from './systemSheet';
 
 // In a browser the pickers hand over the File itself.
 const toFiles = ({assets}) =>
@@ -9,7 +10,7 @@ const toFiles = ({assets}) =>
     );
 
 export async function chooseFiles({multiple = false, types = '*/*'} = {}) {
-    return toFiles(await getDocumentAsync({multiple, type: types, base64: false}));
+    return toFiles(await inSystemSheet(() => getDocumentAsync({multiple, type: types, base64: false})));
 }
 
 export async function choosePhotos({multiple = false} = {}) {
@@ -19,5 +20,5 @@ export async function choosePhotos({multiple = false} = {}) {
         // JPEG, since few recipients can open an iPhone's HEIC.
         preferredAssetRepresentationMode: 'compatible',
     };
-    return toFiles(await launchImageLibraryAsync(options));
+    return toFiles(await inSystemSheet(() => launchImageLibraryAsync(options)));
 }

@@ -2,7 +2,9 @@ import {Directory, File} from 'expo-file-system';
 import {startActivityAsync} from 'expo-intent-launcher';
 import {shareAsync} from 'expo-sharing';
 import {Platform} from 'react-native';
+import {numberedName} from '@/common/drive/names';
 import {discardTemporaryFiles, temporaryPlace} from './files';
+import {inSystemSheet} from './systemSheet';
 
 const FOLDER = 'temporary/handed';
 const GRANT_READ_URI_PERMISSION = 1;
@@ -20,7 +22,8 @@ async function copyOf({uri, name}) {
 export const discardHandedFiles = () => discardTemporaryFiles([FOLDER]);
 
 export async function shareFile(file) {
-    await shareAsync((await copyOf(file)).uri, {mimeType: file.mime, dialogTitle: file.name});
+    const {uri} = await copyOf(file);
+    await inSystemSheet(() => shareAsync(uri, {mimeType: file.mime, dialogTitle: file.name}));
 }
 
 /** On iOS the share sheet is where a file is opened in another app, or saved to Files. */
@@ -31,10 +34,22 @@ export async function openFile(file) {
     await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(file));
 }
 
+async function moveUnderFreeName(copy, folder) {
+    const {name} = copy;
+    for (let number = 2; ; number++) {
+        try {
+            return await copy.move(folder);
+        } catch (error) {
+            if (!/Destination already exists/.test(error.message)) throw error;
+            await copy.move(new File(copy.parentDirectory, numberedName(name, number)));
+        }
+    }
+}
+
 export async function saveFile(file) {
     if (Platform.OS === 'ios') return shareFile(file);
     const folder = await Directory.pickDirectoryAsync().catch((error) => {
         throw error.code === 'ERR_PICKER_CANCELLED' ? Object.assign(error, {code: 'cancelled'}) : error;
     });
-    await (await copyOf(file)).move(folder);
+    await moveUnderFreeName(await copyOf(file), folder);
 }

@@ -2,6 +2,8 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getDocumentAsync} from 'expo-document-picker';
 import {Directory, File, Paths} from 'expo-file-system';
+import {startActivityAsync} from 'expo-intent-launcher';
+import {dismissNotificationAsync, getPresentedNotificationsAsync} from 'expo-notifications';
 import {keychain} from 'expo-secure-store';
 import {shareAsync} from 'expo-sharing';
 import {Linking, Platform} from 'react-native';
@@ -11,6 +13,7 @@ import SignInScreen from '@/components/auth/SignInScreen';
 import SignUpScreen from '@/components/auth/SignUpScreen';
 import AppPasswordsScreen from '@/components/settings/AppPasswordsScreen';
 import AuthenticatorScreen from '@/components/settings/AuthenticatorScreen';
+import {showBackupCodes} from '@/components/settings/BackupCodesDialog';
 import DeletionScreen from '@/components/settings/DeletionScreen';
 import DevicesScreen from '@/components/settings/DevicesScreen';
 import ImportMailScreen from '@/components/settings/ImportMailScreen';
@@ -23,8 +26,9 @@ import MemberScreen from '@/components/workspaces/MemberScreen';
 import ResourceScreen from '@/components/workspaces/ResourceScreen';
 import WorkspaceScreen from '@/components/workspaces/WorkspaceScreen';
 import WorkspacesScreen from '@/components/workspaces/WorkspacesScreen';
+import '@/helpers/accounts/traces';
 import {fileFromBytes, readBytes} from '@/helpers/files/files';
-import {discardHandedFiles, shareFile} from '@/helpers/files/handOver';
+import {discardHandedFiles, openFile, saveFile, shareFile} from '@/helpers/files/handOver';
 import {refusal, renderScreen, USER} from './support/render';
 
 jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
@@ -32,6 +36,9 @@ jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getAllByRole(role, {name}).at(-1)));
+
+const plan = (words = 'the plan') => fileFromBytes({name: 'plan.txt', mime: 'text/plain', bytes: utf8Bytes(words)});
+const onlyOn = (system) => (Platform.OS === system ? test : () => {});
 
 const WORKSPACE = {
     id: 'team',
@@ -159,6 +166,75 @@ test('another app gets a copy of a file, which is removed later', async () => {
     expect([copy.name, await copy.text()]).toEqual(['.._plan.txt', 'the plan']);
     discardHandedFiles();
     expect(copy.exists).toBe(false);
+});
+
+test('a sign-in that was revoked leaves no notification and no readable file', async () => {
+    const {account} = await renderScreen(null, {routes: {'GET /mailboxes': refusal(401, 'unauthorized')}});
+    const request = {identifier: 'new mail', content: {data: {accountId: USER.id}}};
+    getPresentedNotificationsAsync.mockResolvedValueOnce([{request}]);
+    const opened = new File(plan().uri);
+
+    await act(() => account.api.get('/mailboxes').catch(() => {}));
+    await waitFor(() => expect(dismissNotificationAsync).toHaveBeenCalledWith('new mail'));
+    expect(opened.exists).toBe(false);
+});
+
+test('uploads leave from a file, and a download goes to one piece by piece', async () => {
+    const {api} = (
+        await renderScreen(null, {
+            routes: {'POST /files': ({body}) => body.getParts(), 'PUT /bytes': ({body}) => new File(body.uri).text()},
+        })
+    ).account;
+    const file = plan();
+    expect(await api.upload('/files', {fields: {name: 'Été.txt'}, file})).toMatchObject([
+        {fieldName: 'name', string: 'Été.txt'},
+        {fieldName: 'file', uri: file.uri, headers: {'content-type': 'text/plain'}},
+    ]);
+    expect(await api.put('/bytes', utf8Bytes('as they are'))).toBe('as they are');
+
+    const pieces = ['one ', 'two'].map((words) => ({value: utf8Bytes(words)}));
+    const body = {getReader: () => ({read: async () => pieces.shift() ?? {done: true}})};
+    globalThis.fetch = async () => ({ok: true, headers: new Map(), body});
+    const saved = await api.download('/files/one', {name: 'a #1 100%.txt', mime: 'text/plain'});
+    expect([saved.size, new File(saved.uri).name]).toEqual([7, 'a #1 100%.txt']);
+    expect(utf8Text(await readBytes(saved))).toBe('one two');
+});
+
+onlyOn('android')('a file opens in another app, or is offered for sharing when none shows it', async () => {
+    shareAsync.mockClear();
+    jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValue('content://letterlock/plan.txt');
+    await openFile(plan());
+    expect(startActivityAsync).toHaveBeenLastCalledWith('android.intent.action.VIEW', {
+        data: 'content://letterlock/plan.txt',
+        type: 'text/plain',
+        flags: 1,
+    });
+    expect(shareAsync).not.toHaveBeenCalled();
+
+    startActivityAsync.mockRejectedValueOnce(new Error('No Activity found'));
+    await openFile(plan());
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+onlyOn('android')('saving under a name that is in use keeps both files', async () => {
+    const folder = await Directory.pickDirectoryAsync();
+    folder.create({intermediates: true});
+    for (const words of ['first', 'second']) await saveFile(plan(words));
+    expect(Object.fromEntries(folder.list().map((file) => [file.name, file.textSync()]))).toEqual({
+        'plan.txt': 'first',
+        'plan (2).txt': 'second',
+    });
+});
+
+onlyOn('ios')("a dialog steps aside for the system's share sheet", async () => {
+    let closeSheet;
+    shareAsync.mockReturnValueOnce(new Promise((resolve) => (closeSheet = resolve)));
+    await renderScreen(null);
+    act(() => showBackupCodes({backupCodes: ['abcd-efgh']}));
+    fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+    await waitFor(() => expect(screen.queryByText('abcd-efgh')).not.toBeOnTheScreen());
+    await act(async () => closeSheet());
+    expect(screen.getByText('abcd-efgh')).toBeVisible();
 });
 
 test("a date and a time are picked in the platform's own way", async () => {

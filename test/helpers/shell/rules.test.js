@@ -30,6 +30,7 @@ test('a date in a list is as short as is clear', () => {
 test("a sender's file name stays in its folder and fits a disk", () => {
     assert.equal(safeFileName('Résumé 2027 (final).pdf'), 'Résumé 2027 (final).pdf');
     assert.equal(safeFileName('../../keys'), '.._.._keys');
+    assert.equal(safeFileName('[EXT] x^2.pdf'), '_EXT_ x_2.pdf');
     assert.equal(safeFileName('..'), 'file');
     assert.equal(safeFileName(`${'界'.repeat(300)}.pdf`), `${'界'.repeat(78)}.pdf`);
     const isSafe = (name) => !/[/\\\p{Cc}]|^\.*$/u.test(name) && Buffer.byteLength(name) <= 255;

@@ -1,9 +1,7 @@
 // Stand-ins for the native code that jest-expo does not replace itself.
-import {webcrypto} from 'node:crypto';
 import 'react-native-gesture-handler/jestSetup';
+import './globals';
 import './network';
-
-Object.defineProperty(globalThis, 'crypto', {value: webcrypto, configurable: true});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -39,6 +37,8 @@ jest.mock('expo-notifications', () => ({
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     scheduleNotificationAsync: jest.fn(async () => {}),
     cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    getPresentedNotificationsAsync: jest.fn(async () => []),
+    dismissNotificationAsync: jest.fn(async () => {}),
     addNotificationResponseReceivedListener: jest.fn(() => ({remove() {}})),
     getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
