@@ -6,9 +6,19 @@ const CACHE = CACHE_PREFIX + RELEASE.id;
 const PAGE_PATIENCE = 1500;
 
 async function dropOlderReleases() {
-    const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
+    // A still newer release may be filling its own cache. It clears up when its turn comes.
+    const names = self.registration.installing ? [] : await caches.keys();
+    const older = names.filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
     await Promise.all(older.map((name) => caches.delete(name)));
     await self.clients.claim();
+}
+
+// This worker serves until its last tab closes, and a newer release may have written to the storage by then.
+async function newestStoredPage() {
+    for (const cacheName of (await caches.keys()).reverse()) {
+        const page = await caches.match(RELEASE.page, {cacheName, ignoreVary: true});
+        if (page) return page;
+    }
 }
 
 // The server's page comes first, so that a new release reaches users at their next load.
@@ -17,7 +27,7 @@ async function loadPage(request) {
     const timeUp = new Promise((resolve) => setTimeout(resolve, PAGE_PATIENCE));
     const answer = await Promise.race([fromServer.catch(() => {}), timeUp]);
     if (answer?.status < 500) return answer;
-    return (await caches.match(RELEASE.page, {cacheName: CACHE, ignoreVary: true})) ?? fromServer;
+    return (await newestStoredPage()) ?? fromServer;
 }
 
 const loadFile = async (request) => (await caches.match(request, {ignoreVary: true})) ?? fetch(request);
