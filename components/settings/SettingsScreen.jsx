@@ -24,15 +24,8 @@ export default function SettingsScreen() {
 
     // The browser's own download takes a zip of any size, and goes on when the app is closed.
     async function exportAll() {
-        if (
-            !(await confirm({
-                title: t('exportAll.title'),
-                message: t('exportAll.message'),
-                confirmLabel: t('download'),
-            }))
-        )
-            return;
-        await openURL((await account.api.post('/account/export')).url);
+        const question = {title: t('exportAll.title'), message: t('exportAll.message'), confirmLabel: t('download')};
+        if (await confirm(question)) await openURL((await account.api.post('/account/export')).url);
     }
 
     return (

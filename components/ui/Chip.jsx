@@ -2,10 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from './Icon';
 import {Text} from './Text';
-import {radius, space, tintOf, useColors} from './theme';
+import {radius, space, tintOf, TOUCH, useColors} from './theme';
 import {Touchable} from './Touchable';
 
-const UP_TO_TOUCH_SIZE = 6;
+const LARGE = 32;
+const REACH = (TOUCH - LARGE) / 2;
 
 function lookOf({color, tone, selected}, colors) {
     if (color) {
@@ -45,9 +46,8 @@ export function Chip({label, color, tone, icon, selected, onPress, onRemove, acc
                     label={accessibilityLabel ?? label}
                     aria-pressed={selected}
                     accessibilityState={{selected}}
-                    hitSlop={UP_TO_TOUCH_SIZE}
                     onPress={onPress}
-                    style={face}
+                    style={[face, styles.target]}
                 >
                     {content}
                 </Touchable>
@@ -57,9 +57,8 @@ export function Chip({label, color, tone, icon, selected, onPress, onRemove, acc
             {onRemove && (
                 <Touchable
                     label={t('removeNamed', {name: label})}
-                    hitSlop={UP_TO_TOUCH_SIZE}
                     onPress={onRemove}
-                    style={styles.remove}
+                    style={[styles.remove, styles.target]}
                 >
                     <Icon name="close" size={16} color={ink} />
                 </Touchable>
@@ -79,8 +78,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.xs,
     },
-    largeFace: {minHeight: 32, paddingHorizontal: space.md},
+    largeFace: {minHeight: LARGE, paddingHorizontal: space.md},
     beforeRemove: {paddingRight: 0},
     label: {flexShrink: 1},
-    remove: {width: 32, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+    remove: {borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+    // An unseen rim makes the pill large enough for a thumb; browsers have no hitSlop.
+    target: {minWidth: TOUCH, minHeight: TOUCH, margin: -REACH, borderWidth: REACH, borderColor: 'transparent'},
 });

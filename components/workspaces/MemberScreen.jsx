@@ -43,15 +43,8 @@ function Member({member, resources}) {
     const listed = resources.filter(({id, parentId}) => !parentId || member.rights[id]);
 
     async function changeRole(role) {
-        if (
-            isMe &&
-            !(await confirm({
-                title: t('stepDown.question'),
-                message: t('stepDown.message'),
-                confirmLabel: t('continue'),
-            }))
-        )
-            return;
+        const question = {title: t('stepDown.question'), message: t('stepDown.message'), confirmLabel: t('continue')};
+        if (isMe && !(await confirm(question))) return;
         await updateMember(account, member, {role});
         if (isMe) close();
     }

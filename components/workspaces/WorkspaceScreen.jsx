@@ -95,15 +95,8 @@ function Housekeeping({workspace}) {
     async function leave() {
         if (isOnlyAdmin(workspace, account.id))
             return inform({title: t('leave.onlyAdmin'), message: t('errors.last_admin')});
-        if (
-            !(await confirm({
-                title: t('leave.question', {name}),
-                message: t('leave.message'),
-                confirmLabel: t('leave.action'),
-                destructive: true,
-            }))
-        )
-            return;
+        const question = {title: t('leave.question', {name}), message: t('leave.message')};
+        if (!(await confirm({...question, confirmLabel: t('leave.action'), destructive: true}))) return;
         await leaveWorkspace(account, id);
         goBack('/workspaces');
     }

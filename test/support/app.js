@@ -38,9 +38,10 @@ export async function fillSignUp(
 }
 
 /** Creates an account through the app's screens, and waits for the Inbox. */
-export async function signUpInApp(page, fields) {
+export async function signUpInApp(page, {invitationCode, ...fields}) {
     await page.goto('/app/sign-up');
     const account = await fillSignUp(page, fields);
+    if (invitationCode) await field(page, 'Invitation code').fill(invitationCode);
     await button(page, 'Create account').click();
     await inboxShown(page);
     return account;

@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {after, before, test} from 'node:test';
 import {MINUTE} from '../../../common/units.js';
-import {button, expectAccessible, field, inboxShown, openTab, signIn, submitSignIn, text} from '../../support/app.js';
+import {createInvitationCode} from '../../../server/accounts/invitationCodes.js';
+import {
+    button,
+    expectAccessible,
+    field,
+    inboxShown,
+    openTab,
+    signUpInApp,
+    submitSignIn,
+    text,
+} from '../../support/app.js';
 import {launchBrowser, newDevice} from '../../support/browser.js';
 import {createClient} from '../../support/client.js';
 import {takeCode, totpCode} from '../../support/codes.js';
@@ -16,13 +26,14 @@ let server, browser, page, dialog, ada, secret;
 
 before(async () => {
     [server, browser] = await Promise.all([
-        startTestServer({OPERATOR_NAME: 'Example Post', OPERATOR_COUNTRY: 'Belgium'}),
+        startTestServer({OPERATOR_NAME: 'Example Post', OPERATOR_COUNTRY: 'Belgium', SIGN_UP: 'invitation'}),
         launchBrowser(),
     ]);
-    ada = await server.signUp('ada');
     page = await newDevice(browser, server);
     dialog = page.getByRole('dialog');
-    await signIn(page, ada);
+    const {code} = await createInvitationCode(server.ctx);
+    ada = await signUpInApp(page, {local: 'ada', displayName: 'Ada', invitationCode: ` ${code} `});
+    ada.api = createClient(server.url, (await signInElsewhere()).token);
 });
 after(async () => {
     await browser.close();
@@ -30,6 +41,8 @@ after(async () => {
     assert.deepEqual(page.errors, []);
 });
 
+const signInElsewhere = (deviceName) =>
+    server.api.post('/auth/login', {address: ada.address, password: ada.password, deviceName});
 const pressRow = (title) => page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
 
 async function openSetting(title) {
@@ -133,11 +146,7 @@ test('an app password is shown once and revoked, and another device is signed ou
     assert.equal(await davStatus(), 401);
     await leaveScreen();
 
-    const {token} = await server.api.post('/auth/login', {
-        address: ada.address,
-        password: ada.password,
-        deviceName: 'Lost phone',
-    });
+    const {token} = await signInElsewhere('Lost phone');
     await openSetting('Signed-in devices');
     await button(page, 'Sign out Lost phone').click();
     await button(dialog, 'Sign out').click();
@@ -216,6 +225,26 @@ test('a forgotten password is reset by mail, which does not bypass the authentic
     await server.advance(MINUTE);
     await submit(page, {Code: totpCode(server, secret)}, 'Sign in');
     await inboxShown(page);
+});
+
+test('backup codes are replaced, the second step is turned off, and the recovery address is removed', async () => {
+    await openSetting('Two-step sign-in');
+    await text(page, '9 left').waitFor();
+    await pressRow('Make new backup codes');
+    await submit(dialog, {'Your password': ada.password}, 'Continue');
+    await keepBackupCodes();
+    await text(page, '10 left').waitFor();
+    await pressRow('Turn off');
+    await submit(dialog, {'Your password': ada.password}, 'Turn off');
+    await text(page, 'Two-step sign-in is on').waitFor({state: 'detached'});
+    await button(page, 'Back').click();
+
+    await pressRow('Recovery address');
+    await pressRow('Remove the address');
+    await submit(dialog, {'Your password': ada.password}, 'Remove');
+    await text(page, 'Add a recovery address').waitFor();
+    await button(page, 'Back').click();
+    assert.ok((await signInElsewhere()).token);
 });
 
 test('a deletion request closes the account and leaves nothing on the device', async () => {

@@ -89,11 +89,11 @@ test('sign-in needs less than 600 KB of JavaScript, and leads on to the link tha
     assert.ok(total < 600 * KB, `${total} bytes`);
 });
 
-test('two accounts keep apart, start with no network, and sign out one by one', async (t) => {
+test('two accounts keep apart, start with no network, share a queue between tabs, and sign out one by one', async (t) => {
     const page = await install(t, {viewport: DESKTOP});
     const [ada, ben] = await Promise.all([server.signUp('ada'), server.signUp('ben')]);
     for (const person of [ada, ben]) {
-        await deliver(server, person, {subject: `For ${person.displayName}`});
+        person.letter = await deliver(server, person, {subject: `For ${person.displayName}`});
         await signIn(page, person);
         await messageRow(page, `For ${person.displayName}`).waitFor();
         await readyForOffline(page);
@@ -116,6 +116,16 @@ test('two accounts keep apart, start with no network, and sign out one by one', 
     const otherTab = await page.context().newPage();
     await otherTab.goto('/app/');
     await messageRow(otherTab, 'For Ada').waitFor();
+
+    await messageRow(page, 'For Ada').click();
+    await bodyOf(page).getByText('Hello').waitFor();
+    const stars = [];
+    page.context().on('requestfinished', (request) => request.postData()?.includes('starred') && stars.push(request));
+    await page.context().setOffline(true);
+    await page.keyboard.press('s');
+    await page.context().setOffline(false);
+    await eventually(async () => (await ada.api.get(`/messages/${ada.letter.id}`)).starred);
+
     await choose('Sign out');
     await button(page.getByRole('dialog'), 'Sign out').click();
     for (const tab of [page, otherTab]) await messageRow(tab, 'For Ben').waitFor();
@@ -125,6 +135,7 @@ test('two accounts keep apart, start with no network, and sign out one by one', 
         `letterlock.queue.${ben.id}`,
     ]);
     await eventually(async () => (await ada.api.get('/account/devices')).items.length === 1);
+    assert.equal(stars.length, 1);
 });
 
 test('an unsent change is warned of at sign-out, and outlives a sign-in that was ended elsewhere', async (t) => {
@@ -197,6 +208,13 @@ test('the keyboard, Back, page titles and the language work, and last through a 
     await button(page, 'Privacy').click();
     await eventually(async () => (await page.title()) === 'Privacy – Letterlock');
     await page.goBack();
+
+    await page.getByRole('button', {name: /^Language/}).click();
+    // Playwright's goBack would wait for a navigation, and this Back only closes the sheet.
+    const toolbar = await page.context().newCDPSession(page);
+    const {entries, currentIndex} = await toolbar.send('Page.getNavigationHistory');
+    await toolbar.send('Page.navigateToHistoryEntry', {entryId: entries[currentIndex - 1].id});
+    await page.getByRole('dialog').waitFor({state: 'detached'});
 
     await page.getByRole('button', {name: /^Language/}).click();
     await page.getByRole('radio', {name: 'Deutsch'}).click();

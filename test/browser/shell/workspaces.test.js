@@ -39,7 +39,7 @@ const sizeOfRightsRecord = () =>
         return (await resultOf(db.transaction('values').objectStore('values').get('sharedResourceIds'))).length;
     }, `letterlock.account.${ben.id}`);
 
-test('an admin creates a workspace and invites by address, and the invitee accepts', async () => {
+test('an admin creates a workspace and invites by address, and the invitee declines, then accepts', async () => {
     await openTab(admin, 'Settings');
     await press('Workspaces');
     await press('New workspace');
@@ -52,6 +52,11 @@ test('an admin creates a workspace and invites by address, and the invitee accep
 
     await text(member, 'You are invited to “Harbour”.').waitFor();
     await button(member, 'Open').click();
+    await button(member, 'Decline').click();
+    await text(admin, 'Invited').waitFor({state: 'detached'});
+    await press('Invite a member');
+    await answer({Address: ben.address}, 'Invite');
+    await text(admin, 'Invited').waitFor();
     await button(member, 'Accept').click();
     await text(admin, 'Invited').waitFor({state: 'detached'});
     await member.getByRole('button', {name: /^Harbour/}).click();
@@ -110,14 +115,33 @@ test('a removed member’s device drops what it had read', async () => {
     await text(member, 'Not on this device yet').waitFor();
 });
 
-test('the last admin cannot leave, but can delete the workspace by its name', async () => {
+test('the last admin leaves only after handing over, and the next renames and deletes the workspace', async () => {
     await press('Leave workspace');
     await text(dialog, 'You are the only admin').waitFor();
     await button(dialog, 'OK').click();
 
+    const [{id}] = (await ada.api.get('/workspaces')).items;
+    await ada.api.post(`/workspaces/${id}/members`, {address: ben.address});
+    await ben.api.post(`/workspaces/${id}/accept`);
+    await press(/^Ben/);
+    await press('Role: Member');
+    await dialog.getByRole('radio', {name: /^Admin/}).click();
+    await button(admin, 'Role: Admin').waitFor();
+    await button(admin, 'Back').click();
+    await press('Leave workspace');
+    await button(dialog, 'Leave').click();
+    await text(admin, 'No workspaces yet').waitFor();
+
+    [admin, member] = [member, admin];
+    dialog = admin.getByRole('dialog');
+    await admin.context().setOffline(false);
+    await admin.goto(`/app/workspaces/${id}`);
+    await press('Rename workspace');
+    await answer({Name: 'Old harbour'}, 'Save');
+    await admin.getByRole('heading', {name: 'Old harbour'}).waitFor();
     await press('Delete workspace');
-    await answer({'Type its name to confirm': 'Harbor'}, 'Delete');
+    await answer({'Type its name to confirm': 'Harbour'}, 'Delete');
     await text(dialog, 'This is not the workspace’s name.').waitFor();
-    await answer({'Type its name to confirm': 'harbour'}, 'Delete');
+    await answer({'Type its name to confirm': 'old harbour'}, 'Delete');
     await text(admin, 'No workspaces yet').waitFor();
 });
