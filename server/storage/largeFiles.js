@@ -15,11 +15,11 @@ export async function writeFlushed(file, chunks) {
         let flushing;
         for await (const chunk of chunks) {
             yield chunk;
-            if (output.bytesWritten - flushedTo < FLUSH_EVERY) continue;
-            await flushing;
+            // A busy disk gets fewer flushes, and never holds up the transfer.
+            if (flushing || output.bytesWritten - flushedTo < FLUSH_EVERY) continue;
             flushedTo = output.bytesWritten;
-            flushing = promisify(fdatasync)(output.fd);
-            // Linux reports a failed write only once, so each flush is awaited in its turn.
+            flushing = promisify(fdatasync)(output.fd).then(() => (flushing = null));
+            // Linux reports a failed write only once, so a flush that failed stays here, and is thrown at the end.
             flushing.catch(() => {});
         }
         await flushing;
