@@ -27,6 +27,5 @@ export default function CalendarServices() {
     useEffect(() => {
         if (reminders) announceReminders(account, reminders).catch(showError);
     }, [account, reminders, dataUpdatedAt]);
-    useEffect(() => account.onClose(() => announceReminders(account, [])), [account]);
     return null;
 }
