@@ -77,14 +77,12 @@ export async function outerLayer(part) {
     return ciphertext && parts.length === 2 ? {encrypted: true, part: ciphertext} : null;
 }
 
-export const isMarkedStored = (root) => headerOf(root, STORED_HEADER.toLowerCase()) !== undefined;
-
 /** @returns {Promise<'end-to-end' | 'stored' | null>} by the layers that cover all of the message */
 export async function encryptionOf(root) {
     const layer = await outerLayer(root);
-    if (layer?.signature) return (await encryptionOf(layer.part)) && 'end-to-end';
+    if (layer?.signature) return encryptionOf(layer.part);
     if (!layer?.encrypted) return null;
-    return isMarkedStored(root) ? 'stored' : 'end-to-end';
+    return headerOf(root, STORED_HEADER.toLowerCase()) ? 'stored' : 'end-to-end';
 }
 
 export const mayHoldKey = ({mime, name}) => mime === 'application/pgp-keys' || /\.(asc|gpg|pgp|key|pub)$/i.test(name);

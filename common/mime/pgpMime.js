@@ -5,8 +5,10 @@ import {messageHeaders} from './writeHeaders.js';
 
 const HIDDEN_SUBJECT = '[...]';
 
-/** Marks mail that the server encrypted on arrival. A sender who forges it only lowers their mail's standing. */
+/** Marks mail that the server encrypted on arrival, for lists. */
 export const STORED_HEADER = 'Letterlock-Stored-Encrypted';
+/** The same inside the ciphertext. Anyone on the way can add a header, and a reply to stored mail is not encrypted. */
+export const STORED_FILE_NAME = 'letterlock-stored.eml';
 
 /** The bytes to encrypt: the content, under the real headers. `fields` are those of `buildMessage`. */
 export function buildPayload(fields) {

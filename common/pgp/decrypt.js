@@ -28,7 +28,7 @@ async function findSessionKeys(message, privateKeys) {
  * Decrypts OpenPGP data, armored or not. No plaintext comes out unless all of it is intact.
  * @param {{privateKeys?: string[], sessionKey?: object, publicKeys?: string[], maxBytes?: number}} keys with neither of
  *   the first two, it fails as locked; `publicKeys` check the signature; compressed data may grow to `maxBytes`
- * @returns {Promise<{bytes: Uint8Array, signature}>}
+ * @returns {Promise<{bytes: Uint8Array, filename: string, signature}>}
  */
 export async function decrypt(data, {privateKeys, sessionKey, publicKeys = [], maxBytes = MAX_DECOMPRESSED_BYTES}) {
     if (!privateKeys && !sessionKey) throw new KeyError('keys_locked');
@@ -36,7 +36,11 @@ export async function decrypt(data, {privateKeys, sessionKey, publicKeys = [], m
     const config = {...READING, maxDecompressedMessageSize: maxBytes};
     try {
         const message = await openpgp.readMessage({binaryMessage: packetsIn(data), config});
-        const {data: bytes, signatures} = await openpgp.decrypt({
+        const {
+            data: bytes,
+            filename,
+            signatures,
+        } = await openpgp.decrypt({
             message,
             sessionKeys: sessionKey ?? (await findSessionKeys(message, privateKeys)),
             verificationKeys,
@@ -44,7 +48,7 @@ export async function decrypt(data, {privateKeys, sessionKey, publicKeys = [], m
             format: 'binary',
             config,
         });
-        return {bytes, signature: await bestSignature(signatures, verificationKeys)};
+        return {bytes, filename, signature: await bestSignature(signatures, verificationKeys)};
     } catch (error) {
         throw error instanceof KeyError ? error : new KeyError(reasonFor(error), undefined, error);
     }

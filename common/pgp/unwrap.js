@@ -4,8 +4,9 @@ import {normalizeAddress} from '../addresses.js';
 import {MAX_PGP_LAYERS} from '../limits.js';
 import {partBytes} from '../mime/decode.js';
 import {readEnvelope} from '../mime/envelope.js';
-import {isMarkedStored, outerLayer} from '../mime/layers.js';
+import {outerLayer} from '../mime/layers.js';
 import {headerOf, splitMessage} from '../mime/parts.js';
+import {STORED_FILE_NAME} from '../mime/pgpMime.js';
 import {decrypt} from './decrypt.js';
 import {verifyInline, verifyPart} from './verify.js';
 
@@ -44,8 +45,8 @@ async function openMime({encrypted, part, signature}, keys) {
     if (!encrypted) {
         return {inner: part, signature: await verifyPart(part.bytes, await partBytes(signature), keys.publicKeys)};
     }
-    const opened = await decrypt(await partBytes(part), keys);
-    return {inner: await splitMessage(opened.bytes), signature: opened.signature};
+    const {bytes, ...opened} = await decrypt(await partBytes(part), keys);
+    return {...opened, inner: await splitMessage(bytes)};
 }
 
 /**
@@ -58,11 +59,11 @@ export async function unwrap(outermost, keys) {
     for (let depth = 0; depth < MAX_PGP_LAYERS; depth++) {
         const layer = await outerLayer(found.root);
         if (!layer) break;
-        const {inner, signature} = await (layer.block ? openInline : openMime)(layer, keys);
+        const {inner, signature, filename} = await (layer.block ? openInline : openMime)(layer, keys);
         const root = withOuterHeaders(inner, found.root);
         // Anyone can sign ciphertext that they cannot read, so a signature around encryption counts for nothing.
         found = layer.encrypted
-            ? {root, signature, encryption: depth === 0 && isMarkedStored(outermost) ? 'stored' : 'end-to-end'}
+            ? {root, signature, encryption: filename === STORED_FILE_NAME ? 'stored' : 'end-to-end'}
             : {...found, root, signature: found.signature ?? signature};
         // Signed text that quotes a block of ciphertext is no encrypted message.
         if (layer.block && !layer.encrypted) break;

@@ -1,11 +1,10 @@
 import {normalizeAddress} from '@/common/addresses';
 import {protectionFault} from '@/common/keys/protection';
-import {utf8Bytes} from '@/common/mime/bytes';
 import {KeyError} from '@/common/pgp/errors';
 import {KB} from '@/common/units';
 import {run} from '@/helpers/crypto/engine';
 import {openedKeys, ownPublicKeys} from './lock';
-import {provenPublicKey} from './ownKeys';
+import {provenPublicKey, publicKeyFile} from './ownKeys';
 import {pinOnFirstUse} from './pins';
 import {findRecipientKeys, requireRecipientKeys} from './recipients';
 import {findKeyring, holderKeys, openShared, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
@@ -60,11 +59,14 @@ export async function sealWithPassword(account, fields, {mailboxId, password, hi
     return {ciphertext, protection: {...protection, language: language?.slice(0, 2)}};
 }
 
-export async function ownKeyAttachment(account, {mailboxId} = {}) {
+/** The mailbox's key as a file: for an alias as `address`, the copy that names it. */
+export async function ownKeyAttachment(account, {mailboxId, address = account.address} = {}) {
     const keyring = await findKeyring(account, mailboxId);
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : await provenPublicKey(account);
-    const keyId = (await run('fingerprintOf', publicKey)).slice(-16);
-    return {name: `OpenPGP_0x${keyId}.asc`, mime: 'application/pgp-keys', bytes: utf8Bytes(publicKey)};
+    const fingerprint = await run('fingerprintOf', publicKey);
+    const [{keys}] = await findRecipientKeys(account, [address]);
+    const named = keys.find((key) => key.fingerprint === fingerprint && key.addresses.includes(address));
+    return publicKeyFile(`OpenPGP_0x${fingerprint.slice(-16)}`, named?.publicKey ?? publicKey);
 }
 
 async function findSender(account, raw, from) {

@@ -62,7 +62,7 @@ export async function provenPublicKey(account) {
 
 const keyFile = (name, armored) => ({name, mime: 'application/pgp-keys', bytes: utf8Bytes(armored)});
 
-export const publicKeyFile = (address, publicKey) => keyFile(`${address}.asc`, publicKey);
+export const publicKeyFile = (name, publicKey) => keyFile(`${name}.asc`, publicKey);
 
 /** Every key that the account holds, shared ones too, protected by the passphrase as GnuPG would. */
 export async function backUpKeys(account, passphrase) {

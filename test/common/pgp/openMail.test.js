@@ -8,6 +8,7 @@ import {MAX_DECOMPRESSED_BYTES} from '../../../common/limits.js';
 import {joinBytes} from '../../../common/mime/bytes.js';
 import {encryptionOf} from '../../../common/mime/layers.js';
 import {splitMessage} from '../../../common/mime/parts.js';
+import {STORED_HEADER} from '../../../common/mime/pgpMime.js';
 import {armorMessage, packetsIn} from '../../../common/pgp/armor.js';
 import {decrypt} from '../../../common/pgp/decrypt.js';
 import {openMail} from '../../../common/pgp/openMail.js';
@@ -138,6 +139,8 @@ test('stored mail keeps its own signature, and is told from end-to-end mail', as
     assert.doesNotMatch(stored.toString(), /Outside|Hello/);
     const {message, encryption, signature} = await openMail(stored, keys);
     assert.deepEqual([message.subject, encryption, signature.result], ['Outside', 'stored', 'good']);
+    const relabelled = mail(`${STORED_HEADER}: 1\r\n${await encrypted(plain('Secret'))}`);
+    assert.equal((await openMail(relabelled, keys)).encryption, 'end-to-end');
 });
 
 test('a message that cannot be opened says why', async () => {

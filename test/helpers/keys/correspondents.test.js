@@ -8,7 +8,7 @@ import {saveKeyOnContact} from '../../../helpers/contacts/queries.js';
 import {sealMail} from '../../../helpers/crypto/mail.js';
 import {publishAliasKeys} from '../../../helpers/keys/aliases.js';
 import {importKey} from '../../../helpers/keys/importing.js';
-import {openMessage} from '../../../helpers/keys/messages.js';
+import {openMessage, ownKeyAttachment} from '../../../helpers/keys/messages.js';
 import {replaceKey} from '../../../helpers/keys/ownKeys.js';
 import {pinKey} from '../../../helpers/keys/pins.js';
 import {findRecipientKeys} from '../../../helpers/keys/recipients.js';
@@ -130,6 +130,7 @@ test('an alias gets a key that names it alone, and its mail verifies, also after
     assert.deepEqual([signature.status, offeredKeys[0].addresses], ['verified', [address]]);
 
     const {publicKey} = await keyOf({address});
+    assert.equal(Buffer.from((await ownKeyAttachment(gus.device, {address})).bytes).toString(), publicKey);
     await replaceKey(gus.device, gus.passphrase);
     assert.equal((await gus.open(sent)).signature.status, 'verified');
     assert.equal((await keyOf({address})).publicKey, gus.device.user.publicKey);

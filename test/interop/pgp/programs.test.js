@@ -7,7 +7,7 @@ import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {readMessage} from '../../../common/mime/read.js';
 import {keysInFile} from '../../../common/pgp/keyFiles.js';
 import {openMail} from '../../../common/pgp/openMail.js';
-import {backUpKeys, withAddress} from '../../../common/pgp/privateKeys.js';
+import {backUpKeys, publicKeyFor, withAddress} from '../../../common/pgp/privateKeys.js';
 import {openKeyring} from '../../../helpers/crypto/keyring.js';
 import {sealMail} from '../../../helpers/crypto/mail.js';
 import {armorIn, openGpg, openRnp, openSq} from '../../support/openPgpPrograms.js';
@@ -90,4 +90,21 @@ test('a key that GnuPG protected opens with its passphrase, and GnuPG accepts th
     assert.equal(renamed.expiresAt, key.expiresAt);
     gpg.run(['--import'], renamed.publicKey);
     assert.match(gpg.run(['--list-keys', ada.address]).stdout.toString(), new RegExp(key.fingerprint));
+});
+
+test("GnuPG chooses an alias's copy of a key for the alias, and we read what it merely signed", async (t) => {
+    const gpg = openGpg();
+    t.after(gpg.close);
+    const keys = {privateKeys: [ada.privateKey], publicKeys: [gpg.newKey(OUTSIDER)]};
+    const address = 'shop@sealed.test';
+    gpg.run(['--import'], await publicKeyFor(ada.privateKey, {name: 'Ada', address}));
+
+    for (const [words, expected] of [
+        [['--encrypt', '--recipient', address], 'end-to-end'],
+        [[], null],
+    ]) {
+        const {stdout} = gpg.run(['--armor', '--sign', ...words], content.text);
+        const {message, encryption, signature} = await openMail(buildMessage({text: stdout.toString()}), keys);
+        assert.deepEqual([bodyText(message), encryption, signature.result], [content.text, expected, 'good']);
+    }
 });
