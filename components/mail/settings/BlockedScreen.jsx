@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {emailAddress} from '@/common/mail/sendSchemas';
+import {emailAddress} from '@/common/schemas';
 import {Button, EmptyState, ListRow, prompt, Screen, Section, VERBATIM} from '@/components/ui';
 import {useMailboxActions} from '@/hooks/mail/useMailboxSettings';
 import WithMailbox from './WithMailbox';
