@@ -7,6 +7,7 @@ import EventScreen from '@/components/calendar/event/EventScreen';
 import InvitationCard from '@/components/calendar/event/InvitationCard';
 import CalendarSettingsScreen from '@/components/calendar/settings/CalendarSettingsScreen';
 import {forgetAccount} from '@/helpers/accounts/accounts';
+import '@/helpers/accounts/traces';
 import {refusal, renderScreen, USER} from './support/render';
 
 jest.mock('expo-localization', () => ({
@@ -22,6 +23,7 @@ jest.mock('expo-notifications', () => {
         setNotificationHandler() {},
         setNotificationChannelAsync: async () => {},
         getPermissionsAsync: async () => ({granted: true}),
+        getPresentedNotificationsAsync: async () => [],
         getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
         scheduleNotificationAsync: async (request) => void scheduled.set(request.identifier, request),
         cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
