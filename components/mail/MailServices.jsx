@@ -6,7 +6,7 @@ import {scheduleBackgroundCheck} from '@/helpers/mail/backgroundCheck';
 import {encryptedIndexOf} from '@/helpers/mail/encrypted/encryptedIndex';
 import {followMail} from '@/helpers/mail/live';
 import {reportFailure} from '@/helpers/notices';
-import {onNotificationTap, withdrawNotifications} from '@/helpers/notifications';
+import {onNotificationTap} from '@/helpers/notifications';
 import {useLock} from '@/hooks/keys/useLock';
 import {useAccount, useIsCurrentAccount} from '@/hooks/useAccount';
 
@@ -24,7 +24,6 @@ export default function MailServices() {
     const index = encryptedIndexOf(account);
 
     useEffect(() => followMail(account), [account]);
-    useEffect(() => account.onClose(() => withdrawNotifications(account.id)), [account]);
     useEffect(() => index.setMetered(isMetered), [index, isMetered]);
     useEffect(() => {
         if (!unlocked) return;

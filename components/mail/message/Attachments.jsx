@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {openPgpFiles, saveToDrive} from '@/components/drive';
+import {handOverOnce} from '@/components/drive/actions/handOver';
 import ItemTile from '@/components/drive/ItemTile';
 import {HAIRLINE, IconButton, ListRow, ProgressBar, radius, showActions, space, useColors} from '@/components/ui';
 import {isLoosePgp} from '@/helpers/drive/items';
@@ -35,7 +36,7 @@ function Attachment({message, part, onOpenMessage}) {
         setProgress(0);
         return attachmentFile(account, message, part, {onProgress: setProgress}).finally(() => setProgress(null));
     }
-    const fetchThen = (handOver) => () => progress === null && fetchFile().then(handOver);
+    const fetchThen = (receive) => async () => progress === null && handOverOnce(await fetchFile(), receive);
     const open = fetchThen(isLoosePgp(part) ? (file) => openPgpFiles(account, [file]) : openFile);
     const keep = () => saveToDrive(account, async () => [await fetchFile()], {wasEncrypted: isSealed(message)});
     const others = [

@@ -1,3 +1,4 @@
+import {handOverOnce} from '@/components/drive/actions/handOver';
 import {importSenderKey} from '@/components/keys/correspondentActions';
 import {present} from '@/components/ui';
 import {saveFile} from '@/helpers/files/handOver';
@@ -23,7 +24,7 @@ export function inspectingCommands(message, content) {
     const {account, id, from: address, fromName: name} = message;
     async function download() {
         const file = {name: `${(!isSealed(message) && message.subject) || t('message')}.eml`, mime: 'message/rfc822'};
-        await saveFile(await account.api.download(`/messages/${id}/raw`, file));
+        await handOverOnce(await account.api.download(`/messages/${id}/raw`, file), saveFile);
     }
     const importKey = () => importSenderKey(account, {address, name}, content?.opened?.offeredKeys);
     const addContact = () => pushAs(account, '/contact/edit', {name, email: address});

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {Animated, Easing, Platform, StyleSheet} from 'react-native';
-import GestureRoot from '@/components/shell/GestureRoot';
 import {FLOATING_SHADOW} from '@/components/ui';
 import {Overlay} from '@/components/ui/Overlay';
 import Swipeable from '../Swipeable';
@@ -18,12 +17,9 @@ export default function Drawer({label, onClose, children}) {
     return (
         <Overlay label={label} onClose={onClose}>
             <Animated.View style={[styles.place, {transform: [{translateX: offset}]}]}>
-                {/* Android draws an overlay in a window of its own, which the app's gesture root does not reach. */}
-                <GestureRoot>
-                    <Swipeable slidesOut onSwipeLeft={onClose} style={styles.panel}>
-                        {children}
-                    </Swipeable>
-                </GestureRoot>
+                <Swipeable slidesOut onSwipeLeft={onClose} style={styles.panel}>
+                    {children}
+                </Swipeable>
             </Animated.View>
         </Overlay>
     );
