@@ -1,9 +1,14 @@
 // One search for the server and for the app, which runs it on its own copy of the books.
 import {foldText} from '../mail/words.js';
 
-const PHONE_NUMBER = /^[+(]*\d[\d\s\p{Pd}()./]*$/u;
+// Also the hyphen in a double name, and the marks in a pasted "Name" <address>.
+const WORD_BREAK = /[\s,]+|(?<=\p{L})-(?=\p{L})|["<](?=[\p{L}\d])|(?<=[\p{L}\d])[">]/u;
+const PHONE_NUMBER = /^[+( ]*\d[\d\s\p{Pd}()./]*$/u;
 // Spellings of one number differ in their country code and trunk prefix, and agree in their last digits.
 const TELLING_DIGITS = {least: 7, most: 9};
+
+// A phone's keyboard types a curly apostrophe, and a computer's a straight one.
+const fold = (text) => foldText(text.replace(/[‘’ʼ´`]/g, "'"));
 
 function digitsOf(phone) {
     const [number] = phone.split(/;|ext|x/i);
@@ -25,10 +30,11 @@ function wordMatcher(word) {
 }
 
 /** What a contact is found by. Make it once, as it takes longer than many searches. */
-export function searchKeysOf({name, nickname, company, emails, phones, addresses, categories, comment}) {
+export function searchKeysOf({name, nickname, company, jobTitle, emails, phones, addresses, categories, comment}) {
     const places = addresses.flatMap(({type: _type, ...parts}) => Object.values(parts));
+    const names = new Set([name, name.replace(/['’-]/g, ''), nickname]);
     return {
-        text: foldText([name, nickname, company, ...emails, ...phones, ...places, ...categories, comment].join('\n')),
+        text: fold([...names, company, jobTitle, ...emails, ...phones, ...places, ...categories, comment].join('\n')),
         numbers: phones.map(digitsOf).join('\n'),
     };
 }
@@ -53,7 +59,7 @@ export function inAlphabeticalOrder(a, b) {
 
 /** @returns {(keys) => boolean} whether a contact has every typed word, or the typed phone number */
 export function contactMatcher(typed) {
-    const query = foldText(typed.replace(/\p{Cf}/gu, '')).trim();
-    const words = PHONE_NUMBER.test(query) ? [query] : query.split(/[\s,]+/);
-    return words.map(wordMatcher).reduce((earlier, next) => (keys) => earlier(keys) && next(keys));
+    const query = fold(typed.replace(/\p{Cf}|\b(tel|mailto):/giu, '')).trim();
+    const words = PHONE_NUMBER.test(query) ? [query] : query.split(WORD_BREAK);
+    return [...new Set(words)].map(wordMatcher).reduce((earlier, next) => (keys) => earlier(keys) && next(keys));
 }

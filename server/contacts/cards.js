@@ -14,6 +14,7 @@ import {adoptCategories} from './labels.js';
 // Even an empty card's fields are only this much longer than the card, so a small book needs no adding up.
 const MOST_FIELDS_PER_BYTE = 10;
 
+const notOneCard = () => invalid('invalid_card', 'This must be exactly one vCard, from BEGIN:VCARD to END:VCARD.');
 const cardTooLarge = () => tooLarge('card_too_large', `A contact can be at most ${MAX_CARD_BYTES / MB} MB.`);
 
 /** The properties of `text`, which must be one whole vCard within the limits. */
@@ -21,10 +22,10 @@ function parseWholeCard(text) {
     const lines = text.split(/[\r\n]\S/, MAX_CARD_PROPERTIES + 1).length;
     if (lines > MAX_CARD_PROPERTIES || Buffer.byteLength(text) > MAX_CARD_BYTES) throw cardTooLarge();
     const card = parseCard(text);
-    const bounds = card.filter(({name, value}) => ['BEGIN', 'END'].includes(name) && /^\s*VCARD\s*$/i.test(value));
+    const bounds = card.filter(({source}) => /^(BEGIN|END):\s*VCARD\s*$/i.test(source));
     const [begin, end] = bounds;
     if (bounds.length !== 2 || begin !== card[0] || end !== card.at(-1) || begin.name + end.name !== 'BEGINEND') {
-        throw invalid('invalid_card', 'This must be exactly one vCard, from BEGIN:VCARD to END:VCARD.');
+        throw notOneCard();
     }
     return card;
 }
@@ -78,8 +79,9 @@ export async function putClientCard(ctx, book, {name, bytes, precondition}) {
     let text = withoutControls(new TextDecoder().decode(bytes));
     if (!isUtf8(bytes) || /^VERSION:2\.1/im.test(text)) {
         parseWholeCard(text);
-        const {card} = (await readVcardFile(bytes.toString('latin1')).next()).value;
-        text = writeCard(card);
+        const {value: found} = await readVcardFile(bytes.toString('latin1')).next();
+        if (!found) throw notOneCard();
+        text = writeCard(found.card);
     }
     return putCard(ctx, book, {name, text, precondition});
 }

@@ -49,10 +49,11 @@ function withType(property, type) {
 
 /**
  * Sets the properties called `name` to `wanted`, a list of `{value, type}`. One that stays keeps its lines, and a
- * corrected one keeps the parameters and the group of the value that stood in its position.
+ * corrected one keeps the parameters and the group of the value that stood in its position. One without a value,
+ * such as an address that has only a LABEL, was never shown and is left alone.
  */
 function setList(card, name, wanted, valueOf) {
-    const old = allNamed(card, name);
+    const old = allNamed(card, name).filter((property) => /[^;]/.test(valueOf(property)));
     const values = old.map(valueOf);
     const oldValues = [...new Set(values)];
     const holding = (value) => old.filter((_, at) => values[at] === value);

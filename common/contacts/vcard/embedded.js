@@ -22,21 +22,25 @@ export function photoOf(property) {
     return type ? `data:image/${type};base64,${base64}` : null;
 }
 
-function decodeKey(base64) {
-    try {
-        const bytes = fromBase64(base64);
-        if (!KEY_PACKET_TAGS.includes(bytes[0])) return new TextDecoder().decode(bytes);
-        return [ARMOR_START, '', ...base64.match(/.{1,64}/g), ARMOR_END, ''].join('\n');
-    } catch {
-        return '';
-    }
+function decodeKey(property) {
+    const text = textOf(property);
+    if (text.includes(ARMOR_START)) return text.replace(/^data:[^,]*,/i, '');
+    if (/^data:/i.test(text) && !base64Of(property)) return decodeURIComponent(text.slice(text.indexOf(',') + 1));
+    // Some programs do not say that it is base64.
+    const base64 = base64Of(property) ?? text.replace(/\s/g, '');
+    const bytes = fromBase64(base64);
+    if (!KEY_PACKET_TAGS.includes(bytes[0])) return new TextDecoder().decode(bytes);
+    return [ARMOR_START, '', ...base64.match(/.{1,64}/g), ARMOR_END, ''].join('\n');
 }
 
 /** A KEY as an armored OpenPGP key, or null for a link, a certificate or anything else. */
 export function publicKeyOf(property) {
-    const base64 = base64Of(property);
-    const text = base64 ? decodeKey(base64) : textOf(property);
-    return text.includes(ARMOR_START) ? text : null;
+    try {
+        const text = decodeKey(property);
+        return text.includes(ARMOR_START) ? text : null;
+    } catch {
+        return null;
+    }
 }
 
 export function keyProperty(armoredKey, version) {

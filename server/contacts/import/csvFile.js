@@ -3,13 +3,15 @@ import {Readable} from 'node:stream';
 import {setImmediate as breathe} from 'node:timers/promises';
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {parse} from 'csv-parse';
+import {birthdayOn} from '../../../common/contacts/birthdays.js';
 import {editCard, newCard} from '../../../common/contacts/vcard/edit.js';
 import {spelledName} from '../../../common/contacts/vcard/read.js';
 import {escapeText, makeProperty} from '../../../common/contacts/vcard/syntax.js';
 import {invalid} from '../../../common/errors.js';
+import {MAX_IMPORTED_CONTACTS} from '../../../common/limits.js';
 import {KB} from '../../../common/units.js';
 import {birthdayReader, isNoDate} from './csvBirthdays.js';
-import {ADDRESS_PARTS, meaningOf, typesIn} from './csvColumns.js';
+import {ADDRESS_PARTS, columnsOf, meaningOf, typesIn} from './csvColumns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADINGS = 20;
@@ -66,10 +68,16 @@ async function* readRows(bytes, {delimiter, linesAbove}) {
     let line = linesAbove;
     for await (const {record, info} of Readable.from(slices(), {objectMode: false}).pipe(parser)) {
         line = info.lines + linesAbove;
-        // Spreadsheets guard a number such as +49… with an apostrophe.
-        yield {cells: record.map((cell) => cell.trim().replace(/^'(?=[+=@-])/, '')), line};
+        // Spreadsheets guard a number such as +49… with an apostrophe, or as ="+49…".
+        yield {cells: record.map((cell) => cell.trim().replace(/^'(?=[+=@-])|^="([^"]*)"$/, '$1')), line};
     }
     if (broken) yield {fault: 'csv_open_quote', line: line + 1};
+}
+
+/** One cell may have several addresses, and a name around one. */
+function addressesIn(cell) {
+    const addresses = cell.split(/[\s,;<>]+/).filter((word) => word.includes('@'));
+    return addresses.length > 1 || (addresses.length === 1 && /[,;>]$/.test(cell)) ? addresses : [cell];
 }
 
 function groupProperties({name, types, parts}) {
@@ -77,7 +85,7 @@ function groupProperties({name, types, parts}) {
     const allTypes = [...types, ...typesIn(parts.label ?? '')];
     const parameters = allTypes.length > 0 ? [`TYPE=${allTypes.join().toUpperCase()}`] : [];
     if (name !== 'ADR') {
-        const values = valuesOf('value').flatMap((value) => value.split('\n'));
+        const values = valuesOf('value').flatMap(name === 'EMAIL' ? addressesIn : (value) => value.split(/\r?\n/));
         return values.filter(Boolean).map((value) => makeProperty({name, parameters, value: escapeText(value)}));
     }
     const inParts = Object.keys(ADDRESS_PARTS).map(valuesOf);
@@ -112,8 +120,24 @@ function categoriesIn(cell = '') {
     return names.filter((name) => name && !name.startsWith('* '));
 }
 
+/** Puts together what some files spread over columns in a way of their own. */
+function joinFields(columns, fields) {
+    const {name, given, family, birthday, birthMonth, birthYear} = fields;
+    // Beside only a first or only a last name, "Name" is the other.
+    const missing = given ? 'family' : 'given';
+    const isPart =
+        name &&
+        (given || family) &&
+        !name.includes(given || family) &&
+        !columns.some(({meaning}) => meaning?.field === missing);
+    // Thunderbird's "Birth Day" is the day of the month.
+    const date = birthMonth && birthdayOn({year: birthYear, month: birthMonth, day: birthday});
+    return {...fields, ...(isPart && {name: '', [missing]: name}), ...(date && {birthday: date})};
+}
+
 function cardFromRow(columns, cells, readBirthday) {
-    const {fields, groups, others} = sortCells(columns, cells);
+    const {fields: apart, groups, others} = sortCells(columns, cells);
+    const fields = joinFields(columns, apart);
     const property = (name, ...parts) =>
         parts.some(Boolean) ? [makeProperty({name, value: parts.map((part = '') => escapeText(part)).join(';')})] : [];
     const nameParts = [fields.family, fields.given, fields.middle, fields.prefix, fields.suffix];
@@ -138,6 +162,12 @@ function cardFromRow(columns, cells, readBirthday) {
     };
 }
 
+async function valuesInColumn(rows, at) {
+    const values = new Set();
+    for await (const {cells} of rows) if (values.add(cells?.[at] ?? '').size > MAX_IMPORTED_CONTACTS) break;
+    return [...values];
+}
+
 /** Yields `{card, line, fault, warning}` for each row of a CSV file, as Google, Outlook or a spreadsheet saves it. */
 export async function* readCsvFile(bytes) {
     const text = new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
@@ -146,15 +176,15 @@ export async function* readCsvFile(bytes) {
 
     const rows = readRows(table, layout);
     const {cells: headings = []} = (await rows.next()).value;
-    const columns = headings.map((heading) => ({heading, meaning: meaningOf(heading)}));
+    const columns = columnsOf(headings);
 
     const birthdayAt = columns.findIndex(({meaning}) => meaning?.field === 'birthday');
-    const birthdays = new Set();
-    if (birthdayAt >= 0) for await (const {cells} of readRows(table, layout)) birthdays.add(cells?.[birthdayAt] ?? '');
-    const readBirthday = birthdayReader([...birthdays]);
+    const readBirthday = birthdayReader(
+        birthdayAt < 0 ? [] : await valuesInColumn(readRows(table, layout), birthdayAt),
+    );
 
     // Joined files repeat their headings, and some have ruled lines.
-    const holdsData = (cells) => cells.join() !== headings.join() && /[\p{L}\p{N}]/u.test(cells.join());
+    const holdsData = (cells) => cells.some((cell, at) => cell !== headings[at]) && /[\p{L}\p{N}]/u.test(cells.join());
     for await (const {cells, line, fault} of rows) {
         if (fault) yield {card: [], line, fault};
         else if (holdsData(cells)) yield {...cardFromRow(columns, cells, readBirthday), line};

@@ -9,6 +9,7 @@ import {
     MAX_CARD_PROPERTIES,
     MAX_CONTACT_IMPORT_BYTES,
     MAX_IMPORTED_CONTACTS,
+    MAX_MAILING_LISTS,
 } from '../../../common/limits.js';
 import {MB} from '../../../common/units.js';
 import {holdInMemory} from '../../mail/arrival/holding.js';
@@ -70,13 +71,19 @@ async function storeBatch(ctx, book, batch, report) {
     report.duplicates += batch.length - stored.length - kept.size;
 }
 
-async function importList(ctx, actor, given, report) {
-    const {data: list, error} = mailingListFields.safeParse(given);
-    if (error) return report.skipped.push({name: given.name, reason: error.issues[0].message});
-    const isSame = ({name, memberEmails}) => name === list.name && memberEmails.join() === list.memberEmails.join();
-    if ((await listMailingLists(ctx, actor)).some(isSame)) return report.duplicates++;
-    await createMailingList(ctx, actor, list);
-    report.added++;
+function listImporter(ctx, actor, report) {
+    const spell = ({name, memberEmails}) => JSON.stringify([name, memberEmails]);
+    let known;
+    return async (given) => {
+        const skip = (reason) => report.skipped.push({name: given.name, reason});
+        const {data: list, error} = mailingListFields.safeParse(given);
+        if (error) return skip(error.issues[0].message);
+        known ??= (await listMailingLists(ctx, actor)).map(spell);
+        if (known.includes(spell(list))) return report.duplicates++;
+        if (known.length >= MAX_MAILING_LISTS) return skip('too_many_lists');
+        known.push(spell(await createMailingList(ctx, actor, list)));
+        report.added++;
+    };
 }
 
 /** Gives each card its own UID, or one made from its content if it has none or another in the file has the same. */
@@ -92,6 +99,7 @@ function uidChooser() {
 async function importFile(ctx, actor, book, file) {
     const report = {added: 0, updated: 0, duplicates: 0, skipped: [], warnings: []};
     const chooseUid = uidChooser();
+    const importList = listImporter(ctx, actor, report);
     let [batch, bytes, count] = [[], 0, 0];
 
     for await (const {card, line, fault, warning} of readFile(file)) {
@@ -104,7 +112,7 @@ async function importFile(ctx, actor, book, file) {
         if (fault || isEmpty) {
             report.skipped.push({name, reason: fault ?? 'card_empty'});
         } else if (list) {
-            await importList(ctx, actor, list, report);
+            await importList(list);
         } else {
             const uid = chooseUid(card);
             const text = writeCard(completeCard(card, uid));

@@ -34,10 +34,10 @@ function addLine(card, line, afterBlank) {
     // Android ends a value with a soft line break and an empty line.
     if (card.softBreak && !(afterBlank && PROPERTY_START.test(line))) {
         card.sources[last] += `\n${line}`;
-    } else if (/^[ \t]/.test(line) || (last > 0 && !line.includes(':') && !PROPERTY_START.test(line))) {
+    } else if (last > 0 && (/^[ \t]/.test(line) || !(line.includes(':') || PROPERTY_START.test(line)))) {
         card.sources[last] += /^[ \t]/.test(line) ? `\r\n${line}` : `\r\n ${card.base64 ? '' : '\\n'}${line}`;
     } else {
-        card.sources.push(line);
+        card.sources.push(line.trimStart());
         card.quoted = QUOTED_PRINTABLE.test(line);
         card.base64 = /^[^:]*(BASE64|ENCODING=B)/i.test(line);
     }
@@ -49,19 +49,23 @@ async function* splitCards(text) {
     let card = null;
     let [number, depth, afterBlank] = [0, 0, false];
     // Files that were joined can have the end of one card and the start of the next on one line.
-    for (const [, line] of text.replace(/^END:VCARD(?=\S)/gim, '$&\n').matchAll(/([^\r\n]*)(?:\r{0,2}\n|\r|$)/g)) {
+    for (const [, written] of text.replace(/^END:VCARD(?=\S)/gim, '$&\n').matchAll(/([^\r\n]*)(?:\r{0,2}\n|\r|$)/g)) {
         if (++number % LINES_AT_ONCE === 0) await breathe();
+        // A card that was copied from a message or a page may be indented as a whole.
+        const line = card && written.startsWith(card.indent) ? written.slice(card.indent.length) : written;
         if (CARD_START.test(line)) {
             // Version 2.1 gives an assistant as a card within the card; it becomes a line of text there.
             if (card && /^AGENT\b[^:]*:\s*$/i.test(card.sources.at(-1))) {
                 depth++;
             } else {
                 if (card) yield {...card, fault: 'card_unfinished'};
-                [card, depth] = [{sources: ['BEGIN:VCARD'], line: number, bytes: 0}, 0];
+                card = {sources: ['BEGIN:VCARD'], line: number, bytes: 0, indent: /^[ \t]*/.exec(written)[0]};
+                depth = 0;
                 continue;
             }
         }
         if (card && line.trim()) {
+            if (line === written) card.indent = '';
             card.bytes += line.length;
             if (card.bytes > MAX_CARD_BYTES || card.sources.length > MAX_CARD_PROPERTIES) card.fault = 'card_too_large';
             if (depth > 0) {

@@ -69,6 +69,12 @@ test('a new name, company or address keeps the parts that the app does not show'
     assert.deepEqual(linesChanged({addresses}), [[], ['ADR;TYPE=WORK:;;;Gouda;;;']]);
 });
 
+test('an address that has only a label outlasts an edit of the others', () => {
+    const labelled = 'ADR;LABEL="Kade 1, Delft":;;;;;;';
+    const edited = edit(vcard('VERSION:4.0', labelled, 'ADR;PREF=1:;;;Ede;;;'), {addresses: [{city: 'Epe'}]});
+    assert.equal(edited, vcard('VERSION:4.0', labelled, 'ADR;PREF=1:;;;Epe;;;'));
+});
+
 test('an OpenPGP key comes back as it was given, beside a certificate', () => {
     const publicKey =
         '-----BEGIN PGP PUBLIC KEY BLOCK-----\nComment: Zoë\n\nxjME\n-----END PGP PUBLIC KEY BLOCK-----\n';
@@ -77,6 +83,13 @@ test('an OpenPGP key comes back as it was given, beside a certificate', () => {
     for (const card of [APPLE_CARD, vcard('VERSION:4.0')])
         assert.equal(read(edit(card, {publicKey})).publicKey, publicKey);
     assert.match(read(vcard('KEY:data:application/pgp-keys;base64,xjMEZQ==')).publicKey, /BLOCK-----\n\nxjMEZQ==\n/);
+});
+
+test('a key is read in base64 that is not marked as such, and from an escaped data URI', () => {
+    const key = '-----BEGIN PGP PUBLIC KEY BLOCK-----\n\nxjME\n-----END PGP PUBLIC KEY BLOCK-----';
+    for (const line of [`KEY;TYPE=PGP:${btoa(key)}`, `KEY:data:application/pgp-keys,${encodeURIComponent(key)}`]) {
+        assert.equal(read(vcard('VERSION:4.0', 'KEY:https://a.example/key', 'KEY:data:,%', line)).publicKey, key);
+    }
 });
 
 test('any text stays text, in lines of at most 75 bytes', () => {

@@ -119,7 +119,14 @@ test('labels, comment and key are CATEGORIES, NOTE and KEY, and a stale copy win
 test('a card in version 2.1 or without a UID is taken; anything but one card within the limits is refused', async () => {
     assert.equal((await put('old', vcard('VERSION:2.1', 'FN;ENCODING=QUOTED-PRINTABLE:Ren=C3=A9'))).status, 201);
     assert.equal((await find('rene')).name, 'René');
-    for (const body of ['', 'FN:Loose', CARDS.zoe + CARDS.max, 'BEGIN:VCARD\r\nFN:Open\r\n']) {
+    for (const body of [
+        '',
+        'FN:Loose',
+        CARDS.zoe + CARDS.max,
+        'BEGIN:VCARD\r\nFN:Open\r\n',
+        `\0${vcard('VERSION:2.1')}`,
+        `a.${CARDS.max}`,
+    ]) {
         assert.match((await put('bad', body)).text, /valid-address-data/);
     }
     assert.match((await put('twin', CARDS.zoe)).text, /no-uid-conflict/);

@@ -52,6 +52,24 @@ test('search finds a shared contact by any field, in any spelling, and names its
     for (const q of ['soren smith', '0151 9999999', '%', '_']) assert.deepEqual(await search(ben, q), [], q);
 });
 
+test('search takes apostrophes, double names and pasted addresses as people type them', async () => {
+    const fields = {
+        name: "Anne Marie O'Neil",
+        jobTitle: 'Luthier',
+        emails: ['am@fiddle.example'],
+        phones: ['020 7946 0555'],
+    };
+    const {id} = await ada.api.post('/contacts', fields);
+    const pasted = ['"Anne" <am@fiddle.example>', 'mailto:am@fiddle.example', 'tel:+442079460555', '+ 44 20 7946 0555'];
+    for (const q of ['O’Neil', 'oneil', 'anne-marie', 'luthier', ...pasted]) {
+        assert.deepEqual(
+            (await search(ada, q)).map((found) => found.id),
+            [id],
+            q,
+        );
+    }
+});
+
 test('pages run through several books in alphabetical order, without gaps', async () => {
     const cleo = await server.signUp('cleo');
     const cards = (...names) => names.map((name) => vcard('VERSION:3.0', `FN:${name}`)).join('');

@@ -114,6 +114,45 @@ test('headings may be spelled another way, and ruled lines are no contacts', asy
     );
 });
 
+test("Thunderbird's CSV gives addresses, numbers and a birthday from its three columns", async () => {
+    const {contacts} = await importFile(
+        'Display Name,Primary Email,Secondary Email,Mobile Number,Pager Number,Home Address,Home Address 2,' +
+            'Home City,Web Page 1,Birth Year,Birth Month,Birth Day\n' +
+            'Ana,a@a.example,b@a.example,0151 1,0151 2,Kade 1,Floor 2,Delft,https://a.example,1984,06,05\n' +
+            'Bo,,,,,,,,,,12,31\n',
+    );
+    assert.deepEqual(pick(contacts[0], 'emails', 'phoneTypes', 'birthday'), [
+        ['a@a.example', 'b@a.example'],
+        ['mobile', 'pager'],
+        '1984-06-05',
+    ]);
+    assert.deepEqual(pick(contacts[0].addresses[0], 'type', 'street', 'city'), ['home', 'Kade 1\nFloor 2', 'Delft']);
+    assert.equal(contacts[1].birthday, '--12-31');
+});
+
+test("a spreadsheet's own headings are understood", async () => {
+    for (const text of [
+        'Name,Surname,Title,Work Email,Email (home),Cell,Date of birth,Manager email\nJo,Roth,Chef,a@x.example,b@x.example,="01",1970-04-03,m@x.example',
+        'Name;Vorname;Position;Mail;Handy;Geburtsdatum\nRoth;Jo;Chef;"a@x.example; b@x.example";01;3.4.1970',
+        'Prénom,Nom,Fonction,Courriel,Portable,Date de naissance\nJo,Roth,Chef,"Jo <a@x.example>, b@x.example",01,1970-04-03',
+    ]) {
+        const {contacts} = await importFile(text);
+        const expected = ['Jo Roth', 'Chef', ['a@x.example', 'b@x.example'], ['01'], ['mobile'], '1970-04-03'];
+        assert.deepEqual(
+            pick(contacts[0], 'name', 'jobTitle', 'emails', 'phones', 'phoneTypes', 'birthday'),
+            expected,
+            text,
+        );
+    }
+});
+
+test('a card gives the same contact when it is indented, wholly or in its first line', async () => {
+    const card = person('Ida', 'NOTE:Fol', ' ded');
+    const {importAgain} = await importFile(card);
+    for (const text of [card.replace(/^(?=.)/gm, '    '), ` ${card}`])
+        assert.equal((await importAgain(text)).duplicates, 1);
+});
+
 test('the order of day and month comes from the file, and is never guessed', async () => {
     const importDates = (other) => importFile(`Name,Birthday\nA,6/5/1984\nB,${other}\n`);
     assert.equal((await importDates('1/20/1981')).contacts[0].birthday, '1984-06-05');
