@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {forgetKeys, lockState} from '@/helpers/keys/lock';
+import {lockState} from '@/helpers/keys/lock';
 import {useAutoLock} from '@/hooks/keys/useAutoLock';
 import {useKeySync} from '@/hooks/keys/useKeySync';
 import {useAccount} from '@/hooks/useAccount';
@@ -11,6 +10,5 @@ export default function KeysServices() {
     const isAsked = useStore(lockState, ({requests}) => requests[0]?.account.id === account.id);
     useAutoLock();
     useKeySync();
-    useEffect(() => account.onClose(() => forgetKeys(account)), [account]);
     return isAsked ? <UnlockDialog /> : null;
 }

@@ -17,10 +17,10 @@ import {
     VERBATIM,
 } from '@/components/ui';
 import {normalizeRecoveryCode} from '@/helpers/crypto/recoveryCode';
-import {fileFromBytes} from '@/helpers/files/files';
-import {saveFile} from '@/helpers/files/handOver';
+import {discardHandedFiles} from '@/helpers/files/handOver';
 import {saveRecovery} from '@/helpers/keys/ownKeys';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
+import {handOut} from './keyFileActions';
 
 /** Shows a new code, and saves it only once the user has typed it back. */
 export default function RecoveryCodeDialog({account, passphrase, code, recovery, onDone}) {
@@ -39,7 +39,8 @@ export default function RecoveryCodeDialog({account, passphrase, code, recovery,
 
     async function saveAsFile() {
         const bytes = utf8Bytes(`${t('recovery.fileHeading', {address: account.address})}\n\n${code}\n`);
-        await saveFile(await fileFromBytes({name: `${account.address}-recovery.txt`, mime: 'text/plain', bytes}));
+        // The code opens the keys, so not even the share sheet's copy may stay.
+        await handOut({name: `${account.address}-recovery.txt`, mime: 'text/plain', bytes}).finally(discardHandedFiles);
     }
 
     if (confirming) {

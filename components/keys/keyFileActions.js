@@ -41,14 +41,20 @@ export const keySources = (onKey) => [
     },
 ];
 
+/** Saves or shares `{name, mime, bytes}`, and keeps no file of it. */
+export async function handOut(content, deliver = saveFile) {
+    const file = await fileFromBytes(content);
+    await deliver(file).finally(() => discardFile(file));
+}
+
 export function exportPublicKey(address, publicKey) {
-    const file = () => fileFromBytes(publicKeyFile(address, publicKey));
+    const file = publicKeyFile(address, publicKey);
     showActions({
         title: t('exportKey.title'),
         actions: [
-            {icon: 'download-outline', label: t('exportKey.save'), onPress: async () => saveFile(await file())},
+            {icon: 'download-outline', label: t('exportKey.save'), onPress: () => handOut(file)},
             {icon: 'copy-outline', label: t('exportKey.copy'), onPress: () => copyText(publicKey)},
-            canShare && {icon: 'share-outline', label: t('share'), onPress: async () => shareFile(await file())},
+            canShare && {icon: 'share-outline', label: t('share'), onPress: () => handOut(file, shareFile)},
         ],
     });
 }

@@ -2,11 +2,10 @@
 import i18next from 'i18next';
 import {present, prompt, showSnackbar} from '@/components/ui';
 import {run} from '@/helpers/crypto/engine';
-import {fileFromBytes} from '@/helpers/files/files';
-import {saveFile} from '@/helpers/files/handOver';
 import {readPrivateKeys} from '@/helpers/keys/importing';
 import {backUpKeys, replaceKey, openLatestKeys} from '@/helpers/keys/ownKeys';
 import ImportOwnKeyDialog from './ImportOwnKeyDialog';
+import {handOut} from './keyFileActions';
 import NewPassphraseDialog from './NewPassphraseDialog';
 import RecoveryCodeDialog from './RecoveryCodeDialog';
 
@@ -28,9 +27,7 @@ async function askPassphrase(account, topic, onSubmit) {
 }
 
 export function backUp(account) {
-    return askPassphrase(account, 'backUp', async (passphrase) => {
-        await saveFile(await fileFromBytes(await backUpKeys(account, passphrase)));
-    });
+    return askPassphrase(account, 'backUp', (passphrase) => backUpKeys(account, passphrase).then(handOut));
 }
 
 export async function replace(account) {

@@ -8,6 +8,7 @@ import KeysServices from '@/components/keys/KeysServices';
 import MessageSecurity from '@/components/keys/MessageSecurity';
 import PeopleScreen from '@/components/keys/PeopleScreen';
 import {forgetAccount} from '@/helpers/accounts/accounts';
+import '@/helpers/accounts/traces';
 import {renderScreen, USER} from './support/render';
 
 // Jest cannot run import(), by which the engine loads its operations.
