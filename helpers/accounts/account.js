@@ -1,7 +1,6 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {createApi} from '../api/client';
 import {createRealtime} from '../api/realtime';
-import {createEmitter} from '../emitter';
 import {createQueue} from '../queue/queue';
 import {keepOffline} from './offlineCache';
 import {createQueryClient} from './queryClient';
@@ -14,7 +13,6 @@ export const USER = 'user';
  */
 export async function openAccount({serverUrl, token, signInId, space, queueSpace, onExpired}) {
     const {store, blobs} = space;
-    const closing = createEmitter();
     const queryClient = createQueryClient();
     const offlineCache = await keepOffline(queryClient, space);
     // Screens still read it for a moment after the store was wiped.
@@ -48,14 +46,11 @@ export async function openAccount({serverUrl, token, signInId, space, queueSpace
             await account.setUser(await account.api.get('/account'));
             return account.user;
         },
-        /** For what must not outlive the sign-in, such as unlocked keys. */
-        onClose: closing.subscribe,
         close() {
             account.queue.stop();
             account.realtime.close();
             offlineCache.stop();
             queryClient.clear();
-            return Promise.allSettled(closing.emit());
         },
     };
     account.queue = createQueue(account, queueSpace);

@@ -49,7 +49,7 @@ export function createRegistry({serverUrl, openDisk}) {
             current: accounts.find(({id}) => id === wantedId) ?? accounts[0] ?? null,
             expired: records.filter((record) => !accounts.some(({id}) => id === record.id)),
         });
-        await Promise.all(before.filter((account) => !accounts.includes(account)).map((account) => account.close()));
+        for (const account of before) if (!accounts.includes(account)) account.close();
     }
 
     // The wipe comes before the record changes, so that a crash between them leaves nothing unlisted behind.
@@ -129,7 +129,7 @@ export function createRegistry({serverUrl, openDisk}) {
         /** Stops all work, and leaves the storage as it is. */
         close() {
             stopFollowing?.();
-            return inTurn(() => Promise.all(state.getState().accounts.map((account) => account.close())));
+            return inTurn(() => state.getState().accounts.forEach((account) => account.close()));
         },
 
         /** How much queued work an account has, signed in or not. */
