@@ -12,7 +12,9 @@ export const typedItemName = z
     .string()
     .trim()
     .superRefine(checkName)
-    .refine((name) => !/\p{Cc}/u.test(name), 'file_name_characters');
+    .refine((name) => !/\p{Cc}/u.test(name), 'file_name_characters')
+    // The app takes these for Finder's notes, and would never show the item again.
+    .refine((name) => name !== '.DS_Store' && !name.startsWith('._'), 'file_name_hidden');
 
 /** `root` is the user's own drive. */
 export const folderId = z.union([id, z.literal('root')]);

@@ -37,6 +37,7 @@ const VERBS = {
     REPORT: report,
 };
 const METHODS = Object.keys(VERBS);
+const MEDIA_TYPE = /^[\w.+-]+\/[\w.+-]+ *(;|$)/;
 
 const allowHeader = (methods) => ['OPTIONS', ...methods].join(', ');
 
@@ -62,6 +63,11 @@ export async function davRoutes(app) {
     // Each verb reads the body itself, once the user and the limit are known.
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', (request, body, done) => done(null));
+    app.addHook('onRequest', ({headers}, reply, done) => {
+        // Clients send an empty or made-up type for a file that they do not know, which Fastify would refuse.
+        if (!MEDIA_TYPE.test(headers['content-type'])) headers['content-type'] = undefined;
+        done();
+    });
     app.setErrorHandler((error, request, reply) => {
         // A client that is still sending reads the refusal only when it is done.
         request.raw.resume();

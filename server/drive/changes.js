@@ -39,10 +39,11 @@ export async function raiseItemChange(ctx, {driveId, parentId}, addedBytes) {
     return raised.change;
 }
 
-/** Changes columns of an item, as one change. */
+/** Changes columns of an item as one change, and returns its number. */
 export async function updateItem(ctx, item, assignments, addedBytes) {
     const change = await raiseItemChange(ctx, item, addedBytes);
     await ctx.db.run(sql`update drive_items set change = ${change}, ${assignments} where id = ${item.id}`);
+    return change;
 }
 
 /** Tells syncing clients that the item is no longer in its folder under its name. */

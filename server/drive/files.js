@@ -96,9 +96,12 @@ async function insertFile(ctx, folder, upload) {
 // Explorer makes an empty file, locks it, sets its time, and only then sends its bytes.
 const keepsItsTime = (file, {lockTokens}) => file.redated && file.size === 0 && lockTokens?.length > 0;
 
+// A file must not take the id of a mailbox or a calendar, or it would pass for that resource's folder.
 function itemOfUpload(ctx, id) {
     return ctx.db.value(sql`
-        select file_id from drive_versions where id = ${id} union select id from drive_items where id = ${id}`);
+        select file_id from drive_versions where id = ${id}
+        union select id from drive_items where id = ${id}
+        union select id from resources where id = ${id}`);
 }
 
 /** Stores an upload in a folder that was opened under its drive's lock. */

@@ -12,13 +12,14 @@ import {findChild, ownerOf, subtreeIdsSql} from './items.js';
 import {checkName, freeName, nameTaken} from './naming.js';
 import {requireMovable, requirePlace} from './placing.js';
 import {replaceWith} from './replacing.js';
-import {destroyItem, putInTrash} from './trash.js';
+import {destroyItem, leaveTrashBehind, putInTrash} from './trash.js';
 
-// Labels and grants are the old owner's.
+// Labels, public links and grants are the old owner's.
 async function handOver(ctx, item, {ownerUserId, workspaceId}) {
     await ctx.db.run(sql`
         with moved as (
-            update drive_items set label_ids = '{}' where id = any(${subtreeIdsSql(item.id)}) returning id, is_folder
+            update drive_items set label_ids = '{}', public_token = null
+            where id = any(${subtreeIdsSql(item.id)}) returning id, is_folder
         ), owned as (
             update resources set owner_user_id = ${ownerUserId}, workspace_id = ${workspaceId}
             where id = any(array(select id from moved where is_folder)) returning id
@@ -30,6 +31,8 @@ async function handOver(ctx, item, {ownerUserId, workspaceId}) {
 async function relocate(ctx, item, place) {
     const {driveId, parentId, name} = place;
     const changesDrive = driveId !== item.driveId;
+    const changesOwner = ownerOf(place) !== ownerOf(item);
+    if (changesOwner && place.workspaceId && item.isFolder) await leaveTrashBehind(ctx, item);
     const bytes = changesDrive ? await bytesHeldBy(ctx, item) : 0;
     await noteDeparture(ctx, item, bytes);
     const change = await raiseItemChange(ctx, place, bytes);
@@ -41,7 +44,7 @@ async function relocate(ctx, item, place) {
         await ctx.db.run(sql`
             update drive_items set drive_id = ${driveId}, change = ${change} where id = any(${subtreeIdsSql(item.id)})`);
     }
-    if (ownerOf(place) !== ownerOf(item)) await handOver(ctx, item, place);
+    if (changesOwner) await handOver(ctx, item, place);
     if (!item.isFolder) return;
 
     await ctx.db.run(sql`update resources set parent_id = ${parentId}, name = ${name} where id = ${item.id}`);

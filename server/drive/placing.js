@@ -18,8 +18,9 @@ export function isMovable({parentId, workspaceId, level}, parentLevel) {
 /** Refuses unless the actor may take an opened item away from its place, or from its name. */
 export async function requireMovable(ctx, actor, item, guard) {
     const parentLevel = await ctx.db.value(sql`select right_level(${actor.id}, ${item.parentId})`);
-    if (!isMovable(item, parentLevel))
+    if (!isMovable(item, parentLevel)) {
         throw forbidden('forbidden', 'You may change what is in this folder, but not the folder itself.');
+    }
     guard.precondition?.(item);
     if (item.parentId) await requireUnlocked(ctx, actor, {...item, id: item.parentId}, guard);
     await requireUnlocked(ctx, actor, item, guard, {deep: true});

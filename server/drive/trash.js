@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {conflict} from '../../common/errors.js';
 import {DRIVE_TRASH_TIME} from '../../common/limits.js';
 import {foldText} from '../../common/mail/words.js';
 import {HOUR} from '../../common/units.js';
@@ -6,6 +7,7 @@ import {transact} from '../storage/database.js';
 import {announceResource, deleteResource, renameResource} from '../workspaces/resources.js';
 import {requireRoomIn} from './capacity.js';
 import {bytesHeldBy, changeItems, lockDrives, noteDeparture, raiseItemChange, updateItem} from './changes.js';
+import {ownsKey} from './encryption.js';
 import {ITEM_COLUMNS, openItem, RIGHTS_HOLDER, subtreeIdsSql} from './items.js';
 import {freeName} from './naming.js';
 import {requireMovable} from './placing.js';
@@ -42,9 +44,10 @@ async function bringBack(ctx, actor, item) {
 
     await requireRoomIn(ctx, item.parentId);
     const name = await freeName(ctx, item.parentId, item);
-    await updateItem(ctx, item, sql`name = ${name}, search_name = ${foldText(name)}`);
+    const change = await updateItem(ctx, item, sql`name = ${name}, search_name = ${foldText(name)}`);
+    // Listings of the folders below have seen some of these go one by one.
     await ctx.db.run(sql`
-        update drive_items set trashed_with = null, trashed_at = null
+        update drive_items set trashed_with = null, trashed_at = null, change = ${change}
         where id = any(${subtreeIdsSql(item.id)}) and trashed_with = ${item.id}`);
     if (item.isFolder) await renameResource(ctx, item.id, name);
 }
@@ -52,6 +55,23 @@ async function bringBack(ctx, actor, item) {
 /** Puts an item back, with a number if its name was taken meanwhile, and with its folder if that was deleted too. */
 export function restoreItem(ctx, actor, id) {
     return changeItems(ctx, actor, [{id, needs: 'write', trashed: true}], (ctx, item) => bringBack(ctx, actor, item));
+}
+
+/**
+ * Before a folder is shared, hangs what was deleted from it on the folder above, so that the team never sees that.
+ * Refuses if there is no folder above, or if the deleted items need the key that is about to leave.
+ */
+export async function leaveTrashBehind(ctx, folder) {
+    const deleted = await ctx.db.rows(sql`
+        select i.id, i.key_folder_id from drive_items i join drive_items above on above.id = i.parent_id
+        where i.id = any(${subtreeIdsSql(folder.id)}) and i.trashed_with is not null and above.trashed_with is null`);
+    if (deleted.some((item) => !folder.parentId || (item.keyFolderId && !ownsKey(item)))) {
+        throw conflict('trash_inside', 'The trash has files from this folder. Restore them, or delete them for good.');
+    }
+    const ids = deleted.map(({id}) => id);
+    await ctx.db.run(sql`
+        with folders as (update resources set parent_id = ${folder.parentId} where id = any(${ids}))
+        update drive_items set parent_id = ${folder.parentId} where id = any(${ids})`);
 }
 
 /** Deletes an item in the trash for good. Call it under the drive's lock. */

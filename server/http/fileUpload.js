@@ -3,6 +3,8 @@ import {KB} from '../../common/units.js';
 
 // Whoever reads the file counts its bytes.
 const LIMITS = {fileSize: Infinity, fields: 16, fieldSize: 2 * KB};
+// The parser's errors have no code. Its "needle" is the boundary.
+const MALFORMED_FORM = /multipart data|Boundary not found|The needle/;
 
 const oneFileNeeded = () => invalid('file_missing', 'Send one file, in a multipart field named "file".');
 const brokeOff = () => invalid('upload_incomplete', 'The upload broke off. Try again.');
@@ -43,9 +45,7 @@ export async function withUploadedFile(request, schema, work) {
         const name = (part.filename ?? '').replace(/%(22|0D|0A)/g, decodeURIComponent);
         return await work({name, mime: part.mimetype, chunks: chunksOf(part), fields});
     } catch (error) {
-        throw request.raw.readableAborted || /multipart data|Boundary not found/.test(error.message)
-            ? brokeOff()
-            : error;
+        throw request.raw.readableAborted || MALFORMED_FORM.test(error.message) ? brokeOff() : error;
     } finally {
         // A client that is still sending reads the answer only when it is done.
         request.raw.unpipe().resume();

@@ -73,9 +73,10 @@ test('the folder may be named after the file, and an upload that ends early stor
     assert.equal((await ada.api.post('/files', form)).folderId, folder.id);
 
     const cut = Buffer.from('--x\r\nContent-Disposition: form-data; name="file"; filename="cut.txt"\r\n\r\nhalf');
-    await assert.rejects(ada.api.post('/files', cut, {'content-type': 'multipart/form-data; boundary=x'}), {
-        status: 400,
-    });
+    for (const boundary of ['x', 'x'.repeat(400)]) {
+        const headers = {'content-type': `multipart/form-data; boundary=${boundary}`};
+        await assert.rejects(ada.api.post('/files', cut, headers), {status: 400});
+    }
     await assert.rejects(ada.api.post('/files', new FormData()), {code: 'file_missing'});
     assert.deepEqual(await ada.names(), ['Scans']);
 });
@@ -153,6 +154,7 @@ test('a folder cannot go into itself, take a name in use, or lie too deep', asyn
     await assert.rejects(change(top, {folderId: deepest.id}), {code: 'into_itself'});
     await assert.rejects(change(top, {name: 'Other'}), {code: 'file_name_taken'});
     await assert.rejects(change(top, {name: 'a/b'}), {code: 'file_name_characters'});
+    await assert.rejects(change(top, {name: '._Top'}), {code: 'file_name_hidden'});
     await assert.rejects(ada.api.delete(`/files/${top.folderId}`), {status: 403});
 
     const third = await ada.makeFolder('Third');

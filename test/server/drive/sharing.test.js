@@ -123,6 +123,37 @@ test('a folder that is shared to a workspace becomes its own, and only a manager
     await assert.rejects(ben.textOf(sketch), {status: 404});
 });
 
+test('what was deleted from a folder, and its public links, are not shared with it', async () => {
+    const {ada, ben, team} = await newTeam();
+    const project = await ben.makeFolder('Project');
+    const {url} = await ben.api.post(
+        `/files/${(await ben.upload('brief.txt', 'x', {folderId: project.id})).id}/public`,
+    );
+    await ben.send('MKCOL', 'Project/Diary');
+    for (const path of ['Project/pay.txt', 'Project/Diary/monday.txt']) await ben.put(path, 'private');
+    for (const path of ['Project/pay.txt', 'Project/Diary']) await ben.send('DELETE', path);
+
+    await ben.api.patch(`/files/${project.id}`, {workspaceId: team.id});
+    assert.deepEqual([await ada.names(project.id), await ada.trash()], [['brief.txt'], []]);
+    await assert.rejects(server.api.get(url), {status: 404});
+    for (const {id} of await ben.trash()) await ben.api.post(`/drive/trash/${id}/restore`);
+    assert.deepEqual([await ben.names(), await ben.davNames('Diary')], [['Diary', 'pay.txt'], ['monday.txt']]);
+
+    const vault = await ben.makeFolder('Vault', {encrypted: true});
+    await ben.put('Vault/pay.txt.pgp', '');
+    await ben.send('DELETE', 'Vault/pay.txt.pgp');
+    const shareVault = () => ben.api.patch(`/files/${vault.id}`, {workspaceId: team.id});
+    await assert.rejects(shareVault(), {code: 'trash_inside'});
+    await ben.api.delete('/drive/trash');
+    await shareVault();
+});
+
+test("an upload cannot take the id of the team's calendar", async () => {
+    const {ada, ben, team} = await newTeam();
+    const {id} = await ada.api.post('/calendars', {name: 'Shifts', workspaceId: team.id});
+    await assert.rejects(ben.upload('a.txt', 'x', {id}), {status: 404});
+});
+
 test("a member's lock holds against the others' apps until they lose their right", async () => {
     const {ada, ben, team, folder, file} = await newTeam();
     await team.grant(ben, folder.id, 'write');

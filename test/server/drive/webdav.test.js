@@ -66,6 +66,18 @@ test("Explorer's empty PUT, LOCK, PROPPATCH, PUT and UNLOCK leave the file with 
     assert.notEqual((await ada.list())[0].updatedAt, file.updatedAt);
 });
 
+test('a client may ask for a folder by HEAD, and need not know the type of a file', async () => {
+    const ada = await newUser();
+    await ada.send('MKCOL', 'Work');
+    for (const [path, status] of Object.entries({'': 200, Work: 200, 'Work/': 200, 'Play/': 404})) {
+        assert.equal((await ada.send('HEAD', path)).status, status, path);
+    }
+    for (const type of ['', 'unknown', 'text/plain, text/plain']) {
+        assert.ok((await ada.put('scan.pdf', 'x', {'content-type': type})).status < 300, type);
+        assert.equal((await ada.send('GET', 'scan.pdf')).headers.get('content-type'), 'application/pdf');
+    }
+});
+
 test('a listing has what clients noted on each file, short or long', async () => {
     const ada = await newUser();
     const notes = {long: 'x'.repeat(20_000), short: 'y'};
@@ -136,7 +148,9 @@ test('a folder that was deleted file by file restores as a whole', async () => {
     const ada = await newUser();
     for (const folder of ['Trip', 'Trip/Day 1']) await ada.send('MKCOL', folder);
     for (const file of ['Trip/map', 'Trip/Day 1/photo']) await ada.put(file, file);
-    for (const path of ['Trip/Day 1/photo', 'Trip/Day 1', 'Trip/map', 'Trip']) await ada.send('DELETE', path);
+    await ada.send('DELETE', 'Trip/Day 1/photo');
+    assert.deepEqual(await ada.davNames('Trip/Day 1'), []);
+    for (const path of ['Trip/Day 1', 'Trip/map', 'Trip']) await ada.send('DELETE', path);
     const trash = await ada.trash();
     assert.deepEqual(
         trash.map(({name}) => name),
