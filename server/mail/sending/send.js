@@ -2,7 +2,7 @@
 import {invalid} from '../../../common/errors.js';
 import {messageIdOf} from '../../../common/mail/sendSchemas.js';
 import {SECOND} from '../../../common/units.js';
-import {autocryptHeaders} from '../../keys/directory.js';
+import {autocryptHeadersFor} from '../../keys/directory.js';
 import {protectMessage} from '../../protected/links.js';
 import {transact} from '../../storage/database.js';
 import {isAddressOf, requireMailbox} from '../mailboxes/lookup.js';
@@ -83,7 +83,7 @@ async function queueRequest(ctx, actor, {id, mailbox, from}, request) {
         references,
         date: sendAt,
         messageId: messageIdOf(id, from.address),
-        headers: await autocryptHeaders(ctx, mailbox.id, from.address),
+        headers: await autocryptHeadersFor(ctx, from.address),
     });
     const {entry, sealed} = await prepareOutgoing(ctx, mailbox, raw);
     const outgoing = {
