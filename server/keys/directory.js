@@ -35,5 +35,3 @@ export async function autocryptHeadersFor(ctx, address) {
     const [found] = await findDirectoryKeys(ctx, [address]);
     return found ? autocryptHeader(found.publicKey, address) : {};
 }
-
-export const autocryptHeaders = (ctx, _mailboxId, address) => autocryptHeadersFor(ctx, address);
