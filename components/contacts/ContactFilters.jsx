@@ -24,12 +24,7 @@ export default function ContactFilters({bookId, labelId, onChange}) {
         style: styles.chip,
     });
     return (
-        <ScrollView
-            horizontal
-
-            style={styles.strip}
-            contentContainerStyle={styles.chips}
-        >
+        <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.chips}>
             {books.map((book) => (
                 <Chip key={book.id} icon={bookIcon(book)} {...chip('book', bookId, book)} />
             ))}

@@ -3,7 +3,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, List, QueryState, SectionTitle, space, useColors} from '@/components/ui';
-import {listRows, sortContacts} from '@/helpers/contacts/rows';
+import {listRows} from '@/helpers/contacts/rows';
 import {useBooks, useContacts, useWritableBooks} from '@/hooks/contacts/useContacts';
 import {useAccount} from '@/hooks/useAccount';
 import {importInto} from './bookActions';
@@ -24,9 +24,10 @@ function SortedList({contacts, search, bookId, labelId, selectedId, onOpen, onRe
     const {surface} = useColors();
     const books = useBooks().data;
     const list = useRef(null);
-    const sorted = useMemo(() => sortContacts(contacts), [contacts]);
-    const rows = useMemo(() => listRows(sorted, {search, bookId, labelId}), [sorted, search, bookId, labelId]);
-    const starts = useMemo(() => [...rows.keys()].filter((index) => rows[index].initial), [rows]);
+    const {rows, sections} = useMemo(
+        () => listRows(contacts, {search, bookId, labelId}),
+        [contacts, search, bookId, labelId],
+    );
     const indexed = rows.length >= INDEXED_FROM;
 
     useEffect(() => {
@@ -55,8 +56,10 @@ function SortedList({contacts, search, bookId, labelId, selectedId, onOpen, onRe
             />
             {indexed && (
                 <LetterIndex
-                    letters={starts.map((index) => rows[index].initial)}
-                    onChoose={(position) => list.current.scrollToIndex({index: starts[position], animated: false})}
+                    letters={sections.map(({initial}) => initial)}
+                    onChoose={(position) =>
+                        list.current.scrollToIndex({index: sections[position].index, animated: false})
+                    }
                 />
             )}
         </View>

@@ -23,18 +23,9 @@ export default function LetterIndex({letters, onChoose}) {
                 onResponderGrant={follow}
                 onResponderMove={follow}
             >
-                {shown.map((letter, position) => (
-                    <Text
-                        key={position}
-                        center
-                        weight="semibold"
-                        color="primary"
-                        allowFontScaling={false}
-                        style={styles.letter}
-                    >
-                        {letter}
-                    </Text>
-                ))}
+                <Text center weight="semibold" color="primary" allowFontScaling={false} style={styles.letter}>
+                    {shown.join('\n')}
+                </Text>
             </View>
         </View>
     );

@@ -15,24 +15,36 @@ const keysOf = (entry) => (entry.keys ??= searchKeysOf(entry.contact));
 /** Every contact in the device's copy of the books. */
 export const contactsIn = remembered((copy) => Object.values(copy).flatMap(({contacts}) => contacts));
 
-export const sortContacts = remembered((contacts) => contacts.map(entryOf).sort(inAlphabeticalOrder));
+const sortContacts = remembered((contacts) => contacts.map(entryOf).sort(inAlphabeticalOrder));
 
-/** The rows of the list: `{id, contact}` for each sorted contact that is wanted, and `{id, initial}` above each letter. */
-export function listRows(sorted, {search, bookId, labelId}) {
-    const matches = search.trim() && contactMatcher(search);
-    const rows = [];
-    let [start, initial] = ['', ''];
+function inSections(sorted) {
+    const [rows, sections] = [[], []];
+    let start;
     for (const entry of sorted) {
-        const {contact, order} = entry;
-        if ((bookId && contact.bookId !== bookId) || (labelId && !contact.labelIds.includes(labelId))) continue;
-        if (matches && !matches(keysOf(entry))) continue;
-        if (start !== order.slice(0, 2)) {
-            start = order.slice(0, 2);
-            if (initial !== initialOf(order)) rows.push({id: `from ${start}`, initial: (initial = initialOf(order))});
+        if (start !== entry.order.slice(0, 2)) {
+            start = entry.order.slice(0, 2);
+            const section = {id: `from ${start}`, initial: initialOf(entry.order), index: rows.length};
+            if (section.initial !== sections.at(-1)?.initial) {
+                sections.push(section);
+                rows.push(section);
+            }
         }
         rows.push(entry);
     }
-    return rows;
+    return {rows, sections};
+}
+
+const listAll = remembered((contacts) => inSections(sortContacts(contacts)));
+
+/** The `rows` have `{id, contact}` for each contact that is wanted, and among them the `sections`, `{id, initial, index}`. */
+export function listRows(contacts, {search, bookId, labelId}) {
+    const matches = search.trim() && contactMatcher(search);
+    if (!matches && !bookId && !labelId) return listAll(contacts);
+    const isWanted = (entry) =>
+        (!bookId || entry.contact.bookId === bookId) &&
+        (!labelId || entry.contact.labelIds.includes(labelId)) &&
+        (!matches || matches(keysOf(entry)));
+    return inSections(sortContacts(contacts).filter(isWanted));
 }
 
 /** Does the work of the first sort and search beforehand, in pieces too short to hold up a frame. */
@@ -45,5 +57,5 @@ export async function prepareContacts(contacts, signal) {
             .map(entryOf)
             .forEach(keysOf);
     }
-    sortContacts(contacts);
+    listAll(contacts);
 }

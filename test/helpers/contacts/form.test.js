@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {contactForm, fromForm, reapplyEdits, toForm} from '../../../helpers/contacts/form.js';
-import {listRows, sortContacts} from '../../../helpers/contacts/rows.js';
+import {listRows} from '../../../helpers/contacts/rows.js';
 
 test('the form takes blank rows and a birthday without a year, and names what is wrong', () => {
     const blank = toForm({bookId: 'book'});
@@ -26,7 +26,7 @@ test("edits made again on a newer version lose neither side's", () => {
 
 test('the list has a section for each initial, whatever its accent', () => {
     const contacts = ['Zoë', '+49 30', 'Émile', '"Eddie"', 'Юлия', 'Øyvind'].map((name) => ({id: name, name}));
-    const rows = listRows(sortContacts(contacts), {search: ''});
+    const {rows} = listRows(contacts, {search: ''});
     assert.equal(
         rows.map(({initial, id}) => initial ?? id).join(' '),
         'E "Eddie" Émile O Øyvind Z Zoë Ю Юлия # +49 30',
