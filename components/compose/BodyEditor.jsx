@@ -58,10 +58,14 @@ export function useBodyEditor({html, label, autoFocus, onChange}) {
     return editor;
 }
 
-/** Which formats are on at the cursor, and the address of the `link` there. */
+/** Which formats are on at the cursor, and the address of the `link` there. TenTap links only selected text. */
 export function useFormats(editor) {
     const state = useBridgeState(editor);
-    return {...Object.fromEntries(FORMATS.map(({name, flag}) => [name, Boolean(state[flag])])), link: state.activeLink};
+    return {
+        ...Object.fromEntries(FORMATS.map(({name, flag}) => [name, Boolean(state[flag])])),
+        link: state.activeLink,
+        canLink: Boolean(state.canSetLink || state.activeLink),
+    };
 }
 
 export const applyFormat = (editor, command) => editor[command]();

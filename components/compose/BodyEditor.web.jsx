@@ -42,6 +42,7 @@ export function useFormats(editor) {
     const selector = () => ({
         ...Object.fromEntries(FORMATS.map(({name}) => [name, editor.isActive(name)])),
         link: editor.getAttributes('link').href,
+        canLink: true,
     });
     return useEditorState({editor, selector});
 }

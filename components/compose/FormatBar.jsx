@@ -48,12 +48,12 @@ export default function FormatBar({editor}) {
             {FORMATS.map(({name, command}) => (
                 <FormatButton key={name} name={name} on={formats[name]} onPress={() => applyFormat(editor, command)} />
             ))}
-            <FormatButton name="link" on={Boolean(formats.link)} onPress={editLink} />
+            <FormatButton name="link" on={Boolean(formats.link)} disabled={!formats.canLink} onPress={editLink} />
         </ScrollView>
     );
 }
 
-function FormatButton({name, on, onPress}) {
+function FormatButton({name, on, ...touch}) {
     const {t} = useTranslation('compose');
     const colors = useColors();
     return (
@@ -61,7 +61,7 @@ function FormatButton({name, on, onPress}) {
             label={t(`formats.${name}`)}
             aria-pressed={on}
             accessibilityState={{selected: on}}
-            onPress={onPress}
+            {...touch}
             style={[styles.button, on && {backgroundColor: colors.primarySoft}]}
         >
             <Svg

@@ -1,8 +1,11 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {File, Paths} from 'expo-file-system';
+import {router} from 'expo-router';
 import * as openpgp from 'openpgp';
 import {redirectSystemPath} from '@/app/+native-intent';
 import ComposeScreen from '@/components/compose/ComposeScreen';
-import {holdShared} from '@/helpers/compose/shared';
+import ShareReceiver from '@/components/compose/ShareReceiver';
+import {holdShared, takeShared} from '@/helpers/compose/shared';
 import {renderScreen, USER} from './support/render';
 
 // A web view that keeps what the editor's bridge says to its page.
@@ -21,6 +24,11 @@ jest.mock('react-native-webview', () => {
     }
     return {__esModule: true, default: WebView, WebView};
 });
+
+let mockShared;
+jest.mock('expo-share-intent', () => ({
+    useShareIntent: () => ({hasShareIntent: Boolean(mockShared), shareIntent: mockShared, resetShareIntent() {}}),
+}));
 
 const MAILBOX = {id: 'own', name: 'Ada', address: USER.address, aliases: [], signature: 'Yours, Ada', right: 'manage'};
 const page = (...items) => ({items, nextCursor: null});
@@ -57,6 +65,7 @@ test('text from another app becomes a message, written in TenTap and sent throug
     fireEvent(to, 'focus');
     fireEvent.changeText(to, 'oko');
     fireEvent.press(await screen.findByText('Ben Okoro'));
+    expect(screen.getByLabelText('Link')).toBeDisabled();
     fireEvent.press(screen.getByLabelText('Bold'));
     expect(mockToPage.at(-1).type).toBe('toggle-bold');
     await typeInEditor('<p><strong>Hello</strong></p>');
@@ -69,6 +78,19 @@ test('text from another app becomes a message, written in TenTap and sent throug
         subject: 'Look',
         bodyHtml: expect.stringMatching(/<strong>Hello<\/strong>.*Yours, Ada/),
     });
+});
+
+test("a shared file goes to compose, and the library's copy of it does not stay behind", async () => {
+    const copy = new File(Paths.cache, 'shared1.tmp');
+    copy.write('Words');
+    mockShared = {files: [{path: copy.uri, fileName: 'Bill #2.txt', mimeType: 'text/plain'}]};
+    const push = jest.spyOn(router, 'push').mockImplementation(() => {});
+    await renderScreen(<ShareReceiver />);
+    await waitFor(() => expect(push).toHaveBeenCalled());
+
+    const {offered} = takeShared(push.mock.calls[0][0].params.shared);
+    expect(offered).toMatchObject([{name: 'Bill #2.txt', mime: 'text/plain', size: 5}]);
+    expect(copy.exists).toBe(false);
 });
 
 test("the system's addresses lead to our routes", () => {
