@@ -4,14 +4,16 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MessageBody from '@/components/mail/MessageBody';
-import {Divider, IconButton, showSnackbar, space, Text} from '@/components/ui';
+import {Button, Divider, IconButton, showSnackbar, space, Text} from '@/components/ui';
+import {useLock} from '@/hooks/keys/useLock';
 
 /** What follows the typed text: the signature and the quote. Each can be taken off this one message. */
 export default function Appendices({form, files}) {
     const {t} = useTranslation('compose');
-    const [signature, quote, attachments] = useWatch({
+    const {unlocked, requestUnlock} = useLock();
+    const [signature, quote, attachments, sourceEncryption] = useWatch({
         control: form.control,
-        name: ['signature', 'quote', 'attachments'],
+        name: ['signature', 'quote', 'attachments', 'sourceEncryption'],
     });
     const pictures = useMemo(() => attachments.filter(({contentId}) => contentId), [attachments]);
     const images = useMemo(
@@ -71,7 +73,16 @@ export default function Appendices({form, files}) {
                             onPress={removeQuote}
                         />
                     </View>
-                    <MessageBody html={quote} images={images} />
+                    {sourceEncryption && !unlocked ? (
+                        <Button
+                            variant="plain"
+                            icon="lock-closed-outline"
+                            title={t('showQuote')}
+                            onPress={requestUnlock}
+                        />
+                    ) : (
+                        <MessageBody html={quote} images={images} />
+                    )}
                 </View>
             )}
         </View>

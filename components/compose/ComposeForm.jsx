@@ -1,8 +1,10 @@
+import {useNavigation} from 'expo-router';
 import {useEffect, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {FormError, goBack, HAIRLINE, IconButton, Screen, space, useColors} from '@/components/ui';
+import {typedHtml} from '@/helpers/compose/body';
 import {addressesOf, sendableDraft} from '@/helpers/compose/draft';
 import {queueMail} from '@/helpers/compose/outbox';
 import {whenUnlocked} from '@/helpers/compose/unlocking';
@@ -32,6 +34,7 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
     const {divider} = useColors();
     const account = useAccount();
     const online = useOnline();
+    const navigation = useNavigation();
     const [undoSeconds] = useUndoSeconds();
     const form = useZodForm(sendableDraft, draft);
     const {autosave, record} = useAutosave(form, {files, isUnsaved});
@@ -41,7 +44,7 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
         html: form.getValues('html'),
         label: t('body'),
         autoFocus: isAddressed,
-        onChange: (html) => form.setValue('html', html === '<p></p>' ? '' : html),
+        onChange: (html) => form.setValue('html', typedHtml(html)),
         onFiles: attach,
     });
     const scroller = useRef(null);
@@ -56,7 +59,8 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
     const submit = useSubmit(form, async (values) => {
         const timing = {sendAt: sendAt.current, undoSeconds};
         const id = await whenUnlocked(account, () => autosave.end(() => queueMail(account, values, files, timing)));
-        goBack();
+        // Encrypting takes long enough for the user to have closed the screen.
+        if (navigation.isFocused()) goBack();
         announceSending(account, id, {...timing, online});
     });
 

@@ -2,8 +2,8 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import RecipientKeyNotice from '@/components/keys/RecipientKeyNotice';
-import {confirm, Field, Icon, radius, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
-import {continuesEncrypted} from '@/helpers/compose/answers';
+import {Button, confirm, Field, Icon, radius, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
+import {continuesEncrypted} from '@/helpers/compose/draft';
 
 /** The Encrypt and Password-protect switches, of which one at most is on, with what each needs or explains. */
 export default function SecurityOptions({form, addresses, lacksKeys, onChanged}) {
@@ -52,7 +52,18 @@ export default function SecurityOptions({form, addresses, lacksKeys, onChanged})
                 </View>
             )}
             {security === 'encrypted' && !lacksKeys && note(t('encryptNote'))}
-            {security === 'protected' && conversation && note(t('samePasswordNote', {hint: conversation.hint}))}
+            {security === 'protected' && conversation && (
+                <>
+                    {note(t('samePasswordNote', {hint: conversation.hint}))}
+                    <Button
+                        small
+                        variant="plain"
+                        title={t('otherPassword')}
+                        onPress={() => form.setValue('conversation', null)}
+                        style={styles.start}
+                    />
+                </>
+            )}
             {security === 'protected' && !conversation && (
                 <>
                     {/* So that no password manager takes it for that of the account. */}
@@ -100,5 +111,6 @@ const styles = StyleSheet.create({
         gap: 6,
     },
     notice: {borderRadius: radius.control, overflow: 'hidden'},
+    start: {alignSelf: 'flex-start'},
     shrinks: {flexShrink: 1},
 });

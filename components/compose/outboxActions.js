@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import {SECOND} from '@/common/units';
 import {confirm, showActions, showSnackbar} from '@/components/ui';
 import {switchAccount} from '@/helpers/accounts/accounts';
-import {SEND} from '@/helpers/compose/outbox';
+import {findWaiting} from '@/helpers/compose/outbox';
 import {discardMail, withdrawMail} from '@/helpers/compose/withdraw';
 import {errorText} from '@/helpers/errorText';
 import {formatDateTime} from '@/helpers/format';
@@ -37,7 +37,7 @@ async function discard(account, id) {
 
 /** Offers what can be done with a message that waits on this device. */
 export function openOutboxRow(account, {id}) {
-    const {error} = account.queue.entries(SEND).find((entry) => entry.id === id) ?? {};
+    const {error} = findWaiting(account, id) ?? {};
     showActions({
         title: error ? t('outbox.refused') : t('outbox.notSentYet'),
         actions: [

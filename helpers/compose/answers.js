@@ -1,16 +1,13 @@
 import i18next from 'i18next';
 import {escapeHtml} from '@/common/html/escape';
 import {formatDateTime} from '@/helpers/format';
-import {newDraft} from './draft';
+import {newDraft, SECURITY} from './draft';
 import {describeRecipient, distinct} from './recipients';
 import {chooseSender, reaches, sendersIn} from './senders';
 
 // The first message of a conversation and its latest ones are enough to thread it (RFC 5537 §3.4.4).
 const LATEST_REFERENCES = 19;
 const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:2px solid #c7c7cc;padding-left:1ex';
-
-/** The draft's `security` that keeps up a message's encryption. */
-export const SECURITY = {'end-to-end': 'encrypted', password: 'protected'};
 
 const t = (key, values) => i18next.t(`quote.${key}`, {ns: 'compose', ...values});
 
@@ -76,9 +73,6 @@ export function answerDraft(kind, {message, content, mailboxes}) {
         ...chooseSender(mailboxes, message.mailboxId, writtenTo),
         ...fields,
         sourceEncryption,
-        security: fields.conversation ? 'protected' : (SECURITY[sourceEncryption] ?? 'plain'),
+        security: SECURITY[sourceEncryption] ?? 'plain',
     });
 }
-
-/** Whether sending it unencrypted would expose what someone sent encrypted. Mail only stored encrypted came openly. */
-export const continuesEncrypted = ({sourceEncryption}) => sourceEncryption in SECURITY;

@@ -14,15 +14,22 @@ export function createAutosave(account, read, {files, isUnsaved}) {
     let saved = isUnsaved ? null : JSON.stringify(read());
     let ended = false;
 
+    function isDue() {
+        const draft = read();
+        return (
+            !ended && JSON.stringify(draft) !== saved && Boolean(hasContent(draft) || draftRecord(account, draft.id))
+        );
+    }
+
     async function saveIfChanged() {
+        if (!isDue()) return;
         const current = JSON.stringify(read());
-        const draft = JSON.parse(current);
-        if (ended || current === saved || !(hasContent(draft) || draftRecord(account, draft.id))) return;
-        await saveDraft(account, draft, files);
+        await saveDraft(account, JSON.parse(current), files);
         saved = current;
     }
 
     return {
+        isDue,
         save: () => inTurn(saveIfChanged),
         /** Runs what sends or discards the draft. If that fails, saving goes on. */
         end: (work) =>

@@ -8,21 +8,26 @@ import {openMessage} from '@/helpers/keys/messages';
 import {attachmentFile, loadContent} from '@/helpers/mail/content';
 import {messageQuery} from '@/helpers/mail/queries';
 import {showError} from '@/helpers/notices';
-import {answerDraft, SECURITY} from './answers';
+import {answerDraft} from './answers';
 import {editorHtml} from './body';
 import {holdAttachment, newDraft} from './draft';
 import {draftFromMessage} from './draftMessage';
 import {dropIfOutdated, findRecord} from './drafts';
-import {noteDraft, readCopy} from './localDrafts';
+import {noteDraft, readCopy, restorePlace} from './localDrafts';
 import {readMailto} from './mailto';
+import {findWaiting} from './outbox';
 import {parseRecipients} from './recipients';
 import {findSender, loadMailboxes} from './senders';
 import {takeShared, takeUnsaved} from './shared';
 import {whenUnlocked} from './unlocking';
 
-async function beginAnswer(account, kind, messageId) {
+async function loadSource(account, messageId) {
     const message = await account.queryClient.ensureQueryData(messageQuery(account, messageId));
-    const content = await loadContent(account, message);
+    return {message, content: await loadContent(account, message)};
+}
+
+async function beginAnswer(account, kind, messageId) {
+    const {message, content} = await loadSource(account, messageId);
     const draft = answerDraft(kind, {message, content, mailboxes: await loadMailboxes(account)});
 
     const files = new Map();
@@ -32,10 +37,11 @@ async function beginAnswer(account, kind, messageId) {
         return holdAttachment(files, {...part, contentId, bytes});
     }
     const pictures = content.pictures.map((picture) => carry(picture, picture.contentId));
+    const others = content.files.filter((file) => !content.pictures.includes(file));
     // Offline, a reply does without the pictures of its quote; a forward would lack its point.
     const carried =
         kind === 'forward'
-            ? [...pictures, ...content.files.map((file) => carry(file))]
+            ? [...pictures, ...others.map((file) => carry(file))]
             : pictures.map((picture) => picture.catch(() => []));
     return {draft: {...draft, attachments: (await Promise.all(carried)).flat()}, files};
 }
@@ -51,29 +57,32 @@ async function fetchUpload(account, mailboxId, {id, name}, files) {
     }
 }
 
+/** A draft on the server holds nothing of the password, so a reply finds it again in the message that it answers. */
+async function conversationOf(account, {conversation, sourceEncryption, hint, thread: {answersId}}) {
+    if (conversation || hint || sourceEncryption !== 'password' || !answersId) return conversation;
+    const source = await loadSource(account, answersId).catch((error) =>
+        isGone(error) ? null : Promise.reject(error),
+    );
+    return source?.content.opened?.conversation ?? null;
+}
+
 async function fetchDraft(account, id) {
     const stored = await account.api.get(`/messages/${id}`);
     if (stored.status !== 'draft') throw conflict('already_sent');
     const {mailboxId, folderId, draftVersion} = stored;
     const raw = await account.api.getBytes(`/messages/${id}/raw`);
-    const {message, encryption} = await openMessage(account, raw, {mailboxId, verify: false});
+    const opened = await openMessage(account, raw, {mailboxId, verify: false});
 
-    const {signature: _signature, ...sender} = await findSender(account, mailboxId, [message.from?.address]);
-    const {
-        draft,
-        files,
-        uploads: listed,
-    } = draftFromMessage(message, {
-        ...sender,
-        // These are for a message whose sending was cancelled; a draft of ours says them itself.
-        bcc: stored.bcc.map((address) => ({name: stored.names[address] ?? '', address})),
-        security: SECURITY[encryption] ?? 'plain',
-        hint: stored.protectedHint ?? '',
-    });
+    const {signature: _signature, ...sender} = await findSender(account, mailboxId, [opened.message.from?.address]);
+    // A message whose sending was cancelled does not name them itself.
+    const blind = stored.bcc.map((address) => ({name: stored.names[address] ?? '', address}));
+    const bcc = [...opened.message.bcc, ...blind];
+    const {draft, files, uploads: listed} = draftFromMessage(opened, {...sender, bcc});
+    const conversation = await conversationOf(account, draft);
     for (const upload of listed) await fetchUpload(account, mailboxId, upload, files);
     const uploads = listed.filter((upload) => files.has(upload.id));
     return {
-        draft: {...draft, attachments: [...draft.attachments, ...uploads]},
+        draft: {...draft, conversation, attachments: [...draft.attachments, ...uploads]},
         files,
         record: {
             place: {id, mailboxId, folderId, version: draftVersion ?? 0},
@@ -83,6 +92,8 @@ async function fetchDraft(account, id) {
 }
 
 async function resumeDraft(account, id) {
+    // Back in a browser leads here too. The server's copy is older than what waits, and would replace it if sent.
+    if (findWaiting(account, id)) throw conflict('already_sent');
     if (findRecord(account, id)) await dropIfOutdated(account, findRecord(account, id));
     const known = findRecord(account, id);
     if (known?.row) return readCopy(account, known);
@@ -120,9 +131,11 @@ async function beginNew(account, {mailbox, mailto = '', to = '', list, shared}) 
  * @returns `{draft, files}`, and as `offered` the files that another app shared
  */
 export async function beginDraft(account, params) {
-    const {draft, files, place} = takeUnsaved(account, params.unsaved) ?? {};
-    if (place) await noteDraft(account, draft.id, {place});
-    if (draft) return {draft, files, isUnsaved: true};
+    const unsaved = takeUnsaved(account, params.unsaved);
+    if (unsaved) {
+        await restorePlace(account, unsaved.draft.id, unsaved.place);
+        return {...unsaved, isUnsaved: true};
+    }
 
     const kind = ['reply', 'replyAll', 'forward'].find((name) => params[name]);
     return whenUnlocked(account, () => {

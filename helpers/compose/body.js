@@ -11,20 +11,28 @@ const END = '</div>';
 
 const linesOf = (text) => text.split(/\r\n?|\n/).map(escapeHtml);
 
+/** What the editor holds, as the draft's `html`. Read as HTML again, its indents and runs of spaces would be gone. */
+export const typedHtml = (html) =>
+    html === '<p></p>' ? '' : html.replaceAll('\t', '    ').replace(/(?<=<p>|<br>| ) /g, '\u00a0');
+
 /** Plain text as the editor's paragraphs. */
-export const editorHtml = (text) => (text ? `<p>${linesOf(text).join('</p><p>')}</p>` : '');
+export const editorHtml = (text) => typedHtml(`<p>${linesOf(text).join('</p><p>')}</p>`);
 
 /** Mail programs put space around paragraphs and drop empty ones, so each line of the editor becomes a `div`. */
 export function joinBody({html, signature, quote}) {
     return [
-        html.replaceAll('<p></p>', '<p><br></p>').replaceAll('<p>', '<div dir="auto">').replaceAll('</p>', END),
+        html
+            .replaceAll('<p></p>', '<p><br></p>')
+            .replace(/<p(?=[ >])([^>]*)>/g, '<div$1 dir="auto">')
+            .replaceAll('</p>', END),
         signature && SIGNATURE + linesOf(signature.replace(/^-- ?\r?\n/, '')).join('<br>') + END,
         quote && QUOTE + withRemoteContent(quote) + END,
     ].join('');
 }
 
 function cutAt(html, mark) {
-    const at = html.indexOf(mark);
+    // Another program's draft has the marks only where it quotes our mail, and goes on after them.
+    const at = html.trimEnd().endsWith(END) ? html.indexOf(mark) : -1;
     return at < 0 ? [html, ''] : [html.slice(0, at), html.slice(at + mark.length, html.lastIndexOf(END))];
 }
 

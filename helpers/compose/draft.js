@@ -7,6 +7,9 @@ import {MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS, MAX_RECIPIENTS} from '@/common/li
 import {sendRequest} from '@/common/mail/sendSchemas';
 import {deliverableField, distinct, isDeliverable, recipientField, recipientsIn} from './recipients';
 
+/** The draft's `security` that keeps up a message's encryption. */
+export const SECURITY = {'end-to-end': 'encrypted', password: 'protected'};
+
 export const newDraft = ({to, cc, bcc, ...fields}) => ({
     id: crypto.randomUUID(),
     to: recipientField(to),
@@ -24,7 +27,7 @@ export const newDraft = ({to, cc, bcc, ...fields}) => ({
     security: 'plain',
     password: '',
     hint: '',
-    /** Set in a reply to an answer from a protected page, which needs no new password. */
+    /** The password of earlier protected mail, as `openMessage` gives it, if this message is to have the same. */
     conversation: null,
     /** How the answered or forwarded message was encrypted, if it was. */
     sourceEncryption: null,
@@ -77,7 +80,11 @@ export const sendableDraft = z
     });
 
 /** Whether the device may keep it only under a key that the passphrase unlocks. */
-export const isConfidential = (draft) => draft.security !== 'plain' || draft.sourceEncryption !== null;
+export const isConfidential = ({security, sourceEncryption, conversation}) =>
+    security !== 'plain' || Boolean(sourceEncryption || conversation);
+
+/** Whether sending it unencrypted would expose what someone sent encrypted. Mail only stored encrypted came openly. */
+export const continuesEncrypted = ({sourceEncryption}) => sourceEncryption in SECURITY;
 
 /** What a list of messages shows of it. */
 export function rowOf(draft) {

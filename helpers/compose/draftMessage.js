@@ -6,7 +6,7 @@ import {bodyText, htmlToText} from '@/common/html/toText';
 import {messageIdOf} from '@/common/mail/sendSchemas';
 import {decodeJson, encodeJson} from '@/helpers/storage/json';
 import {editorHtml, joinBody, splitBody} from './body';
-import {holdAttachment, newDraft, recipientsOf} from './draft';
+import {holdAttachment, newDraft, recipientsOf, SECURITY} from './draft';
 
 const STATE_HEADER = 'X-Letterlock-Draft';
 const STATE_FIELDS = ['to', 'cc', 'bcc', 'attachKey', 'security', 'hint', 'sourceEncryption', 'thread'];
@@ -41,10 +41,10 @@ const htmlParts = (sections) =>
 
 /**
  * Reads one of our drafts, another mail program's, or a message whose sending was cancelled.
- * @param message as `readMessage` gives it
+ * @param opened as `openMessage` gives it
  * @returns {{draft, files, uploads}} `uploads` are further attachments, still to be fetched
  */
-export function draftFromMessage(message, fields) {
+export function draftFromMessage({message, encryption, conversation}, fields) {
     const header = message.headers.find(({key}) => key === STATE_HEADER.toLowerCase());
     const state = header && decodeJson(fromBase64(header.value.replace(/\s/g, '')));
     const html = htmlParts(message.sections).join('');
@@ -56,6 +56,13 @@ export function draftFromMessage(message, fields) {
         holdAttachment(files, {...part, contentId: quoted.has(contentId) && contentId}),
     );
     const {to, cc, bcc, subject, inReplyTo, references} = message;
-    const draft = newDraft({to, cc, bcc, subject, thread: {inReplyTo, references}, ...body, attachments, ...fields});
+    const draft = newDraft({
+        ...{to, cc, bcc, subject, ...body, attachments, conversation},
+        thread: {inReplyTo, references},
+        security: SECURITY[encryption] ?? 'plain',
+        // The message does not say how the one that it answers or forwards was encrypted.
+        sourceEncryption: inReplyTo || body.quote ? encryption : null,
+        ...fields,
+    });
     return {draft: {...draft, ...(state && stateOf(state))}, files, uploads: state?.uploads ?? []};
 }

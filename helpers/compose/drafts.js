@@ -6,7 +6,16 @@ import {sealDraft} from '@/helpers/keys/messages';
 import {refreshMail} from '@/helpers/mail/queries';
 import {registerQueueHandler} from '@/helpers/queue/handlers';
 import {draftFields} from './draftMessage';
-import {draftRecord, draftRecords, dropCopy, forgetCopy, keepCopy, noteDraft, sealedAttachment} from './localDrafts';
+import {
+    draftRecord,
+    draftRecords,
+    dropCopy,
+    forgetCopy,
+    keepCopy,
+    noteDraft,
+    restorePlace,
+    sealedAttachment,
+} from './localDrafts';
 import {OPAQUE_FILE, uploadBytes} from './uploads';
 
 const saveEntryId = (draftId) => `save-${draftId}`;
@@ -102,6 +111,7 @@ registerQueueHandler('draft:attach', {
 
 registerQueueHandler('draft:save', {
     async run(account, {draftId, edition, request, ...queued}, {parts, signal}) {
+        await restorePlace(account, draftId, queued.place);
         // An earlier save may have raised the version since this one was queued.
         const currentRecord = () =>
             [draftRecord(account, draftId)].find((record) => record?.place.mailboxId === request.mailboxId);

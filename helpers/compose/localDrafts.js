@@ -28,6 +28,11 @@ export function noteDraft(account, id, changes) {
     });
 }
 
+/** A record goes when a sign-in expires. With its place back, a draft that outlasted it stays the same draft. */
+export async function restorePlace(account, id, place) {
+    if (place && !draftRecord(account, id)) await noteDraft(account, id, {place});
+}
+
 async function removeBlobs({blobs}, id, kept = []) {
     for (const key of await blobs.keys(`${PREFIX}${id}:`)) if (!kept.includes(key)) await blobs.remove(key);
 }

@@ -14,6 +14,8 @@ import {OPAQUE_FILE, uploadBytes} from './uploads';
 
 export const SEND = 'send:message';
 
+export const findWaiting = (account, id) => account.queue.entries(SEND).find((entry) => entry.id === id);
+
 const postedKey = (id) => `posted:${id}`;
 
 /** Whether the server may have the message although it is still in the queue, because no answer came. */
@@ -54,7 +56,7 @@ export async function queueMail(account, draft, files, {sendAt, undoSeconds = 0}
         contentId,
         bytes: files.get(id),
     }));
-    if (draft.attachKey) attachments.push(await ownKeyAttachment(account, {mailboxId}));
+    if (draft.attachKey) attachments.push(await ownKeyAttachment(account, {mailboxId, address: draft.from.address}));
     const fields = {...messageFields(draft, place.id, sendAt), attachments};
     const {uploads, content} =
         draft.security === 'plain' ? plainContent(fields) : await sealedContent(account, fields, draft);

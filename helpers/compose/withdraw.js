@@ -7,29 +7,26 @@ import {holdAttachment, newDraft} from './draft';
 import {draftFromMessage} from './draftMessage';
 import {discardDraft, saveDraft} from './drafts';
 import {noteDraft} from './localDrafts';
-import {mayHaveArrived, removeFromOutbox, SEND} from './outbox';
+import {findWaiting, mayHaveArrived, removeFromOutbox} from './outbox';
 import {findSender} from './senders';
 import {whenUnlocked} from './unlocking';
 
 async function draftOfEntry(account, {id, payload: {request, uploads, row}}) {
     const parts = await account.queue.readParts(id);
-    const {mailboxId, to, cc, bcc, inReplyTo, references, answersId, forwardsId, ciphertext, protection} = request;
+    const {mailboxId, to, cc, bcc, inReplyTo, references, answersId, forwardsId, ciphertext} = request;
     const {signature: _signature, ...sender} = await findSender(account, mailboxId, [request.from]);
     const fields = {id, ...sender, to, cc, bcc, thread: {inReplyTo, references, answersId, forwardsId}};
 
     if (ciphertext) {
         const raw = wrapEncrypted({from: request.from}, parts[ciphertext.id]);
-        const {message} = await whenUnlocked(account, () => openMessage(account, raw, {mailboxId, verify: false}));
-        const security = protection ? {security: 'protected', hint: protection.hint} : {security: 'encrypted'};
-        return draftFromMessage(message, {...fields, ...security});
+        const opened = await whenUnlocked(account, () => openMessage(account, raw, {mailboxId, verify: false}));
+        return draftFromMessage(opened, fields);
     }
     const files = new Map();
     const attachments = uploads.map((upload) => holdAttachment(files, {...upload, bytes: parts[upload.id]}));
     const content = {subject: request.subject, ...splitBody(request.bodyHtml), attachments};
     return {draft: newDraft({...fields, ...content, sourceEncryption: row.encrypted ? 'stored' : null}), files};
 }
-
-const findWaiting = (account, id) => account.queue.entries(SEND).find((entry) => entry.id === id);
 
 /**
  * Keeps a message from leaving. It fails if the server may have the message and cannot be asked.

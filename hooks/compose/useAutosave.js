@@ -4,8 +4,10 @@ import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {SECOND} from '@/common/units';
+import {accountsState} from '@/helpers/accounts/accounts';
 import {createAutosave} from '@/helpers/compose/autosave';
-import {draftRecord} from '@/helpers/compose/localDrafts';
+import {guardPage} from '@/helpers/compose/guardPage';
+import {draftRecord, restorePlace} from '@/helpers/compose/localDrafts';
 import {holdUnsaved} from '@/helpers/compose/shared';
 import {errorText} from '@/helpers/errorText';
 import {reportFailure, showSnackbar} from '@/helpers/notices';
@@ -25,12 +27,17 @@ export function useAutosave(form, {files, isUnsaved}) {
 
     const saveOnLeaving = useEffectEvent(async () => {
         const unsaved = {draft: form.getValues(), files, place: record?.place};
+        const hasExpired = accountsState.getState().expired.some(({id}) => id === account.id);
         try {
+            if (hasExpired) {
+                // Signing in again leads back to this route.
+                holdUnsaved(account, routeKey, unsaved);
+                await restorePlace(account, unsaved.draft.id, unsaved.place);
+            }
             await autosave.save();
             if (readRecord()?.row) showSnackbar(t('draftSaved'));
         } catch (error) {
             holdUnsaved(account, routeKey, unsaved);
-            // Signing in again leads back to this route.
             if (error.status === 401) return;
             const reopen = () => router.push({pathname: '/compose', params: {unsaved: routeKey}});
             showSnackbar(t('draftNotSaved', {reason: errorText(error)}), {
@@ -44,7 +51,9 @@ export function useAutosave(form, {files, isUnsaved}) {
         const save = () => reportFailure(autosave.save);
         const timer = setInterval(save, SAVE_EVERY);
         const watching = AppState.addEventListener('change', (state) => state !== 'active' && save());
+        const stopGuarding = guardPage(autosave);
         return () => {
+            stopGuarding();
             clearInterval(timer);
             watching.remove();
             saveOnLeaving();

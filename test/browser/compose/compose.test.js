@@ -225,13 +225,19 @@ test('encrypted mail that is sent later can be undone, and leaves at its time wh
     assert.match(String(await decryptAs(ben, raw)), /Thirty-nine/);
 });
 
-test('what is being typed outlasts the end of the sign-in', async () => {
+test('what is being typed outlasts the end of the sign-in, and keeps the page open until it is saved', async () => {
     await bensPage.goto('/app/compose');
     await fillMessage(bensPage, {body: 'Half a thought'});
     const {items: devices} = await ben.api.get('/account/devices');
     await ben.api.delete(`/account/devices/${devices.find(({current}) => !current).id}`);
     await submitSignIn(bensPage, ben);
     await bodyField(bensPage).getByText('Half a thought').waitFor();
+
+    const {id} = await newest(ben, Boolean, 'drafts');
+    await fillMessage(bensPage, {body: 'A whole thought'});
+    const mayClose = () => bensPage.evaluate(() => dispatchEvent(new Event('beforeunload', {cancelable: true})));
+    assert.equal(await mayClose(), false);
+    await eventually(async () => (await mayClose()) && (await ben.api.get(`/messages/${id}`)).draftVersion > 1);
 });
 
 async function expectSentOnce(subject) {

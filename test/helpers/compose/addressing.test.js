@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {htmlToText} from '../../../common/html/toText.js';
 import {answerDraft} from '../../../helpers/compose/answers.js';
-import {joinBody, splitBody} from '../../../helpers/compose/body.js';
+import {editorHtml, joinBody, splitBody} from '../../../helpers/compose/body.js';
 import {readMailto} from '../../../helpers/compose/mailto.js';
 import {afterTyping, describeRecipient, parseRecipients, recipientField} from '../../../helpers/compose/recipients.js';
 import {buildDirectory, suggest} from '../../../helpers/compose/suggestions.js';
@@ -99,6 +100,17 @@ test('a reply is addressed as its message asks, from the address that was writte
     ]);
     assert.deepEqual(answer('replyAll', {mailboxId: 'team', to: ['team@l.test']}), ['team@l.test', 'jo@x.org', '']);
     assert.deepEqual(answer('reply', {mailboxId: 'board', to: ['board@l.test']}), ['me@l.test', 'jo@x.org', '']);
+});
+
+test('indents and runs of spaces reach the recipient', () => {
+    const html = joinBody({html: editorHtml('a b\n  c   d\n\te'), signature: '', quote: ''});
+    assert.equal(htmlToText(html), 'a b\n  c   d\n    e');
+});
+
+test("another program's draft that quotes one of our messages keeps the text below the quote", () => {
+    const quoted = joinBody({html: '<p>Earlier</p>', signature: 'Jo', quote: ''});
+    const parts = splitBody(`<blockquote>${quoted}</blockquote><p>My answer</p>`);
+    assert.match(parts.html, /Earlier.*Jo.*My answer/);
 });
 
 test('a body comes apart as it was joined, also when it quotes one of ours', () => {

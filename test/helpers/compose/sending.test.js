@@ -3,7 +3,7 @@ import {after, before, test} from 'node:test';
 import {MAX_LIST_MEMBERS} from '../../../common/limits.js';
 import {MINUTE} from '../../../common/units.js';
 import {beginDraft} from '../../../helpers/compose/begin.js';
-import {holdAttachment} from '../../../helpers/compose/draft.js';
+import {continuesEncrypted, holdAttachment} from '../../../helpers/compose/draft.js';
 import {saveDraft} from '../../../helpers/compose/drafts.js';
 import {draftRecord} from '../../../helpers/compose/localDrafts.js';
 import {queueMail} from '../../../helpers/compose/outbox.js';
@@ -14,6 +14,7 @@ import {createSharedKeyring} from '../../../helpers/keys/sharing.js';
 import {vcard} from '../../support/contacts.js';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
 import {eventually} from '../../support/eventually.js';
+import {takeProtectedLink} from '../../support/keys.js';
 import {auditAndStop, decryptAs, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
@@ -150,6 +151,56 @@ for (const security of ['plain', 'encrypted', 'protected']) {
         await eventually(async () => (await ben.list()).length === received + 1);
     });
 }
+
+test('an encrypted reply that is taken back still counts as quoting encrypted mail', async () => {
+    const note = await send(phone, await write(phone, {security: 'encrypted', html: '<p>Secret</p>'}));
+    const reply = await beginDraft(phone, {reply: note});
+    const id = await send(phone, reply, {undoSeconds: 30});
+    await withdrawMail(phone, id);
+    const resumed = await beginDraft(phone, {draft: id});
+    assert.ok(continuesEncrypted(resumed.draft));
+    await save(phone, resumed, {security: 'plain'});
+    assert.doesNotMatch(await readableOn(phone), /Secret/);
+});
+
+test('a protected reply keeps its password on another device, and when it is taken back', async () => {
+    const to = 'guest@outside.example';
+    const secret = {security: 'protected', password: 'open sesame', hint: 'The cave'};
+    const first = await send(phone, await write(phone, secret, {to}));
+    await takeProtectedLink(server, to);
+
+    const id = await save(phone, await beginDraft(phone, {reply: first}), {html: '<p>More</p>'});
+    await send(laptop, await beginDraft(laptop, {draft: id}), {undoSeconds: 30});
+    await withdrawMail(laptop, id);
+    await send(laptop, await beginDraft(laptop, {draft: id}));
+    const {path, stretch} = await takeProtectedLink(server, to);
+    const {proof} = await stretch(secret.password);
+    assert.ok((await server.api.post(`${path}/key`, {proof})).wrappedKey);
+});
+
+test('a photo that a message both shows and lists is forwarded once', async () => {
+    const part = (type, body) => `--b\r\nContent-Type: ${type}\r\n\r\n${body}\r\n`;
+    const photo = part('image/jpeg\r\nContent-Disposition: inline; filename=sea.jpg', 'JFIF');
+    const body = `${part('text/html', 'Look')}${photo}${part('text/html', 'Nice?')}--b--`;
+    const raw = `From: ${OUTSIDER}\r\nSubject: Sea\r\nContent-Type: multipart/mixed; boundary=b\r\n\r\n${body}`;
+    await server.receive({from: OUTSIDER, to: [ada.address], raw});
+    const {draft} = await beginDraft(phone, {forward: (await ada.find('Sea')).id});
+    assert.deepEqual(
+        draft.attachments.map(({name}) => name),
+        ['sea.jpg'],
+    );
+});
+
+test('the older draft of a message that waits in the Outbox does not open', async (t) => {
+    const letter = await write(phone, {subject: 'Older'});
+    const id = await save(phone, letter);
+    t.mock.method(phone.api, 'upload', () => Promise.reject({status: 507, code: 'quota_exceeded'}), {times: 1});
+    await queueMail(phone, {...letter.draft, subject: 'Newer'}, letter.files);
+    await phone.queue.flush();
+    await assert.rejects(beginDraft(phone, {draft: id}), {code: 'already_sent'});
+    await withdrawMail(phone, id);
+    assert.equal((await beginDraft(phone, {draft: id})).draft.subject, 'Newer');
+});
 
 test('a message reaches all 500 members of a list, plain or encrypted', async () => {
     const memberEmails = Array.from({length: MAX_LIST_MEMBERS}, (_, n) => `m${n}@list.example`);
