@@ -48,8 +48,11 @@ export const contactFields = z.object({
 /** Without `bookId` it goes into the personal book. */
 export const newContact = contactFields.extend({bookId: id}).partial();
 
-/** `version` is that of the copy that was edited, and another `bookId` moves the contact. */
-export const contactChanges = newContact.extend({version: z.string().optional()});
+/**
+ * `version` is that of the copy that was edited, and another `bookId` moves the contact. Of the `emails`, only new
+ * ones must be addresses: other programs store any text there.
+ */
+export const contactChanges = newContact.extend({version: z.string(), emails: several(shortText)}).partial();
 
 export const contact = contactFields.extend({
     id,

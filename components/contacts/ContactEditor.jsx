@@ -21,7 +21,7 @@ export default function ContactEditor({contact}) {
     const account = useAccount();
     const books = useWritableBooks();
     const [{base, overtaken}, setBase] = useState({base: contact});
-    const form = useZodForm(contactForm, toForm(contact));
+    const form = useZodForm(contactForm(base), toForm(contact));
     const book = books.find(({id}) => id === form.watch('bookId'));
     const leave = useLeaveGuard(form.formState.isDirty);
 

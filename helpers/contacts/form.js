@@ -1,27 +1,30 @@
 // The editor's values, and the way between them and the API's fields.
 import * as z from 'zod';
+import {isEmailAddress} from '@/common/addresses';
 import {birthdayOn, birthdayParts} from '@/common/contacts/birthdays';
-import {contactFields, emailAddress, shortText} from '@/common/contacts/schemas';
+import {contactFields, shortText} from '@/common/contacts/schemas';
 
 const typed = (value) => z.array(z.object({value, type: z.string()}));
-const blankOr = (schema) =>
-    shortText.superRefine((text, context) => {
-        const [issue] = (text && schema.safeParse(text).error?.issues) || [];
-        if (issue) context.addIssue(issue.message);
-    });
 
 function birthdayOf({day, month, year}) {
     return /^\d\d?$/.test(day) && /^(\d{4})?$/.test(year) && month ? birthdayOn({year, month, day}) : null;
 }
 
-export const contactForm = contactFields.omit({emailTypes: true, phoneTypes: true}).extend({
-    bookId: z.string(),
-    emails: typed(blankOr(emailAddress)),
-    phones: typed(shortText),
-    birthday: z
-        .object({day: z.string().trim(), month: z.number(), year: z.string().trim()})
-        .refine((parts) => !Object.values(parts).some(Boolean) || birthdayOf(parts), 'contact_birthday_format'),
-});
+/** What another program stored as an email address may stay, whatever it is. */
+export const contactForm = ({id, emails}) =>
+    contactFields.omit({emailTypes: true, phoneTypes: true}).extend({
+        bookId: z.string(),
+        emails: typed(
+            shortText.refine(
+                (text) => !text || isEmailAddress(text) || (id && emails.includes(text)),
+                'contact_email_format',
+            ),
+        ),
+        phones: typed(shortText),
+        birthday: z
+            .object({day: z.string().trim(), month: z.number(), year: z.string().trim()})
+            .refine((parts) => !Object.values(parts).some(Boolean) || birthdayOf(parts), 'contact_birthday_format'),
+    });
 
 const paired = (values, types, usual) => values.map((value, at) => ({value, type: types[at] ?? usual}));
 

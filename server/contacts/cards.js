@@ -1,7 +1,7 @@
 import {isUtf8} from 'node:buffer';
 import {hash} from 'node:crypto';
 import sql from 'sql-template-tag';
-import {readCard} from '../../common/contacts/vcard/read.js';
+import {isEmptyCard, readCard} from '../../common/contacts/vcard/read.js';
 import {firstNamed, parseCard, textOf, withoutControls, writeCard} from '../../common/contacts/vcard/syntax.js';
 import {invalid, Refusal, tooLarge} from '../../common/errors.js';
 import {MAX_BOOK_TEXT_LENGTH, MAX_CARD_BYTES, MAX_CARD_PROPERTIES} from '../../common/limits.js';
@@ -27,6 +27,8 @@ function parseWholeCard(text) {
     if (bounds.length !== 2 || begin !== card[0] || end !== card.at(-1) || begin.name + end.name !== 'BEGINEND') {
         throw notOneCard();
     }
+    // A phone syncs even a blank contact, but gives it a UID.
+    if (isEmptyCard(card) && !firstNamed(card, 'UID')) throw notOneCard();
     return card;
 }
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isEmailAddress} from '../../common/addresses.js';
 import {completeCard, editCard, markRevised, newCard} from '../../common/contacts/vcard/edit.js';
 import {readCard} from '../../common/contacts/vcard/read.js';
 import {parseCard, writeCard} from '../../common/contacts/vcard/syntax.js';
@@ -19,7 +20,11 @@ function requireVersion(object, version) {
 /** Applies the API's fields to a stored card or, without `object`, to a new one. */
 async function saveFields(ctx, book, {labelIds, ...fields}, object) {
     const card = object ? parseCard(object.text) : newCard();
-    const categories = labelIds && (await withLabels(ctx, book, readCard(card).categories, labelIds));
+    const before = readCard(card);
+    if (fields.emails?.some((address) => !isEmailAddress(address) && !before.emails.includes(address))) {
+        throw invalid('contact_email_format', 'Each of `emails` must be an address such as ana@example.org.');
+    }
+    const categories = labelIds && (await withLabels(ctx, book, before.categories, labelIds));
     const edited = editCard(card, {...fields, ...(categories && {categories})});
     if (object && edited === card) return object;
     if (!readCard(edited).name) {

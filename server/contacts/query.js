@@ -1,10 +1,12 @@
-import {allNamed, parameterValues, parseCard, unescapeText} from '../../common/contacts/vcard/syntax.js';
+import {allNamed, parameterValues, parseCard, partsOf, unescapeText} from '../../common/contacts/vcard/syntax.js';
 import {listEntries, readObjectsInBatches} from '../objects/reading.js';
 
 // What mail programs ask for as the user types a recipient. A card's digest is these values as one folded text.
 const OFTEN_ASKED = ['FN', 'N', 'NICKNAME', 'EMAIL', 'TEL', 'ORG', 'UID'];
 const LONGEST_DIGEST = 1000;
 const digests = new WeakMap();
+
+const LISTS = ['CATEGORIES', 'NICKNAME'];
 
 /** RFC 4790 §9 and RFC 5051. */
 export const COLLATIONS = new Map([
@@ -27,18 +29,20 @@ const combine = (needsAll, tests) => (subject) =>
 function textTest({text, collation, matchType, negated}) {
     const [fold, matches] = [COLLATIONS.get(collation), MATCH_TYPES.get(matchType)];
     const wanted = fold(text);
-    return (value) => matches(fold(value), wanted) !== negated;
+    return (values) => values.some((value) => matches(fold(value), wanted)) !== negated;
 }
 
 function parameterTest({name, absent, texts}) {
     const matches = combine(true, texts.map(textTest));
     return (property) => {
         const values = parameterValues(property, name);
-        return absent ? values.length === 0 : values.some(matches);
+        return absent ? values.length === 0 : values.length > 0 && matches(values);
     };
 }
 
-const ofValue = (test) => (property) => test(unescapeText(property.value));
+/** A list matches as a whole, or by any of its items. */
+const ofValue = (test) => (property) =>
+    test([unescapeText(property.value), ...(LISTS.includes(property.name) ? partsOf(property, ',') : [])]);
 
 function propertyTest({group, name, absent, needsAll, texts, parameters}) {
     const isNamed = (property) => property.name === name && (!group || property.group.toUpperCase() === group);

@@ -8,6 +8,12 @@ export const NO_YEAR = 1604;
 /** The TYPE parameter for each of our types, the most telling first. */
 export const TYPE_PARAMETERS = {fax: 'fax', pager: 'pager', mobile: 'cell', work: 'work', home: 'home'};
 
+// Chinese, Japanese and Korean names. Katakana is left out, as it spells foreign ones.
+const FAMILY_NAME_FIRST = /^[\p{Script=Han}\p{Script=Hiragana}\p{Script=Hangul}]+$/u;
+const FRAME = ['BEGIN', 'VERSION', 'PRODID', 'UID', 'REV', 'END', ''];
+
+export const isEmptyCard = (card) => card.every(({name, value}) => FRAME.includes(name) || !/[^;\s]/.test(value));
+
 const joinFilled = (parts, separator) => parts.filter(Boolean).join(separator);
 const unique = (values) => [...new Set(values)].filter(Boolean);
 
@@ -16,16 +22,18 @@ export function typeOf(property) {
     return Object.keys(TYPE_PARAMETERS).find((type) => given.includes(TYPE_PARAMETERS[type])) ?? 'other';
 }
 
-/** The value of an EMAIL or a TEL, which version 4.0 may write as a URI. */
-export const reachableAt = (property) => textOf(property).replace(/^(mailto|tel):/i, '');
+/** The value of an EMAIL or a TEL, which version 4.0 may write as a URI, and Android with a name before it. */
+export const reachableAt = (property) => textOf(property).replace(/^(?:mailto|tel):|^[^<]*<([^<>@]+@[^<>@]+)>$/i, '$1');
 
 export const uidOf = (property) => textOf(property).replace(/^urn:uuid:/i, '');
 
 export function postalAddressOf(property) {
-    const [box, extended, street, city = '', region = '', postalCode = '', country = ''] = partsOf(property);
+    const [box, extended, street, city = '', region = '', postalCode = '', country = '', whole] = partsOf(property);
+    // Google adds the address as one text, and may leave its parts empty.
+    const lines = street || city || !whole ? [street, extended, box] : [whole];
     return {
         type: typeOf(property),
-        street: joinFilled([street, extended, box], '\n'),
+        street: joinFilled(lines, '\n'),
         city,
         region,
         postalCode,
@@ -36,8 +44,13 @@ export function postalAddressOf(property) {
 export const isFilledAddress = ({type: _type, ...parts}) => Object.values(parts).some(Boolean);
 
 /** The name that the parts of an N spell. */
-export const spelledName = ([family, given, middle, prefix, suffix]) =>
-    joinFilled([prefix, given, middle, family, suffix], ' ');
+export function spelledName([family, given, middle, prefix, suffix]) {
+    const eastern = joinFilled([family, middle, given], '');
+    return joinFilled(
+        [prefix, ...(FAMILY_NAME_FIRST.test(eastern) ? [eastern] : [given, middle, family]), suffix],
+        ' ',
+    );
+}
 
 function birthdayOf(property) {
     const parts = birthdayParts(textOf(property));

@@ -1,7 +1,7 @@
 import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {mailingListFields} from '../../../common/contacts/schemas.js';
 import {completeCard} from '../../../common/contacts/vcard/edit.js';
-import {readCard} from '../../../common/contacts/vcard/read.js';
+import {isEmptyCard, readCard} from '../../../common/contacts/vcard/read.js';
 import {firstNamed, parseCard, textOf, writeCard} from '../../../common/contacts/vcard/syntax.js';
 import {tooLarge} from '../../../common/errors.js';
 import {
@@ -25,7 +25,6 @@ import {CARD_START, readVcardFile} from './vcardFile.js';
 
 // Small enough that other requests are served in between.
 const BATCH = {cards: 250, bytes: 2 * MB};
-const FRAME = ['BEGIN', 'VERSION', 'PRODID', 'UID', 'REV', 'END', ''];
 
 function fileTooLarge() {
     const limits = {megabytes: MAX_CONTACT_IMPORT_BYTES / MB, contacts: MAX_IMPORTED_CONTACTS};
@@ -106,10 +105,9 @@ async function importFile(ctx, actor, book, file) {
         if (++count > MAX_IMPORTED_CONTACTS) throw fileTooLarge();
         const fields = readCard(card);
         const name = fields.name.slice(0, 100) || `#${line}`;
-        const isEmpty = card.every((property) => FRAME.includes(property.name) || !/[^;\s]/.test(property.value));
         const list = readListCard(card);
 
-        if (fault || isEmpty) {
+        if (fault || isEmptyCard(card)) {
             report.skipped.push({name, reason: fault ?? 'card_empty'});
         } else if (list) {
             await importList(list);

@@ -47,6 +47,11 @@ test('a birthday without a year is written as each version wants it', () => {
     assert.match(edit(vcard('VERSION:4.0'), {birthday: '--03-04'}), /^BDAY:--0304\r$/m);
 });
 
+test('a Chinese name, an address in one text and an email address with a name are read as they are meant', () => {
+    const {name, addresses, emails} = read(vcard('N:王;小明;;;', 'ADR:;;;;;;;1 Main St\\nYork', 'EMAIL:"W" <w@x.org>'));
+    assert.deepEqual([name, addresses[0].street, emails], ['王小明', '1 Main St\nYork', ['w@x.org']]);
+});
+
 test('saving the fields as they were read changes no byte', () => {
     assert.equal(edit(APPLE_CARD, read(APPLE_CARD)), APPLE_CARD);
 });

@@ -5,12 +5,18 @@ import {listRows} from '../../../helpers/contacts/rows.js';
 
 test('the form takes blank rows and a birthday without a year, and names what is wrong', () => {
     const blank = toForm({bookId: 'book'});
-    const fields = fromForm(contactForm.parse({...blank, birthday: {day: '29', month: 2, year: ''}}));
+    const fields = fromForm(contactForm({}).parse({...blank, birthday: {day: '29', month: 2, year: ''}}));
     assert.deepEqual([fields.emails, fields.phones, fields.birthday], [[], [], '--02-29']);
 
-    const wrong = {...blank, emails: [{value: 'ana@', type: 'home'}], birthday: {day: '29', month: 2, year: '2023'}};
+    const wrong = {
+        ...blank,
+        emails: ['ana@', '/o=Ex'].map((value) => ({value, type: 'home'})),
+        birthday: {day: '29', month: 2, year: '2023'},
+    };
     assert.deepEqual(
-        contactForm.safeParse(wrong).error.issues.map(({path, message}) => `${path.join('.')} ${message}`),
+        contactForm({id: 'a', emails: ['/o=Ex']})
+            .safeParse(wrong)
+            .error.issues.map(({path, message}) => `${path.join('.')} ${message}`),
         ['emails.0.value contact_email_format', 'birthday contact_birthday_format'],
     );
 });

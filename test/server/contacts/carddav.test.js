@@ -62,6 +62,7 @@ test('a query matches by text, parameter and presence', async () => {
         [property('FN', text('brandt', {'match-type': 'ends-with'})), 'zoe'],
         [property('FN', text('max brandt, jr.', {'match-type': 'equals'})), 'max'],
         [property('FN', text('brandt', {'negate-condition': 'yes'})), 'ida'],
+        [property('CATEGORIES', text('board', {'match-type': 'equals'})), 'ida'],
         [property('TEL'), 'max'],
         [property('EMAIL', tag('A:is-not-defined')), 'ida'],
         [property('a.EMAIL'), 'zoe'],
@@ -116,6 +117,14 @@ test('labels, comment and key are CATEGORIES, NOTE and KEY, and a stale copy win
     });
 });
 
+test('what a client stored as an email address may stay through an edit, but the app adds only addresses', async () => {
+    await put('exchange', vcard('VERSION:3.0', 'FN:Xavier', 'EMAIL:/o=Firm/cn=xavier'));
+    const {id, emails} = await find('xavier');
+    const adding = (address) => ada.api.patch(`/contacts/${id}`, {emails: [...emails, address]});
+    await assert.rejects(adding('xavier@'), {status: 400, code: 'contact_email_format'});
+    assert.deepEqual((await adding('x@firm.example')).emails, ['/o=Firm/cn=xavier', 'x@firm.example']);
+});
+
 test('a card in version 2.1 or without a UID is taken; anything but one card within the limits is refused', async () => {
     assert.equal((await put('old', vcard('VERSION:2.1', 'FN;ENCODING=QUOTED-PRINTABLE:Ren=C3=A9'))).status, 201);
     assert.equal((await find('rene')).name, 'René');
@@ -126,6 +135,7 @@ test('a card in version 2.1 or without a UID is taken; anything but one card wit
         'BEGIN:VCARD\r\nFN:Open\r\n',
         `\0${vcard('VERSION:2.1')}`,
         `a.${CARDS.max}`,
+        vcard('just words'),
     ]) {
         assert.match((await put('bad', body)).text, /valid-address-data/);
     }
