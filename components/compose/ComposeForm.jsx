@@ -58,7 +58,8 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
 
     const submit = useSubmit(form, async (values) => {
         const timing = {sendAt: sendAt.current, undoSeconds};
-        const id = await whenUnlocked(account, () => autosave.end(() => queueMail(account, values, files, timing)));
+        const queue = () => queueMail(account, values, files, {...timing, isUnsaved: autosave.isDue()});
+        const id = await whenUnlocked(account, () => autosave.end(queue));
         // Encrypting takes long enough for the user to have closed the screen.
         if (navigation.isFocused()) goBack();
         announceSending(account, id, {...timing, online});

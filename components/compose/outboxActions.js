@@ -12,9 +12,9 @@ const t = (key, values) => i18next.t(key, {ns: 'compose', ...values});
 
 /** Stops a message that has not left yet, and opens it as a draft. */
 export async function cancelSend(account, id) {
-    await withdrawMail(account, id);
+    const draft = await withdrawMail(account, id);
     await switchAccount(account.id);
-    router.push({pathname: '/compose', params: {draft: id}});
+    router.push({pathname: '/compose', params: {draft}});
 }
 
 /** Says what becomes of a message that was just sent off, and offers Undo for as long as that works. */

@@ -1,6 +1,5 @@
 // The ways into compose. Each gives `{draft, files}`.
 import {conflict} from '@/common/errors';
-import {isGone} from '@/helpers/api/errors';
 import {mailingListsQuery} from '@/helpers/contacts/queries';
 import {discardFile, readBytes} from '@/helpers/files/files';
 import {decryptBytes} from '@/helpers/keys/bytes';
@@ -12,7 +11,7 @@ import {answerDraft} from './answers';
 import {editorHtml} from './body';
 import {holdAttachment, newDraft} from './draft';
 import {draftFromMessage} from './draftMessage';
-import {dropIfOutdated, findRecord} from './drafts';
+import {dropIfOutdated, findRecord, unlessGone} from './drafts';
 import {noteDraft, readCopy, restorePlace} from './localDrafts';
 import {readMailto} from './mailto';
 import {findWaiting} from './outbox';
@@ -48,21 +47,15 @@ async function beginAnswer(account, kind, messageId) {
 
 /** One that never arrived, as when the storage was full, does not keep the text from opening. */
 async function fetchUpload(account, mailboxId, {id, name}, files) {
-    try {
-        const ciphertext = await account.api.getBytes(`/attachments/${encodeURIComponent(id)}`);
-        files.set(id, await decryptBytes(account, ciphertext, {resourceId: mailboxId}));
-    } catch (error) {
-        if (!isGone(error)) throw error;
-        showError({code: 'draft_attachment_lost', details: {name}});
-    }
+    const ciphertext = await account.api.getBytes(`/attachments/${encodeURIComponent(id)}`).catch(unlessGone);
+    if (ciphertext) files.set(id, await decryptBytes(account, ciphertext, {resourceId: mailboxId}));
+    else showError({code: 'draft_attachment_lost', details: {name}});
 }
 
 /** A draft on the server holds nothing of the password, so a reply finds it again in the message that it answers. */
 async function conversationOf(account, {conversation, sourceEncryption, hint, thread: {answersId}}) {
     if (conversation || hint || sourceEncryption !== 'password' || !answersId) return conversation;
-    const source = await loadSource(account, answersId).catch((error) =>
-        isGone(error) ? null : Promise.reject(error),
-    );
+    const source = await loadSource(account, answersId).catch(unlessGone);
     return source?.content.opened?.conversation ?? null;
 }
 

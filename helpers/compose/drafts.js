@@ -21,6 +21,8 @@ import {OPAQUE_FILE, uploadBytes} from './uploads';
 const saveEntryId = (draftId) => `save-${draftId}`;
 const newPlace = (mailboxId, id = crypto.randomUUID()) => ({id, mailboxId, version: 0});
 
+export const unlessGone = (error) => (isGone(error) ? null : Promise.reject(error));
+
 /** The record of a draft, by its id on the server. */
 export const findRecord = (account, id) => draftRecords(account).find(({place}) => place.id === id);
 
@@ -138,9 +140,7 @@ registerQueueHandler('draft:save', {
 
 registerQueueHandler('draft:delete', {
     async run(account, {id}, {signal}) {
-        await account.api.delete(`/drafts/${id}`, {signal}).catch((error) => {
-            if (!isGone(error)) throw error;
-        });
+        await account.api.delete(`/drafts/${id}`, {signal}).catch(unlessGone);
         refreshMail(account);
     },
 });

@@ -1,6 +1,7 @@
 // All mail leaves through the offline queue. It is encrypted before it enters, and carries the id of its draft, so
 // that a repeated request makes one message.
 import i18next from 'i18next';
+import {conflict} from '@/common/errors';
 import {SECOND} from '@/common/units';
 import {ownKeyAttachment, sealMessage, sealWithPassword} from '@/helpers/keys/messages';
 import {refreshMail} from '@/helpers/mail/queries';
@@ -8,11 +9,13 @@ import {showError} from '@/helpers/notices';
 import {registerQueueHandler} from '@/helpers/queue/handlers';
 import {recipientsOf, rowOf} from './draft';
 import {messageFields} from './draftMessage';
-import {forgetDraft, settlePlace} from './drafts';
+import {forgetDraft, settlePlace, unlessGone} from './drafts';
+import {draftRecord} from './localDrafts';
 import {correspondentsQuery} from './suggestions';
 import {OPAQUE_FILE, uploadBytes} from './uploads';
 
 export const SEND = 'send:message';
+export const SENT_ELSEWHERE = 'sent_elsewhere';
 
 export const findWaiting = (account, id) => account.queue.entries(SEND).find((entry) => entry.id === id);
 
@@ -45,9 +48,9 @@ async function sealedContent(account, fields, {mailboxId, security, conversation
 
 /**
  * Turns a draft into a message in the Outbox, and returns its id. Encrypting needs the keys unlocked, to sign.
- * @param {{sendAt?: Date, undoSeconds?: number}} timing
+ * @param {{sendAt?: Date, undoSeconds?: number, isUnsaved?: boolean}} options
  */
-export async function queueMail(account, draft, files, {sendAt, undoSeconds = 0} = {}) {
+export async function queueMail(account, draft, files, {sendAt, undoSeconds = 0, isUnsaved} = {}) {
     const {mailboxId} = draft;
     const place = await settlePlace(account, draft);
     const attachments = draft.attachments.map(({id, name, mime, contentId}) => ({
@@ -74,6 +77,7 @@ export async function queueMail(account, draft, files, {sendAt, undoSeconds = 0}
         undoSeconds: sendAt ? 0 : undoSeconds,
         row: rowOf(draft),
         place,
+        hasNewEdits: place.version > 0 && Boolean(isUnsaved || draftRecord(account, draft.id)?.unsavedEdition),
     };
     const parts = Object.fromEntries(uploads.map(({id, bytes}) => [id, bytes]));
     await account.queue.add(SEND, payload, {id: place.id, parts});
@@ -92,6 +96,12 @@ async function uploadAll(account, {request: {mailboxId}, uploads}, {parts, signa
     }
 }
 
+/** The server takes a second send of one draft for a repeat, and would drop what only this device has of it. */
+async function requireUnsent(account, {id, signal}) {
+    const stored = await account.api.get(`/messages/${id}`, {signal}).catch(unlessGone);
+    if (stored && stored.status !== 'draft') throw conflict(SENT_ELSEWHERE);
+}
+
 /** What is left of the time in which Undo is offered. */
 function delayOf({row, undoSeconds}) {
     const waited = Math.max(0, Math.floor((Date.now() - Date.parse(row.listedAt)) / SECOND));
@@ -102,7 +112,10 @@ registerQueueHandler(SEND, {
     keepFailed: true,
     async run(account, payload, work) {
         const {id, signal} = work;
-        if (!mayHaveArrived(account, id)) await uploadAll(account, payload, work);
+        if (!mayHaveArrived(account, id)) {
+            if (payload.hasNewEdits) await requireUnsent(account, work);
+            await uploadAll(account, payload, work);
+        }
         await account.store.set(postedKey(id), true);
         const request = {...payload.request, id, delaySeconds: delayOf(payload)};
         await account.api.post('/messages', request, {signal}).catch((error) => {

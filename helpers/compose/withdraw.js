@@ -7,7 +7,7 @@ import {holdAttachment, newDraft} from './draft';
 import {draftFromMessage} from './draftMessage';
 import {discardDraft, saveDraft} from './drafts';
 import {noteDraft} from './localDrafts';
-import {findWaiting, mayHaveArrived, removeFromOutbox} from './outbox';
+import {findWaiting, mayHaveArrived, removeFromOutbox, SENT_ELSEWHERE} from './outbox';
 import {findSender} from './senders';
 import {whenUnlocked} from './unlocking';
 
@@ -48,16 +48,21 @@ async function stopSending(account, id) {
     return arrived;
 }
 
-/** Makes a draft again of a message that has not left yet, whether it waits on this device or on the server. */
+/**
+ * Makes a draft again of a message that has not left yet, whether it waits on this device or on the server.
+ * @returns {Promise<string>} the draft's id
+ */
 export async function withdrawMail(account, id) {
     const entry = findWaiting(account, id);
     // While this reads it, the queue may send it and remove its parts.
     const recovered =
         entry &&
         (await draftOfEntry(account, entry).catch((error) => findWaiting(account, id) && Promise.reject(error)));
-    if (await stopSending(account, id)) return;
-    await noteDraft(account, id, {place: entry.payload.place});
-    await saveDraft(account, recovered.draft, recovered.files);
+    if (await stopSending(account, id)) return id;
+    const draftId = entry.error?.code === SENT_ELSEWHERE ? crypto.randomUUID() : id;
+    if (draftId === id) await noteDraft(account, id, {place: entry.payload.place});
+    await saveDraft(account, {...recovered.draft, id: draftId}, recovered.files);
+    return draftId;
 }
 
 export async function discardMail(account, id) {

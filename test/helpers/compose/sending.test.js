@@ -6,7 +6,7 @@ import {beginDraft} from '../../../helpers/compose/begin.js';
 import {continuesEncrypted, holdAttachment} from '../../../helpers/compose/draft.js';
 import {saveDraft} from '../../../helpers/compose/drafts.js';
 import {draftRecord} from '../../../helpers/compose/localDrafts.js';
-import {queueMail} from '../../../helpers/compose/outbox.js';
+import {findWaiting, queueMail} from '../../../helpers/compose/outbox.js';
 import {recipientField} from '../../../helpers/compose/recipients.js';
 import {withdrawMail} from '../../../helpers/compose/withdraw.js';
 import {unlock} from '../../../helpers/keys/lock.js';
@@ -116,6 +116,17 @@ test('one draft sent from two devices makes one message, and an edit after that 
     await send(laptop, await beginDraft(laptop, {draft: await save(phone, open)}));
     const keptId = await save(phone, open, {subject: 'Afterthought'});
     assert.deepEqual(summary(await beginDraft(laptop, {draft: keptId})), ['Afterthought', 'plain', ['Attached words']]);
+});
+
+test('edits to a draft that another device has sent stay in the Outbox, and can go as a new message', async () => {
+    const mine = await write(phone, {subject: 'Early'});
+    const id = await save(phone, mine);
+    await send(laptop, await beginDraft(laptop, {draft: id}));
+    await queueMail(phone, {...mine.draft, subject: 'Late'}, mine.files, {isUnsaved: true});
+    await phone.queue.flush();
+    assert.equal(findWaiting(phone, id).error.code, 'sent_elsewhere');
+    await send(phone, await beginDraft(phone, {draft: await withdrawMail(phone, id)}));
+    await Promise.all([ben.find('Early'), ben.find('Late')]);
 });
 
 for (const security of ['plain', 'encrypted', 'protected']) {
