@@ -2,9 +2,10 @@ import {notFound} from '../../common/errors.js';
 import {toRefusal} from '../http/errors.js';
 import {checkConditions} from './conditions.js';
 import {brokeOff, noParent, notAllowed, sendDavRefusal, withCondition} from './errors.js';
+import {putFileAtOnce} from './files/upload.js';
 import {Vacancy} from './node.js';
 import {requirePath} from './paths.js';
-import {signInAndResolve} from './signIn.js';
+import {actorOfConnection, signInAndResolve} from './signIn.js';
 import {COMPLIANCE} from './tree.js';
 import {copy, move} from './verbs/copyMove.js';
 import remove from './verbs/delete.js';
@@ -47,7 +48,13 @@ function options(request, reply) {
 }
 
 async function serve(request, reply) {
-    const node = await signInAndResolve(request.server.ctx, request, requirePath(request.url));
+    const {ctx} = request.server;
+    const path = requirePath(request.url);
+    const actor = request.method === 'PUT' && actorOfConnection(request);
+    const created = actor && (await putFileAtOnce({ctx, actor}, path, request));
+    if (created) return reply.code(201).headers(created).send();
+
+    const node = await signInAndResolve(ctx, request, path);
     const verb = VERBS[request.method];
     if (!node.exists && !verb.creates) throw notFound();
     if (!node[verb.needs]) {

@@ -1,6 +1,6 @@
+import {hash} from 'node:crypto';
 import {signedOut} from '../../common/errors.js';
 import {authenticateClient} from '../accounts/passwords.js';
-import {hashToken} from '../storage/secrets.js';
 import {resolve} from './tree.js';
 
 const signedInConnections = new WeakMap();
@@ -14,21 +14,26 @@ function credentialsOf({headers, ip}) {
     return {address: text.slice(0, colon), password: text.slice(colon + 1), ip};
 }
 
-/**
- * Signs the request in, and finds its node. A connection that repeats its password keeps its actor, as an IMAP
- * connection does. That holds only for a node with a `right`: the statement that gave it has seen the credential stand.
- */
-export async function signInAndResolve(ctx, request, path) {
-    const {socket} = request.raw;
-    const proof = hashToken(`${request.ip} ${request.headers.authorization}`);
-    const known = signedInConnections.get(socket);
-    if (known?.proof.equals(proof)) {
-        const node = await resolve({ctx, actor: known.actor}, path).catch(() => null);
-        if (node?.right) return node;
-    }
+const proofOf = ({ip, headers}) => hash('sha256', `${ip} ${headers.authorization}`);
 
+/**
+ * A connection that repeats its password keeps its actor, as an IMAP connection does. That holds only for a statement
+ * that checks a right, because it also sees whether the credential still stands.
+ */
+export function actorOfConnection(request) {
+    const known = signedInConnections.get(request.raw.socket);
+    return known?.proof === proofOf(request) ? known.actor : null;
+}
+
+/** Signs the request in, and finds its node. */
+export async function signInAndResolve(ctx, request, path) {
+    const known = actorOfConnection(request);
+    const node = known && (await resolve({ctx, actor: known}, path).catch(() => null));
+    if (node?.right) return node;
+
+    const {socket} = request.raw;
     signedInConnections.delete(socket);
     const actor = await authenticateClient(ctx, credentialsOf(request));
-    signedInConnections.set(socket, {proof, actor});
+    signedInConnections.set(socket, {proof: proofOf(request), actor});
     return resolve({ctx, actor}, path);
 }

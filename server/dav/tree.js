@@ -16,6 +16,7 @@ const principals = {
 };
 
 const TREES = [principals, files, objectTree(calendars), objectTree(contacts)];
+const TREE_PATHS = TREES.map(({segment}) => ['dav', segment]);
 const PROPERTIES = principalProperties(TREES);
 
 /** The value of the DAV header. */
@@ -33,12 +34,7 @@ export async function resolve(session, path) {
     if (!top) return signpost(session, path, [['dav']]);
     if (top === 'principals' && !segment) return signpost(session, path, [['dav', top, own]]);
     if (top !== 'dav') throw notFound();
-    if (!segment)
-        return signpost(
-            session,
-            path,
-            TREES.map((tree) => [top, tree.segment]),
-        );
+    if (!segment) return signpost(session, path, TREE_PATHS);
 
     const tree = TREES.find((each) => each.segment === segment);
     if (tree && !address) return signpost(session, path, [[...path, own]]);

@@ -40,10 +40,10 @@ function insertCopies(ctx, originals, {item, folder, name, change}) {
             from placed join drive_versions v on v.id = placed.version_id
         )
         insert into drive_items (id, drive_id, parent_id, is_folder, name, search_name, version_id, mime, size, change,
-                                 created_at, modified_at, key_folder_id, properties, most_items)
+                                 created_at, modified_at, key_folder_id, properties)
         select copy_id, ${folder.driveId}, copy_parent_id, is_folder, copy_name, copy_search_name,
             case when not is_folder then copy_id end, mime, size, ${change}, ${now}, modified_at, key_folder_id,
-            properties, most_items
+            properties
         from placed`);
 }
 

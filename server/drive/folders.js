@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {forbidden} from '../../common/errors.js';
-import {MAX_DRIVE_DEPTH} from '../../common/limits.js';
+import {MAX_DRIVE_DEPTH, MAX_FOLDER_ITEMS} from '../../common/limits.js';
 import {foldText} from '../../common/mail/words.js';
 import {createCollection} from '../storage/changes.js';
 import {transact} from '../storage/database.js';
@@ -29,12 +29,13 @@ async function insertFolder(ctx, actor, {name, encrypted, properties = null, wor
     if (!parent) await createCollection(ctx, id, id);
     const driveId = parent?.driveId ?? id;
     const now = ctx.clock.now();
+    const change = await raiseItemChange(ctx, {driveId, parentId});
     await ctx.db.run(sql`
-        insert into drive_items (id, drive_id, parent_id, is_folder, name, search_name, change, created_at, modified_at,
-                                 key_folder_id, properties)
-        values (${id}, ${driveId}, ${parentId}, true, ${name}, ${foldText(name)},
-                ${await raiseItemChange(ctx, {driveId, parentId})}, ${now}, ${now},
-                ${parent?.keyFolderId ?? (encrypted ? id : null)}, nullif(jsonb_strip_nulls(${properties}), '{}'))`);
+        insert into drive_items (id, drive_id, parent_id, is_folder, name, search_name, change, room_until_change,
+                                 created_at, modified_at, key_folder_id, properties)
+        values (${id}, ${driveId}, ${parentId}, true, ${name}, ${foldText(name)}, ${change},
+                ${change + MAX_FOLDER_ITEMS}, ${now}, ${now}, ${parent?.keyFolderId ?? (encrypted ? id : null)},
+                nullif(jsonb_strip_nulls(${properties}), '{}'))`);
     return id;
 }
 

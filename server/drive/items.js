@@ -58,11 +58,14 @@ export function pathIdsSql(id) {
 
 export const pathIdsOf = (ctx, item) => ctx.db.value(sql`select ${pathIdsSql(item.id)}`);
 
+/** Whether anything is locked in the drive of the item `i`. */
+export const hasLocksSql = (ctx) =>
+    sql`exists (select from drive_locks where drive_id = i.drive_id and expires_at > ${ctx.clock.now()})`;
+
 const openedColumns = (ctx, actor) => sql`
     ${ITEM_COLUMNS}, i.properties, drive.owner_user_id, drive.workspace_id,
     (select change from collections where id = i.drive_id) as drive_change,
-    exists (select from drive_locks where drive_id = i.drive_id and expires_at > ${ctx.clock.now()}) as has_locks,
-    ${rightLevelSql(actor, RIGHTS_HOLDER)} as level`;
+    ${hasLocksSql(ctx)} as has_locks, ${rightLevelSql(actor, RIGHTS_HOLDER)} as level`;
 
 /** Checks the right. An item in the trash is found only with `trashed`, and then no other is. */
 export async function openItem(ctx, actor, id, needed, {trashed = false, kind} = {}) {
@@ -78,12 +81,9 @@ export const kindOf = ({isFolder}) => (isFolder ? 'folder' : 'file');
 export const openFile = (ctx, actor, id, needed) => openItem(ctx, actor, id, needed, {kind: 'file'});
 export const openFolder = (ctx, actor, id, needed) => openItem(ctx, actor, id, needed, {kind: 'folder'});
 
-/**
- * Follows names down from a folder as far as they lead, in one statement.
- * @returns the last item found, opened for reading, with the number of names that led to it as `steps`
- */
-export async function openPath(ctx, actor, folderId, names) {
-    const item = await ctx.db.row(sql`
+/** A subquery that follows names down from a folder as far as they lead: the last item's `id`, and the `steps` to it. */
+export function walkSql(actor, folderId, names) {
+    return sql`(
         with recursive walk (id, steps) as (
             select ${itemIdSql(actor, folderId)}, 0
             union all
@@ -92,8 +92,14 @@ export async function openPath(ctx, actor, folderId, names) {
             ), steps + 1
             from walk where id is not null and steps < ${names.length}
         )
+        select * from walk where id is not null order by steps desc limit 1)`;
+}
+
+/** The last item that names lead to from a folder, opened for reading, with the `steps` to it. */
+export async function openPath(ctx, actor, folderId, names) {
+    const item = await ctx.db.row(sql`
         select ${openedColumns(ctx, actor)}, reached.steps
-        from (select * from walk where id is not null order by steps desc limit 1) reached
+        from ${walkSql(actor, folderId, names)} reached
         join drive_items i using (id) join resources drive on drive.id = i.drive_id`);
     if (!item) throw notFound();
     item.right = checkRight(item.level, 'read');

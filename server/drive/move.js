@@ -42,7 +42,8 @@ async function relocate(ctx, item, place) {
         where id = ${item.id}`);
     if (changesDrive) {
         await ctx.db.run(sql`
-            update drive_items set drive_id = ${driveId}, change = ${change} where id = any(${subtreeIdsSql(item.id)})`);
+            update drive_items set drive_id = ${driveId}, change = ${change}, room_until_change = 0
+            where id = any(${subtreeIdsSql(item.id)})`);
     }
     if (changesOwner) await handOver(ctx, item, place);
     if (!item.isFolder) return;

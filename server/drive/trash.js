@@ -47,7 +47,7 @@ async function bringBack(ctx, actor, item) {
     const change = await updateItem(ctx, item, sql`name = ${name}, search_name = ${foldText(name)}`);
     // Listings of the folders below have seen some of these go one by one.
     await ctx.db.run(sql`
-        update drive_items set trashed_with = null, trashed_at = null, change = ${change}
+        update drive_items set trashed_with = null, trashed_at = null, change = ${change}, room_until_change = 0
         where id = any(${subtreeIdsSql(item.id)}) and trashed_with = ${item.id}`);
     if (item.isFolder) await renameResource(ctx, item.id, name);
 }

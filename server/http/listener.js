@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import {notFound} from '../../common/errors.js';
 import {MAX_JSON_BYTES} from '../../common/limits.js';
@@ -13,6 +12,18 @@ import {webClient} from './webClient.js';
 
 const DAV_METHODS = ['PROPFIND', 'PROPPATCH', 'MKCOL', 'MKCALENDAR', 'COPY', 'MOVE', 'LOCK', 'UNLOCK', 'REPORT'];
 const STOP_PATIENCE = 10 * SECOND;
+
+// Nothing we send may act as a page, unless its route sets a policy of its own.
+const SECURITY_HEADERS = {
+    'content-security-policy': "default-src 'none';frame-ancestors 'none';sandbox",
+    'cross-origin-opener-policy': 'same-origin',
+    'cross-origin-resource-policy': 'same-origin',
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+    'x-dns-prefetch-control': 'off',
+    'x-frame-options': 'DENY',
+};
 
 /** Serves the API, DAV, socket.io and the web client on one port. */
 export async function listenHttp(ctx) {
@@ -37,13 +48,9 @@ export async function listenHttp(ctx) {
     app.setErrorHandler(refuse);
     app.setNotFoundHandler((request, reply) => sendRefusal(reply, notFound('There is no such route.')));
 
-    // Nothing we send may act as a page, unless its route sets a policy of its own.
-    await app.register(helmet, {
-        contentSecurityPolicy: {
-            useDefaults: false,
-            directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"], sandbox: []},
-        },
-        xFrameOptions: {action: 'deny'},
+    app.addHook('onRequest', (request, reply, done) => {
+        reply.headers(SECURITY_HEADERS);
+        done();
     });
     await app.register(api);
     await app.register(davRoutes);

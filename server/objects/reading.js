@@ -49,10 +49,10 @@ function entriesAfter(ctx, collection, change) {
  */
 export async function changesSince(ctx, collection, since) {
     if (since === collection.change) return {changed: [], removed: []};
-    const [removed, changed] = await Promise.all([
-        removedSince(ctx, collection.id, since),
-        entriesAfter(ctx, collection, since),
-    ]);
+    const changed = await entriesAfter(ctx, collection, since);
+    // A removal has a change number of its own. If the entries bear every number since, nothing was removed.
+    const numbers = new Set(changed.map(({change}) => change).filter((change) => change <= collection.change));
+    const removed = numbers.size === collection.change - since ? [] : await removedSince(ctx, collection.id, since);
     return removed && {changed, removed};
 }
 

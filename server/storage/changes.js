@@ -20,7 +20,7 @@ export function raiseChangeSql(collectionId, addedBytes = 0) {
     return sql`
         update collections set change = change + 1, bytes = bytes + ${addedBytes}
         where id = ${collectionId}
-        returning id as collection_id, resource_id, change`;
+        returning id as collection_id, resource_id, change, bytes`;
 }
 
 export function announceChange(ctx, {collectionId, resourceId, change}) {

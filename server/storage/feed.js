@@ -6,6 +6,8 @@ const CHANNEL = 'letterlock';
 const RECONNECT_DELAY = 500;
 // The caller is answered first, and a burst of changes shares one statement.
 const GATHER_TIME = 3;
+// While changes keep coming, as when a tree is copied in, waking the others must not compete with making them.
+const BUSY_GATHER_TIME = 12;
 
 /**
  * Wake-up calls within and between server processes, over LISTEN/NOTIFY.
@@ -14,7 +16,7 @@ const GATHER_TIME = 3;
 export async function openFeed(databaseUrl, log) {
     const origin = randomUUID();
     const subscribers = new Map();
-    let unsent = [];
+    const unsent = new Set();
     let client, sending, closed;
 
     function deliver(topic, payload) {
@@ -50,13 +52,14 @@ export async function openFeed(databaseUrl, log) {
 
     // Sent after the commit, not inside it: NOTIFY takes a lock that would make all commits wait in line.
     async function send() {
-        while (unsent.length > 0) {
-            await sleep(GATHER_TIME);
-            const notices = unsent;
-            unsent = [];
+        await sleep(GATHER_TIME);
+        while (unsent.size > 0) {
+            const notices = [...unsent];
+            unsent.clear();
             await client
                 .query(`select pg_notify('${CHANNEL}', notice) from unnest($1::text[]) notice`, [notices])
                 .catch((err) => log.warn({err}, 'could not wake the other processes'));
+            await sleep(BUSY_GATHER_TIME);
         }
         sending = null;
     }
@@ -66,7 +69,7 @@ export async function openFeed(databaseUrl, log) {
         /** `payload` is JSON under 7 KB: ids and numbers, never content. */
         publish(topic, payload) {
             deliver(topic, payload);
-            unsent.push(JSON.stringify([origin, topic, payload]));
+            unsent.add(JSON.stringify([origin, topic, payload]));
             sending ??= send();
         },
         /** @returns {() => void} ends the subscription */

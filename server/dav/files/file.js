@@ -1,25 +1,11 @@
-import {admitUpload, receiveContent, saveFile, saveNewFile} from '../../drive/files.js';
 import {createFolder} from '../../drive/folders.js';
 import {lockNewFile} from '../../drive/locks.js';
 import {readFile} from '../../drive/versions.js';
-import {brokeOff, notAllowed, violated} from '../errors.js';
+import {notAllowed, violated} from '../errors.js';
 import {Vacancy} from '../node.js';
 import {encodeSegment} from '../paths.js';
-import {clientTime, ITEM_PROPERTIES, ItemNode} from './item.js';
-
-async function upload({ctx, actor}, save, folder, name, {headers, raw}, guard) {
-    // Finder sends its body in chunks, and states the length in a header of its own.
-    const size = Number(headers['x-expected-entity-length'] ?? headers['content-length']);
-    const modifiedAt = headers['x-oc-mtime'] ? clientTime(headers['x-oc-mtime']) : undefined;
-    await admitUpload(ctx, folder, {name, size});
-    const {etag} = await receiveContent(ctx, raw, (content) => {
-        if (size >= 0 && content.size !== size) throw brokeOff();
-        // curl and several libraries name a form whatever they send.
-        const mime = headers['content-type']?.replace('application/x-www-form-urlencoded', '');
-        return save(ctx, actor, folder, {name, mime, content, modifiedAt, onConflict: 'replace'}, guard);
-    });
-    return {etag: `"${etag}"`, ...(modifiedAt && {'x-oc-mtime': 'accepted'})};
-}
+import {ITEM_PROPERTIES, ItemNode} from './item.js';
+import {putFile} from './upload.js';
 
 export class FileNode extends ItemNode {
     get source() {
@@ -45,7 +31,7 @@ export class FileNode extends ItemNode {
     put(request, guard) {
         // A file has the rights, drive and key of its folder.
         const folder = {...this.item, id: this.item.parentId};
-        return upload(this, saveFile, folder, this.item.name, request, guard);
+        return putFile(this, folder, this.item.name, request, guard);
     }
 }
 
@@ -69,7 +55,7 @@ export class ItemVacancy extends Vacancy {
     }
 
     put(request, guard) {
-        return upload(this, saveNewFile, this.folder, this.slot.name, request, guard);
+        return putFile(this, this.folder, this.slot.name, request, guard);
     }
 
     async makeCollection({types, dead}, guard) {

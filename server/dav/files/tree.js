@@ -4,7 +4,8 @@ import {Vacancy} from '../node.js';
 import {encodeSegment, homeHref} from '../paths.js';
 import {FileNode, ItemVacancy} from './file.js';
 import {FolderNode} from './folder.js';
-import {listMounts, MOUNT_NAME, RootNode} from './root.js';
+import {listMounts, MOUNT_NAME} from './mounts.js';
+import {RootNode} from './root.js';
 
 /** The user's own item always wins, so only a name that they do not use can lead to a shared folder. */
 async function follow({ctx, actor}, names) {

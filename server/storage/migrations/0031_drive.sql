@@ -13,8 +13,8 @@ create table drive_items (
     version_id uuid,
     mime text,
     size bigint,
-    -- A folder holds no more items than this. What leaves it is not taken off.
-    most_items integer not null default 0,
+    -- Up to this change of its drive, a folder is sure to have room for another item.
+    room_until_change bigint not null default 0,
     change bigint not null,
     created_at timestamptz not null,
     modified_at timestamptz not null,

@@ -14,7 +14,7 @@ after(() => stopAudited(server));
 // As that many uploads of empty files would leave it.
 function fill(folder, count) {
     return server.ctx.db.run(sql`
-        with folder as (update drive_items set most_items = ${count} where id = ${folder.id} returning *), files as (
+        with folder as (update drive_items set room_until_change = 0 where id = ${folder.id} returning *), files as (
             insert into drive_items (id, version_id, drive_id, parent_id, is_folder, name, search_name, mime, size,
                                      change, created_at, modified_at)
             select md5(n::text)::uuid, md5(n::text)::uuid, drive_id, id, false, n, n, 'text/plain', 0,

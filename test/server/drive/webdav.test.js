@@ -6,9 +6,13 @@ import {Readable} from 'node:stream';
 import {after, before, test} from 'node:test';
 import fc from 'fast-check';
 import * as openpgp from 'openpgp';
+import sql from 'sql-template-tag';
 import {MAX_DAV_LOCK_TIME} from '../../../common/limits.js';
 import {MB, SECOND} from '../../../common/units.js';
+import {revokeCredentials} from '../../../server/accounts/credentials.js';
 import {tag} from '../../../server/dav/xml.js';
+import {trashItem} from '../../../server/drive/trash.js';
+import {transact} from '../../../server/storage/database.js';
 import {createDavClient} from '../../support/dav.js';
 import {LOCK_REQUEST, newDriveUser, openRequest, stopAudited} from '../../support/drive.js';
 import {eventually} from '../../support/eventually.js';
@@ -129,6 +133,31 @@ test('of several clients that create one name at once, one does, and nothing is 
     assert.equal((await ada.api.get(`/files/${file.id}/versions`)).items.length, 4);
     const folders = await Promise.all([1, 2, 3].map(() => ada.send('MKCOL', 'folder')));
     assert.deepEqual(folders.map(({status}) => status).sort(), [201, 405, 405]);
+});
+
+test('small files sent at once stay within the quota, and stop with their password', async () => {
+    const ada = await newUser();
+    await server.ctx.db.run(sql`update users set quota_bytes = 1000 where id = ${ada.id}`);
+    const statuses = async (names, text) =>
+        (await Promise.all([...names].map((name) => ada.put(name, text)))).map(({status}) => status).sort();
+    await statuses('abcd', '');
+    assert.deepEqual(await statuses('efgh', 'x'.repeat(600)), [201, 507, 507, 507]);
+    await revokeCredentials(server.ctx, ada.id);
+    assert.deepEqual(await statuses('ijkl', 'x'), [401, 401, 401, 401]);
+});
+
+test('a file is refused, not lost, when its folder is deleted while it waits for the drive', async () => {
+    const ada = await newUser();
+    const folder = await ada.makeFolder('Old');
+    const {answer} = await transact(server.ctx, async (ctx) => {
+        await trashItem(ctx, ada.actor, folder.id);
+        const answer = ada.put('Old/late.txt', 'x');
+        const someoneWaits = sql`
+            select exists (select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock')`;
+        await eventually(() => server.ctx.db.value(someoneWaits));
+        return {answer};
+    });
+    assert.equal((await answer).status, 404);
 });
 
 test('an editor that saves by renaming keeps the history and the link', async () => {
