@@ -1,37 +1,38 @@
-// Names that mail programs write although RFC 5322 lacks them. Those that it has, the Date parser knows.
+// Engines differ in what their Date parser accepts, and a phone's knows few forms, so none is used here.
+const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
+
+// Hours ahead of UTC: the names of RFC 5322, then others that mail programs write.
 const ZONES = {
-    WET: '+0000',
-    BST: '+0100',
-    CET: '+0100',
-    MET: '+0100',
-    WEST: '+0100',
-    CEST: '+0200',
-    EET: '+0200',
-    MEST: '+0200',
-    EEST: '+0300',
-    MSK: '+0300',
-    JST: '+0900',
-    KST: '+0900',
-    AEST: '+1000',
-    AEDT: '+1100',
+    ...{EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8},
+    ...{BST: 1, CET: 1, MET: 1, WEST: 1, CEST: 2, EET: 2, MEST: 2, EEST: 3, MSK: 3, JST: 9, KST: 9, AEST: 10, AEDT: 11},
 };
-const HAS_ZONE = /:\d\d(\.\d+)?\s*([AP]M\s*)?((GMT|UTC)?[+-]\d\d:?\d\d|(Z|GMT|UTC?|[ECMP][SD]T)\b)/i;
-const LAST_NAME = /\s(?![AP]M$)([A-Z]{1,5})$/i;
+const AROUND_TIME = /^(.*?)([01]?\d|2[0-3]):([0-5]\d)(?::(\d\d)(?:\.\d+)?)?\s*([AP]M\b)?(.*)$/s;
+const OFFSET = /([+-])(\d\d):?(\d\d)\b/;
 
-/** The instant of a Date header, or null. An unknown or missing zone counts as UTC (RFC 5322 §4.3). */
+/** @returns `[year, month, day]` of "3 Mar 2020", "Mar 3 2020", "2020-03-03" or "3/3/2020" */
+function dayIn(text) {
+    const [first, second, third] = text.match(/\d+/g)?.map(Number) ?? [];
+    const month = MONTHS.findIndex((name) => text.includes(name)) + 1;
+    if (first > 31) return month ? [first, month, second] : [first, second, third];
+    return month ? [second, month, first] : [third, first, second];
+}
+
+function minutesAhead(text) {
+    const [, sign, hours, minutes] = OFFSET.exec(text) ?? [];
+    return sign ? 60 * Number(sign + hours) + Number(sign + minutes) : 60 * (ZONES[/[A-Z]+/.exec(text)?.[0]] ?? 0);
+}
+
+/** The instant of a Date header, or null. Short years and unknown zones are read as RFC 5322 §4.3 says. */
 export function parseDate(header = '') {
-    const text = header
-        .slice(0, 100)
-        .replace(/\([^()]*\)/g, '')
-        .trim();
-    // The Date parser makes a date of almost anything.
-    if (!/\d\d.*\d:\d\d|\d:\d\d.*\d{4}/.test(text)) return null;
+    const text = header.slice(0, 100).replace(/\([^()]*\)/g, '');
+    const found = AROUND_TIME.exec(text.toUpperCase());
+    if (!found) return null;
 
-    const name = LAST_NAME.exec(text)?.[1].toUpperCase();
-    const date = new Date(
-        HAS_ZONE.test(text)
-            ? text.replace(/(?<=[+-]\d{4})\s+[A-Z]+$/i, '')
-            : `${text.replace(LAST_NAME, '')} ${ZONES[name] ?? '+0000'}`,
-    );
-    return date.getUTCFullYear() >= 1900 && date.getUTCFullYear() <= 9999 ? date : null;
+    const [, before, hour, minute, second = 0, half, after] = found;
+    const [year, month, day] = dayIn(`${before} ${after.replace(OFFSET, '')}`);
+    const fullYear = year + (year < 50 ? 2000 : year < 1000 ? 1900 : 0);
+    const fullHour = half ? (hour % 12) + (half === 'PM' ? 12 : 0) : hour;
+    const date = new Date(Date.UTC(fullYear, month - 1, day, fullHour, minute - minutesAhead(after), second));
+    const isDay = month >= 1 && month <= 12 && day >= 1 && day <= 31;
+    return isDay && date.getUTCFullYear() >= 1900 && date.getUTCFullYear() <= 9999 ? date : null;
 }

@@ -159,6 +159,9 @@ test('dates are read with the zones that programs write, and nonsense is no date
         'Tue Mar  3 10:00:00 2020': 10,
         'March 3, 2020 10:00 PM': 22,
         '2020-03-03T10:00:00+02:00': 8,
+        'Tue Mar 03 2020 10:30:00 GMT-0330': 14,
+        'Tue Mar 3 10:00:00 PST 2020': 18,
+        'Tuesday, 03-Mar-20 12:00:00 AM': 0,
     };
     for (const [value, hour] of Object.entries(hours)) {
         assert.deepEqual((await read(`Date: ${value}\r\n\r\n`)).date, new Date(Date.UTC(2020, 2, 3, hour)), value);
