@@ -9,7 +9,7 @@ const words = (text) => text.trim().split(/\s+/);
 
 const TAGS = words(`
     a abbr address article aside b bdi bdo big blockquote br caption center cite code col colgroup dd del dfn div dl
-    dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li mark ol p pre q rp rt ruby s
+    dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li mark nav ol p pre q rp rt ruby s
     samp section small span strike strong sub sup table tbody td tfoot th thead time tr tt u ul var wbr`);
 const LAYOUT_ATTRIBUTES = words(`
     align bgcolor border cellpadding cellspacing class color colspan dir face height hidden hspace id lang nowrap

@@ -10,6 +10,9 @@ const ACTIVE_PROPERTY = /behavior|binding|animation|transition|cursor|color-sche
 // The frame is as tall as its content, so a length that follows its height would grow without end.
 const VIEWPORT_HEIGHT = /\d[dsl]?v(h|b|min|max)$/i;
 const MAX_NESTING = 8;
+const COMMENT = /\/\*.*?(\*\/|$)/gs;
+const UP_TO_SEMICOLON = /(?:[^;"'(]+|"[^"]*"|'[^']*'|\([^()]*\)|[^;])+/g;
+const IMPORTANT = /!\s*important\s*$/i;
 
 function cleanNodes(nodes, depth) {
     return nodes.every((node) => {
@@ -72,4 +75,17 @@ export const cleanStyleSheet = (css) =>
         .map((node) => cleanRule(node, 0))
         .join('');
 
-export const cleanStyleAttribute = (css) => cleanDeclarations(parseCss(css));
+/** As in a browser, a broken declaration costs only itself. */
+export function cleanStyleAttribute(css) {
+    const declarations = css.replace(COMMENT, '').match(UP_TO_SEMICOLON) ?? [];
+    return declarations
+        .flatMap((text) => {
+            const [, prop = '', value = ''] = /^([^:]*):(.*)$/s.exec(text) ?? [];
+            return cleanDeclaration({
+                prop: prop.trim(),
+                value: value.replace(IMPORTANT, ''),
+                important: IMPORTANT.test(value),
+            });
+        })
+        .join(';');
+}

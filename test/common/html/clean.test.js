@@ -144,3 +144,15 @@ test('inline pictures are embedded, but one picture cannot be repeated until mem
     const repeated = withInlineImages('<img src="cid:a" />'.repeat(1000), {a: 'x'.repeat(MB)});
     assert.ok(repeated.length < MAX_FRAME_IMAGE_BYTES + MB);
 });
+
+test('a broken declaration in a style attribute costs only itself', () => {
+    const styles = {
+        'display:none; Arial; color:red ! important': 'display:none;color:red !important',
+        "background:#000;font-family:'Open Sans": 'background:#000',
+        'color:red;};/* a;b */width:1px': 'color:red;width:1px',
+        'background:url(data:image/gif;base64,R0lG);:;top': 'background:url(data:image/gif;base64,R0lG)',
+    };
+    for (const [written, kept] of Object.entries(styles)) {
+        assert.equal(cleanHtml(`<p style="${written}">Hi</p>`), `<p style="${kept}">Hi</p>`);
+    }
+});
