@@ -66,6 +66,10 @@ export function showWaitingChanges(account) {
     for (const {payload} of account.queue.entries(CHANGE)) showChange(account, payload);
 }
 
+// Its pages may be older than a change, and would bring back a row that has just left. Another refresh follows.
+const isRefreshing = ({state}) =>
+    state.fetchStatus === 'fetching' && Boolean(state.data) && !state.fetchMeta?.fetchMore;
+
 // A conversation counts as unread, or as starred, when one of its messages is.
 const marksNewestOnly = (change) => change.read === false || change.starred === true;
 
@@ -82,6 +86,7 @@ export async function changeRows(account, rows, change) {
         await account.queue.add(CHANGE, {mailboxId, ids: ids.slice(at, at + MAX_BULK_MESSAGES), change, effect});
     }
 
+    await account.queryClient.cancelQueries({queryKey: ['mail', 'list', mailboxId], predicate: isRefreshing});
     const changed = rows.map((row) => changedRow(row, effect));
     showChange(account, {mailboxId, ids, effect}, 'read' in effect ? [] : changed);
     showCounts(account, mailboxId, recountedFolders(cachedFolders(account, mailboxId), rows, effect));

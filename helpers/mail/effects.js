@@ -20,34 +20,55 @@ export function changedRow(row, effect) {
     return {...changed, thread: {...row.thread, unread: Number(!effect.read)}};
 }
 
-/** A conversation of which only some messages change stays in its list. */
+/** For a conversation of which only `count` messages are marked or labelled. */
 function partlyChangedRow(row, count, ids, effect) {
     const unread = {true: Math.max(0, unreadIn(row) - count), false: Math.max(1, unreadIn(row))}[effect.read];
-    const shown = ids.has(row.id) && !effect.folderId ? changedMessage(row, effect) : row;
+    const shown = ids.has(row.id) ? changedMessage(row, effect) : row;
     return {...shown, thread: {...row.thread, unread: unread ?? unreadIn(row)}};
+}
+
+function withMembers(row, messageIds, unread) {
+    const thread = {count: messageIds.length, senders: [], ...row.thread};
+    return {...row, thread: {...thread, messageIds, unread: Math.min(unread, messageIds.length)}};
 }
 
 /** @param {{filter: object, folders: object[]}} list says which rows stay */
 export function changedRows(rows, ids, effect, {filter, folders}) {
     return rows.flatMap((row) => {
-        const count = idsOf(row).filter((id) => ids.has(id)).length;
+        const others = idsOf(row).filter((id) => !ids.has(id));
+        const count = idsOf(row).length - others.length;
         if (count === 0) return row;
-        if (count < idsOf(row).length) return partlyChangedRow(row, count, ids, effect);
         const changed = changedRow(row, effect);
-        return fits(changed, filter, folders) ? changed : [];
+        const stays = fits(changed, filter, folders);
+        if (others.length === 0) return stays ? changed : [];
+        return stays ? partlyChangedRow(row, count, ids, effect) : withMembers(row, others, unreadIn(row));
     });
 }
 
-/** Puts rows that a list does not have yet on the pages where they belong. */
+function joined(row, arrival) {
+    const messageIds = [...new Set([...idsOf(row), ...idsOf(arrival)])];
+    return messageIds.length > idsOf(row).length
+        ? withMembers(row, messageIds, unreadIn(row) + unreadIn(arrival))
+        : row;
+}
+
+/** Puts rows that a list does not have yet into their conversations, or else on the pages where they belong. */
 export function withArrivals(pages, arrivals, {threads}) {
     const identify = (row) => (threads ? row.threadId : row.id);
-    const listed = new Set(pages.flatMap(({items}) => items.map(identify)));
-    let waiting = arrivals.filter((row) => !listed.has(identify(row)));
+    const listed = new Map(pages.flatMap(({items}) => items.map((row) => [identify(row), row])));
+    const unlisted = new Map();
+    for (const row of arrivals) {
+        const rows = listed.has(identify(row)) ? listed : unlisted;
+        rows.set(identify(row), joined(rows.get(identify(row)) ?? row, row));
+    }
+
+    let waiting = [...unlisted.values()];
     return pages.map((page) => {
+        const items = page.items.map((row) => listed.get(identify(row)));
         const end = page.nextCursor ? page.items.at(-1)?.listedAt : '';
         const added = waiting.filter((row) => row.listedAt >= end);
         waiting = waiting.filter((row) => !(row.listedAt >= end));
-        return added.length > 0 ? {...page, items: [...page.items, ...added].sort(newestFirst)} : page;
+        return {...page, items: added.length > 0 ? [...items, ...added].sort(newestFirst) : items};
     });
 }
 

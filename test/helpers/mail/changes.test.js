@@ -93,6 +93,41 @@ test('a conversation moves as one, and a list that is fetched before the server 
     assert.deepEqual(await person.subjects('archive'), ['Re: Plan', 'Plan']);
 });
 
+test('offline, a message that was deleted from a conversation no longer moves with it, until Undo', async () => {
+    const {person, account, cached, fetched} = await openMailbox('cleo');
+    await person.receive({subject: 'Plan', messageId: '<plan@outside.example>'});
+    for (const subject of ['Re: Plan', 'Re: Re: Plan'])
+        await person.receive({subject, references: ['<plan@outside.example>']});
+    const inbox = {folder: 'inbox', threads: true};
+    await fetched(inbox);
+    const [, second, first] = await fetched({folder: 'inbox'});
+
+    onlineManager.setOnline(false);
+    await actions.move([first], 'trash');
+    await actions.move([second], 'trash').then((undo) => undo());
+    await actions.move(cached(inbox), 'archive');
+    onlineManager.setOnline(true);
+    await account.queue.flush();
+    assert.deepEqual(await person.subjects('trash'), ['Plan']);
+    assert.deepEqual(await person.subjects('archive'), ['Re: Re: Plan', 'Re: Plan']);
+});
+
+test('a slow refresh does not bring back a row that was filed meanwhile', async () => {
+    const {person, account, cached, fetched} = await openMailbox('dan');
+    await person.receive();
+    const rows = await fetched({folder: 'inbox'});
+    const outdated = await person.api.get(`${person.path}/messages?folder=inbox`);
+
+    let answer;
+    account.api.get = () => new Promise((resolve) => (answer = resolve));
+    const refresh = Promise.allSettled([fetched({folder: 'inbox'})]);
+    await actions.move(rows, 'archive');
+    await account.queue.flush();
+    answer(outdated);
+    await refresh;
+    assert.deepEqual(cached({folder: 'inbox'}), []);
+});
+
 test('merged lists stop where one of them has more to come', () => {
     const rows = (...days) => days.map((day) => ({id: day, listedAt: `2027-01-0${day}`}));
     const merged = (hasMore) => mergeLists([{rows: rows(9, 5), hasMore}, {rows: rows(7, 5, 2)}]).map(({id}) => id);
