@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {WIDEST_DESIGN} from '@/common/html/frame';
@@ -18,9 +18,12 @@ true;`;
 
 // With a narrower list the library would itself hand other addresses to the system.
 const EVERY_ORIGIN = ['*'];
+// A phone that is short of memory ends the web view's process and leaves it blank. A message may be the cause.
+const MOST_REVIVALS = 5;
 
 export default function BodyFrame({page, title, onLink}) {
     const [height, setHeight] = useState(80);
+    const [generation, startAfresh] = useReducer((count) => count + 1, 0);
     const source = useMemo(() => ({html: page}), [page]);
 
     function mayLoad({url}) {
@@ -28,13 +31,21 @@ export default function BodyFrame({page, title, onLink}) {
         return url === 'about:blank';
     }
 
+    // Android follows a link by itself when `mayLoad` has not answered within a quarter of a second.
+    const keepToPage = ({url}) => /^https?:/i.test(url) && startAfresh();
+    const revive = () => generation < MOST_REVIVALS && startAfresh();
+
     return (
         <View style={{height}}>
             <WebView
+                key={generation}
                 aria-label={title}
                 source={source}
                 originWhitelist={EVERY_ORIGIN}
                 onShouldStartLoadWithRequest={mayLoad}
+                onNavigationStateChange={keepToPage}
+                onContentProcessDidTerminate={revive}
+                onRenderProcessGone={revive}
                 injectedJavaScript={FIT_AND_MEASURE}
                 onMessage={({nativeEvent}) => setHeight(Number(nativeEvent.data) || height)}
                 setSupportMultipleWindows={false}

@@ -1,6 +1,7 @@
 import {NetworkStateType, useNetworkState} from 'expo-network';
 import {router} from 'expo-router';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {switchAccount} from '@/helpers/accounts/accounts';
 import {scheduleBackgroundCheck} from '@/helpers/mail/backgroundCheck';
 import {encryptedIndexOf} from '@/helpers/mail/encrypted/encryptedIndex';
@@ -23,7 +24,7 @@ export default function MailServices() {
     const isMetered = useNetworkState().type === NetworkStateType.CELLULAR;
     const index = encryptedIndexOf(account);
 
-    useEffect(() => followMail(account), [account]);
+    useEffect(() => followMail(account, {inFront: AppState.currentState !== 'background'}), [account]);
     useEffect(() => index.setMetered(isMetered), [index, isMetered]);
     useEffect(() => {
         if (!unlocked) return;

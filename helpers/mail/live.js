@@ -8,9 +8,10 @@ import {CHANGE, refreshMail} from './queries';
 
 /**
  * Keeps an account's mail current while the app runs. Events only wake it; what has changed comes from the server.
+ * @param {{inFront: boolean}} start iOS also starts the whole app, unseen, for the background check
  * @returns a function that stops it
  */
-export function followMail(account) {
+export function followMail(account, {inFront}) {
     const {realtime, queue} = account;
     const inTurn = createTurns();
     const hasWaitingChanges = () => queue.entries(CHANGE).length > 0;
@@ -44,6 +45,6 @@ export function followMail(account) {
     ];
     showWaitingChanges(account);
     // Mail that came while the app was closed is in the Inbox that the user is looking at.
-    readFeed({quiet: true});
+    readFeed({quiet: inFront});
     return () => stops.forEach((stop) => stop());
 }

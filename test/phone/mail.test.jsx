@@ -126,6 +126,10 @@ test('a message shows in a web view that loads nothing remote until asked, and n
         false,
     ]);
     expect(openURL.mock.calls).toEqual([['https://outside.example/']]);
+
+    const strayed = screen.getByLabelText('Message text');
+    fireEvent(strayed, 'navigationStateChange', {url: 'https://outside.example/'});
+    expect(screen.getByLabelText('Message text') === strayed).toBe(false);
 });
 
 test('the background check notifies of new mail, and the setting says who decides when it runs', async () => {
