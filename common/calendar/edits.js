@@ -9,7 +9,7 @@ import {ALL_TIME, firstOccurrence, occurrenceAt, ownOccurrence} from './occurren
 import {addressOf, setGuests, withStatus} from './people.js';
 import {reschedule, setRule} from './reschedule.js';
 import {draftOf, readSeries, RECURRENCE_PROPERTIES} from './series.js';
-import {momentInSeries, momentOf, parseTime, timeAt} from './times.js';
+import {exactTimeAt, momentInSeries, momentOf, parseTime, timeAt} from './times.js';
 import {describeZone} from './zoneDefinitions.js';
 import {namedZone, UTC, yearOf} from './zones.js';
 
@@ -49,7 +49,10 @@ function wantedTimes(changes, current, length) {
     const usualLength = current?.isDate === kind.isDate ? length : kind.isDate ? DAY : HOUR;
     const to = changes.end ? momentInSeries(kind, parseTime(changes.end)) : from + usualLength;
     if (to < from) throw invalid('event_ends_early', 'The end cannot be before the start.');
-    return {start: timeAt(kind, from), end: timeAt(kind, kind.isDate ? Math.max(to, from + DAY) : to)};
+    return {
+        start: (changes.repeat ? timeAt : exactTimeAt)(kind, from),
+        end: exactTimeAt(kind, kind.isDate ? Math.max(to, from + DAY) : to),
+    };
 }
 
 /** As `wantedTimes`, seen in the zone of `model`, and with `moved` telling whether they differ from the present. */
@@ -102,7 +105,7 @@ function editAll(series, occurrence, changes, author) {
     const {master, calendar} = draft;
     for (const {component} of draft.instances) applyFields(component, changes, occurrence.instance.fields, author);
 
-    const times = newTimes(changes, occurrence, series.master.start);
+    const times = newTimes({repeat: series.repeat, ...changes}, occurrence, series.master.start);
     const repeat = changes.repeat === series.repeat ? undefined : changes.repeat;
     if (repeat === null) {
         dropInstances(draft, (instance) => instance !== master);
@@ -151,5 +154,5 @@ export function withoutOccurrences(series, {scope, recurrenceId}) {
     if (scope === 'all' || !series.recurs) return null;
     const {key} = findOccurrence(series, recurrenceId);
     if (scope === 'this') return remainder(series, (draft) => excludeAt(draft, key));
-    return key <= series.master?.from ? null : remainder(series, (draft) => endBefore(draft, key));
+    return remainder(series, (draft) => endBefore(draft, key));
 }

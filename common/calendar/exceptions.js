@@ -2,11 +2,11 @@
 import {tooLarge} from '../errors.js';
 import {MAX_EVENT_BYTES} from '../limits.js';
 import {DAY, MB, SECOND} from '../units.js';
-import {occurrenceAt} from './occurrences.js';
+import {occurrenceAt, stretchesOf} from './occurrences.js';
 import {joinRule, splitRule} from './repeats.js';
-import {Rule} from './rules.js';
+import {END_OF_REPEATS, Rule} from './rules.js';
 import {readTime, RECURRENCE_PROPERTIES, timeProperty} from './series.js';
-import {formatIcalTime, momentInSeries, timeAt, utcTime} from './times.js';
+import {exactTimeAt, formatIcalTime, momentInSeries, momentOf, timeAt, utcTime} from './times.js';
 
 export function checkEventSize(bytes) {
     if (bytes > MAX_EVENT_BYTES)
@@ -25,7 +25,7 @@ export function setTimes(component, start, end) {
 /** One occurrence as a component that stands by itself, apart from the series. */
 export function occurrenceComponent(series, {instance, key, from, to}) {
     const component = instance.component.clone().remove(...RECURRENCE_PROPERTIES);
-    if (instance.key !== key) setTimes(component, timeAt(instance.start, from), timeAt(instance.start, to));
+    if (instance.key !== key) setTimes(component, timeAt(instance.start, from), exactTimeAt(instance.start, to));
     return component.put(timeProperty('RECURRENCE-ID', timeAt(series.keyKind, key)));
 }
 
@@ -66,19 +66,33 @@ export const formatUntil = (start, moment) => formatIcalTime(start.zone ? utcTim
 export function endBefore(draft, key) {
     keepExceptions(draft, (other) => other < key);
     const start = draft.keyKind;
-    const UNTIL = formatUntil(start, key - (start.isDate ? DAY : SECOND));
+    // An occurrence in an hour that the clocks skip takes place later than its rule says.
+    const delay = Math.max(0, timeAt(start, key).wall - (firstRepeatFrom(draft, key) ?? Infinity));
+    const UNTIL = formatUntil(start, key - delay - (start.isDate ? DAY : SECOND));
     draft.master?.component.update('RRULE', (line) => {
         const endsSooner = new Rule(line.value, start).lastWall < timeAt(start, key).wall;
         return endsSooner ? line : line.withValue(joinRule({...splitRule(line.value), COUNT: null, UNTIL}));
     });
+    if (key <= draft.master?.from) excludeAt(draft, draft.master.from);
+}
+
+/** The wall time of the first occurrence that the rules give at this key or later, if there is one. */
+function firstRepeatFrom({rules, keyKind}, key) {
+    for (const {from, to} of stretchesOf({from: key - DAY, to: END_OF_REPEATS})) {
+        const walls = rules.flatMap((rule) => rule.between(from, to)).sort((a, b) => a - b);
+        const found = walls.find((wall) => momentOf({...keyKind, wall}) >= key);
+        if (found !== undefined) return found;
+    }
 }
 
 /** Removes the occurrences before the one with this key. */
 export function startFrom(draft, key) {
     keepExceptions(draft, (other) => other >= key);
     const {component, start, from, to} = draft.master;
-    const first = timeAt(start, key);
-    setTimes(component, first, timeAt(start, key + to - from));
+    // Rules follow the start, so that can be neither an added date nor a time shifted by summer time.
+    const wall = firstRepeatFrom(draft, key);
+    const first = wall === undefined ? timeAt(start, key) : {...start, wall};
+    setTimes(component, first, exactTimeAt(start, momentOf(first) + to - from));
     component.update('RRULE', (line) => {
         const parts = splitRule(line.value);
         if (!(parts.COUNT > 0)) return line;

@@ -8,6 +8,9 @@ export function addressOf({value, params}) {
     return normalizeAddress(isMailto ? value.replace(/mailto:/i, '') : (params.email ?? value));
 }
 
+/** Some programs escape a name as if it were a property's text. */
+export const nameOf = ({params}) => params.cn?.replace(/\\([,;])/g, '$1') ?? null;
+
 export function statusOf({params}) {
     return Object.keys(PARTSTATS).find((key) => PARTSTATS[key] === params.partstat?.toUpperCase()) ?? 'needsAction';
 }

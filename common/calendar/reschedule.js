@@ -5,7 +5,7 @@ import {repeatsAt} from './occurrences.js';
 import {followStart, joinRule, splitRule, weekdayOf} from './repeats.js';
 import {lastAllowedWall, Rule} from './rules.js';
 import {readSeries, timeProperty} from './series.js';
-import {formatIcalTime, momentOf, parseTime, timeAt} from './times.js';
+import {exactTimeAt, formatIcalTime, momentOf, parseTime, timeAt} from './times.js';
 import {startOfDay} from './zones.js';
 
 const NEARBY = 31 * DAY;
@@ -55,7 +55,7 @@ export function reschedule(draft, {oldWall, start, end, repeat}) {
     const {master} = draft;
     const rule = repeat ?? (draft.repeat && followStart(endingOnItsDay(draft), oldWall, start.wall));
     const length = momentOf(end) - momentOf(start);
-    const placeAt = (component, time) => setTimes(component, time, timeAt(time, momentOf(time) + length));
+    const placeAt = (component, time) => setTimes(component, time, exactTimeAt(time, momentOf(time) + length));
     function relocate(key) {
         const day = landingDay(startOfDay(timeAt(master.start, key).wall), rule, oldWall, start.wall);
         return {...start, wall: day + start.wall - startOfDay(start.wall)};

@@ -2,7 +2,7 @@
 // so that those which only a file defines work like any other.
 import {RRuleTemporal} from 'rrule-temporal';
 import {invalid} from '../errors.js';
-import {LAST_REPEAT_YEAR, MAX_DENSE_REPEATS, MAX_REPEATS_PER_DAY} from '../limits.js';
+import {LAST_REPEAT_YEAR, MAX_COUNTED_REPEATS, MAX_DENSE_REPEATS, MAX_REPEATS_PER_DAY} from '../limits.js';
 import {DAY} from '../units.js';
 import {joinRule, splitRule} from './repeats.js';
 import {formatIcalTime, parseTime, utcTime} from './times.js';
@@ -10,6 +10,7 @@ import {toWall, wallTime, yearOf} from './zones.js';
 
 const REMEMBERED_REPEATS = 1500;
 const EFFORT = {maxIterations: 40_000, maxCandidateEvaluations: 200_000};
+const LEAP_DAY_GAP = 8;
 const CLOCK_PARTS = [
     {frequency: 'HOURLY', by: 'BYHOUR', values: 24},
     {frequency: 'MINUTELY', by: 'BYMINUTE', values: 60},
@@ -17,6 +18,16 @@ const CLOCK_PARTS = [
 ];
 
 const badRule = (text) => invalid('repeat_invalid', `The repeat rule "${text.slice(0, 100)}" is not valid.`);
+const tooDense = (limit) => invalid('repeat_too_dense', `An event that repeats more than ${limit}.`);
+
+/** The engine throws once it has spent its effort without a match, as on "every 30 February". */
+function search(query) {
+    try {
+        return query().map((time) => time.epochMilliseconds);
+    } catch {
+        return [];
+    }
+}
 
 function mostPerDay(parts) {
     const finest = CLOCK_PARTS.findIndex(({frequency}) => frequency === parts.FREQ);
@@ -27,6 +38,10 @@ function mostPerDay(parts) {
     });
     return choices.reduce((product, count) => product * count);
 }
+
+/** Whether it sifts every hour or less, which takes too long to go on with for centuries in the hope of a match. */
+const isCostly = ({FREQ, ...parts}) =>
+    CLOCK_PARTS.some(({frequency}) => frequency === FREQ) && Object.keys(parts).some((name) => name.startsWith('BY'));
 
 export function lastAllowedWall(start, until) {
     if (until.isDate) return until.wall + DAY - 1;
@@ -49,49 +64,42 @@ export class Rule {
             const rruleString = `DTSTART:${formatIcalTime(utcTime(start.wall))}\nRRULE:${joinRule(parts)}`;
             return new RRuleTemporal({rruleString, includeDtstart: withStart, cache: false, ...EFFORT});
         };
-        // Some programs write a count of 0 or -1 for "no end".
-        const count = COUNT > 0 ? Number(COUNT) : null;
         try {
-            this.#engine = engineFor({...pattern, COUNT: count});
+            // Without the count, which would have each search begin at the start again.
+            this.#engine = engineFor(pattern);
         } catch {
             throw badRule(text);
         }
         this.#firstWall = start.wall;
+        this.mostPerDay = mostPerDay(pattern);
+
+        // Some programs write a count of 0 or -1 for "no end", and some a huge one.
+        const count = COUNT > 0 && COUNT <= MAX_COUNTED_REPEATS ? Number(COUNT) : Infinity;
+        const counted = count < Infinity ? search(() => engineFor({...pattern, COUNT: count}).all()) : [];
+        if (counted.length > 0 && counted.length <= REMEMBERED_REPEATS) this.#allWalls = counted;
         /** No occurrence is later than this wall time. */
-        this.lastWall = Math.min(until ? lastAllowedWall(start, until) : Infinity, this.#lastCounted(count));
+        this.lastWall = Math.min(until ? lastAllowedWall(start, until) : Infinity, counted.at(-1) ?? Infinity);
+        this.most = Math.min(count, 1 + (this.mostPerDay * (this.lastWall - start.wall)) / DAY);
 
-        const perDay = mostPerDay(pattern);
-        this.mostPerDay = perDay;
-        const most = Math.min(count ?? Infinity, (perDay * (this.lastWall - start.wall)) / DAY);
-        this.most = most;
-        if (perDay > MAX_REPEATS_PER_DAY && (most > MAX_DENSE_REPEATS || this.lastWall === Infinity)) {
-            const limit = `more than ${MAX_REPEATS_PER_DAY} times a day must end within ${MAX_DENSE_REPEATS} repeats`;
-            throw invalid('repeat_too_dense', `An event that repeats ${limit}.`);
+        const isEndless = this.lastWall === Infinity;
+        if (this.mostPerDay > MAX_REPEATS_PER_DAY && (this.most > MAX_DENSE_REPEATS || isEndless)) {
+            throw tooDense(`${MAX_REPEATS_PER_DAY} times a day must end within ${MAX_DENSE_REPEATS} repeats`);
         }
+        if (this.mostPerDay > 1 && COUNT > 0 && isEndless) {
+            throw tooDense(`once a day can count at most ${MAX_COUNTED_REPEATS} repeats`);
+        }
+        if (isCostly(pattern) && !this.#repeatsSoon()) this.lastWall = start.wall;
     }
 
-    #lastCounted(count) {
-        if (!count || count > MAX_DENSE_REPEATS) return Infinity;
-        const walls = this.#search((engine) => engine.all());
-        if (walls.length > 0 && walls.length <= REMEMBERED_REPEATS) this.#allWalls = walls;
-        return walls.at(-1) ?? Infinity;
-    }
-
-    /** The engine throws once it has spent its effort without a match, as on "every 30 February". */
-    #search(query) {
-        try {
-            return query(this.#engine).map((time) => time.epochMilliseconds);
-        } catch {
-            return [];
-        }
+    #repeatsSoon() {
+        const years = Array.from({length: LEAP_DAY_GAP + 1}, (_, later) => yearOf(this.#firstWall) + later);
+        return years.some((year) => this.#wallsIn(year).at(-1) > this.#firstWall);
     }
 
     #wallsIn(year) {
         if (!this.#years.has(year)) {
             const last = Math.min(wallTime(year + 1, 1, 1) - 1, this.lastWall);
-            const walls = this.#search((engine) =>
-                engine.between(new Date(wallTime(year, 1, 1)), new Date(last), true),
-            );
+            const walls = search(() => this.#engine.between(new Date(wallTime(year, 1, 1)), new Date(last), true));
             if (this.#remembered > REMEMBERED_REPEATS) {
                 this.#years.clear();
                 this.#remembered = 0;

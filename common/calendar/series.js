@@ -6,7 +6,7 @@ import {MAX_DENSE_REPEATS, MAX_RULES_PER_EVENT, MAX_ZONES_PER_EVENT} from '../li
 import {DAY, HOUR} from '../units.js';
 import {parseDuration, readReminder} from './alarms.js';
 import {parseCalendar, Property, unreadable} from './component.js';
-import {addressOf, statusOf} from './people.js';
+import {addressOf, nameOf, statusOf} from './people.js';
 import {Rule} from './rules.js';
 import {formatIcalTime, momentInSeries, momentOf, parseTime, timeAt} from './times.js';
 import {findZone} from './zoneDefinitions.js';
@@ -62,10 +62,10 @@ function readFields(component, start, reminder) {
         timeZone: start.zone?.name ?? null,
         private: ['PRIVATE', 'CONFIDENTIAL'].includes(component.keyword('CLASS')),
         organizer: organizer ? addressOf(organizer) : null,
-        organizerName: organizer?.params.cn ?? null,
+        organizerName: organizer ? nameOf(organizer) : null,
         attendees: component
             .all('ATTENDEE')
-            .map((line) => ({email: addressOf(line), name: line.params.cn ?? null, status: statusOf(line)})),
+            .map((line) => ({email: addressOf(line), name: nameOf(line), status: statusOf(line)})),
         reminderMinutes: reminder?.minutes ?? null,
     };
 }
@@ -73,7 +73,8 @@ function readFields(component, start, reminder) {
 export const sequenceOf = (component) => Number.parseInt(component.text('SEQUENCE'), 10) || 0;
 
 function readInstance(calendar, component) {
-    const time = (name) => component.first(name) && readTime(calendar, component.first(name));
+    const time = (name) =>
+        component.first(name)?.value.trim() ? readTime(calendar, component.first(name)) : undefined;
     const recurrenceId = time('RECURRENCE-ID');
     const start = time('DTSTART') ?? recurrenceId;
     if (!start) throw unreadable('The event has no start (DTSTART).');

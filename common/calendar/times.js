@@ -33,6 +33,12 @@ export const momentOf = ({wall, zone}) => (zone ? toInstant(zone, wall) : wall);
 /** The time at `moment`, of the same kind and in the same zone as `model`. */
 export const timeAt = (model, moment) => ({...model, wall: model.zone ? toWall(model.zone, moment) : moment});
 
+/** As `timeAt`, but in UTC during the second pass of an hour that the clocks repeat: no wall time names that. */
+export function exactTimeAt(model, moment) {
+    const time = timeAt(model, moment);
+    return momentOf(time) === moment ? time : utcTime(moment);
+}
+
 /** The instant of a moment of `model`'s kind, for someone who lives in `localZone`. */
 export const instantOf = (model, moment, localZone) => (model.zone ? moment : toInstant(localZone, moment));
 

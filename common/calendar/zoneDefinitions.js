@@ -1,5 +1,5 @@
 // From a TZID to a zone, and from a zone to the VTIMEZONE that describes it to other programs.
-import {tzlib_get_ical_block as libraryDefinition} from 'timezones-ical-library';
+import {tzlib_get_ical_block as libraryDefinition, tzlib_get_timezones as libraryZones} from 'timezones-ical-library';
 import {findIana} from 'windows-iana';
 import {invalid} from '../errors.js';
 import {LAST_REPEAT_YEAR, MAX_ZONE_OBSERVANCES, MAX_ZONE_RULE_YEARS} from '../limits.js';
@@ -130,7 +130,7 @@ function spellOut(zone, firstYear) {
  * today's; where they differ from the offsets that we reckon with, each change is listed instead.
  */
 export function describeZone(zone, firstYear) {
-    const [block] = libraryDefinition(zone.name);
+    const block = libraryZones().includes(zone.name) && libraryDefinition(zone.name)[0];
     const short = block && parseCalendar(`BEGIN:VCALENDAR\n${block}\nEND:VCALENDAR`).children[0];
     const described = short && definedZone(short);
     const agrees = short && weeksOf(firstYear, 2).every((at) => described.offsetAt(at) === zone.offsetAt(at));

@@ -3,6 +3,8 @@
 import {DAY, SECOND} from '../units.js';
 
 const REMEMBERED_DAYS = 20_000;
+const REMEMBERED_ZONES = 1000;
+const UTC_NAME = /^((etc\/)?(utc|gmt)|z)$/i;
 
 export const fixedZone = (offset, name = null) => ({name, offsetAt: () => offset});
 export const UTC = fixedZone(0, 'UTC');
@@ -15,6 +17,9 @@ export function wallTime(year, month, day, hour = 0, minute = 0, second = 0) {
 
 export const startOfDay = (wall) => Math.floor(wall / DAY) * DAY;
 export const yearOf = (wall) => new Date(wall).getUTCFullYear();
+
+/** Intl takes a name in any case, but other programs do not, and for `asia/kolkata` it answers `Asia/Calcutta`. */
+const capitalized = (name) => name.replace(/(^|[/_])[a-z]/g, (initial) => initial.toUpperCase());
 
 function zoneFromIntl(name) {
     const numeric = Object.fromEntries(
@@ -40,17 +45,18 @@ function zoneFromIntl(name) {
         const offset = offsetAtMidnight(day);
         return offset === offsetAtMidnight(day + 1) ? offset : lookUp(instant);
     }
-    return {name, offsetAt};
+    const known = clock.resolvedOptions().timeZone;
+    return {name: known.toLowerCase() === name.toLowerCase() ? known : capitalized(name), offsetAt};
 }
 
-const namedZones = new Map(['utc', 'etc/utc', 'gmt', 'etc/gmt', 'z'].map((name) => [name, UTC]));
+const namedZones = new Map();
 
 /** The zone with this IANA name, or null. */
 export function namedZone(name) {
-    const key = name.toLowerCase();
+    if (namedZones.size > REMEMBERED_ZONES) namedZones.clear();
     try {
-        if (!namedZones.has(key)) namedZones.set(key, zoneFromIntl(name));
-        return namedZones.get(key);
+        if (!namedZones.has(name)) namedZones.set(name, UTC_NAME.test(name) ? UTC : zoneFromIntl(name));
+        return namedZones.get(name);
     } catch {
         return null;
     }

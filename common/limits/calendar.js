@@ -20,6 +20,8 @@ export const MAX_REMINDER_MINUTES = 366 * 24 * 60;
 /** A rule may repeat every half hour for ever. A denser one must end within MAX_DENSE_REPEATS. */
 export const MAX_REPEATS_PER_DAY = 48;
 export const MAX_DENSE_REPEATS = 10_000;
+/** A rule with a higher COUNT, which once a day is over 80 years, is followed as if it had no end. */
+export const MAX_COUNTED_REPEATS = 30_000;
 /** Repeat rules of one event. RFC 5545 advises one. */
 export const MAX_RULES_PER_EVENT = 4;
 /** Rules are followed up to the end of this year, which bounds the search in one that never matches. */

@@ -171,3 +171,47 @@ test('an end before the start, and an occurrence that does not exist, are refuse
     assert.throws(() => create({start: '2027-03-02', end: '2027-03-01'}), {code: 'event_ends_early'});
     assert.throws(() => edit(mondays(), {scope: 'this', recurrenceId: '2027-03-08T09:00:00Z'}), {code: 'not_found'});
 });
+
+test('"this and following" from an added date, or from a skipped hour, leaves the later ones where they were', () => {
+    const cases = [
+        ['DTSTART:20270301T090000Z', 'RRULE:FREQ=WEEKLY;COUNT=4', 'RDATE:20270303T150000Z'],
+        ['DTSTART;TZID=Europe/Berlin:20270321T023000', 'RRULE:FREQ=WEEKLY;COUNT=4'],
+    ];
+    for (const series of cases.map((lines) => ics(vevent('UID:u', lines)))) {
+        const [first, second, third, ...rest] = startsOf(series);
+        const {calendar, following} = split(series, {scope: 'following', recurrenceId: second, title: 'B'});
+        assert.deepEqual([startsOf(calendar), startsOf(following)], [[first], [second, third, ...rest]]);
+        assert.deepEqual(startsOf(remove(following, {scope: 'following', recurrenceId: third})), [second]);
+    }
+});
+
+test('a time in the second pass of a repeated hour is kept', () => {
+    for (const start of ['2027-10-31T00:30:00Z', '2027-10-31T01:15:00Z']) {
+        const end = '2027-10-31T01:30:00Z';
+        const [{from, to}] = occurrencesOf(create({start, end, timeZone: 'Europe/Berlin'}));
+        assert.deepEqual([from, to], [start, end].map(Date.parse));
+    }
+});
+
+test("a zone's name is written as other programs know it, however someone typed it before", () => {
+    const written = (timeZone) => /DTSTART;TZID=(.*):/.exec(create({start: '2027-03-01T09:00', timeZone}))[1];
+    for (const name of ['Europe/Oslo', 'Asia/Kolkata']) {
+        written(name.toUpperCase());
+        assert.deepEqual([written(name.toLowerCase()), written(name)], [name, name]);
+    }
+});
+
+test('a huge count means no end, and an hourly rule that never matches is not followed for centuries', () => {
+    const read = (start, repeat) => parseSeries(create({start, repeat})).rules[0];
+    const week = [Date.UTC(2027, 2, 1), Date.UTC(2027, 2, 7)];
+    assert.equal(read('0100-01-01', 'FREQ=DAILY;COUNT=99999999999').between(...week).length, 7);
+    assert.throws(() => read('2027-03-01T00:00', 'FREQ=HOURLY;COUNT=50000'), {code: 'repeat_too_dense'});
+    assert.equal(read('2027-03-01T00:00', 'FREQ=HOURLY;INTERVAL=2;BYHOUR=3').lastWall, week[0]);
+    assert.equal(read('2028-03-01T00:00', 'FREQ=HOURLY;BYMONTH=2;BYMONTHDAY=29').lastWall, Infinity);
+});
+
+test('an empty end or RECURRENCE-ID counts as none, and a name loses its escapes', () => {
+    const lines = ['UID:u', 'DTSTART:20270301T090000Z', 'DTEND:', 'RECURRENCE-ID:'];
+    const {master} = parseSeries(ics(vevent(lines, 'ORGANIZER;CN=Berg\\, Olga:MAILTO:olga@outside.example')));
+    assert.deepEqual([master.to, master.fields.organizerName], [master.from, 'Berg, Olga']);
+});
