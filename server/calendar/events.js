@@ -10,12 +10,13 @@ import {collectionIdOf, findObject} from '../objects/reading.js';
 import {lockCollection, unchangedSince} from '../objects/writing.js';
 import {transact} from '../storage/database.js';
 import {adoptZone, openCalendar, personalCalendarOf} from './calendars.js';
-import {undeliveredOf} from './meetings/delivery.js';
+import {retryUndelivered, undeliveredOf} from './meetings/delivery.js';
 import {findCopies} from './meetings/incoming.js';
 import {INVITED_SEQUENCE} from './meetings/notices.js';
-import {invitedAddress, participantOf, partIn} from './meetings/scheduling.js';
+import {invitedAddress, myStatusIn, participantOf, partIn} from './meetings/scheduling.js';
 import {stampOf} from './meetings/versions.js';
-import {detailsOf, myStatusIn, remindersSent, timesOf} from './presenting.js';
+import {detailsOf, remindersSent, timesOf} from './presenting.js';
+import {passOnReminders} from './reminders/planning.js';
 import {moveEvent, removeEvent, saveEvent} from './writing.js';
 
 const ORGANIZERS_FIELDS = ['title', 'start', 'end', 'timeZone', 'repeat', 'location', 'description', 'attendees'];
@@ -48,7 +49,7 @@ async function present(ctx, actor, event, occurrence) {
     return {
         ...detailsOf(event, occurrence.instance),
         ...times,
-        myStatus: myStatusIn(event, occurrence.instance, addresses),
+        myStatus: myStatusIn(event.series, occurrence.instance, addresses),
         reminderSentAt: sentAt(event, times.start),
         sequence: sequenceOf(occurrence.instance.component),
         cancelled: occurrence.instance.cancelled,
@@ -98,6 +99,13 @@ function checkMayEdit({calendar, series}, part, changes) {
         throw notOrganizer();
 }
 
+/** Stores an event's later occurrences as a new one. Call it while the old one still has them. */
+async function splitOff(ctx, actor, {id, calendar}, series) {
+    const stored = await saveEvent(ctx, actor, calendar, {series, splitFrom: id});
+    await passOnReminders(ctx, calendar, id, {id: stored.object.id, series, userId: actor.id});
+    return stored;
+}
+
 /** @returns the changed occurrence, or the first if that has moved; after a split, of the later part */
 export function updateEvent(ctx, actor, id, {etag, calendarId, ...changes}) {
     return transact(ctx, async (ctx) => {
@@ -108,10 +116,9 @@ export function updateEvent(ctx, actor, id, {etag, calendarId, ...changes}) {
 
         const {name} = await participantOf(ctx, actor.id);
         const edited = editEvent(series, changes, {name, address: actor.address}, randomUUID());
-        let {object} = await saveEvent(ctx, actor, calendar, {series: stamped(ctx, edited.calendar, series)});
-        if (edited.following) {
-            ({object} = await saveEvent(ctx, actor, calendar, {series: stamped(ctx, edited.following), splitFrom: id}));
-        }
+        const later = edited.following && (await splitOff(ctx, actor, event, stamped(ctx, edited.following)));
+        const earlier = await saveEvent(ctx, actor, calendar, {series: stamped(ctx, edited.calendar, series)});
+        let {object} = later ?? earlier;
         if (calendarId && calendarId !== calendar.id) {
             const target = await openCalendar(ctx, actor, calendarId, 'write');
             object = await moveEvent(ctx, actor, calendar, target, {id: object.id});
@@ -129,6 +136,14 @@ export function deleteEvent(ctx, actor, id, choice) {
         const rest = withoutOccurrences(series, choice);
         if (rest) await saveEvent(ctx, actor, calendar, {series: stamped(ctx, rest, series)});
         else await removeEvent(ctx, actor, calendar, {id});
+    });
+}
+
+/** Sends the event's mail again to those whom it did not reach. */
+export function retryEventMail(ctx, actor, id) {
+    return transact(ctx, async (ctx) => {
+        await openEvent(ctx, actor, id, 'write');
+        await retryUndelivered(ctx, actor, id);
     });
 }
 

@@ -2,9 +2,9 @@
 // an event's occurrences share is encoded once, and kept for as long as the event is.
 import {OCCURRENCE_PAGE_BYTES} from '../../common/limits.js';
 import {KB} from '../../common/units.js';
-import {participantOf} from './meetings/scheduling.js';
+import {myStatusIn, participantOf} from './meetings/scheduling.js';
 import {findRows, writeCursor} from './paging.js';
-import {detailsOf, myStatusIn, remindersSent, timesOf} from './presenting.js';
+import {detailsOf, remindersSent, timesOf} from './presenting.js';
 
 class Output {
     #buffer = Buffer.allocUnsafe(64 * KB);
@@ -65,7 +65,7 @@ export async function listOccurrences(ctx, actor, query) {
     const cursor = fillPage(page, output, ({event, occurrence}, separator) => {
         const {start, end, recurrenceId} = timesOf(event, occurrence);
         const times = `"start":"${start}","end":"${end}","recurrenceId":${quoted(recurrenceId)}`;
-        const myStatus = quoted(myStatusIn(event, occurrence.instance, addresses));
+        const myStatus = quoted(myStatusIn(event.series, occurrence.instance, addresses));
         output.ascii(`${separator}{${times},"reminderSentAt":${quoted(sentAt(event, start))},"myStatus":${myStatus},`);
         output.append(encodedDetails(event, occurrence.instance));
     });
@@ -83,7 +83,7 @@ export async function listAgenda(ctx, actor, query) {
         const {instance} = occurrence;
         if (!places.has(instance)) {
             places.set(instance, places.size);
-            output.ascii(`${separator}{"myStatus":${quoted(myStatusIn(event, instance, addresses))},`);
+            output.ascii(`${separator}{"myStatus":${quoted(myStatusIn(event.series, instance, addresses))},`);
             output.append(encodedDetails(event, instance));
         }
         const {start, end, recurrenceId} = timesOf(event, occurrence);

@@ -2,18 +2,11 @@
 import sql from 'sql-template-tag';
 import {spellEnd, spellRecurrenceId, spellStart} from '../../common/calendar/occurrences.js';
 import {DAY} from '../../common/units.js';
-import {invitedAddress} from './meetings/scheduling.js';
 import {hasReminder} from './reminders/planning.js';
 
 /** What all occurrences of an instance share. */
 export function detailsOf({id, collectionId, uid, etag, series}, {fields}) {
     return {id, calendarId: collectionId, uid, etag, repeat: series.repeat, ...fields};
-}
-
-/** The answer of whoever has these addresses, or null unless someone else invited them. */
-export function myStatusIn({series}, {fields}, addresses) {
-    const invited = invitedAddress(series, addresses);
-    return invited ? (fields.attendees.find(({email}) => email === invited)?.status ?? 'needsAction') : null;
 }
 
 export function timesOf({series}, occurrence) {

@@ -9,6 +9,7 @@ import {putObjects} from '../../objects/writing.js';
 import {transact} from '../../storage/database.js';
 import {adoptZone, openCalendar} from '../calendars.js';
 import {compareVersions} from '../meetings/versions.js';
+import {rememberEvent} from '../timeline.js';
 import {remindOf} from '../writing.js';
 import {splitCalendarFile} from './split.js';
 
@@ -55,7 +56,11 @@ export async function importCalendar(ctx, actor, calendarId, source) {
             await remindOf(ctx, actor.id, calendar, events, {notBefore: ctx.clock.now()});
             return pairs;
         });
-        for (const {previous} of stored) report[previous ? 'updated' : 'added']++;
+        for (const {given, object, previous} of stored) {
+            report[previous ? 'updated' : 'added']++;
+            // Nearly every month has them, so the first view would read them all again.
+            if (given.series.recurs) rememberEvent(ctx, object, given.series);
+        }
         report.duplicates += batch.length - stored.length;
         [batch, bytes] = [[], 0];
     }

@@ -15,6 +15,9 @@ function contentHash(component) {
     return hash('sha256', String(component.clone().remove('DTSTAMP')), 'hex').slice(0, 32);
 }
 
+const toBytes = (component) => Buffer.from(String(component));
+const fromBytes = (parts) => parseCalendar(`BEGIN:VCALENDAR\r\n${Buffer.concat(parts)}END:VCALENDAR`).children;
+
 /** The result of `read`, or why the component had to be skipped. */
 function attempt(component, read) {
     try {
@@ -70,7 +73,10 @@ export async function* splitCalendarFile(text) {
     function collect({calendar, component}) {
         if (component.fault) throw invalid('calendar_unreadable', component.fault);
         if (!zonesOf.has(calendar)) zonesOf.set(calendar, new Map());
-        if (component.name === 'VTIMEZONE') zonesOf.get(calendar).set(component.text('TZID'), component);
+        if (component.name === 'VTIMEZONE') {
+            // A copy, since lines that were cut from the file would keep all of it in memory.
+            zonesOf.get(calendar).set(component.text('TZID'), fromBytes([toBytes(component)])[0]);
+        }
         if (!ITEM_KINDS.includes(component.name)) return;
 
         if (calendar.keyword('METHOD') === 'CANCEL') component.set('STATUS', 'CANCELLED');
@@ -78,7 +84,7 @@ export async function* splitCalendarFile(text) {
             component.setText('UID', contentHash(component));
         const uid = component.text('UID');
         if (!waiting.has(uid)) waiting.set(uid, {zones: zonesOf.get(calendar), parts: []});
-        waiting.get(uid).parts.push(Buffer.from(String(component)));
+        waiting.get(uid).parts.push(toBytes(component));
     }
 
     let count = 0;
@@ -94,7 +100,7 @@ export async function* splitCalendarFile(text) {
         if (pace.isDue()) await pace.rest();
     }
     for (const {zones, parts} of waiting.values()) {
-        const {children} = parseCalendar(`BEGIN:VCALENDAR\r\n${Buffer.concat(parts)}END:VCALENDAR`);
+        const children = fromBytes(parts);
         const events = attempt(children[0], () => separateNamesakes(children));
         if (events.skipped) yield events;
         for (const components of events.skipped ? [] : events) {

@@ -8,7 +8,7 @@ import {
     occurrenceComponent,
     overrideAt,
 } from '../../../common/calendar/exceptions.js';
-import {ownOccurrence, repeatsAt} from '../../../common/calendar/occurrences.js';
+import {repeatsAt} from '../../../common/calendar/occurrences.js';
 import {addressOf, findAttendee, setStatus, statusOf} from '../../../common/calendar/people.js';
 import {draftOf, endOf, sequenceOf} from '../../../common/calendar/series.js';
 import {momentInSeries} from '../../../common/calendar/times.js';
@@ -72,11 +72,12 @@ export function noticesToOrganizer(before, after, address, now) {
     return new Map([[series.organizer, notices]]);
 }
 
-/** The organiser's component, with what is the attendee's own: their alarms, and their answer while it stands. */
+/** The organiser's component, with what is the attendee's own: their alarms, privacy, and answer while it stands. */
 function adopt(instance, known, address) {
     const component = instance.component.clone();
     const alarms = known?.instance.component.childrenNamed('VALARM') ?? [];
     component.children = [...component.children.filter(({name}) => name !== 'VALARM'), ...alarms];
+    if (known?.instance.fields.private) component.put(known.instance.component.first('CLASS'));
     component.update('ORGANIZER', (line) => (isLeftToServer(line) ? line : line.withParams({'schedule-agent': null})));
 
     const asksAgain =
@@ -99,13 +100,15 @@ function isOutdated(stored, instance) {
     return order < 0 || (order === 0 && known.cancelled);
 }
 
-/** The occurrences that differ only by the attendee's own answer or alarm, as the new series has them. */
+/** The occurrences that differ only by the attendee's own answer, alarm or privacy, as the new series has them. */
 function renewOwnExceptions(stored, request) {
-    const usual = contentOf(stored, ownOccurrence(stored.master));
+    const shared = (instance) =>
+        contentOf(stored, {instance: {...instance, fields: {...instance.fields, private: false}}});
+    const usual = shared(stored.master);
     const isOwn = (instance) =>
         instance.from === instance.key &&
         instance.to === endOf(stored.master, instance.key) &&
-        contentOf(stored, ownOccurrence(instance)) === usual;
+        shared(instance) === usual;
     let size = 0;
     return [...stored.overrides.values()].filter(isOwn).flatMap((instance) => {
         const occurrence = counterpartIn(request, instance);

@@ -8,7 +8,10 @@ import {noticeAsMail} from './notices.js';
 
 export const MEETING_MAIL = 'meeting mail';
 
-/** Notes on each participant what they have yet to be told, in the transaction that changes the event. */
+/**
+ * Notes on each participant what they have yet to be told, in the transaction that changes the event.
+ * Mail that did not reach them is tried again first, unless news of the whole event takes its place.
+ */
 export async function noteUnsent(ctx, actor, eventId, letters) {
     for (const {sender, address, organizes, notices} of letters) {
         const from = {name: sender.name, address};
@@ -22,8 +25,9 @@ export async function noteUnsent(ctx, actor, eventId, letters) {
                 select ${eventId}, ${sender.id}, ${organizes ? 'attendee' : 'organizer'}, ${JSON.stringify(unsent)},
                     ${ctx.clock.now()}, unnest(${recipients}::text[])
                 on conflict (event_id, sender_id, address) do update set
-                    unsent = p.unsent || excluded.unsent, role = excluded.role, failure = null,
-                    send_at = coalesce(p.send_at, excluded.send_at)`);
+                    unsent = case when p.failure is not null and ${list[0].isWhole} then excluded.unsent
+                        else p.unsent || excluded.unsent end,
+                    role = excluded.role, failure = null, send_at = coalesce(p.send_at, excluded.send_at)`);
             wakeWork(ctx, MEETING_MAIL);
         }
     }
@@ -32,11 +36,12 @@ export async function noteUnsent(ctx, actor, eventId, letters) {
 async function sendOldest(ctx, {id, address, attempts, unsent: [notice]}) {
     const raw = noticeAsMail({...notice, id: `${notice.id}.${id}`}, address);
     const [{sent, reason}] = await sendThroughRelay(ctx, {from: notice.from.address, to: [address], raw});
-    const retryAt = !sent && nextAttemptAt(ctx, attempts);
-    const outcome = retryAt
-        ? sql`send_at = ${retryAt}`
-        : sql`unsent = unsent - 0, attempts = 0, failure = ${sent ? null : reason},
-              send_at = case when jsonb_array_length(unsent) > 1 then ${ctx.clock.now()}::timestamptz end`;
+    const retryAt = nextAttemptAt(ctx, attempts);
+    const setback = retryAt ? sql`send_at = ${retryAt}` : sql`send_at = null, attempts = 0, failure = ${reason}`;
+    const outcome = sent
+        ? sql`unsent = unsent - 0, attempts = 0,
+              send_at = case when jsonb_array_length(unsent) > 1 then ${ctx.clock.now()}::timestamptz end`
+        : setback;
     await ctx.db.run(
         sql`update meeting_participants set ${outcome} where id = ${id} and unsent->0->>'id' = ${notice.id}`,
     );
@@ -45,6 +50,14 @@ async function sendOldest(ctx, {id, address, attempts, unsent: [notice]}) {
 export async function sendMeetingMail(ctx) {
     await sendDue(ctx, sql`meeting_participants`, sendOldest);
     await ctx.db.run(sql`delete from meeting_participants where event_id is null and send_at is null`);
+}
+
+export async function retryUndelivered(ctx, actor, eventId) {
+    const recipients = await ctx.db.run(sql`
+        update meeting_participants p set failure = null, send_at = ${ctx.clock.now()} from users sender
+        where p.event_id = ${eventId} and p.failure is not null and sender.id = p.sender_id and sender.active`);
+    await countRecipients(ctx, actor.id, recipients);
+    wakeWork(ctx, MEETING_MAIL);
 }
 
 /** Those whom the latest mail about the event did not reach. */

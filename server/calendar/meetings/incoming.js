@@ -1,7 +1,7 @@
 // Invitations, updates, cancellations and answers that come by mail.
 import sql from 'sql-template-tag';
 import {readItip} from '../../../common/calendar/itip.js';
-import {setStatus} from '../../../common/calendar/people.js';
+import {addressOf, setStatus, withStatus} from '../../../common/calendar/people.js';
 import {draftOf, parseSeries, readSeries} from '../../../common/calendar/series.js';
 import {conflict, forbidden, invalid, Refusal} from '../../../common/errors.js';
 import {overrideAt} from '../../../common/calendar/exceptions.js';
@@ -15,7 +15,7 @@ import {scheduleTagOf, storeEvent} from '../writing.js';
 import {noticesToOrganizer, withCancellation, withRequest} from './attendee.js';
 import {noteUnsent} from './delivery.js';
 import {withReply} from './organizer.js';
-import {invitedAddress, participantOf} from './scheduling.js';
+import {invitedAddress, isAmong, participantOf} from './scheduling.js';
 import {counterpartIn} from './versions.js';
 
 /** Where the user keeps the event with this UID: in their own calendars first, then in shared ones they may write. */
@@ -58,8 +58,16 @@ async function attendeeCopy(ctx, user, uid) {
 const comesFromOrganizer = (sender, series, stored) =>
     [series, stored ?? series].every(({organizer}) => organizer === sender);
 
-// Someone invited through a mailing list is not named in the event.
-const answeringAddress = (series, user) => invitedAddress(series, user.addresses) ?? user.addresses[0];
+/** The address by which the user answers. Answers that the sender gives for their others are struck out. */
+function settleAddress(series, {addresses}) {
+    // Someone invited through a mailing list is not named in the event.
+    const address = invitedAddress(series, addresses) ?? addresses[0];
+    const isAlias = (line) => addressOf(line) !== address && isAmong(addresses, addressOf(line));
+    for (const {component} of series.instances) {
+        component.update('ATTENDEE', (line) => (isAlias(line) ? withStatus(line, 'needsAction') : line));
+    }
+    return address;
+}
 
 const MERGES = {REQUEST: withRequest, CANCEL: withCancellation};
 
@@ -70,7 +78,7 @@ async function takeMessage(ctx, user, {method, series}, sender, {mayAdd}) {
     const {calendar, stored} = await attendeeCopy(ctx, user, series.uid);
     if (!comesFromOrganizer(sender, series, stored) || !(stored || mayAdd)) return;
 
-    const merged = readSeries(MERGES[method](stored, series, answeringAddress(series, user)));
+    const merged = readSeries(MERGES[method](stored, series, settleAddress(series, user)));
     if (String(merged.calendar) === String(stored?.calendar)) return;
     const {object} = await storeEvent(ctx, user.id, calendar, {series: merged});
     if (method === 'REQUEST') tellUser(ctx, user.id, 'event:invite', {calendarId: calendar.id, eventId: object.id});
@@ -101,7 +109,7 @@ async function answerInvitation(ctx, actor, user, {series}, {from, status}) {
     if (user.addresses.includes(series.organizer) || (stored && stored.organizer !== series.organizer)) {
         throw forbidden('not_invited', 'This invitation is not for you to answer.');
     }
-    const address = answeringAddress(series, user);
+    const address = settleAddress(series, user);
     // Someone may take up an invitation that was passed on to them, but that mail changes no event that they have.
     const isNews = !stored || comesFromOrganizer(from, series, stored);
     const before = isNews ? readSeries(withRequest(stored, series, address)) : stored;

@@ -1,4 +1,5 @@
-// A notice is what someone is to be told of a meeting: `{news, text}`, where `text` is an iTIP message (RFC 5546).
+// A notice is what someone is to be told of a meeting: `{news, text, isWhole}`. `text` is an iTIP message
+// (RFC 5546), about the whole event or only some of its occurrences.
 import {newCalendar} from '../../../common/calendar/component.js';
 import {ownOccurrence} from '../../../common/calendar/occurrences.js';
 import {parseSeries} from '../../../common/calendar/series.js';
@@ -36,7 +37,8 @@ export function makeNotice(news, series, components, now) {
         component.update('ATTENDEE', withoutOwnParams).update('ORGANIZER', withoutOwnParams);
     }
     const calendar = newCalendar([...series.calendar.childrenNamed('VTIMEZONE'), ...components]);
-    return {news, text: calendar.add('METHOD', NEWS[news].method).toString()};
+    const isWhole = !components[0].first('RECURRENCE-ID');
+    return {news, text: calendar.add('METHOD', NEWS[news].method).toString(), isWhole};
 }
 
 /** A waiting notice as iMIP mail (RFC 6047). The same notice always gives the same bytes. */

@@ -1,12 +1,11 @@
 // The organiser's side of a meeting. `before` and `after` are their copy as a series, or null where there is none.
 import {occurrenceComponent, overrideAt} from '../../../common/calendar/exceptions.js';
 import {addressOf, findAttendee, statusOf, withStatus} from '../../../common/calendar/people.js';
-import {draftOf, sequenceOf, timeProperty} from '../../../common/calendar/series.js';
-import {timeAt} from '../../../common/calendar/times.js';
+import {draftOf, sequenceOf} from '../../../common/calendar/series.js';
 import {invalid} from '../../../common/errors.js';
 import {MAX_ATTENDEES} from '../../../common/limits.js';
 import {INVITED_SEQUENCE, makeNotice, REPLY_STAMP} from './notices.js';
-import {checkMailSize, contentOf, counterpartIn, deletedOccurrences, guestsOf, timingOf} from './versions.js';
+import {checkMailSize, contentOf, counterpartIn, deletedOccurrences, guestsOf, timingOf, viewOf} from './versions.js';
 
 /** @returns {'new' | 'moved' | 'edited' | null} how an instance of `after` differs from what attendees know */
 function changeOf(before, after, instance) {
@@ -59,16 +58,6 @@ function invitationsIn(series) {
         }
     }
     return invitations;
-}
-
-/** The instances as someone sees them who is invited to no others: those are left out of the series. */
-function viewOf(series, instances) {
-    const components = instances.map(({component}) => component.clone());
-    if (instances[0] !== series.master) return components;
-    for (const {key} of series.instances.filter((instance) => !instances.includes(instance))) {
-        components[0].properties.push(timeProperty('EXDATE', timeAt(series.keyKind, key)));
-    }
-    return components;
 }
 
 function noticesForGuest({before, after, changed, deleted, now}, was, is) {

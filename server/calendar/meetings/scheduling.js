@@ -18,11 +18,20 @@ export function participantOf(ctx, userId) {
         from users u where u.id = ${userId}`);
 }
 
-/** The address by which someone else has invited the owner of `addresses`, if any. It may have a +suffix. */
+/** Whether an address is one of these, with or without a +suffix. */
+export const isAmong = (addresses, address) => addresses.includes(address.replace(/\+[^@]*/, ''));
+
+/** The address by which someone else has invited the owner of `addresses`, if any. */
 export function invitedAddress({organizer, instances}, addresses) {
     if (!organizer || addresses.includes(organizer)) return undefined;
-    const isOwn = ({email}) => addresses.includes(email.replace(/\+[^@]*/, ''));
+    const isOwn = ({email}) => isAmong(addresses, email);
     return instances.find(({fields}) => fields.attendees.some(isOwn))?.fields.attendees.find(isOwn).email;
+}
+
+/** The answer of whoever has these addresses, or null unless someone else invited them. */
+export function myStatusIn(series, {fields}, addresses) {
+    const invited = invitedAddress(series, addresses);
+    return invited ? (fields.attendees.find(({email}) => email === invited)?.status ?? 'needsAction') : null;
 }
 
 /** In a shared calendar, a colleague's change goes out from the organiser, since only their mail changes the event. */

@@ -3,8 +3,8 @@ import {isEmailAddress} from '../../../common/addresses.js';
 import {occurrenceAt, ownOccurrence} from '../../../common/calendar/occurrences.js';
 import {addressOf} from '../../../common/calendar/people.js';
 import {splitRule} from '../../../common/calendar/repeats.js';
-import {sequenceOf} from '../../../common/calendar/series.js';
-import {formatIcalTime, momentInSeries, utcTime} from '../../../common/calendar/times.js';
+import {sequenceOf, timeProperty} from '../../../common/calendar/series.js';
+import {formatIcalTime, momentInSeries, timeAt, utcTime} from '../../../common/calendar/times.js';
 import {tooLarge} from '../../../common/errors.js';
 import {MAX_MEETING_MAIL_BYTES} from '../../../common/limits.js';
 
@@ -39,6 +39,16 @@ export function contentOf(series, {instance: {component, fields, cancelled}}, is
     const extent = isMaster && [series.rules.map(({lastWall}) => lastWall), series.recurs && fields.timeZone];
     const addresses = attendees.map(({email}) => email).sort();
     return JSON.stringify([title, location, description, fields.private, addresses, links, cancelled, extent]);
+}
+
+/** Copies of the instances' components, for someone who may see no others: those are left out of the series. */
+export function viewOf(series, instances) {
+    const components = instances.map(({component}) => component.clone());
+    if (instances[0] !== series.master) return components;
+    for (const {key} of series.instances.filter((instance) => !instances.includes(instance))) {
+        components[0].properties.push(timeProperty('EXDATE', timeAt(series.keyKind, key)));
+    }
+    return components;
 }
 
 /** RFC 6638 §7.1: a client may say that it writes to someone itself. */

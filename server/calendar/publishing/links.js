@@ -12,7 +12,7 @@ import {getCalendar, openCalendar, publicLinks} from '../calendars.js';
 import {streamCalendar} from '../files/export.js';
 import {participantOf} from '../meetings/scheduling.js';
 import {entriesNear, forEachEventNear, localZoneOf} from '../timeline.js';
-import {isPublished, publicComponents, publicTexts} from './publicCopy.js';
+import {publicComponents, publicTexts, publishedInstances} from './publicCopy.js';
 
 /** Turns the public link on or off. One that was turned off never works again. */
 export async function setPublished(ctx, actor, id, published) {
@@ -31,24 +31,25 @@ async function openPublished(ctx, token) {
         where c.public_token = ${token} and ${publishableSql(sql`c.id`)}`);
     if (!calendar) throw notFound('This calendar is not published.');
     const owner = calendar.ownerUserId && (await participantOf(ctx, calendar.ownerUserId));
-    return {calendar, shows: (series) => isPublished(series, owner?.addresses ?? [])};
+    return {calendar, shownOf: (series) => publishedInstances(series, owner?.addresses ?? [])};
 }
 
 export async function publishedFeed(ctx, token) {
-    const {calendar, shows} = await openPublished(ctx, token);
+    const {calendar, shownOf} = await openPublished(ctx, token);
     return streamCalendar(ctx, calendar, (stored) => {
         const series = readSeries(stored);
-        return shows(series) ? publicComponents(series) : [];
+        return publicComponents(series, shownOf(series));
     });
 }
 
 /** The time from which a visitor is shown the calendar: now, unless its events are all later or all earlier. */
-async function timeWorthShowing(ctx, {calendar, shows}, localZone) {
+async function timeWorthShowing(ctx, {calendar, shownOf}, localZone) {
     const now = Number(ctx.clock.now());
     let next = Infinity;
     for (const to of [now + 31 * DAY, Infinity]) {
         await forEachEventNear(ctx, calendar, {from: now, to}, ({series}) => {
-            const first = shows(series) && firstOccurrence(series, {from: now, to: Math.min(to, next), localZone});
+            if (shownOf(series).length === 0) return;
+            const first = firstOccurrence(series, {from: now, to: Math.min(to, next), localZone});
             if (first) next = Math.max(now, startInstant(first, localZone));
         });
         if (next < Infinity) return next;
@@ -62,17 +63,17 @@ async function timeWorthShowing(ctx, {calendar, shows}, localZone) {
  * @param {string} [month] as `2027-03`; without it, the month of the next event
  */
 export async function publishedMonth(ctx, token, month) {
-    const {calendar, shows} = await openPublished(ctx, token);
+    const {calendar, shownOf} = await openPublished(ctx, token);
     const localZone = await localZoneOf(ctx, calendar);
-    const within = new Date(month ?? toWall(localZone, await timeWorthShowing(ctx, {calendar, shows}, localZone)));
+    const within = new Date(month ?? toWall(localZone, await timeWorthShowing(ctx, {calendar, shownOf}, localZone)));
     const [first, last] = [1, 2].map((offset) => wallTime(within.getUTCFullYear(), within.getUTCMonth() + offset, 1));
     const range = {from: toInstant(localZone, first), to: toInstant(localZone, last), localZone};
 
     const entries = [];
     await forEachEventNear(ctx, calendar, range, ({series}) => {
-        if (entries.length > OCCURRENCES_PER_PAGE || !shows(series)) return;
-        const texts = new Map(series.instances.map((instance) => [instance, publicTexts(series, instance)]));
-        for (const occurrence of occurrencesIn(series, range)) {
+        if (entries.length > OCCURRENCES_PER_PAGE) return;
+        const texts = new Map(shownOf(series).map((instance) => [instance, publicTexts(series, instance)]));
+        for (const occurrence of occurrencesIn(series, range).filter(({instance}) => texts.has(instance))) {
             const [from, to] = [startInstant, endInstant].map((edge) => toWall(localZone, edge(occurrence, localZone)));
             entries.push({from, to, allDay: occurrence.instance.start.isDate, texts: texts.get(occurrence.instance)});
         }

@@ -2,7 +2,8 @@
 import {hash} from 'node:crypto';
 import {Component} from '../../../common/calendar/component.js';
 import {RECURRENCE_PROPERTIES} from '../../../common/calendar/series.js';
-import {invitedAddress} from '../meetings/scheduling.js';
+import {myStatusIn} from '../meetings/scheduling.js';
+import {viewOf} from '../meetings/versions.js';
 
 const TIMING = [
     'DTSTAMP',
@@ -17,12 +18,10 @@ const TIMING = [
 ];
 const ADDRESS = /(?<![\p{L}\p{N}._%+'-])[\p{L}\p{N}._%+'-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+/gu;
 
-/** Anyone can mail an invitation, so one shows only once the calendar's owner has taken it up. */
-export function isPublished(series, ownerAddresses) {
-    const invited = invitedAddress(series, ownerAddresses);
-    const isTakenUp = ({email, status}) => email === invited && ['accepted', 'tentative'].includes(status);
-    const isOn = series.instances.some(({cancelled}) => !cancelled) && !series.master?.cancelled;
-    return isOn && (!invited || series.instances.some(({fields}) => fields.attendees.some(isTakenUp)));
+/** Anyone can mail an invitation, so each part of one shows only once the calendar's owner has taken it up. */
+export function publishedInstances(series, ownerAddresses) {
+    const isUnwanted = (instance) => ['needsAction', 'declined'].includes(myStatusIn(series, instance, ownerAddresses));
+    return series.master?.cancelled ? [] : series.instances.filter((one) => !one.cancelled && !isUnwanted(one));
 }
 
 function withoutParticipants(text, {organizer, instances}) {
@@ -32,24 +31,23 @@ function withoutParticipants(text, {organizer, instances}) {
 }
 
 /** @returns {{title, location, description} | null} null if only its time may be shown */
-export function publicTexts(series, {fields, cancelled}) {
-    if (fields.private || series.master?.fields.private || cancelled) return null;
+export function publicTexts(series, {fields}) {
+    if (fields.private || series.master?.fields.private) return null;
     const [title, location, description] = [fields.title, fields.location ?? '', fields.description].map((text) =>
         withoutParticipants(text, series),
     );
     return {title, location, description};
 }
 
-export function publicComponents(series) {
+/** The instances for the feed. Changed occurrences that are not among them are left out of the series. */
+export function publicComponents(series, instances) {
     const isTelling =
         series.instances.some(({fields}) => fields.private) || withoutParticipants(series.uid, series) !== series.uid;
     const uid = isTelling ? hash('sha256', series.uid, 'hex') : series.uid;
-    return series.instances.map((instance) => {
-        const {title, location, description} = publicTexts(series, instance) ?? {title: 'Busy'};
-        return new Component(
-            'VEVENT',
-            instance.component.properties.filter(({name}) => TIMING.includes(name)),
-        )
+    return viewOf(series, instances).map(({properties}, place) => {
+        const {title, location, description} = publicTexts(series, instances[place]) ?? {title: 'Busy'};
+        const timing = properties.filter(({name}) => TIMING.includes(name));
+        return new Component('VEVENT', timing)
             .setText('UID', uid)
             .setText('SUMMARY', title)
             .setText('LOCATION', location)

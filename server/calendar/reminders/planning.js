@@ -88,6 +88,16 @@ export async function planReminders(ctx, calendar, events, {notBefore = -Infinit
         on conflict (event_id, start) do update set ends_at = excluded.ends_at`);
 }
 
+/** Keeps an event that takes over another's occurrences from repeating the reminders that were sent for them. */
+export async function passOnReminders(ctx, calendar, formerId, event) {
+    await ctx.db.run(sql`delete from reminded_occurrences where event_id = ${event.id}`);
+    await ctx.db.run(sql`
+        insert into reminded_occurrences (event_id, start, ends_at, due_at, user_id, attempts, sent_at)
+        select ${event.id}, start, ends_at, due_at, user_id, attempts, sent_at from reminded_occurrences
+        where event_id = ${formerId} and sent_at is not null and ends_at > ${ctx.clock.now()}`);
+    await planReminders(ctx, calendar, [event]);
+}
+
 /** After the calendar's zone has changed, which moves its all-day and floating events. */
 export async function replanCalendar(ctx, calendar) {
     await lockCollection(ctx, calendar);

@@ -3,6 +3,7 @@ import {SCHEDULED_REMINDERS} from '../../../common/limits.js';
 import {ENTRY_COLUMNS} from '../../objects/reading.js';
 import {listCollections} from '../../objects/collections.js';
 import {findReaders} from '../../workspaces/rights.js';
+import {isAmong} from '../meetings/scheduling.js';
 import {timesOf} from '../presenting.js';
 import {forEachEvent, localZoneOf} from '../timeline.js';
 import {comingReminders} from './planning.js';
@@ -12,10 +13,12 @@ export async function readersOf(ctx, calendar) {
     return ctx.db.rows(sql`select id, address from users where id = any(${userIds}) and active`);
 }
 
-/** An alarm may name any address, but only people who can read the calendar are ever reminded. */
+/** An alarm may name any address, but only people who can read the calendar are reminded, unless they declined. */
 export function remindedAmong(readers, {instance}, authorId) {
     const named = readers.filter(({address}) => instance.reminder.addresses.includes(address));
-    return named.length > 0 ? named : readers.filter(({id}) => id === authorId);
+    const declined = instance.fields.attendees.filter(({status}) => status === 'declined');
+    const attends = ({address}) => !declined.some(({email}) => isAmong([address], email));
+    return (named.length > 0 ? named : readers.filter(({id}) => id === authorId)).filter(attends);
 }
 
 async function comingIn(ctx, actor, calendar) {

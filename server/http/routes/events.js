@@ -14,7 +14,15 @@ import {
 } from '../../../common/calendar/schemas.js';
 import {MAX_EVENT_BYTES} from '../../../common/limits.js';
 import {idParams, pageOf, wholePage} from '../../../common/schemas.js';
-import {answerEvent, createEvent, deleteEvent, getEvent, getEventByUid, updateEvent} from '../../calendar/events.js';
+import {
+    answerEvent,
+    createEvent,
+    deleteEvent,
+    getEvent,
+    getEventByUid,
+    retryEventMail,
+    updateEvent,
+} from '../../calendar/events.js';
 import {listAgenda, listOccurrences} from '../../calendar/lists.js';
 import {actOnMessage} from '../../calendar/meetings/incoming.js';
 import {listComingReminders} from '../../calendar/reminders/recipients.js';
@@ -83,6 +91,12 @@ export default async function eventRoutes(app) {
             answer: eventWithDelivery,
         }),
         ({actor, params, body}) => answerEvent(ctx, actor, params.id, body),
+    );
+
+    app.post(
+        '/events/:id/retry',
+        route("Send an event's undelivered mail again", {params: idParams}),
+        ({actor, params}) => retryEventMail(ctx, actor, params.id),
     );
 
     app.get(

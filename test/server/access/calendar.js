@@ -59,6 +59,7 @@ export default {
             needs: 'write',
             send: (api, {eventPath}) => api.post(`${eventPath}/answer`, {status: 'accepted'}),
         },
+        'POST /events/{id}/retry': {needs: 'write', send: (api, {eventPath}) => api.post(`${eventPath}/retry`)},
         'GET /reminders': {needs: 'signedIn', prepare: null, send: (api) => api.get('/reminders')},
         'GET /invitations/event': {needs: 'write', send: (api, {uid}) => api.get(`/invitations/event?uid=${uid}`)},
         'POST /invitations': {

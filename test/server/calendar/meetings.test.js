@@ -277,3 +277,60 @@ test('mail waits for the relay in order, also for a deleted event, and a failure
         code: 'too_many_attendees',
     });
 });
+
+test('mail that was not delivered is sent by a retry, as the latest whole event and what came after', async (t) => {
+    const ada = await signUp();
+    t.after(() => (server.relay.refuse = null));
+    server.relay.refuse = () => ({responseCode: 451, message: 'Try later'});
+    async function giveUp() {
+        for (let attempt = 0; attempt < 4; attempt++) await server.advance(10 * MINUTE);
+    }
+    const {id} = await ada.api.post('/events', {start: '2031-03-03', repeat: 'FREQ=DAILY', attendees: [OLGA]});
+    await giveUp();
+    await ada.api.patch(`/events/${id}`, {title: 'Renamed'});
+    await giveUp();
+    await ada.api.delete(`/events/${id}?recurrenceId=2031-03-04`);
+    await giveUp();
+    assert.equal((await ada.api.get(`/events/${id}`)).undelivered.length, 1);
+
+    server.relay.refuse = null;
+    await ada.api.post(`/events/${id}/retry`);
+    await deliver();
+    assertHasLines((await takeMeetingMail(server, OLGA)).lines, 'METHOD:REQUEST', 'SUMMARY:Renamed');
+    assertHasLines((await takeMeetingMail(server, OLGA)).lines, 'METHOD:CANCEL', 'RECURRENCE-ID;VALUE=DATE:20310304');
+    assert.deepEqual([(await ada.api.get(`/events/${id}`)).undelivered, server.relay.outside], [[], []]);
+});
+
+async function publishedBy({api}) {
+    const {url, feedUrl} = await api.post(`/calendars/${(await api.get('/calendars')).items[0].id}/public`);
+    return `${await server.api.get(`${url}?month=2031-03`)}${await server.api.get(feedUrl)}`;
+}
+
+test("a meeting that its attendee made private stays so after the organiser's update", async () => {
+    const [ada, ben] = [await signUp(), await signUp()];
+    const {id} = await ada.api.post('/events', {title: 'Interview', start: '2031-03-03', attendees: [ben.address]});
+    await deliver();
+    const [copy] = await listEvents(ben);
+    await ben.api.patch(`/events/${copy.id}`, {private: true});
+    await ben.api.post(`/events/${copy.id}/answer`, {status: 'accepted'});
+    await deliver();
+    await ada.api.patch(`/events/${id}`, {location: 'Pier'});
+    await deliver();
+    assert.equal((await listEvents(ben))[0].location, 'Pier');
+    assert.match(await publishedBy(ben), /SUMMARY:Busy/);
+    assert.doesNotMatch(await publishedBy(ben), /Interview|Pier/);
+});
+
+test('only the occurrences that were taken up are published, and no sender can take one up', async () => {
+    const ben = await signUp();
+    const alias = `ATTENDEE;PARTSTAT=ACCEPTED:mailto:${ben.address.replace('@', '+other@')}`;
+    await mail(ben, 'REQUEST', meeting(ben, {}, 'RRULE:FREQ=DAILY;COUNT=3'));
+    await mail(ben, 'REQUEST', meeting(ben, {}, 'RECURRENCE-ID:20310305T100000Z').toSpliced(1, 0, alias));
+    assert.doesNotMatch(`${await publishedBy(ben)} ${await seenBy(ben)}`, /SUMMARY|<li>|accepted/);
+
+    const [{id}] = await listEvents(ben);
+    await ben.api.post(`/events/${id}/answer`, {status: 'accepted', recurrenceId: '2031-03-04T10:00Z'});
+    await takeMeetingMail(server, OLGA);
+    const published = await publishedBy(ben);
+    assert.deepEqual(published.match(/<li>|DTSTART.*|RRULE/g), ['<li>', 'DTSTART:20310304T100000Z']);
+});

@@ -76,6 +76,31 @@ test('each occurrence has its reminder, a deleted one none, and a changed one it
     assert.deepEqual(counts, [1, 1, 2, 3, 3]);
 });
 
+test('changing "this and following" does not repeat a reminder, and a declined meeting has none', async () => {
+    const [hal, ida] = [await server.signUp('hal'), await server.signUp('ida')];
+    await hal.api.post('/events', {
+        start: inMinutes(10 - DAY / MINUTE),
+        repeat: 'FREQ=DAILY;COUNT=3',
+        reminderMinutes: 5,
+    });
+    await server.advance(6 * MINUTE);
+    const [, {id, recurrenceId}] = await listEvents(hal);
+    assert.ok((await hal.api.patch(`/events/${id}`, {scope: 'following', recurrenceId, title: 'B'})).reminderSentAt);
+    await server.advance(MINUTE);
+    assert.equal(mailsTo(hal), 1);
+    await server.advance(DAY);
+    assert.equal(mailsTo(hal), 2);
+
+    await hal.api.post('/events', {start: inMinutes(10), attendees: [ida.address]});
+    await server.advance(0);
+    const [copy] = await listEvents(ida);
+    await ida.api.patch(`/events/${copy.id}`, {reminderMinutes: 5});
+    await ida.api.post(`/events/${copy.id}/answer`, {status: 'declined'});
+    assert.deepEqual((await ida.api.get('/reminders')).items, []);
+    await server.advance(6 * MINUTE);
+    assert.equal(mailsTo(ida), 1, 'only the invitation');
+});
+
 test('imported alarms remind the importer, never the address that they name, and not at once', async () => {
     const dan = await server.signUp('dan');
     const alarmed = (uid, minutes) =>
