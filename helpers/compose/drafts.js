@@ -1,8 +1,7 @@
 // Drafts reach the server through the offline queue, and only encrypted: Encrypt may be switched on at any time.
 import {toBase64} from '@exodus/bytes/base64.js';
 import {isGone} from '@/helpers/api/errors';
-import {encryptBytes} from '@/helpers/keys/bytes';
-import {sealDraft} from '@/helpers/keys/messages';
+import {sealDraft, sealDraftPart} from '@/helpers/keys/messages';
 import {refreshMail} from '@/helpers/mail/queries';
 import {registerQueueHandler} from '@/helpers/queue/handlers';
 import {draftFields} from './draftMessage';
@@ -38,13 +37,14 @@ export async function settlePlace(account, {id, mailboxId}) {
 
 const queueUpload = (account, payload, id, bytes) => account.queue.add('draft:attach', payload, {id, parts: {bytes}});
 
-async function queueUploads(account, {id: draftId, mailboxId, attachments}, files) {
+async function queueUploads(account, draft, files) {
+    const {id: draftId, mailboxId, attachments} = draft;
     const earlier = draftRecord(account, draftId).uploads;
     const uploads = {};
     for (const {id} of attachments) {
         uploads[id] = earlier[id] ?? crypto.randomUUID();
         if (earlier[id]) continue;
-        const bytes = await encryptBytes(account, files.get(id), {resourceId: mailboxId});
+        const bytes = await sealDraftPart(account, draft, files.get(id));
         await queueUpload(account, {draftId, mailboxId}, uploads[id], bytes);
     }
     await noteDraft(account, draftId, {uploads});

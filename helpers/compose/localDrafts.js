@@ -3,7 +3,8 @@
 // - `uploads` gives the id of each attachment's encrypted upload.
 // - `row` is set once the device has a copy of its own.
 import {DAY} from '@/common/units';
-import {decryptBytes, encryptBytes} from '@/helpers/keys/bytes';
+import {decryptBytes} from '@/helpers/keys/bytes';
+import {sealDraftPart} from '@/helpers/keys/messages';
 import {decodeJson, encodeJson} from '@/helpers/storage/json';
 import {isConfidential, rowOf} from './draft';
 
@@ -42,10 +43,7 @@ export async function keepCopy(account, draft, files) {
     const sealed = isConfidential(draft);
     const keyOf = (part) => blobKey(draft.id, sealed, part);
     const put = async (part, bytes) =>
-        account.blobs.put(
-            keyOf(part),
-            sealed ? await encryptBytes(account, bytes, {resourceId: draft.mailboxId}) : bytes,
-        );
+        account.blobs.put(keyOf(part), sealed ? await sealDraftPart(account, draft, bytes) : bytes);
 
     const attachmentIds = draft.attachments.map(({id}) => id);
     const present = await account.blobs.keys(keyOf(''));
@@ -67,9 +65,10 @@ export async function readCopy(account, {id, place, row}) {
 }
 
 /** An attachment of the copy, encrypted as its upload is. It needs no passphrase. */
-export async function sealedAttachment(account, {id, place, row}, attachmentId) {
+export async function sealedAttachment(account, {id, row}, attachmentId) {
     const bytes = await account.blobs.get(blobKey(id, row.encrypted, attachmentId));
-    return row.encrypted ? bytes : encryptBytes(account, bytes, {resourceId: place.mailboxId});
+    if (row.encrypted) return bytes;
+    return sealDraftPart(account, decodeJson(await account.blobs.get(blobKey(id, false, TEXT))), bytes);
 }
 
 /** Its place is still remembered, as the draft may be open and must not be sent under a second id. */

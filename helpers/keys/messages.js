@@ -3,6 +3,7 @@ import {protectionFault} from '@/common/keys/protection';
 import {KeyError} from '@/common/pgp/errors';
 import {KB} from '@/common/units';
 import {run} from '@/helpers/crypto/engine';
+import {encryptBytes} from './bytes';
 import {openedKeys, ownPublicKeys} from './lock';
 import {provenPublicKey, publicKeyFile} from './ownKeys';
 import {pinOnFirstUse} from './pins';
@@ -48,6 +49,10 @@ export async function sealDraft(account, fields, {mailboxId} = {}) {
     return run('sealUnsentMail', fields, await holderKeys(account, sharedId(account, fields, mailboxId)));
 }
 
+/** Encrypts a draft's attachment, or the device's copy of it, for the same readers as `sealDraft`. */
+export const sealDraftPart = (account, draft, bytes) =>
+    encryptBytes(account, bytes, {resourceId: sharedId(account, draft, draft.mailboxId)});
+
 /** Protects mail with a new `password` and `hint`, or with those of the `conversation` that `openMessage` found. */
 export async function sealWithPassword(account, fields, {mailboxId, password, hint, conversation, language}) {
     const fault = !conversation && protectionFault({password, hint});
@@ -61,7 +66,7 @@ export async function sealWithPassword(account, fields, {mailboxId, password, hi
 
 /** The mailbox's key as a file: for an alias as `address`, the copy that names it. */
 export async function ownKeyAttachment(account, {mailboxId, address = account.address} = {}) {
-    const keyring = await findKeyring(account, mailboxId);
+    const keyring = await findKeyring(account, sharedId(account, {from: address}, mailboxId));
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : await provenPublicKey(account);
     const fingerprint = await run('fingerprintOf', publicKey);
     const [{keys}] = await findRecipientKeys(account, [address]);

@@ -6,7 +6,7 @@ import {decrypt} from '../../../common/pgp/decrypt.js';
 import {lockSharedKeyring} from '../../../helpers/crypto/keyring.js';
 import {encryptBytes} from '../../../helpers/keys/bytes.js';
 import {unlock} from '../../../helpers/keys/lock.js';
-import {openMessage, sealDraft, sealMessage} from '../../../helpers/keys/messages.js';
+import {openMessage, ownKeyAttachment, sealDraft, sealDraftPart, sealMessage} from '../../../helpers/keys/messages.js';
 import {replaceKey} from '../../../helpers/keys/ownKeys.js';
 import {requireRecipientKeys} from '../../../helpers/keys/recipients.js';
 import {createSharedKeyring, updateSharedKeys} from '../../../helpers/keys/sharing.js';
@@ -46,6 +46,8 @@ test("a keyring listed for the user's own mailbox, or for a pinned address, is n
     const mail = {from: ada.address, to: [ben.address], text: 'Secret'};
     await assertHidden((await sealMessage(device, mail, {mailboxId})).ciphertext);
     await assertHidden(await sealDraft(device, mail, {mailboxId}));
+    await assertHidden(await sealDraftPart(device, {...mail, mailboxId}, Uint8Array.of(7)));
+    assert.equal(Buffer.from((await ownKeyAttachment(device, {mailboxId})).bytes).toString(), ada.publicKey);
     await device.queryClient.fetchQuery(mailboxesQuery(device));
     await assertHidden(await encryptBytes(device, Uint8Array.of(7), {resourceId: mailboxId}));
 });
