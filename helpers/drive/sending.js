@@ -11,7 +11,8 @@ export const UPLOAD = 'drive:upload';
 async function run(account, {folderId: start, folders, name, onConflict}, {id, parts: {file}, ...transfer}) {
     let folderId = start;
     for (const name of folders) {
-        folderId = (await account.api.post('/drive/folders', {name, parentId: folderId, onConflict: 'reuse'})).id;
+        const folder = {name, parentId: folderId, onConflict: 'reuse'};
+        folderId = (await account.api.post('/drive/folders', folder, {signal: transfer.signal})).id;
     }
     if (file) await account.api.upload('/files', {fields: {id, folderId, name, onConflict}, file, ...transfer});
     refreshDriveSoon(account);

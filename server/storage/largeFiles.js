@@ -27,24 +27,42 @@ export async function writeFlushed(file, chunks) {
     await pipeline(flushingAlong(), output);
 }
 
+/** Yields a range in the same two buffers in turn, and fills one while the caller uses the other. */
+async function* readAhead(handle, {start, end}) {
+    const reads = [];
+    let position = start;
+    function fill(buffer) {
+        const length = Math.min(READ_AT_ONCE, end + 1 - position);
+        if (length === 0) return;
+        const read = handle.read(buffer?.subarray(0, length) ?? Buffer.allocUnsafeSlow(length), 0, length, position);
+        // A failure is thrown when its turn comes.
+        read.catch(() => {});
+        reads.push(read);
+        position += length;
+    }
+
+    fill();
+    fill();
+    while (reads.length > 0) {
+        const {buffer, bytesRead} = await reads.shift();
+        if (bytesRead < buffer.length) throw new Error('A blob is shorter than its row says.');
+        yield buffer;
+        fill(buffer);
+    }
+}
+
 /**
- * Writes the bytes from `start` to `end` inclusive to the socket that `begin()` gives once the file is open. It fills
- * the same two buffers in turn, where a stream would leave as much garbage as the file is long.
+ * Writes the bytes from `start` to `end` inclusive to the socket that `begin()` gives once the file is open.
+ * A stream would leave as much garbage as the file is long.
  */
-export async function sendRange(file, {start, end}, begin) {
+export async function sendRange(file, range, begin) {
     const handle = await open(file);
     try {
         const output = begin();
         const closed = finished(output).catch(() => {});
-        const buffers = [0, 1].map(() => Buffer.allocUnsafeSlow(Math.min(READ_AT_ONCE, end - start + 1)));
-        let writing;
-        for (let position = start; position <= end && !output.destroyed;) {
-            const [buffer] = buffers.reverse();
-            const {bytesRead} = await handle.read(buffer, 0, Math.min(buffer.length, end - position + 1), position);
-            if (bytesRead === 0) throw new Error('A blob is shorter than its row says.');
-            position += bytesRead;
-            await Promise.race([writing, closed]);
-            writing = new Promise((resolve) => output.write(buffer.subarray(0, bytesRead), resolve));
+        for await (const bytes of readAhead(handle, range)) {
+            await Promise.race([new Promise((resolve) => output.write(bytes, resolve)), closed]);
+            if (output.destroyed) break;
         }
         output.end();
     } finally {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
+import {readdir} from 'node:fs/promises';
 import http from 'node:http';
 import {auditDrive} from '../../server/drive/audit.js';
 import {createDavClient} from './dav.js';
@@ -43,6 +44,12 @@ export function openRequest(url, options) {
     const state = {request, invited: false, status: async () => (await once(request, 'response'))[0].statusCode};
     request.on('continue', () => (state.invited = true)).flushHeaders();
     return state;
+}
+
+/** Finished or not. */
+export async function countBlobs(server) {
+    const entries = await readdir(server.environment.DATA_DIR, {recursive: true, withFileTypes: true});
+    return entries.filter((entry) => entry.isFile()).length;
 }
 
 export const LOCK_REQUEST =

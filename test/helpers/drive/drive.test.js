@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import net from 'node:net';
 import {after, before, test} from 'node:test';
+import {MB} from '@/common/units';
 import {plainBytesOf} from '@/helpers/drive/contents';
 import {createFolder} from '@/helpers/drive/folders';
 import {familyOf, nameOf, sortItems} from '@/helpers/drive/items';
@@ -11,7 +14,8 @@ import {queueUploads} from '@/helpers/drive/uploads';
 import {fileFromBytes} from '@/helpers/files/files';
 import {unlock} from '@/helpers/keys/lock';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
-import {newDriveUser, stopAudited} from '../../support/drive.js';
+import {countBlobs, newDriveUser, stopAudited} from '../../support/drive.js';
+import {eventually} from '../../support/eventually.js';
 import {startTestServer} from '../../support/server.js';
 
 let server;
@@ -79,6 +83,33 @@ test('a dropped tree arrives with its folders, and a kept listing catches up', a
         [['Trip', 2]],
     );
     assert.equal((await loadListing(account, 'root', caughtUp)).items, caughtUp.items);
+});
+
+test('an upload that is cancelled halfway leaves the old file and no blob, and the next one goes on', async (t) => {
+    const user = await newDriveUser(server);
+    const {folderId} = await user.upload('film.mov', 'the old cut');
+    // A network that carries only the first megabyte of each connection.
+    const network = net.createServer((device) => {
+        const onward = net.connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+        device.on('data', (bytes) => device.bytesRead < MB && onward.write(bytes)).on('error', () => {});
+        onward.pipe(device).on('close', () => onward.destroy());
+    });
+    await once(network.listen(0, '127.0.0.1'), 'listening');
+    const slowServer = {url: `http://127.0.0.1:${network.address().port}`, stop: () => network.close()};
+    const account = await openDeviceAccount(slowServer, user);
+    t.after(() => slowServer.stop());
+
+    const blobs = await countBlobs(server);
+    const arrivals = [{file: fileOf('film.mov', Buffer.alloc(4 * MB))}, {file: fileOf('notes.txt', 'next')}];
+    await queueUploads(account, {id: folderId}, arrivals, {onConflict: 'replace'});
+    await eventually(async () => (await countBlobs(server)) > blobs);
+    await account.queue.remove(account.queue.entries()[0].id);
+    await account.queue.flush();
+    await eventually(async () => (await countBlobs(server)) === blobs);
+    assert.deepEqual(
+        [account.queue.entries(), await user.names(), (await user.send('GET', 'film.mov')).text],
+        [[], ['film.mov', 'notes.txt'], 'the old cut'],
+    );
 });
 
 test('the device forgets what was in a folder that has gone', async () => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
 import {Readable} from 'node:stream';
 import {after, before, test} from 'node:test';
 import fc from 'fast-check';
@@ -14,7 +13,7 @@ import {tag} from '../../../server/dav/xml.js';
 import {trashItem} from '../../../server/drive/trash.js';
 import {transact} from '../../../server/storage/database.js';
 import {createDavClient} from '../../support/dav.js';
-import {LOCK_REQUEST, newDriveUser, openRequest, stopAudited} from '../../support/drive.js';
+import {countBlobs, LOCK_REQUEST, newDriveUser, openRequest, stopAudited} from '../../support/drive.js';
 import {eventually} from '../../support/eventually.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -24,11 +23,6 @@ after(() => stopAudited(server));
 
 const newUser = () => newDriveUser(server);
 const lock = async (user, path) => (await user.send('LOCK', path, {}, LOCK_REQUEST)).headers.get('lock-token');
-
-async function countBlobs() {
-    const entries = await readdir(server.environment.DATA_DIR, {recursive: true, withFileTypes: true});
-    return entries.filter((entry) => entry.isFile()).length;
-}
 
 test("Finder's chunked PUT under a lock stores the whole body, or fails visibly", async () => {
     const ada = await newUser();
@@ -96,13 +90,13 @@ test('a listing has what clients noted on each file, short or long', async () =>
 test('an upload that breaks off leaves the old file whole, and no blob', async () => {
     const ada = await newUser();
     await ada.put('thesis.txt', 'years of work');
-    const blobs = await countBlobs();
+    const blobs = await countBlobs(server);
     const headers = {authorization: ada.dav.authorization, 'content-length': 2 * MB};
     const {request} = openRequest(server.url + ada.davPath('thesis.txt'), {method: 'PUT', headers});
     request.write(randomBytes(MB));
-    await eventually(async () => (await countBlobs()) > blobs);
+    await eventually(async () => (await countBlobs(server)) > blobs);
     request.destroy();
-    await eventually(async () => (await countBlobs()) === blobs);
+    await eventually(async () => (await countBlobs(server)) === blobs);
     assert.equal((await ada.send('GET', 'thesis.txt')).text, 'years of work');
 });
 
@@ -210,7 +204,7 @@ test('an encrypted folder takes only .pgp files that are encrypted, and says why
     const vault = await ada.makeFolder('Vault', {encrypted: true});
     await ada.send('MKCOL', 'Vault/Inner');
     await ada.put('outside.pgp', 'plain');
-    const blobs = await countBlobs();
+    const blobs = await countBlobs(server);
     for (const refused of [
         await ada.put('Vault/will.txt', 'plain'),
         await ada.put('Vault/Inner/will.txt.pgp', 'plain '.repeat(MB / 4)),
@@ -218,7 +212,7 @@ test('an encrypted folder takes only .pgp files that are encrypted, and says why
         assert.equal(refused.status, 403);
         assert.match(refused.text, /end-to-end encrypted, and takes only \.pgp files/);
     }
-    assert.equal(await countBlobs(), blobs);
+    assert.equal(await countBlobs(server), blobs);
     await assert.rejects(ada.upload('will.txt', 'plain', {folderId: vault.id}), {code: 'encrypted_folder'});
     for (const method of ['COPY', 'MOVE'])
         assert.equal((await ada.transfer(method, 'outside.pgp', 'Vault/in.pgp')).status, 403);
