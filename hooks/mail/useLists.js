@@ -5,6 +5,13 @@ import {ofAccount} from '@/helpers/mail/rows';
 import {useAccounts} from '@/hooks/useAccount';
 import {useObservers} from './useObservers';
 
+// A refresh that finds nothing new draws nothing.
+const observe = ({account, options}) =>
+    new InfiniteQueryObserver(account.queryClient, {
+        ...options,
+        notifyOnChangeProps: ['data', 'error', 'status', 'isFetchingNextPage'],
+    });
+
 /** A refresh that is under way is neither cancelled nor mistaken for the next page. */
 async function loadNextPage({isRefetching, refetch, fetchNextPage}) {
     if (isRefetching) await refetch({cancelRefetch: false});
@@ -33,12 +40,7 @@ export function useLists(sources, filter) {
                 .map(([, mailboxId]) => ({account, mailboxId, filter, options: listQuery(account, mailboxId, filter)})),
         );
     }, [accounts, request]);
-    const results = useObservers(
-        useMemo(
-            () => queries.map(({account, options}) => new InfiniteQueryObserver(account.queryClient, options)),
-            [queries],
-        ),
-    );
+    const results = useObservers(useMemo(() => queries.map(observe), [queries]));
     useEffect(
         () => () => queries.forEach(({account, options}) => dropLaterPages(account, options.queryKey)),
         [queries],
@@ -53,7 +55,7 @@ export function useLists(sources, filter) {
             })),
             isPending: results.some(({isPending}) => isPending),
             error: results.find(({data, error}) => !data && error)?.error,
-            isFetching: results.some(({isFetching}) => isFetching),
+            isLoadingMore: results.some(({isFetchingNextPage}) => isFetchingNextPage),
             loadMore: () => Promise.all(results.filter(({hasNextPage}) => hasNextPage).map(loadNextPage)),
             refresh: () => refreshOrFail(queries),
         }),

@@ -22,7 +22,7 @@ export function NoRows({listing, place, typed}) {
 export function ListEnd({listing}) {
     const {t} = useTranslation('mail');
     if (!listing.hasMore) return null;
-    return listing.isFetching ? (
+    return listing.isLoadingMore ? (
         <Loading />
     ) : (
         <Button variant="plain" title={t('loadOlder')} onPress={listing.loadMore} />

@@ -48,8 +48,9 @@ export default function MessageList({place, openId, onOpenDrawer}) {
             if (row.status === 'draft' && canWrite) return compose(row.account, {draft: row.id});
             if (row.onDevice) return openOutboxRow(row.account, row);
             const owner = {account: row.account === account ? undefined : row.account.id};
-            if (wide) router.navigate({pathname: '/mail', params: {...place.params, message: row.id, ...owner}});
-            else router.navigate({pathname: '/message/[id]', params: {id: row.id, ...owner}});
+            const id = idsOf(row).includes(row.id) ? row.id : idsOf(row).at(-1);
+            if (wide) router.navigate({pathname: '/mail', params: {...place.params, message: id, ...owner}});
+            else router.navigate({pathname: '/message/[id]', params: {id, ...owner}});
         },
         [account, wide, canWrite, place.params],
     );

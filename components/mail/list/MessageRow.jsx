@@ -1,13 +1,13 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
-import {HAIRLINE, Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
+import {Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
 import {fetchAhead} from '@/helpers/mail/content';
 import {reportFailure} from '@/helpers/notices';
 import {usePreview} from '@/hooks/mail/usePreview';
 import {asActions, commandsFor} from '../commands';
 import Swipeable from '../Swipeable';
-import RowFace, {TEXT_INSET} from './RowFace';
+import RowFace from './RowFace';
 
 /** What a screen reader on a phone offers in place of the swipes. */
 function spokenActions(commands) {
@@ -65,7 +65,6 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
                     {...(Platform.OS !== 'web' && spokenActions(commands))}
                 >
                     <RowFace row={row} preview={preview} ticked={ticked} />
-                    <View style={[styles.divider, {backgroundColor: colors.divider}]} />
                 </Touchable>
                 {hoveredId === row.id && direction === 0 && remove && (
                     <View style={[styles.underMouse, {backgroundColor: colors.raised}]}>
@@ -103,9 +102,8 @@ function SwipeHint({command, color, side}) {
 
 const styles = StyleSheet.create({
     // Lets a browser paint only the row that changed, which halves the painting during a scroll.
-    face: Platform.select({web: {contain: 'content'}, default: {}}),
+    face: {flexDirection: 'row', ...Platform.select({web: {contain: 'content'}})},
     swiped: {overflow: 'hidden'},
-    divider: {position: 'absolute', left: TEXT_INSET, right: 0, bottom: 0, height: HAIRLINE},
     behind: {paddingHorizontal: space.xl, justifyContent: 'center', alignItems: 'flex-start'},
     atRight: {alignItems: 'flex-end'},
     hint: {alignItems: 'center', gap: space.xs},

@@ -1,16 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {LabelChips} from '@/components/labels';
 import AccountScope from '@/components/shell/AccountScope';
-import {Avatar, Chip, Icon, space, Text, useColors} from '@/components/ui';
+import {Avatar, Chip, HAIRLINE, Icon, space, Text, useColors} from '@/components/ui';
 import {formatListDate} from '@/helpers/format';
 import {isOutgoing, unreadIn} from '@/helpers/mail/rows';
 import {correspondentsOf, sealOf, senderOf, STAR_COLOR, statusOf, subjectOf, t} from '../wording';
 
-const GUTTER = 22;
 const AVATAR = 40;
-export const TEXT_INSET = GUTTER + AVATAR + space.md;
+const PADDING = 11;
 
-/** `preview` is what the device has decrypted of the row. */
+/** The columns of a row. `preview` is what the device has decrypted of it. */
 export default function RowFace({row, preview, ticked}) {
     const colors = useColors();
     const shown = {...row, ...preview};
@@ -20,21 +19,25 @@ export default function RowFace({row, preview, ticked}) {
     const status = statusOf(row);
 
     return (
-        <View style={styles.face}>
+        <>
             {unread && (
                 <View role="img" aria-label={t('unread')} style={[styles.dot, {backgroundColor: colors.accent}]} />
             )}
             {ticked === undefined ? (
-                <Avatar name={isOutgoing(row) ? correspondents.split(', ')[0] : senderOf(row)} size={AVATAR} />
+                <Avatar
+                    name={isOutgoing(row) ? correspondents.split(', ')[0] : senderOf(row)}
+                    size={AVATAR}
+                    style={styles.leading}
+                />
             ) : (
                 <Icon
                     name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
                     size={28}
                     color={ticked ? 'accent' : 'faint'}
-                    style={styles.tick}
+                    style={[styles.leading, styles.tick]}
                 />
             )}
-            <View style={styles.texts}>
+            <View style={[styles.texts, {borderBottomColor: colors.divider}]}>
                 <View style={styles.line}>
                     <Text numberOfLines={1} weight={unread ? 'semibold' : 'medium'} style={styles.shrinks}>
                         {correspondents}
@@ -77,15 +80,15 @@ export default function RowFace({row, preview, ticked}) {
                     {status && <Chip {...status} />}
                 </View>
             </View>
-        </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    face: {paddingVertical: 11, paddingLeft: GUTTER, paddingRight: space.lg, gap: space.md, flexDirection: 'row'},
+    leading: {marginTop: PADDING, marginLeft: 22, marginRight: space.md},
     dot: {position: 'absolute', left: 7, top: 26.5, width: 9, height: 9, borderRadius: 4.5},
     tick: {width: AVATAR, lineHeight: AVATAR, textAlign: 'center'},
-    texts: {flex: 1, gap: 1},
+    texts: {flex: 1, gap: 1, paddingVertical: PADDING, paddingRight: space.lg, borderBottomWidth: HAIRLINE},
     line: {minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 5},
     shrinks: {flexShrink: 1},
     fills: {flex: 1},

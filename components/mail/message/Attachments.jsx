@@ -64,7 +64,7 @@ function Attachment({message, part, onOpenMessage}) {
                             icon="ellipsis-horizontal"
                             size={19}
                             color="muted"
-                            label={t('fileActions')}
+                            label={t('fileActions', {name})}
                             onPress={() => showActions({title: name, actions: others})}
                         />
                     </>

@@ -7,7 +7,7 @@ import {conversationRow, isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useContent} from '@/hooks/mail/useContent';
 import {useConversation} from '@/hooks/mail/useConversation';
-import {useFolders, useMailbox} from '@/hooks/mail/useMailboxes';
+import {useCanWrite} from '@/hooks/mail/useMailboxes';
 import {usePreview} from '@/hooks/mail/usePreview';
 import {useAccount} from '@/hooks/useAccount';
 import {useShortcuts} from '@/hooks/useShortcuts';
@@ -25,9 +25,7 @@ export default function Conversation({message, frame, onLeave}) {
     const conversation = useConversation(message);
     const {content} = useContent(message);
     const preview = usePreview(account, message);
-    // The commands read the rights and folders that these keep in the cache.
-    useMailbox(message.mailboxId);
-    useFolders(message.mailboxId);
+    const canWrite = useCanWrite(message.mailboxId);
 
     const sealed = isSealed(message);
     useEffect(() => {
@@ -35,7 +33,7 @@ export default function Conversation({message, frame, onLeave}) {
     }, [sealed, requestUnlock]);
 
     const row = {...conversationRow(message, conversation), account};
-    const commands = commandsFor([row], {onGone: onLeave, onMarkedUnread: onLeave});
+    const commands = commandsFor(canWrite ? [row] : [], {onGone: onLeave, onMarkedUnread: onLeave});
     const {archive, toInbox, remove, move, label, toggleStar, ...others} = commands;
     const answers = answerCommands(row);
     useShortcuts([

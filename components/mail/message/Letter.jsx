@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MB} from '@/common/units';
@@ -7,12 +8,11 @@ import EncryptedParts from '@/components/keys/EncryptedParts';
 import MessageSecurity from '@/components/keys/MessageSecurity';
 import {EmptyState, ErrorState, Loading, ProgressBar, QueryState, space} from '@/components/ui';
 import {errorText} from '@/helpers/errorText';
-import {findFolder} from '@/helpers/mail/folders';
 import {messageQuery} from '@/helpers/mail/queries';
 import {isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useContent} from '@/hooks/mail/useContent';
-import {useFolders} from '@/hooks/mail/useMailboxes';
+import {useFolderSystems} from '@/hooks/mail/useMailboxes';
 import {useMarkAsRead} from '@/hooks/mail/useMarkAsRead';
 import {useAccount} from '@/hooks/useAccount';
 import Content, {ContentOfPart} from './Content';
@@ -26,9 +26,9 @@ export default function Letter({id, hasMenu}) {
     return <QueryState query={query}>{(message) => <LoadedLetter message={message} hasMenu={hasMenu} />}</QueryState>;
 }
 
-function LoadedLetter({message, hasMenu}) {
+const LoadedLetter = memo(function LoadedLetter({message, hasMenu}) {
     const {content, ...opening} = useContent(message);
-    const inSpam = findFolder(useFolders(message.mailboxId), message.folderId)?.system === 'spam';
+    const inSpam = useFolderSystems(message.mailboxId)[message.folderId] === 'spam';
     const opened = content?.opened;
     return (
         <View role="article">
@@ -46,7 +46,7 @@ function LoadedLetter({message, hasMenu}) {
             </EncryptedParts>
         </View>
     );
-}
+});
 
 function Unopened({message, locked, error, progress, retry}) {
     const {t} = useTranslation('mail');

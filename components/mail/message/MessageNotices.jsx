@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {allows} from '@/common/workspaces/rights';
 import {cancelSend} from '@/components/compose/outboxActions';
 import ProtectedLinks from '@/components/keys/ProtectedLinks';
 import {Banner} from '@/components/ui';
 import {formatDateTime} from '@/helpers/format';
 import {refreshMail} from '@/helpers/mail/queries';
 import {isOutgoing} from '@/helpers/mail/rows';
-import {useMailbox} from '@/hooks/mail/useMailboxes';
+import {useCanWrite} from '@/hooks/mail/useMailboxes';
 import {useAccount} from '@/hooks/useAccount';
 import {commandsFor} from '../commands';
 
@@ -18,8 +17,8 @@ const asLink = (command) => command && {label: command.label, onPress: command.o
 export default function MessageNotices({message, inSpam}) {
     const {t} = useTranslation('mail');
     const account = useAccount();
-    const canWrite = allows(useMailbox(message.mailboxId)?.right, 'write');
-    const {spam, snooze} = commandsFor([{...message, account}]);
+    const canWrite = useCanWrite(message.mailboxId);
+    const commands = () => commandsFor([{...message, account}]);
     const {spamReason, snoozedUntil} = message;
     // Doubt about who sent it holds in every folder.
     const isDoubtful = spamReason === 'forged' || spamReason === 'policy';
@@ -30,7 +29,7 @@ export default function MessageNotices({message, inSpam}) {
                 <Banner
                     tone="warning"
                     message={t(`spamReasons.${spamReason ?? 'moved'}`)}
-                    action={inSpam && asLink(spam)}
+                    action={inSpam && asLink(commands().spam)}
                 />
             )}
             {Boolean(snoozedUntil) && (
@@ -38,10 +37,10 @@ export default function MessageNotices({message, inSpam}) {
                     tone="neutral"
                     icon="time-outline"
                     message={t('snooze.until', {time: formatDateTime(snoozedUntil)})}
-                    action={asLink(snooze)}
+                    action={asLink(commands().snooze)}
                 />
             )}
-            <Delivery message={message} canWrite={canWrite} />
+            {isOutgoing(message) && <Delivery message={message} canWrite={canWrite} />}
             {message.protected && isOutgoing(message) && <ProtectedLinks messageId={message.id} readOnly={!canWrite} />}
         </>
     );

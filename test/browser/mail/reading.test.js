@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {readFile} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {after, test} from 'node:test';
+import * as openpgp from 'openpgp';
 import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {DAY, MINUTE} from '../../../common/units.js';
 import {button, expectAccessible, field, signIn, text} from '../../support/app.js';
@@ -140,4 +141,32 @@ test('encrypted mail is listed and found only while unlocked, beside what the se
     await chooseInDialog(page, 'Cancel');
     await button(page, 'Open message').waitFor();
     assert.doesNotMatch(await page.content(), /merger|café/);
+});
+
+test("from a message, a .pgp file opens, a file goes to the drive and the sender's key to a contact", async () => {
+    const {publicKey} = await openpgp.generateKey({userIDs: [{email: OUTSIDER}]});
+    await ana.receive({
+        subject: 'Papers',
+        attachments: [
+            {name: 'terms.txt.pgp', mime: 'application/octet-stream', bytes: await encryptTo([ana], 'Half each.')},
+            {name: 'agenda.txt', mime: 'text/plain', bytes: Buffer.from('1. Terms')},
+            {name: 'olga.asc', mime: 'application/pgp-keys', bytes: Buffer.from(publicKey)},
+        ],
+    });
+    await back();
+    await row('Papers').click();
+    await text(page, 'terms.txt.pgp').click();
+    await field(page, 'Passphrase').fill(ana.passphrase);
+    await button(page, 'Unlock').click();
+    await text(page, 'Half each.').waitFor();
+    await page.keyboard.press('Escape');
+
+    await button(page, 'Actions for agenda.txt').click();
+    await chooseInDialog(page, 'Save to Drive', 'Save here');
+    await eventually(async () => (await ana.api.get('/files')).items[0]?.name === 'agenda.txt');
+
+    await button(page, 'More').click();
+    await chooseInDialog(page, "Import sender's key");
+    await text(page, `Saved the key of ${OUTSIDER} in your contacts.`).waitFor();
+    await gone(button(page, "Import sender's key"));
 });

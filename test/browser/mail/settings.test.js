@@ -48,8 +48,38 @@ test('a rule that is made in the app files arriving mail', async () => {
     await text(page, 'Subject contains “receipt”').waitFor();
     await ana.receive({subject: 'Your Receipt'});
     assert.deepEqual(await ana.subjects('archive'), ['Your Receipt']);
+
+    const [{id, ...rule}] = (await ana.api.get(`${ana.path}/rules`)).items;
+    await ana.api.post(`${ana.path}/rules`, {...rule, name: 'Second'});
+    await back();
+    await press(/^Rules/);
+    await press('Actions for Second');
+    await chooseInDialog(page, 'Run earlier');
+    await eventually(async () => (await ana.api.get(`${ana.path}/rules`)).items[1].id === id);
     await back();
     await back();
+});
+
+test('a folder is renamed, moved into another and moved out again in the drawer', async () => {
+    const [outer, inner] = await Promise.all(
+        ['House', 'Bils'].map((name) => ana.api.post(`${ana.path}/folders`, {name})),
+    );
+    const liesIn = (parentId) =>
+        eventually(
+            async () =>
+                (await ana.api.get(`${ana.path}/folders`)).items.find(({id}) => id === inner.id).parentId === parentId,
+        );
+    await press('Open menu');
+    await chooseInDialog(page, 'Edit Bils', 'Rename folder');
+    await field(page, 'Name').fill('Bills');
+    await chooseInDialog(page, 'Save', 'Edit Bills', 'Move folder', 'House');
+    await liesIn(outer.id);
+    await eventually(
+        async () => (await text(page, 'Bills').boundingBox()).x > (await text(page, 'House').boundingBox()).x,
+    );
+    await chooseInDialog(page, 'Edit Bills', 'Move folder', 'Top level');
+    await liesIn(null);
+    await page.keyboard.press('Escape');
 });
 
 test('the signature, an alias and the vacation reply are saved', async () => {
