@@ -19,7 +19,9 @@ async function copyThroughDevice(account, item, folder, {signal, onProgress}) {
         return;
     }
     const half = (done) => ({signal, onProgress: (share) => onProgress?.((done + share) / 2)});
-    await sendAsStored(account, folder, await fetchFile(account, item, half(0)), (file) =>
+    // The listing may be older than the file's last change.
+    const latest = await fetchFile(account, {...item, versionId: undefined}, half(0));
+    await sendAsStored(account, folder, latest, (file) =>
         account.api.upload('/files', {fields: {folderId: folder.id, name: file.name}, file, ...half(1)}),
     );
 }

@@ -40,7 +40,8 @@ export async function queueUploads(account, folder, arrivals, {onConflict = 'kee
             const payload = {
                 folderId: folder.id,
                 folders,
-                name: stored?.name ?? folders.at(-1),
+                // An attachment may be called "Invoice 03/26.pdf".
+                name: stored?.name.replaceAll('/', '_') ?? folders.at(-1),
                 size: stored?.size ?? 0,
                 onConflict,
             };

@@ -11,6 +11,7 @@ import {ownsKey} from './encryption.js';
 import {ITEM_COLUMNS, openItem, RIGHTS_HOLDER, subtreeIdsSql} from './items.js';
 import {freeName} from './naming.js';
 import {requireMovable} from './placing.js';
+import {findSuccessor, mergeInto} from './safeSave.js';
 import {reachableDrivesSql} from './sharedFolders.js';
 
 // Explorer and Finder delete a folder file by file. What went this shortly before it comes back with it.
@@ -33,7 +34,8 @@ export async function putInTrash(ctx, item) {
 export function trashItem(ctx, actor, id, guard = {}) {
     return changeItems(ctx, actor, [{id, needs: 'write'}], async (ctx, item) => {
         await requireMovable(ctx, actor, item, guard);
-        await putInTrash(ctx, item);
+        const successor = await findSuccessor(ctx, item);
+        await (successor ? mergeInto(ctx, successor, item) : putInTrash(ctx, item));
     });
 }
 

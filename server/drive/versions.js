@@ -22,20 +22,22 @@ export async function readFile(ctx, file, versionId) {
     return {name: file.name, mime: content.mime, etag: content.id, modifiedAt, content};
 }
 
-/** Gives a file new content, under its drive's lock. What it had stays as an earlier version, unless it was empty. */
-export async function addVersion(ctx, file, {id = randomUUID(), mime, content, modifiedAt = ctx.clock.now()}) {
-    const freedBytes = await ctx.db.value(sql`
-        with added as (
-            insert into drive_versions (id, file_id, mime, size, saved_at, object_key, inline_bytes)
-            values (${id}, ${file.id}, ${mime}, ${content.size}, ${ctx.clock.now()}, ${content.objectKey},
-                    ${content.inlineBytes})
-        ), kept as (
-            select id from drive_versions where file_id = ${file.id} and size > 0
-            order by position desc limit ${MAX_FILE_VERSIONS}
-        ), dropped as (
-            delete from drive_versions where file_id = ${file.id} and id not in (select id from kept) returning size
-        )
+/** Deletes a file's earlier versions that are empty or too many, and returns the bytes freed. */
+export function dropOldVersions(ctx, {id, etag}) {
+    const earlier = sql`drive_versions where file_id = ${id} and id <> ${etag}`;
+    return ctx.db.value(sql`
+        with kept as (select id from ${earlier} and size > 0 order by position desc limit ${MAX_FILE_VERSIONS}),
+        dropped as (delete from ${earlier} and id not in (select id from kept) returning size)
         select coalesce(sum(size), 0)::bigint from dropped`);
+}
+
+/** Gives a file new content, under its drive's lock. What it had stays as an earlier version. */
+export async function addVersion(ctx, file, {id = randomUUID(), mime, content, modifiedAt = ctx.clock.now()}) {
+    await ctx.db.run(sql`
+        insert into drive_versions (id, file_id, mime, size, saved_at, object_key, inline_bytes)
+        values (${id}, ${file.id}, ${mime}, ${content.size}, ${ctx.clock.now()}, ${content.objectKey},
+                ${content.inlineBytes})`);
+    const freedBytes = await dropOldVersions(ctx, {id: file.id, etag: id});
     const current = sql`
         version_id = ${id}, mime = ${mime}, size = ${content.size}, modified_at = ${modifiedAt}, redated = false`;
     await updateItem(ctx, file, current, content.size - freedBytes);

@@ -89,13 +89,8 @@ export class ItemNode extends DavNode {
 
     #transfer(carry, {slot}, {deep, replace}, guard) {
         if (!slot) throw forbidden('wrong_place', 'Files and folders can only go into the drive.');
-        return carry(
-            this.ctx,
-            this.actor,
-            this.item.id,
-            {...slot, deep, onConflict: replace ? 'replace' : 'refuse'},
-            guard,
-        );
+        const onConflict = replace ? 'replace' : 'refuse';
+        return carry(this.ctx, this.actor, this.item.id, {...slot, deep, onConflict}, guard);
     }
 
     copyTo(...args) {

@@ -167,6 +167,32 @@ test('an editor that saves by renaming keeps the history and the link', async ()
     assert.equal(String(await ada.api.get(`/files/${file.id}?version=${file.versionId}`)), 'first');
 });
 
+test('a program that sets the old file aside while it saves keeps the history, labels and link', async () => {
+    const ada = await newUser();
+    const {id} = await ada.upload('Offer.docx', 'first');
+    const label = await ada.api.post('/labels', {scope: 'drive', name: 'Sent'});
+    await ada.api.put(`/files/${id}/labels/${label.id}`);
+    const {url} = await ada.api.post(`/files/${id}/public`);
+    async function save(asideName) {
+        await ada.put('~WRD0000.tmp', asideName);
+        await ada.transfer('MOVE', 'Offer.docx', asideName);
+        await ada.transfer('MOVE', '~WRD0000.tmp', 'Offer.docx');
+        assert.equal((await ada.send('DELETE', asideName)).status, 204);
+    }
+
+    for (const name of ['~WRL0001.tmp', 'Offer.docx.sb-5d2f8a1c-Xq3kZp', 'Offer.docx~']) await save(name);
+    const [file] = await ada.list();
+    const {items: versions} = await ada.api.get(`/files/${file.id}/versions`);
+    assert.deepEqual(
+        [String(await server.api.get(url)), file.labelIds, versions.length, await ada.davNames(), await ada.trash()],
+        ['Offer.docx~', [label.id], 4, ['Offer.docx'], []],
+    );
+
+    await save('Old offer.docx');
+    assert.equal((await ada.trash()).length, 1);
+    await assert.rejects(server.api.get(url), {status: 404});
+});
+
 test('a folder that was deleted file by file restores as a whole', async () => {
     const ada = await newUser();
     for (const folder of ['Trip', 'Trip/Day 1']) await ada.send('MKCOL', folder);
