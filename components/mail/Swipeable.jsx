@@ -1,3 +1,4 @@
+import {useLayoutEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -9,10 +10,13 @@ const SLIDE = {duration: SLIDE_TIME};
 /**
  * Follows a sideways drag. `onDrag` hears its direction: -1 to the left, 1 to the right, 0 at rest.
  * With `slidesOut`, a swipe to the left takes the content off the screen until `onSwipeLeft` has settled.
+ * With `page`, `{id, width}`, either swipe does, until another page takes its place.
  */
-export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, onDrag, style, children}) {
-    const {width} = useWindowDimensions();
+export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, page, onDrag, style, children}) {
+    const screen = useWindowDimensions();
+    const {width} = page ?? screen;
     const offset = useSharedValue(0);
+    useLayoutEffect(() => offset.set(0), [offset, page?.id]);
     const [least, most] = [onSwipeLeft ? -width : 0, onSwipeRight ? width : 0];
     const tell = (direction) => onDrag?.(direction);
 
@@ -21,12 +25,14 @@ export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, onDrag,
     }
 
     async function finish(direction) {
-        if (direction < 0 && slidesOut) {
-            offset.set(withTiming(-width, SLIDE));
+        const onSwipe = direction < 0 ? onSwipeLeft : onSwipeRight;
+        if (page ? direction !== 0 : direction < 0 && slidesOut) {
+            offset.set(withTiming(direction * width, SLIDE));
             await new Promise((resolve) => setTimeout(resolve, SLIDE_TIME));
-            await onSwipeLeft();
+            await onSwipe();
+            if (page) return;
         } else if (direction !== 0) {
-            (direction < 0 ? onSwipeLeft : onSwipeRight)();
+            onSwipe();
         }
         slideBack();
     }

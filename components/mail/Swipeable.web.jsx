@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DRAG_START, isSwipe, SLIDE_TIME} from './swiping';
 
@@ -16,8 +16,10 @@ function swallowClick(element) {
 }
 
 /** The browser's pointer events and transitions do here what the gesture libraries do on a phone, at no cost per row. */
-export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, onDrag, style, children}) {
+export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, page, onDrag, style, children}) {
     const drag = useRef(null);
+    const slidOut = useRef(null);
+    useLayoutEffect(() => void (slidOut.current && slide(slidOut.current, 0)), [page?.id]);
 
     function start({button, clientX, clientY, timeStamp, currentTarget, target}) {
         // React also brings the events of dialogs that were opened from inside.
@@ -48,11 +50,14 @@ export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, onDrag,
         if (!active) return;
         swallowClick(currentTarget);
         const direction = type === 'pointerup' && isSwipe(offset, velocity) ? Math.sign(offset) : 0;
-        if (direction < 0 && slidesOut) {
-            await slide(currentTarget, -currentTarget.offsetWidth, SLIDE_TIME);
-            await onSwipeLeft();
+        const onSwipe = direction < 0 ? onSwipeLeft : onSwipeRight;
+        if (page ? direction !== 0 : direction < 0 && slidesOut) {
+            slidOut.current = currentTarget;
+            await slide(currentTarget, direction * currentTarget.offsetWidth, SLIDE_TIME);
+            await onSwipe();
+            if (page) return;
         } else if (direction !== 0) {
-            (direction < 0 ? onSwipeLeft : onSwipeRight)();
+            onSwipe();
         }
         await slide(currentTarget, 0, SLIDE_TIME);
         if (!drag.current?.active) onDrag?.(0);

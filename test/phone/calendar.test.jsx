@@ -1,5 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import {GestureDetector, State} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 import CalendarScreen from '@/components/calendar/CalendarScreen';
 import CalendarServices from '@/components/calendar/CalendarServices';
 import {NewEventScreen} from '@/components/calendar/event/editorScreens';
@@ -69,7 +71,7 @@ async function press(name, role = 'button') {
 const sent = (requests, route, body) =>
     waitFor(() => expect(requests.find((request) => request.route === route).body).toMatchObject(body));
 
-test("the month, week and day show an event, and the week starts on the device's first day", async () => {
+test("the month, week and day show an event, start on the device's first weekday, and turn by a swipe", async () => {
     await renderScreen(<CalendarScreen />, {routes, params: {date: '2041-03-05'}});
     fireEvent(screen.getByTestId('periods'), 'layout', {nativeEvent: {layout: {width: 390, height: 640}}});
     for (const view of ['Month', 'Week', 'Day']) {
@@ -78,6 +80,10 @@ test("the month, week and day show an event, and the week starts on the device's
         expect(screen.getAllByLabelText(/day, \w+ \d+, 2041$/)[0].props.accessibilityLabel).toMatch(/^Monday/);
     }
     expect(screen.getAllByLabelText(/^Add an event on/)).toHaveLength(1);
+
+    const drag = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map((state) => ({state, translationX: -150}));
+    await act(async () => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, drag));
+    expect(await screen.findByLabelText(/^Add an event on Wednesday, March 6/)).toBeOnTheScreen();
 });
 
 test('an invitation is answered from its detail', async () => {

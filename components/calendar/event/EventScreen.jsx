@@ -10,7 +10,7 @@ import {useAccount} from '@/hooks/useAccount';
 import {useShortcuts} from '@/hooks/useShortcuts';
 import AnswerButtons from './AnswerButtons';
 import Attendees from './Attendees';
-import {answerEvent, deleteEvent} from './eventActions';
+import {answerEvent, deleteEvent, retryMail} from './eventActions';
 import EventHeading from './EventHeading';
 import LinkedText from './LinkedText';
 
@@ -30,6 +30,14 @@ function EventDetail({event, calendar}) {
     return (
         <>
             {event.cancelled && <Banner rounded tone="warning" message={t('errors.event_cancelled')} />}
+            {event.undelivered?.length > 0 && (
+                <Banner
+                    rounded
+                    tone="error"
+                    title={t('undelivered', {count: event.undelivered.length})}
+                    action={isWritable(calendar) && {label: t('retry'), onPress: () => retryMail(account, event)}}
+                />
+            )}
             <Section padded>
                 <EventHeading event={event} color={calendar?.color} cancelled={event.cancelled} />
                 {mayAnswer && (

@@ -71,6 +71,11 @@ export async function answerEvent(account, event, status) {
     await refreshEvents(account);
 }
 
+export async function retryMail(account, event) {
+    await account.api.post(`/events/${event.id}/retry`);
+    await refreshEvents(account);
+}
+
 /** A phone needs permission to ring, and an all-day reminder needs the calendar to have a zone. */
 export async function prepareForReminders(account, calendar) {
     if (calendar?.right === 'manage' && !calendar.timeZone) {
