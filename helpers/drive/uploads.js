@@ -40,8 +40,7 @@ export async function queueUploads(account, folder, arrivals, {onConflict = 'kee
             const payload = {
                 folderId: folder.id,
                 folders,
-                // An attachment may be called "Invoice 03/26.pdf".
-                name: stored?.name.replaceAll('/', '_') ?? folders.at(-1),
+                name: stored?.name ?? folders.at(-1),
                 size: stored?.size ?? 0,
                 onConflict,
             };

@@ -104,7 +104,8 @@ export function moveItem(ctx, actor, id, {folderId, ...how}, guard = {}) {
     ];
     return changeItems(ctx, actor, wishes, (ctx, item, folder) => {
         const move = () => moveInto(ctx, actor, item, folder, how, guard);
-        return ownerOf(folder) === ownerOf(item) ? move() : withinQuota(ctx, folder.driveId, move);
+        const mayGrow = ownerOf(folder) !== ownerOf(item) || how.onConflict === 'replace';
+        return mayGrow ? withinQuota(ctx, folder.driveId, move) : move();
     });
 }
 

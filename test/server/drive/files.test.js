@@ -234,7 +234,11 @@ test('a full storage refuses uploads and copies until the trash is emptied', asy
     await assert.rejects(ada.upload('b', randomBytes(600)), {status: 507, code: 'quota_exceeded'});
     assert.match((await ada.put('b', randomBytes(600))).text, /quota-not-exceeded.*storage is full/);
     assert.equal((await ada.transfer('COPY', 'a', 'b')).status, 507);
+    // With an earlier version, "twice" would stay in the trash and so count double.
+    for (const size of [1, 300]) await ada.put('twice', randomBytes(size));
+    assert.equal((await ada.transfer('MOVE', 'twice', 'a')).status, 507);
 
+    await ada.send('DELETE', 'twice');
     await ada.api.delete(`/files/${file.id}`);
     await ada.api.delete('/drive/trash');
     assert.equal((await ada.put('b', randomBytes(1000))).status, 201);
