@@ -73,12 +73,16 @@ export function noticesToOrganizer(before, after, address, now) {
 }
 
 /** The organiser's component, with what is the attendee's own: their alarms, privacy, and answer while it stands. */
-function adopt(instance, known, address) {
+function adopt(instance, stored, address) {
+    const known = counterpartIn(stored, instance);
     const component = instance.component.clone();
     const alarms = known?.instance.component.childrenNamed('VALARM') ?? [];
     component.children = [...component.children.filter(({name}) => name !== 'VALARM'), ...alarms];
     if (known?.instance.fields.private) component.put(known.instance.component.first('CLASS'));
     component.update('ORGANIZER', (line) => (isLeftToServer(line) ? line : line.withParams({'schedule-agent': null})));
+
+    const wasDeleted = instance.recurrenceId && stored?.excluded.has(instance.key);
+    if (wasDeleted && answerIn(instance, address) === 'declined') return component;
 
     const asksAgain =
         known &&
@@ -145,7 +149,7 @@ export function withRequest(stored, request, address) {
 
     const isRedefined = (child) =>
         child.name === 'VTIMEZONE' && zones.some((zone) => zone.text('TZID') === child.text('TZID'));
-    const adopted = news.map((instance) => adopt(instance, counterpartIn(stored, instance), address));
+    const adopted = news.map((instance) => adopt(instance, stored, address));
     const children = [...zones, ...adopted, ...draft.calendar.children.filter((child) => !isRedefined(child))];
     const rank = (child) => (child.name === 'VTIMEZONE' ? 0 : child.first('RECURRENCE-ID') ? 2 : 1);
     draft.calendar.children = children.sort((a, b) => rank(a) - rank(b));

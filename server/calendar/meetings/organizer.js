@@ -107,6 +107,9 @@ export function noticesToGuests(before, after, now) {
     return notices;
 }
 
+const unmovedComponents = ({instances}) =>
+    instances.filter(({key, from}) => key === null || key === from).map(({component}) => component);
+
 /** The organiser's VCALENDAR with the answers that `sender` gave for themselves, unless those are out of date. */
 export function withReply(stored, reply, sender) {
     const draft = draftOf(stored);
@@ -118,10 +121,13 @@ export function withReply(stored, reply, sender) {
         if (sequenceOf(instance.component) < invitedSequence(answered.instance.component)) continue;
         if (statusOf(known) !== 'needsAction' && stamp < known.params[REPLY_STAMP]) continue;
 
-        const component =
-            instance.recurrenceId && draft.recurs ? overrideAt(draft, answered.key) : answered.instance.component;
+        const components =
+            instance.recurrenceId && draft.recurs ? [overrideAt(draft, answered.key)] : unmovedComponents(draft);
         const answer = withStatus(known, statusOf(given)).withParams({[REPLY_STAMP]: stamp});
-        component.update('ATTENDEE', (line) => (line === known ? answer : line));
+        // An occurrence that was answered by itself has another line, and keeps it.
+        for (const component of components) {
+            component.update('ATTENDEE', (attendee) => (attendee.line === known.line ? answer : attendee));
+        }
     }
     return draft.calendar;
 }

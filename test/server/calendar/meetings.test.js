@@ -130,6 +130,15 @@ test('one occurrence is cancelled, moved or answered without the others', async 
         ['accepted,accepted', 'tentative,accepted', 'needsAction,needsAction', 'declined,accepted'],
     );
 
+    const {sequence} = await ada.api.patch(`/events/${id}`, {location: 'Pier'});
+    await takeMeetingMail(server, OLGA);
+    const rethought = vevent(`UID:${uid}`, `SEQUENCE:${sequence}`, `ATTENDEE;PARTSTAT=DECLINED:mailto:${OLGA}`);
+    await mail(ada, 'REPLY', rethought);
+    await deliver();
+    assert.equal((await seenBy(ben)).at(-1), '2031-03-07T10:00:00Z Daily declined');
+    const olgas = (await listEvents(ada)).map((one) => answersOf(one)[2]);
+    assert.deepEqual(olgas, ['declined', 'declined', 'needsAction', 'declined']);
+
     await ada.api.patch(`/events/${id}`, {attendees: [OLGA]});
     await deliver();
     assert.deepEqual([await seenBy(ben), (await takeMeetingMail(server, OLGA)).method], [[], 'REQUEST']);
