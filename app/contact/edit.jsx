@@ -1,6 +1,7 @@
 import {useLocalSearchParams} from 'expo-router';
+import {useTranslation} from 'react-i18next';
 import ContactEditor from '@/components/contacts/ContactEditor';
-import WhenLoaded from '@/components/contacts/WhenLoaded';
+import WhenLoaded from '@/components/forms/WhenLoaded';
 import {useBooks, useContact, useWritableBooks} from '@/hooks/contacts/useContacts';
 
 /** Edits the contact `id`, or makes one in `book` with `name` and `email` filled in. */
@@ -10,13 +11,19 @@ export default function EditContactRoute() {
 }
 
 function Existing({id}) {
-    return <WhenLoaded query={useContact(id)}>{(contact) => <ContactEditor contact={contact} />}</WhenLoaded>;
+    const {t} = useTranslation('contacts');
+    return (
+        <WhenLoaded query={useContact(id)} title={t('title')} back="/contacts">
+            {(contact) => <ContactEditor contact={contact} />}
+        </WhenLoaded>
+    );
 }
 
 function New({book, name, email = ''}) {
+    const {t} = useTranslation('contacts');
     const wanted = useWritableBooks().find(({id}) => id === book);
     return (
-        <WhenLoaded query={useBooks()}>
+        <WhenLoaded query={useBooks()} title={t('title')} back="/contacts">
             {([personal]) => <ContactEditor contact={{bookId: (wanted ?? personal).id, name, emails: [email]}} />}
         </WhenLoaded>
     );

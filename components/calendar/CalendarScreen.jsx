@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
     fill: {flex: 1},
     panes: {flexDirection: 'row'},
     sidebar: {width: 260, flexGrow: 0, flexShrink: 0, borderRightWidth: HAIRLINE},
-    toolbar: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingBottom: space.sm},
+    toolbar: {flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingBottom: space.sm},
     wideSwitcher: {minWidth: 260, marginHorizontal: space.md},
 });

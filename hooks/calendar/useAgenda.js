@@ -12,7 +12,8 @@ const prepared = new WeakMap();
 
 function prepare(pages, shown) {
     if (!pages) return NONE;
-    if (prepared.get(pages)?.shown !== shown) prepared.set(pages, {shown, items: itemsOf(pages, shown)});
+    const layers = shown.map(({id, color}) => id + color).join();
+    if (prepared.get(pages)?.layers !== layers) prepared.set(pages, {layers, items: itemsOf(pages, shown)});
     return prepared.get(pages).items;
 }
 

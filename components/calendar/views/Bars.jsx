@@ -42,7 +42,9 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
         const ink = {color: look.ink, ...type, ...look.title};
         return (
             <GridButton key={`${lane} ${first}`} style={{...shape, ...place, ...look.box}} {...props}>
-                <GridText style={{flex: 1, ...ink}}>{title}</GridText>
+                <GridText ellipsizeMode={isRoomy ? 'tail' : 'clip'} style={{flex: 1, ...ink}}>
+                    {title}
+                </GridText>
                 {aside && <GridText style={ink}>{aside}</GridText>}
             </GridButton>
         );

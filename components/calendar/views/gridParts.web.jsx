@@ -27,9 +27,10 @@ export function GridButton({label, onPress, tabIndex, style, children}) {
     );
 }
 
-export function GridText({style, children}) {
+export function GridText({ellipsizeMode, style, children}) {
+    const textOverflow = ellipsizeMode === 'clip' ? 'clip' : 'ellipsis';
     return (
-        <span dir="auto" style={{...TEXT, ...style, lineHeight: `${style.lineHeight}px`}}>
+        <span dir="auto" style={{...TEXT, ...style, textOverflow, lineHeight: `${style.lineHeight}px`}}>
             {children}
         </span>
     );
@@ -47,4 +48,11 @@ const BUTTON = {
     outlineOffset: -2,
 };
 const WASH = {position: 'absolute', inset: 0, pointerEvents: 'none'};
-const TEXT = {overflow: 'hidden', whiteSpace: 'nowrap', textOverflow: 'ellipsis', textAlign: 'left'};
+const TEXT = {
+    overflow: 'hidden',
+    whiteSpace: 'nowrap',
+    textAlign: 'left',
+    // They hardly show at this size, and take a third of the time that a month needs for its layout.
+    fontKerning: 'none',
+    fontVariantLigatures: 'none',
+};
