@@ -20,6 +20,10 @@ export const MAX_ORIGIN_HEADER_BYTES = 100 * KB;
 export const MAX_ATTACHMENTS = 500;
 /** Recipients of one message: two full mailing lists, and as many as Postfix takes. */
 export const MAX_RECIPIENTS = 1000;
+/** Addresses of one header, and ids of References, that are shown and acted on. The headers keep them all. */
+export const MAX_READ_LIST_ENTRIES = 5 * MAX_RECIPIENTS;
+/** The text of one field that rules see. It holds the most recipients with their names. */
+export const MAX_RULE_FIELD_LENGTH = 128 * KB;
 /** A subject that we write: one line of RFC 5322. */
 export const MAX_SUBJECT_LENGTH = 998;
 /** A signature or vacation reply: many pages of text. */

@@ -153,9 +153,12 @@ export class Selection {
         await this.report(index);
     }
 
-    /** As `catchUp`, but it cannot fail: the client would take that for a failure of its change, and repeat it. */
-    async catchUpAfterChange() {
-        const index = await indexAfterChange(this.#session.ctx, this.folder.id).catch(() => null);
+    /**
+     * As `catchUp`, but it cannot fail: the client would take that for a failure of its change, and repeat it.
+     * @param {number} [change] its number, where that is known
+     */
+    async catchUpAfterChange(change) {
+        const index = await indexAfterChange(this.#session.ctx, this.folder.id, change).catch(() => null);
         if (index) await this.report(index);
     }
 }

@@ -4,7 +4,7 @@ const BATCH_BYTES = 128 * KB;
 const FIRST_SLAB_BYTES = 1 * KB;
 // Up to these lengths, copying is cheaper than a call into Node, or than a separate piece for the socket.
 const SHORT_TEXT = 24;
-const SHORT_BYTES = 16 * KB;
+const SHORT_BYTES = 8 * KB;
 const DIGIT_ZERO = 48;
 const NO_SLAB = Buffer.alloc(0);
 
@@ -15,6 +15,7 @@ export class Output {
     #slab = NO_SLAB;
     #used = 0;
     #nextSlabBytes = FIRST_SLAB_BYTES;
+    #recording = null;
 
     /** Whether enough has gathered that the writer should flush before it goes on. */
     get isFull() {
@@ -24,6 +25,8 @@ export class Output {
     #addPiece(piece) {
         this.#pieces.push(piece);
         this.#piecesLength += piece.length;
+        if (this.#recording && (this.#recording.room -= piece.length) < 0) this.#recording = null;
+        this.#recording?.pieces.push(piece);
     }
 
     #cutSlab() {
@@ -72,6 +75,19 @@ export class Output {
             this.#addPiece(bytes);
         }
         return this;
+    }
+
+    /** A copy of all that is added while `work` runs, or null if that is more than `room` bytes. */
+    async record(work, room) {
+        this.#cutSlab();
+        this.#recording = {pieces: [], room};
+        try {
+            await work();
+            this.#cutSlab();
+            return this.#recording && Buffer.concat(this.#recording.pieces);
+        } finally {
+            this.#recording = null;
+        }
     }
 
     /** Hands over what has gathered. Nothing is kept, so an idle connection holds no buffer. */

@@ -3,8 +3,9 @@ import {buffer} from 'node:stream/consumers';
 import {tooLarge} from '../../../common/errors.js';
 import {MAX_APPEND_MESSAGES, MAX_MESSAGE_BYTES} from '../../../common/limits.js';
 import {MB} from '../../../common/units.js';
-import {appendMessages} from '../../mail/store/append.js';
-import {storeContent} from '../../storage/content.js';
+import {requireSpace} from '../../accounts/quota.js';
+import {storeMessages} from '../../mail/openFolders/indexes.js';
+import {MAX_INLINE_BYTES, storeContent} from '../../storage/content.js';
 import {checkRight} from '../../workspaces/rights.js';
 import {no} from '../failures.js';
 import {findLabels, readFlags} from '../flags.js';
@@ -19,6 +20,8 @@ async function readMessage(ctx, reader, folder, room) {
     if (size > room) throw tooLarge('message_too_large', `One APPEND can carry ${MAX_MESSAGE_BYTES / MB} MB.`);
     // RFC 3502 §6.3.11: this is how a client calls the whole command off.
     if (size === 0) throw no('CANNOT', 'A message cannot be empty.');
+    // Or a full account could still fill the blob store with mail that is then refused.
+    if (size > MAX_INLINE_BYTES) await requireSpace(ctx, folder.mailboxId, MAX_MESSAGE_BYTES - room + size);
     // Mail that is to be encrypted stays in memory until it is, so that its text never reaches the blob store.
     const bytes = folder.encryptIncoming ? {raw: await buffer(chunks)} : {content: await storeContent(ctx, chunks)};
     return {flags: mask, keywords, receivedAt, size, ...bytes};
@@ -49,8 +52,8 @@ export default {
         const allKeywords = messages.flatMap(({keywords}) => keywords);
         const labelIdsOf = await findLabels(ctx, actor, folder, allKeywords, {create: true});
         const labelled = messages.map(({keywords, ...message}) => ({...message, labelIds: labelIdsOf(keywords)}));
-        const {uidValidity, uids} = await appendMessages(ctx, actor, folder.id, labelled);
-        if (selection?.folder.id === folder.id) await selection.catchUpAfterChange();
+        const {uidValidity, uids, change} = await storeMessages(ctx, actor, folder.id, labelled);
+        if (selection?.folder.id === folder.id) await selection.catchUpAfterChange(change);
         return `[APPENDUID ${uidValidity} ${formatSet(uids)}] Stored.`;
     },
 };

@@ -78,6 +78,8 @@ export default {
         const someAreGone = !changedSince && positions.length < uids.length;
         if (someAreGone && items.every((item) => item === UID || item === FLAGS)) {
             await respondAroundGone(session, index, uids, items);
+        } else if (marked.length === 0) {
+            await respond(session, index, positions, items);
         } else {
             const isMarked = isAmong(marked);
             await respond(session, index, positions, items, (at) => (isMarked(at) ? withFlags : items));

@@ -1,5 +1,5 @@
 // LIST and LSUB (RFC 3501 §6.3.8 and §6.3.9), with the options of RFC 5258, RFC 5819 and RFC 6154, and XLIST.
-import {takeTurns} from '../../mail/openFolders/turns.js';
+import {takeTurns} from '../../mail/turns.js';
 import {bad} from '../failures.js';
 import {FolderTree, formatPath} from '../folderTree.js';
 import {matchesPattern} from '../syntax/patterns.js';

@@ -1,5 +1,5 @@
-// A FETCH item is `{label, views, write(output, message, session)}`. `write` may read the `views` that the item
-// names. It returns the output, or a promise if it has to wait for the blob store.
+// A FETCH item is `{label, key, views, write(output, message, session)}`. `write` may read the `views` that the item
+// names. It returns the output, or a promise if it has to wait for the blob store. Items with one `key` write the same.
 import {MAX_IMAP_HEADER_LISTS} from '../../../common/limits.js';
 import {structureView} from '../../mail/openFolders/views.js';
 import {bad} from '../failures.js';
@@ -8,11 +8,16 @@ import {formatDateTime} from '../syntax/dates.js';
 import {readSection, sectionItem} from './sections.js';
 import {formatBody, formatEnvelope} from './structures.js';
 
-const indexItem = (label, write) => ({label, views: [], write});
+const indexItem = (label, write) => ({label, key: label, views: [], write});
 
 function structureItem(label, format) {
     const view = structureView(label, format);
-    return {label, views: [view], write: (output, message) => output.text(label).text(' ').text(message.get(view))};
+    return {
+        label,
+        key: label,
+        views: [view],
+        write: (output, message) => output.text(label).text(' ').text(message.get(view)),
+    };
 }
 
 export const UID = indexItem('UID', (output, {uid}) => output.text('UID ').number(uid));

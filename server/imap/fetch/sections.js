@@ -75,7 +75,7 @@ async function sendBlob({ctx, connection}, content, start, end) {
 
 /** The FETCH item for a section; see items.js. */
 export function sectionItem({label, path = [], piece, names, offset = 0, length = Infinity, marksSeen = false}) {
-    const item = (views, write) => ({label, marksSeen, views, write});
+    const item = (views, write) => ({label, key: label + length, marksSeen, views, write});
 
     function writeText(output, whole) {
         const text = length === Infinity ? whole : whole.slice(offset, offset + length);

@@ -82,17 +82,17 @@ function isMarkedByFilter(raw) {
  * @param {{ip: string, helo: string, sender: string}} client who is connected, and the envelope sender
  * @returns {Promise<{headers: string, spamReason: 'forged' | 'policy' | 'filter' | null}>} `headers` record the results
  */
-export async function checkAuthenticity(ctx, client, raw, envelope) {
+export async function checkAuthenticity(ctx, client, raw, origin) {
     const {mailDomains, publicUrl} = ctx.settings;
     const isOurs = (domain) => mailDomains.includes(domain);
-    const author = envelope.from?.address ?? '';
+    const author = origin.from?.address ?? '';
     const ownDomain = [domainOf(author)].find(isOurs);
     const resolver = await createResolver(ctx, ownDomain);
     const viaRelay = isTrustedRelay(ctx.settings, client.ip);
 
     const results = await authenticate(inSlices(raw), {
         // The relay has written the real client's address into the topmost Received header.
-        ...(viaRelay && headerOf(envelope, 'received') ? {trustReceived: true, sender: client.sender} : client),
+        ...(viaRelay && headerOf(origin, 'received') ? {trustReceived: true, sender: client.sender} : client),
         mta: new URL(publicUrl).hostname,
         resolver,
         disableArc: true,

@@ -4,7 +4,7 @@ import {MAX_HOPS, MAX_MESSAGE_BYTES, MAX_ORIGIN_HEADER_BYTES} from '../../../com
 import {headerBlock} from '../../../common/mime/writeHeaders.js';
 import {freeBytesOf} from '../../accounts/quota.js';
 import {findOpenMailboxAt, isOurAddress} from '../mailboxes/lookup.js';
-import {analyse, readHead, toWireForm} from '../parsing/offload.js';
+import {analyse, readOrigin, toWireForm} from '../parsing/offload.js';
 import {messageTooLarge} from '../sending/queue.js';
 import {checkAuthenticity} from './authentication.js';
 import {deliverToMailbox} from './deliver.js';
@@ -34,10 +34,9 @@ export async function checkRecipient(ctx, recipient, size) {
 }
 
 function checkRoute({headers}) {
-    const named = (name) => headers.filter(({key}) => key === name);
-    if (named('received').length > MAX_HOPS)
+    if (headers.filter(({key}) => key === 'received').length > MAX_HOPS)
         throw invalid('mail_loop', 'This message has passed through too many servers.');
-    const length = [...named('from'), ...named('received')].reduce((sum, {value}) => sum + value.length, 0);
+    const length = headers.reduce((sum, {value}) => sum + value.length, 0);
     if (length > MAX_ORIGIN_HEADER_BYTES)
         throw tooLarge('headers_too_large', 'The From and Received headers are too large.');
 }
@@ -52,9 +51,9 @@ function traceHeaders(ctx, {ip, helo, sender}, authenticationHeaders) {
 
 async function distribute(ctx, client, recipients, bytes) {
     const received = await toWireForm(ctx, bytes);
-    const envelope = await readHead(ctx, received);
-    checkRoute(envelope);
-    const {headers, spamReason} = await checkAuthenticity(ctx, client, received, envelope);
+    const origin = await readOrigin(ctx, received);
+    checkRoute(origin);
+    const {headers, spamReason} = await checkAuthenticity(ctx, client, received, origin);
     const raw = Buffer.concat([traceHeaders(ctx, client, headers), received]);
     const analysis = await analyse(ctx, raw);
 

@@ -1,10 +1,12 @@
 // Decides where an arriving message goes: Spam if it is unwanted, and otherwise as the mailbox's rules say.
 import sql from 'sql-template-tag';
+import {MAX_RULE_FIELD_LENGTH} from '../../../common/limits.js';
 import {foldText} from '../../../common/mail/words.js';
 import {headerOf} from '../../../common/mime/parts.js';
 import {labelsOf} from '../../labels/labels.js';
 import {pickFolder} from '../mailboxes/lookup.js';
 import {SEEN} from '../store/flagBits.js';
+import {takeTurns} from '../turns.js';
 
 const textsOf = (people) => people.flatMap((person) => [person?.name, person?.address]);
 
@@ -19,9 +21,8 @@ function fieldsToMatch(envelope, deliveredTo) {
         list: lists.flatMap((list) => [list, ...list.split(/<(?:mailto:)?|[>"]/)]),
     };
     const folded = (texts) => texts.filter(Boolean).map((text) => foldText(text).trim());
-    return Object.fromEntries(
-        Object.entries(fields).map(([field, texts]) => [field, `\n${folded(texts).join('\n')}\n`]),
-    );
+    const asLines = (texts) => `\n${folded(texts).join('\n')}\n`.slice(0, MAX_RULE_FIELD_LENGTH);
+    return Object.fromEntries(Object.entries(fields).map(([field, texts]) => [field, asLines(texts)]));
 }
 
 function matches({match, conditions}, fields) {
@@ -31,7 +32,12 @@ function matches({match, conditions}, fields) {
 
 /** Every rule that matches acts, and the first one that moves decides. Folders and labels that are gone are passed over. */
 async function applyRules(ctx, mailbox, folders, rules, fields) {
-    const actions = rules.filter((rule) => rule.enabled && matches(rule, fields)).map((rule) => rule.actions);
+    const actions = [];
+    const letOthersIn = takeTurns();
+    for (const rule of rules) {
+        if (rule.enabled && matches(rule, fields)) actions.push(rule.actions);
+        await letOthersIn();
+    }
     const targetOf = ({trash, folderId}) =>
         folders.find(({id, system}) => (trash ? system === 'trash' : id === folderId));
     const wanted = new Set(actions.flatMap(({labelIds}) => labelIds));

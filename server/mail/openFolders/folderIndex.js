@@ -1,4 +1,4 @@
-import {firstAtLeast} from './sortedLists.js';
+import {countTo, firstAtLeast} from './sortedLists.js';
 
 const COLUMNS = {
     uids: Int32Array,
@@ -71,6 +71,10 @@ export class FolderIndex {
 
     /** The positions of those of the ascending `uids` that are here. */
     positionsOf(uids) {
+        if (uids.buffer === this.uids.buffer) {
+            const first = uids.byteOffset / uids.BYTES_PER_ELEMENT;
+            return countTo(this.count).subarray(first, first + uids.length);
+        }
         const positions = new Int32Array(uids.length);
         let count = 0;
         for (let at = 0, position = -1; at < uids.length; at++) {
@@ -92,6 +96,12 @@ export class FolderIndex {
         return Object.assign(new FolderIndex(this.id), this, fields);
     }
 
+    #resized(fields, dropped, added) {
+        const next = this.#copy(fields);
+        for (const name of Object.keys(COLUMNS)) next[name] = resize(this[name], dropped, added);
+        return next;
+    }
+
     /**
      * The next index. Only the newest index of a folder may be advanced.
      * @param {Buffer} delta.records the new and changed messages in UID order, as big-endian COLUMNS
@@ -102,8 +112,7 @@ export class FolderIndex {
         let added = 0;
         for (let at = 0; at < records.length; at += RECORD_BYTES) if (records.readInt32BE(at) >= this.uidNext) added++;
 
-        const next = this.#copy({change, uidNext});
-        for (const name of Object.keys(COLUMNS)) next[name] = resize(this[name], dropped, added);
+        const next = this.#resized({change, uidNext}, dropped, added);
         for (const uid of removedUids) next.labels.delete(uid);
 
         const share = listSharer();
@@ -130,6 +139,14 @@ export class FolderIndex {
         if (labelNames) this.labels.set(uid, labelNames);
         else this.labels.delete(uid);
         labelNames?.forEach((name) => this.labelNames.add(name));
+    }
+
+    /** As `advance`, where the next change is known to have only added messages without labels: a list for each column. */
+    advanceArrivals({uids, ...columns}) {
+        const next = this.#resized({change: this.change + 1, uidNext: uids.at(-1) + 1}, [], uids.length);
+        for (const [name, values] of Object.entries({uids, ...columns})) next[name].set(values, this.count);
+        next.changes.fill(next.change, this.count);
+        return next;
     }
 
     /** As `advance`, where the next change is known to have done nothing but this to these messages. */

@@ -6,7 +6,8 @@ import {notFound} from '../../../common/errors.js';
 import {FOLDER_INDEX_MEMORY} from '../../../common/limits.js';
 import {KB} from '../../../common/units.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
-import {changeFlags} from '../store/flags.js';
+import {appendMessages} from '../store/append.js';
+import {changeFlags, changesLabels} from '../store/flags.js';
 import {FolderIndex} from './folderIndex.js';
 
 const OVERHEAD_BYTES = 2 * KB;
@@ -90,7 +91,8 @@ export async function indexAsOf(ctx, folderId, change) {
 }
 
 /** The folder's index after a change that the caller has just had the right to commit. */
-export async function indexAfterChange(ctx, folderId) {
+export async function indexAfterChange(ctx, folderId, change) {
+    if (change) return indexAsOf(ctx, folderId, change);
     // A load that is under way may have begun before the commit.
     await ctx.once(createIndexes).loading.get(folderId);
     return load(ctx, folderId);
@@ -117,19 +119,28 @@ export async function readFolder(ctx, actor, folderId) {
     return {right: checkRight(level, 'read'), index: await indexAsOf(ctx, folderId, change)};
 }
 
+/** If the caller's own `change` was the very next one, there is no need to read it back. */
+function advanceIfNext(ctx, folderId, change, advance) {
+    const {newest, loading} = ctx.once(createIndexes);
+    const before = loading.has(folderId) ? null : newest.get(folderId);
+    if (before?.change === change - 1) newest.set(folderId, advance(before));
+}
+
+/** As `appendMessages`, for a folder that may be open. */
+export async function storeMessages(ctx, actor, folderId, messages) {
+    const done = await appendMessages(ctx, actor, folderId, messages);
+    if (done.arrivals) advanceIfNext(ctx, folderId, done.change, (index) => index.advanceArrivals(done.arrivals));
+    return done;
+}
+
 /**
  * As `changeFlags`, for an open folder.
  * @returns {Promise<{index: FolderIndex, changed: Int32Array}>} the folder afterwards, and the positions that differ
  */
 export async function storeFlags(ctx, actor, folderId, uids, edit) {
     const done = await changeFlags(ctx, actor, folderId, Array.from(uids), edit);
-
-    // If this was the very next change, there is no need to read it back.
-    const {newest, loading} = ctx.once(createIndexes);
-    const before = loading.has(folderId) ? null : newest.get(folderId);
-    const editsLabels = edit.setLabelIds || edit.addLabelIds?.length || edit.removeLabelIds?.length;
-    if (done.uids.length > 0 && !editsLabels && before?.change === done.change - 1) {
-        newest.set(folderId, before.advanceFlags(done.uids, edit));
+    if (done.uids.length > 0 && !changesLabels(edit)) {
+        advanceIfNext(ctx, folderId, done.change, (index) => index.advanceFlags(done.uids, edit));
     }
     const index = await indexAsOf(ctx, folderId, done.change);
     return {index, changed: index.positionsOf(done.uids)};

@@ -1,18 +1,17 @@
 // Searches one folder as IMAP does. A query is a tree of `{kind, ...}` nodes: see FILTERS.
 // Each node narrows an ascending Int32Array of positions, so a costly test runs only on what the cheap ones left.
 import {writtenDay} from '../structure/days.js';
-import {hashGrams, mayContain} from '../structure/grams.js';
+import {admitting} from '../structure/grams.js';
 import {fieldValue, splitFields} from '../structure/headers.js';
 import {foldText, headerText, textRanges} from '../structure/text.js';
 import {concatenate, countTo, isAmong, keep, without} from './sortedLists.js';
-import {takeTurns} from './turns.js';
+import {takeTurns} from '../turns.js';
 import {ViewCache} from './viewCache.js';
-import {batchesOf, chunksOf, CONTENT, headerView, readViews, STRUCTURE} from './views.js';
+import {batchesOf, chunksOf, CONTENT, GRAMS, headerView, readViews, STRUCTURE} from './views.js';
 
 const POSITIONS_PER_TURN = 8192;
 const COSTS = {header: 1, sent: 1, and: 2, or: 2, not: 2, body: 3, text: 3};
 
-const GRAMS = {key: 'grams', columns: 'grams', derive: (grams) => grams.toString('latin1')};
 const HEADER_TEXT = headerView('header text', headerText);
 
 /** The folded values of the fields of one name, each after a line feed; so it is empty only if there is none. */
@@ -39,28 +38,46 @@ async function siftBatches({ctx, index, isAbandoned, letOthersIn}, positions, vi
     return concatenate(kept);
 }
 
-/** @param testOf as for `ViewCache.sift` */
-async function keepByView(search, positions, view, testOf) {
+/** @param find as for `ViewCache.sift` */
+async function keepByView(search, positions, view, find) {
     const cache = new ViewCache(search.ctx, search.index, view);
-    const passes = (value, position) => value !== undefined && testOf(value)(0, value.length, position);
-    const siftLoaded = (batch, values) => batch.filter((position, at) => passes(values[at], position));
+    const siftLoaded = (batch, values) =>
+        find(view.pack(values)).flatMap((at) => (values[at] === undefined ? [] : batch[at]));
 
     const found = [];
     for (let start = 0; start < positions.length; start += POSITIONS_PER_TURN) {
-        const {kept, missing} = cache.sift(positions.subarray(start, start + POSITIONS_PER_TURN), testOf);
+        const {kept, missing} = cache.sift(positions.subarray(start, start + POSITIONS_PER_TURN), find);
         found.push(kept, await siftBatches(search, missing, [view], siftLoaded));
         await search.letOthersIn();
     }
     return concatenate(found).sort();
 }
 
-const containing = (wanted) => (text) => {
-    let next = -1;
-    return (start, end) => {
-        if (next < start && (next = text.indexOf(wanted, start)) < 0) next = text.length + 1;
-        return next + wanted.length <= end;
+const containing =
+    (wanted) =>
+    ({text, starts}) => {
+        const places = [];
+        for (let at = text.indexOf(wanted), place = 0; at >= 0; at = text.indexOf(wanted, starts[place + 1])) {
+            while (starts[place + 1] <= at) place++;
+            if (at + wanted.length <= starts[place + 1]) places.push(place);
+        }
+        return places;
     };
-};
+
+function keepByWrittenDay(search, positions, test) {
+    return keepByView(search, positions, fieldText('date'), ({text, starts}) =>
+        [...countTo(starts.length - 1)].filter((at) => test(writtenDay(text.slice(starts[at], starts[at + 1])))),
+    );
+}
+
+// The commonest search, so it does without a call for each message.
+function keepByFlag({index: {flags}}, positions, {bit, isSet}) {
+    const kept = [];
+    for (let at = 0; at < positions.length; at++) {
+        if (((flags[positions[at]] & bit) !== 0) === isSet) kept.push(positions[at]);
+    }
+    return new Int32Array(kept);
+}
 
 async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
     for (const {start, end, decode, isHeader} of textRanges(JSON.parse(structure))) {
@@ -78,13 +95,7 @@ async function bodyContains(ctx, {content, structure}, wanted, withHeaders) {
 
 async function keepByBody(search, positions, wanted, withHeaders) {
     if (wanted === '') return positions;
-    const hashes = hashGrams(wanted);
-    const candidates = await keepByView(
-        search,
-        positions,
-        GRAMS,
-        (filters) => (start, end) => mayContain(hashes, filters, start, end),
-    );
+    const candidates = await keepByView(search, positions, GRAMS, admitting(wanted));
 
     return siftBatches(search, candidates, [CONTENT, STRUCTURE], async (batch, contents, structures) => {
         const kept = [];
@@ -112,18 +123,16 @@ const FILTERS = {
     not: async (search, positions, {query}) => without(positions, await filter(search, positions, query)),
     uids: ({index}, positions, {list}) => keep(positions, isAmong(index.positionsOf(list()))),
 
-    flag: ({index: {flags}}, positions, {bit, isSet}) => keep(positions, (at) => ((flags[at] & bit) !== 0) === isSet),
+    flag: keepByFlag,
     label: ({index}, positions, {matches}) => keep(positions, (at) => index.labels.get(index.uids[at])?.some(matches)),
     change: ({index}, positions, range) => keep(positions, (at) => within(index.changes[at], range)),
     size: ({index}, positions, range) => keep(positions, (at) => within(index.sizes[at], range)),
     received: ({index}, positions, range) => keep(positions, (at) => within(index.receivedAt[at], range)),
     sent: (search, positions, range) =>
-        keepByView(
-            search,
+        either(
             positions,
-            fieldText('date'),
-            (text) => (start, end, at) =>
-                within(writtenDay(text.slice(start, end)) ?? search.index.receivedAt[at], range),
+            (some) => keepByWrittenDay(search, some, (day) => day !== null && within(day, range)),
+            (some) => keepByWrittenDay(search, FILTERS.received(search, some, range), (day) => day === null),
         ),
 
     header(search, positions, {name, text}) {
@@ -133,6 +142,7 @@ const FILTERS = {
     body: (search, positions, {text}) => keepByBody(search, positions, foldText(text), false),
     text(search, positions, {text}) {
         const wanted = foldText(text);
+        if (wanted === '') return positions;
         return either(
             positions,
             (some) => keepByView(search, some, HEADER_TEXT, containing(wanted)),

@@ -25,7 +25,7 @@ class BinaryCopy extends pg.Query {
 
 /**
  * Reads columns of `mail_bytes`.
- * @param {string} columns a constant: COPY takes no parameters
+ * @param {string[]} columns constants: COPY takes no parameters
  * @param {Float64Array} contentIds
  * @returns {Promise<Map<number, (Buffer | null)[]>>} by content id, without those that no longer exist
  */

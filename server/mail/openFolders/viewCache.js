@@ -5,8 +5,7 @@ import {MAIL_CACHE_MEMORY} from '../../../common/limits.js';
 const PAGE_BITS = 8;
 const PAGE_SIZE = 1 << PAGE_BITS;
 const PAGE_OVERHEAD_BYTES = 8 * PAGE_SIZE;
-const STRING_OVERHEAD_BYTES = 24;
-const CONTENT_OVERHEAD_BYTES = 256;
+const NO_VALUES = new Array(PAGE_SIZE);
 
 // Two caches, so that one client downloading a whole folder does not push out everybody's lists.
 const createCaches = () => ({
@@ -14,31 +13,17 @@ const createCaches = () => ({
     derived: new LRUCache({maxSize: MAIL_CACHE_MEMORY.derived, sizeCalculation: ({size}) => size}),
 });
 
-const sizeOf = (value) =>
-    typeof value === 'string'
-        ? Buffer.byteLength(value) + STRING_OVERHEAD_BYTES
-        : (value.inlineBytes?.length ?? 0) + CONTENT_OVERHEAD_BYTES;
-
-/** Joins a page's strings into one `text`, and leaves slices of it in their places. */
-function pack(values) {
-    const text = values.join('');
-    const starts = new Int32Array(PAGE_SIZE + 1);
-    for (let slot = 0; slot < PAGE_SIZE; slot++) {
-        starts[slot + 1] = starts[slot] + (values[slot]?.length ?? 0);
-        values[slot] &&= text.slice(starts[slot], starts[slot + 1]);
-    }
-    return {text, starts};
-}
-
 /** One view's values in one folder. The bytes behind a UID never change, so none can go stale. */
 export class ViewCache {
     #pages;
     #uids;
     #name;
+    #view;
 
     constructor(ctx, index, view) {
         this.#pages = ctx.once(createCaches)[view.isBulky ? 'content' : 'derived'];
         this.#uids = index.uids;
+        this.#view = view;
         this.#name = ` ${index.id} ${view.key}`;
     }
 
@@ -57,23 +42,27 @@ export class ViewCache {
     }
 
     /**
-     * Tests cached strings where they lie side by side, which is several times faster than visiting each.
-     * @param {(text: string) => (start: number, end: number, position: number) => boolean} testOf
+     * Tests cached values as the view's `pack` lays them side by side, which is many times faster than visiting each.
+     * @param {(packed: object) => number[]} find gives the places of the values that pass
      * @returns the positions that are `kept`, and those that are `missing` from the cache
      */
-    sift(positions, testOf) {
+    sift(positions, find) {
+        const uids = this.#uids;
         const kept = [];
         const missing = [];
-        for (let at = 0, number = -1, page, test; at < positions.length; at++) {
-            const position = positions[at];
-            const uid = this.#uids[position];
-            if (uid >> PAGE_BITS !== number) {
-                page = this.#pages.get((number = uid >> PAGE_BITS) + this.#name);
-                test = page && testOf((page.packed ??= pack(page.values)).text);
+        const passes = new Uint8Array(PAGE_SIZE);
+        for (let at = 0; at < positions.length;) {
+            const number = uids[positions[at]] >> PAGE_BITS;
+            const page = this.#pages.get(number + this.#name);
+            const values = page?.values ?? NO_VALUES;
+            passes.fill(0);
+            if (page) for (const slot of find((page.packed ??= this.#view.pack(values)))) passes[slot] = 1;
+
+            for (; at < positions.length && uids[positions[at]] >> PAGE_BITS === number; at++) {
+                const slot = uids[positions[at]] % PAGE_SIZE;
+                if (values[slot] === undefined) missing.push(positions[at]);
+                else if (passes[slot]) kept.push(positions[at]);
             }
-            const slot = uid % PAGE_SIZE;
-            if (page?.values[slot] === undefined) missing.push(position);
-            else if (test(page.packed.starts[slot], page.packed.starts[slot + 1], position)) kept.push(position);
         }
         return {kept, missing: new Int32Array(missing)};
     }
@@ -87,7 +76,7 @@ export class ViewCache {
             const number = uid >> PAGE_BITS;
             if (!grown.has(number)) grown.set(number, this.#reopen(number));
             const page = grown.get(number);
-            if (page.values[uid % PAGE_SIZE] === undefined) page.size += sizeOf(value);
+            if (page.values[uid % PAGE_SIZE] === undefined) page.size += this.#view.sizeOf(value);
             page.values[uid % PAGE_SIZE] = value;
         }
         for (const [number, page] of grown) this.#pages.set(number + this.#name, page);

@@ -3,13 +3,13 @@ import {MAX_SEARCHED_LENGTH, MAX_SUBJECT_LENGTH} from '../../../common/limits.js
 import {wordsOf} from '../../../common/mail/words.js';
 import {decodeText} from '../../../common/mime/decode.js';
 import {encryptionOf} from '../../../common/mime/layers.js';
-import {leavesOf} from '../../../common/mime/parts.js';
-import {readMessage} from '../../../common/mime/read.js';
+import {leavesOf, splitMessage} from '../../../common/mime/parts.js';
+import {readEnvelope, readMessage} from '../../../common/mime/read.js';
 import {describeStructure} from '../structure/describe.js';
 import {abridge, locateBody} from './abridge.js';
 import {readBounceReport} from './bounceReport.js';
 import {hashContent} from './rawText.js';
-import {storable, summarize} from './summary.js';
+import {storable, summarize, withShortLists} from './summary.js';
 
 const textOfPeople = (people) => people.map(({name, address}) => `${name} ${address}`).join(' ');
 
@@ -41,9 +41,15 @@ function readCalendars({attachments}) {
     );
 }
 
+/** Who wrote a message (`from`), and the `headers` that say so and tell which way it came. */
+export async function analyseOrigin(head) {
+    const headers = (await splitMessage(head)).headers.filter(({key}) => key === 'from' || key === 'received');
+    return {from: readEnvelope({headers}).from, headers};
+}
+
 /** Everything that we derive from a message's bytes, in one reading. Refuses a message past the limits of MIME. */
 export async function analyseMessage(raw) {
-    const message = await readMessage(raw);
+    const message = withShortLists(await readMessage(raw));
     const encryption = await encryptionOf(message.root);
     const text = encryption ? '' : bodyText(message);
     const attachments = encryption ? [] : describeAttachments(raw, message);

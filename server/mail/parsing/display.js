@@ -6,7 +6,7 @@ import {leavesOf, splitMessage} from '../../../common/mime/parts.js';
 import {readPart} from '../../../common/mime/read.js';
 import {KB} from '../../../common/units.js';
 import {findBody} from '../structure/headers.js';
-import {recipientsOf} from './summary.js';
+import {recipientsOf, withShortLists} from './summary.js';
 
 // The app decrypts the raw bytes, so more than this would only be downloaded twice.
 const MAX_SHOWN_CIPHERTEXT = 128 * KB;
@@ -22,7 +22,7 @@ export async function displayMessage(raw, encrypted) {
     const parts = leavesOf(root);
     // The attachments were measured on arrival, and need no decoding.
     for (const part of parts) if (!part.mime.startsWith('text/')) part.encoding = 'binary';
-    const message = await readPart(root);
+    const message = withShortLists(await readPart(root));
     return {
         ...recipientsOf(message),
         replyTo: message.replyTo.map(({address}) => address),

@@ -3,6 +3,7 @@ import {Piscina} from 'piscina';
 import {Refusal} from '../../../common/errors.js';
 import {KB, MINUTE} from '../../../common/units.js';
 import {findBody} from '../structure/headers.js';
+import {takeTurns} from '../turns.js';
 import {headOf} from './rawText.js';
 import runTask, {withBuffer} from './tasks.js';
 
@@ -26,6 +27,8 @@ function createWorkers() {
 /** Runs one of the functions in tasks.js: off the event loop if `size`, the bytes that it works on, is large. */
 export async function offload(ctx, size, name, ...inputs) {
     const run = size > LARGE ? ctx.once(createWorkers).run : runTask;
+    // Thousands of small messages in a row take long too.
+    await ctx.once(takeTurns)();
     const {result, refusal} = await run({name, inputs});
     if (refusal) throw new Refusal(...refusal);
     return withBuffer(result);
@@ -42,7 +45,7 @@ export const analyse = (ctx, raw) => offload(ctx, weightOf(raw), 'analyseMessage
 export const display = (ctx, raw, encrypted) => offload(ctx, weightOf(raw), 'displayMessage', raw, encrypted);
 export const toWireForm = (ctx, bytes) => offload(ctx, bytes.length, 'inWireForm', bytes);
 
-/** The envelope and headers alone. */
-export function readHead(ctx, raw) {
-    return analyse(ctx, Buffer.from(headOf(raw))).then(({envelope}) => envelope);
+export function readOrigin(ctx, raw) {
+    const head = Buffer.from(headOf(raw));
+    return offload(ctx, weightOf(head), 'analyseOrigin', head);
 }

@@ -1,4 +1,4 @@
-import {MAX_NAME_LENGTH, MAX_SUBJECT_LENGTH} from '../../../common/limits.js';
+import {MAX_NAME_LENGTH, MAX_READ_LIST_ENTRIES, MAX_SUBJECT_LENGTH} from '../../../common/limits.js';
 
 // A list names no more; the open message has them all.
 const LISTED_RECIPIENTS = 100;
@@ -6,6 +6,16 @@ const ADDRESS_LENGTH = 320;
 
 /** Text that PostgreSQL's JSON can hold: no NUL, and no half of a character. */
 export const storable = (text, length) => text.slice(0, length).replaceAll('\0', '').toWellFormed();
+
+/** A header can list 200,000 entries, and only to hand them from one thread to another holds everybody up. */
+export function withShortLists(message) {
+    const [to, cc, bcc, replyTo] = [message.to, message.cc, message.bcc, message.replyTo].map((people) =>
+        people.slice(0, MAX_READ_LIST_ENTRIES),
+    );
+    // The first names the conversation, and the last are the nearest ancestors.
+    const references = message.references.toSpliced(1, message.references.length - MAX_READ_LIST_ENTRIES);
+    return {...message, to, cc, bcc, replyTo, references};
+}
 
 /** @param envelope as `readEnvelope` gives it */
 export function recipientsOf(envelope, most = Infinity) {

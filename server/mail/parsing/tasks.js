@@ -3,7 +3,7 @@ import {Refusal} from '../../../common/errors.js';
 import {partBytes} from '../../../common/mime/decode.js';
 import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {encryptForStorage} from '../../keys/storedEncryption.js';
-import {analyseMessage} from './analysis.js';
+import {analyseMessage, analyseOrigin} from './analysis.js';
 import {displayMessage} from './display.js';
 import {asBuffer, inSmtpForm, inWireForm} from './rawText.js';
 import {addKeyPacket, buildFromHtml} from './writing.js';
@@ -11,6 +11,7 @@ import {addKeyPacket, buildFromHtml} from './writing.js';
 const TASKS = {
     addKeyPacket,
     analyseMessage,
+    analyseOrigin,
     buildFromHtml,
     displayMessage,
     encryptForStorage,

@@ -7,17 +7,26 @@ import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.j
 import {replaceSubmittedCopies} from '../sending/sentCopies.js';
 import {insertMessages, prepareMessage} from './intake.js';
 
-async function prepareAppended(ctx, mailbox, {raw, content, flags, labelIds = [], receivedAt}) {
+async function prepareAppended(ctx, mailbox, {raw, content, flags = 0, labelIds = [], receivedAt = ctx.clock.now()}) {
     const entry = await prepareMessage(ctx, mailbox, raw ?? (await readContent(ctx, content)), {content});
     if (entry.wasEncrypted && content?.objectKey) await ctx.blobs.remove(content.objectKey);
     return {...entry, flags, labelIds, receivedAt};
+}
+
+async function insertPlainly(ctx, folder, entries) {
+    const inserted = await insertMessages(ctx, folder, entries);
+    const {uids, contentIds} = inserted;
+    const [flags, sizes, receivedAt] = ['flags', 'size', 'receivedAt'].map((name) =>
+        entries.map((entry) => entry[name]),
+    );
+    return {...inserted, arrivals: {uids, contentIds, flags, sizes, receivedAt}};
 }
 
 /**
  * Stores a mail client's messages as they are, all or none.
  * @param {{raw?: Buffer, content?: object, flags?: number, labelIds?: string[], receivedAt?: Date}[]} messages
  *     each with its bytes, or with what `storeContent` made of them
- * @returns {Promise<{uidValidity: number, uids: number[]}>}
+ * @returns what `insertMessages` does; and `arrivals` for a folder's index, where they tell all that has changed
  */
 export async function appendMessages(ctx, actor, folderId, messages) {
     const folder = await ctx.db.row(sql`
@@ -33,7 +42,7 @@ export async function appendMessages(ctx, actor, folderId, messages) {
     for (const message of messages) entries.push(await prepareAppended(ctx, mailbox, message));
 
     const labelIds = entries.flatMap((entry) => entry.labelIds);
-    if (labelIds.length === 0 && folder.system !== 'sent') return insertMessages(ctx, folder, entries);
+    if (labelIds.length === 0 && folder.system !== 'sent') return insertPlainly(ctx, folder, entries);
     return transact(ctx, async (ctx) => {
         await requireLabels(ctx, await requireRight(ctx, actor, mailbox.id, 'write'), 'mail', labelIds);
         const inserted = await insertMessages(ctx, folder, entries);

@@ -6,7 +6,7 @@ import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.j
 import {hasUidSql, isUnreadSql, lockFolders} from './bookkeeping.js';
 import {SEEN} from './flagBits.js';
 
-const changesLabels = ({addLabelIds, removeLabelIds, setLabelIds}) =>
+export const changesLabels = ({addLabelIds, removeLabelIds, setLabelIds}) =>
     Boolean(setLabelIds || addLabelIds?.length || removeLabelIds?.length);
 
 /** Whether a message that `changes` alter may or may not have changed between read and unread. */

@@ -51,7 +51,7 @@ export async function prepareMessage(ctx, mailbox, raw, known = {}) {
 /**
  * Adds prepared messages to a folder, all or none. The caller has checked rights, labels and space.
  * Each may also have an `id`, `flags`, `labelIds`, `receivedAt`, and `notes` that go into its summary.
- * @returns {Promise<{uidValidity: number, uids: number[], ids: string[], contentIds: number[]}>}
+ * @returns {Promise<{uidValidity: number, uids: number[], ids: string[], contentIds: number[], change: number}>}
  */
 export async function insertMessages(ctx, folder, entries) {
     const now = ctx.clock.now();
@@ -109,7 +109,7 @@ export async function insertMessages(ctx, folder, entries) {
         from entered`);
     if (!entered) throw notFound();
     announceChange(ctx, entered);
-    const {uidValidity, uidBefore, contentIds} = entered;
+    const {uidValidity, uidBefore, contentIds, change} = entered;
     if (entered.hasEarlyReplies) await adoptEarlyReplies(ctx, contentIds);
-    return {uidValidity, uids: uidsAfter(uidBefore, rows.length), ids: rows.map(({id}) => id), contentIds};
+    return {uidValidity, uids: uidsAfter(uidBefore, rows.length), ids: rows.map(({id}) => id), contentIds, change};
 }

@@ -141,7 +141,7 @@ test('a full account refuses APPEND and COPY, and can still move mail', async ()
     await imap.append('INBOX', note('one'));
     await imap.ok('SELECT INBOX');
     await server.ctx.db.run(sql`update users set quota_bytes = 1 where id = ${id}`);
-    for (const command of [`APPEND INBOX ${literal(note('two'))}`, 'COPY 1 Trash'])
+    for (const command of [`APPEND INBOX ${literal(note('two'))}`, 'APPEND INBOX {1000000}', 'COPY 1 Trash'])
         await imap.expect(command, 'NO [OVERQUOTA] …');
     await imap.ok('MOVE 1 Trash');
 });

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {MAX_DESCRIBED_ADDRESSES, MAX_DESCRIBED_PARTS, MAX_MIME_DEPTH} from '../../../common/limits.js';
 import {formatBody, formatEnvelope} from '../../../server/imap/fetch/structures.js';
 import {describeStructure} from '../../../server/mail/structure/describe.js';
-import {buildFilter, hashGrams, mayContain} from '../../../server/mail/structure/grams.js';
+import {admitting, buildFilter, NO_FILTER, readFilter, tabulate} from '../../../server/mail/structure/grams.js';
 import {foldText, textRanges} from '../../../server/mail/structure/text.js';
 import {packetSizes, splitIntoPackets} from '../../support/scriptedConnection.js';
 
@@ -43,23 +43,24 @@ test('the parts of any bytes nest in order, and their lines are counted right', 
     fc.assert(property);
 });
 
-test('the filter never rules out text that a message has', () => {
-    const property = fc.property(
-        fc.string({unit: 'grapheme', size: 'medium'}),
-        fc.nat(50),
-        fc.nat(20),
-        (text, start, length) => {
-            const filter = buildFilter(foldText(text)).toString('latin1');
-            return mayContain(hashGrams(foldText(text).slice(start, start + length)), filter);
-        },
-    );
+test('a filter never rules out text that its message has, whichever others it is tabulated with', () => {
+    const texts = fc.array(fc.string({unit: 'grapheme', size: 'medium'}).map(foldText), {minLength: 1, maxLength: 5});
+    const property = fc.property(texts, fc.nat(50), fc.nat(20), (some, start, length) => {
+        const filters = [];
+        return some.every((text) => {
+            filters.push(readFilter(buildFilter(text)));
+            const tables = tabulate(filters);
+            return filters.every((_, at) => admitting(some[at].slice(start, start + length))(tables).includes(at));
+        });
+    });
     fc.assert(property);
 });
 
 test('filters stored by earlier releases stay valid', () => {
-    const filter = buildFilter(foldText('Folded letters, résumé'));
-    assert.equal(filter.toString('hex'), '898804184c00084944c000');
-    assert.equal(mayContain(hashGrams('ENVELOPE'), filter.toString('latin1')), false);
+    const stored = Buffer.from('898804184c00084944c000', 'hex');
+    const tables = tabulate([stored, NO_FILTER].map(readFilter));
+    assert.deepEqual(admitting(foldText('Folded letters, résumé'))(tables), [0, 1]);
+    assert.deepEqual(admitting('ENVELOPE')(tables), [1]);
 });
 
 test('encoded text reads the same however it is cut into chunks', () => {

@@ -55,6 +55,54 @@ test('numbers hold until the client may be told of a removal', async () => {
     await other.expect('NOOP', '* 2 FETCH (UID 3 FLAGS (\\Seen))', 'OK …');
 });
 
+test('a long list that is asked for again shows every change, from either process', async () => {
+    const [mine, other] = await twoClients('Relisted', 100);
+    const flags = new Map(Array.from({length: 100}, (_, at) => [at + 1, '']));
+    async function check(imap, shown = flags) {
+        const lines = [...shown].map(([uid, names], at) => `* ${at + 1} FETCH (UID ${uid} FLAGS (${names}))`);
+        for (const from of [1, 1, 20, 20]) {
+            assert.deepEqual(await imap.ok(`FETCH ${from}:* (UID FLAGS)`), lines.slice(from - 1));
+        }
+    }
+    async function checkAfter(change) {
+        await change;
+        await mine.ok('NOOP');
+        await check(mine);
+    }
+    await check(mine);
+    flags.set(50, '\\Seen');
+    await checkAfter(mine.ok('STORE 50 +FLAGS.SILENT (\\Seen)'));
+    flags.set(51, 'Before');
+    await checkAfter(other.ok('STORE 51 +FLAGS (Before)'));
+    const label = (await ada.api.get('/labels?scope=mail')).items.find(({name}) => name === 'Before');
+    flags.set(51, 'After');
+    await checkAfter(ada.api.patch(`/labels/${label.id}`, {name: 'After'}));
+    flags.set(101, '');
+    await checkAfter(mine.append('Relisted', note('number 101')));
+
+    const behind = await open('Relisted');
+    const shownBehind = new Map(flags).set(5, '\\Deleted').set(60, '\\Deleted');
+    [5, 60].forEach((uid) => flags.delete(uid));
+    await checkAfter(remove(other, '5,60'));
+    await check(behind, shownBehind);
+    await check(mine);
+
+    for (const text of ['Fr', 'From']) {
+        const [first] = await mine.ok(`FETCH 1:* BODY.PEEK[HEADER]<0.${text.length}>`);
+        assert.equal(first, `* 1 FETCH (BODY[HEADER]<0> {${text.length}}\r\n${text})`);
+    }
+});
+
+test('both processes describe appended messages alike', async () => {
+    const [mine, other] = await twoClients('Alike', 1);
+    await mine.ok(
+        `APPEND Alike (\\Draft) "02-Mar-1969 04:05:06 +0700" ${literal(note('old'))} ${literal(note('newer'))}`,
+    );
+    await other.ok('NOOP');
+    const fetch = 'FETCH 1:3 (UID FLAGS MODSEQ INTERNALDATE RFC822.SIZE BODY.PEEK[])';
+    assert.deepEqual(await mine.ok(fetch), await other.ok(fetch));
+});
+
 test("a silent STORE does not hide another client's change", async () => {
     const [mine, other] = await twoClients('Silent', 1);
     await other.ok('STORE 1 +FLAGS (\\Flagged)');

@@ -3,7 +3,7 @@ import {generateKeyPairSync, randomBytes} from 'node:crypto';
 import {after, afterEach, before, test} from 'node:test';
 import {dkimSign} from 'mailauth';
 import sql from 'sql-template-tag';
-import {MAX_HEADER_BYTES, MAX_MIME_DEPTH} from '../../../common/limits.js';
+import {MAX_HEADER_BYTES, MAX_MIME_DEPTH, MAX_READ_LIST_ENTRIES} from '../../../common/limits.js';
 import {DAY} from '../../../common/units.js';
 import {auditAndStop, mailBytes, nestedMail, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
@@ -210,6 +210,23 @@ test('nesting and headers are read up to their limits, and refused past them', a
     for (const raw of [nestedMail(MAX_MIME_DEPTH + 1), nestedMail(20_000), padded(MAX_HEADER_BYTES + 100)]) {
         await assert.rejects(deliver(address, raw), {responseCode: 552});
     }
+});
+
+test('lists in headers are read up to their limit, and the message keeps them whole', async () => {
+    const {address, api, find, receive} = await newAccount();
+    await receive({subject: 'First', messageId: '0@outside.example'});
+    const ids = Array.from({length: MAX_READ_LIST_ENTRIES + 1}, (_, n) => `<${n}@outside.example>`);
+    const list = ids.join(',\r\n ');
+    await deliver(address, `From: ${OUTSIDER}\r\nTo: ${list}\r\nReferences: ${list}\r\nSubject: Many\r\n\r\nHello\r\n`);
+
+    const {to, references, headers, threadId} = await api.get(`/messages/${(await find('Many')).id}`);
+    assert.deepEqual(
+        to.map((each) => `<${each}>`),
+        ids.slice(0, -1),
+    );
+    assert.deepEqual(references, ids.toSpliced(1, 1));
+    assert.ok(headers.includes(`To: ${list}`));
+    assert.equal(threadId, (await find('First')).threadId);
 });
 
 test('a NUL in the headers of an attachment does not turn the message away', async () => {
