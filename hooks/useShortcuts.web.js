@@ -1,13 +1,14 @@
-import {useFocusEffect} from 'expo-router';
-import {useCallback, useEffect, useRef} from 'react';
+import {useNavigation} from 'expo-router';
+import {useEffect, useRef} from 'react';
 import {reportFailure} from '@/helpers/notices';
 import {matchesKeys} from '@/helpers/shortcuts';
 import {useOverlays} from './useOverlays';
 
-const inFront = new Set();
+const mounted = new Set();
 
 /** The shortcuts of the screens in front, oldest first. */
-export const activeShortcuts = () => [...inFront].flatMap(({current}) => current.filter(Boolean));
+export const activeShortcuts = () =>
+    [...mounted].flatMap(({navigation, latest}) => (navigation.isFocused() ? latest.current.filter(Boolean) : []));
 
 document.addEventListener(
     'keydown',
@@ -26,14 +27,14 @@ document.addEventListener(
 
 /** Binds `[{keys: 'mod+enter', label, run}]` while the screen is in front and no dialog is open. */
 export function useShortcuts(shortcuts) {
+    const navigation = useNavigation();
     const latest = useRef(shortcuts);
     useEffect(() => {
         latest.current = shortcuts;
     });
-    useFocusEffect(
-        useCallback(() => {
-            inFront.add(latest);
-            return () => inFront.delete(latest);
-        }, []),
-    );
+    useEffect(() => {
+        const binding = {navigation, latest};
+        mounted.add(binding);
+        return () => mounted.delete(binding);
+    }, [navigation]);
 }
