@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import {showNotification} from '@/helpers/notifications';
-import {forgetMessages} from './content';
+import {forgetMessages, forgetOtherMailboxes} from './content';
 import {mailboxesQuery} from './queries';
 import {isSealed} from './rows';
 
@@ -32,10 +32,11 @@ async function announce(account, mailbox, arrivals) {
 
 /**
  * Reads each mailbox's change feed from where this device left it: it announces new mail, unless `quiet`,
- * and drops the offline copies of deleted mail.
+ * and drops the offline copies of deleted mail, and of mailboxes that are no longer shared.
  */
 export async function catchUp(account, {quiet = false} = {}) {
-    for (const mailbox of await account.queryClient.fetchQuery(mailboxesQuery(account))) {
+    const mailboxes = await account.queryClient.fetchQuery(mailboxesQuery(account));
+    for (const mailbox of mailboxes) {
         const place = `mail.feed.v1.${mailbox.id}`;
         const params = {since: account.store.get(place)};
         const {state, changed, removedIds, arrivedIds} = await account.api.get(`/mailboxes/${mailbox.id}/changes`, {
@@ -46,4 +47,5 @@ export async function catchUp(account, {quiet = false} = {}) {
         if (mailbox.notify && !quiet && arrivals.length > 0) await announce(account, mailbox, arrivals);
         if (state !== params.since) await account.store.set(place, state);
     }
+    forgetOtherMailboxes(account, mailboxes);
 }

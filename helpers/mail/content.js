@@ -142,3 +142,12 @@ export function forgetMessages({queryClient}, ids) {
     const gone = new Set(ids);
     queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey.some((part) => gone.has(part))});
 }
+
+/** The same for every mailbox that is not among `mailboxes` any more. */
+export function forgetOtherMailboxes(account, mailboxes) {
+    const lostIds = account.queryClient.getQueriesData({queryKey: ['mail']}).flatMap(([[, kind, id], data]) => {
+        const mailboxId = kind === 'message' ? data?.mailboxId : id;
+        return mailboxId && !mailboxes.some((mailbox) => mailbox.id === mailboxId) ? id : [];
+    });
+    forgetMessages(account, lostIds);
+}

@@ -3,12 +3,15 @@ import {after, test} from 'node:test';
 import {onlineManager} from '@tanstack/react-query';
 import fc from 'fast-check';
 import * as actions from '../../../helpers/mail/actions.js';
-import {cachedFolders, foldersQuery, listQuery} from '../../../helpers/mail/queries.js';
+import {catchUp} from '../../../helpers/mail/catchUp.js';
+import {cachedFolders, foldersQuery, listQuery, messageQuery, refreshMail} from '../../../helpers/mail/queries.js';
 import {mergeLists, ofAccount} from '../../../helpers/mail/rows.js';
 import {snoozeTimes} from '../../../helpers/mail/snoozeTimes.js';
+import {DOMAINS} from '../../support/accounts.js';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
-import {signUpForMail} from '../../support/mail.js';
+import {mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
+import {createTeam} from '../../support/workspaces.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -126,6 +129,31 @@ test('a slow refresh does not bring back a row that was filed meanwhile', async 
     answer(outdated);
     await refresh;
     assert.deepEqual(cached({folder: 'inbox'}), []);
+});
+
+test('a device keeps nothing of a mailbox that is no longer shared with it', async () => {
+    const {person, account} = await openMailbox('eva');
+    const admin = await server.signUp('finn');
+    const team = await createTeam(admin, [person]);
+    const desk = await admin.api.post('/mailboxes', {
+        workspaceId: team.id,
+        local: 'desk',
+        domain: DOMAINS[0],
+        name: 'Desk',
+    });
+    await team.grant(person, desk.id, 'read');
+    await server.receive({from: OUTSIDER, to: [desk.address], raw: mailBytes({subject: 'A booking'})});
+
+    const {queryClient} = account;
+    const {pages} = await queryClient.fetchInfiniteQuery(listQuery(account, desk.id, {folder: 'inbox'}));
+    await queryClient.fetchQuery(messageQuery(account, pages[0].items[0].id));
+    const kept = () =>
+        refreshMail(account)
+            .then(() => catchUp(account))
+            .then(() => JSON.stringify(queryClient.getQueriesData({})));
+    assert.match(await kept(), /A booking/);
+    await team.remove(person);
+    assert.doesNotMatch(await kept(), /A booking/);
 });
 
 test('merged lists stop where one of them has more to come', () => {
