@@ -19,6 +19,14 @@ const VIEW_TESTS = {
     scheduled: (row) => row.sendAt !== null,
 };
 
+const UNTHREADED = ['sent', 'drafts', 'trash', 'spam', ...Object.keys(VIEW_TESTS)];
+
+/** Only the Inbox, the Archive and the user's own folders are listed by conversation. */
+export const folderFilter = (folder, conversations) => ({
+    folder,
+    threads: conversations && !UNTHREADED.includes(folder),
+});
+
 /** Whether the server would list `row` for `{folder, labelId}`. */
 export function fits(row, {folder, labelId}, folders) {
     if (row.purged || (labelId && !row.labelIds.includes(labelId))) return false;

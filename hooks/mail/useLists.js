@@ -9,6 +9,7 @@ import {useObservers} from './useObservers';
 const observe = ({account, options}) =>
     new InfiniteQueryObserver(account.queryClient, {
         ...options,
+        refetchOnMount: 'always',
         notifyOnChangeProps: ['data', 'error', 'status', 'isFetchingNextPage'],
     });
 

@@ -1,16 +1,29 @@
 import {useEffect} from 'react';
 import {fetchAhead} from '@/helpers/mail/content';
+import {listQuery} from '@/helpers/mail/queries';
+import {folderFilter} from '@/helpers/mail/rows';
+import {useConversationsSetting} from './usePreferences';
 
 const FIRST_SCREEN = 10;
 const AFTER_DRAWING = 600;
 
+/** Mail that is archived or deleted offline can only show in a list that the device has. */
+function fetchDestinations({account, mailboxId}, conversations) {
+    const queries = ['archive', 'trash'].map((folder) =>
+        listQuery(account, mailboxId, folderFilter(folder, conversations)),
+    );
+    return Promise.allSettled(queries.map((query) => account.queryClient.ensureInfiniteQueryData(query)));
+}
+
 /** Fetches the messages at the top of a list, so that they open at once, and offline too. */
 export function useReadAhead(rows, enabled) {
+    const [conversations] = useConversationsSetting();
     useEffect(() => {
-        if (!enabled) return;
+        if (!enabled || rows.length === 0) return;
         const timer = setTimeout(async () => {
             for (const row of rows.slice(0, FIRST_SCREEN)) await fetchAhead(row);
+            await fetchDestinations(rows[0], conversations);
         }, AFTER_DRAWING);
         return () => clearTimeout(timer);
-    }, [rows, enabled]);
+    }, [rows, enabled, conversations]);
 }

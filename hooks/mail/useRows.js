@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {encryptedIndexOf} from '@/helpers/mail/encrypted/encryptedIndex';
-import {fits, mergeLists, ofAccount} from '@/helpers/mail/rows';
+import {fits, folderFilter, mergeLists, ofAccount} from '@/helpers/mail/rows';
 import {cachedFolders} from '@/helpers/mail/queries';
 import {searchCachedLists, utcOffset} from '@/helpers/mail/search';
 import {useOutbox} from '@/hooks/compose/useOutbox';
@@ -10,8 +10,6 @@ import {useLists} from './useLists';
 import {useEveryMailbox} from './useMailboxes';
 import {useConversationsSetting} from './usePreferences';
 import {useUnsentRows} from './useUnsentRows';
-
-const THREADED_VIEWS = ['inboxes', 'inbox', 'archive', 'folder'];
 
 function searchOnDevice({account, mailboxId, filter}, withCachedLists) {
     const folders = cachedFolders(account, mailboxId);
@@ -43,7 +41,7 @@ export function useRows(place, {typed, everywhere}) {
         mailboxes.map((source) => [source.account.id, source.mailbox.id]),
         typed
             ? {...(everywhere ? {folder: 'all'} : here), q: typed, utcOffset: utcOffset()}
-            : {...here, threads: conversations && THREADED_VIEWS.includes(place.view)},
+            : {...here, ...folderFilter(here.folder, conversations)},
     );
     const unsent = useUnsentRows(typed ? null : place.view, place.mailbox.id);
     const outbox = useOutbox();
