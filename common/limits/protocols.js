@@ -43,5 +43,5 @@ export const MAX_DESCRIBED_FIELD_BYTES = 256 * KB;
 
 /** Indexes of open folders in one process: about three million messages. The least used are read again. */
 export const FOLDER_INDEX_MEMORY = 128 * MB;
-/** Messages, what is derived from them, and whole FETCH answers, that one process keeps for IMAP and POP3. */
-export const MAIL_CACHE_MEMORY = {content: 64 * MB, derived: 96 * MB, answers: 64 * MB};
+/** Messages, what is derived from them, FETCH answers and folder paths that one process keeps for IMAP and POP3. */
+export const MAIL_CACHE_MEMORY = {content: 64 * MB, derived: 96 * MB, answers: 64 * MB, folders: 32 * MB};

@@ -1,10 +1,13 @@
+import {LRUCache} from 'lru-cache';
+import {MAIL_CACHE_MEMORY} from '../../common/limits.js';
 import {folderName} from '../../common/mail/schemas.js';
 import {createFolder} from '../mail/mailboxes/folders.js';
-import {listReadableFolders} from '../mail/openFolders/folderList.js';
+import {findReadableFolders, listReadableFolders} from '../mail/openFolders/folderList.js';
 import {no} from './failures.js';
 import {decodeUtf7, encodeUtf7, formatString} from './syntax/strings.js';
 
 export const SHARED_PREFIX = 'Shared';
+const NODE_BYTES = 1000;
 
 // As in the app, names that differ only in case or in how an accent is spelled are the same name.
 export const pathKey = (path) => path.normalize().toLowerCase();
@@ -17,6 +20,12 @@ export async function readPath(reader) {
     return path;
 }
 
+const createLastTrees = () =>
+    new LRUCache({
+        maxSize: MAIL_CACHE_MEMORY.folders,
+        sizeCalculation: (tree) => tree.nodes.reduce((bytes, {path}) => bytes + NODE_BYTES + 4 * path.length, 0),
+    });
+
 /**
  * The actor's folders by path: their own at the top, and each shared mailbox's under `Shared/ADDRESS/`.
  * A node is `{path, folder, mailboxId, children}`. The levels above a shared mailbox's folders have no `folder`.
@@ -24,19 +33,40 @@ export async function readPath(reader) {
 export class FolderTree {
     #nodes = new Map();
     #root = {children: []};
+    #byId;
 
     static async load({ctx, actor}) {
-        return new FolderTree(await listReadableFolders(ctx, actor));
+        const tree = new FolderTree(await listReadableFolders(ctx, actor));
+        ctx.once(createLastTrees).set(actor.id, tree);
+        return tree;
+    }
+
+    /**
+     * As `requireFolder` of a loaded tree. Clients go through thousands of folders one by one, so this first reads
+     * only those that the path led through last time, and sees whether it still does.
+     */
+    static async loadFolder({ctx, actor}, path, responseCode) {
+        const ids = ctx.once(createLastTrees).get(actor.id)?.#idsAlong(path) ?? [];
+        const folder = ids.length > 0 && new FolderTree(await findReadableFolders(ctx, actor, ids)).find(path)?.folder;
+        return folder || (await FolderTree.load({ctx, actor})).requireFolder(path, responseCode);
     }
 
     constructor(folders) {
-        const byId = new Map(folders.map((folder) => [folder.id, folder]));
+        const byId = (this.#byId = new Map(folders.map((folder) => [folder.id, folder])));
         const place = (folder) => {
             const {parentId, mailboxId, sharedAddress} = folder;
             const parent = parentId ? place(byId.get(parentId)) : this.#topOf(sharedAddress, mailboxId);
             return this.#nodeAt(parent, folder.system === 'inbox' ? 'INBOX' : folder.name, {folder, mailboxId});
         };
-        folders.forEach(place);
+        // One of only a few folders may have been moved out from under the others.
+        if (folders.every(({parentId}) => !parentId || byId.has(parentId))) folders.forEach(place);
+    }
+
+    #idsAlong(path) {
+        const ids = [];
+        for (let folder = this.find(path)?.folder; folder; folder = this.#byId.get(folder.parentId))
+            ids.push(folder.id);
+        return ids;
     }
 
     #topOf(sharedAddress, mailboxId) {

@@ -33,7 +33,7 @@ export default {
     async parse(reader, session) {
         const path = await readPath(reader);
         // Looked up now, so that a client which waits to be asked does not send its mail in vain.
-        const folder = (await FolderTree.load(session)).requireFolder(path, 'TRYCREATE');
+        const folder = await FolderTree.loadFolder(session, path, 'TRYCREATE');
         checkRight(folder.level, 'write');
 
         const messages = [];

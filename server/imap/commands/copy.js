@@ -13,7 +13,7 @@ const common = {
 async function transfer(session, {set, byUid, path}, transferMessages) {
     const {ctx, actor, selection} = session;
     const uids = [...selection.uidsIn(set, {byUid})];
-    const target = (await FolderTree.load(session)).requireFolder(path, 'TRYCREATE');
+    const target = await FolderTree.loadFolder(session, path, 'TRYCREATE');
     const {uidValidity, fromUids, toUids} = await transferMessages(ctx, actor, selection.folder.id, uids, target.id);
     if (toUids.length === 0) return 'There were no such messages.';
     return `[COPYUID ${uidValidity} ${formatSet(fromUids)} ${formatSet(toUids)}] Done.`;

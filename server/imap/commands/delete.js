@@ -8,7 +8,7 @@ export default {
     parse: async (reader) => ({path: await readPath(reader)}),
 
     async run(session, {path}) {
-        const {id} = (await FolderTree.load(session)).requireFolder(path);
+        const {id} = await FolderTree.loadFolder(session, path);
         await deleteFolder(session.ctx, session.actor, id, {trashMessages: true});
         if (session.selection?.folder.id === id) session.selection = null;
     },

@@ -54,7 +54,7 @@ const openCommand = (onlyToRead) => ({
         session.selection = null;
         if (condstore) session.enableCondstore();
 
-        const folder = (await FolderTree.load(session)).requireFolder(path);
+        const folder = await FolderTree.loadFolder(session, path);
         const index = await indexAsOf(session.ctx, folder.id, folder.change);
         const isReadOnly = onlyToRead || !allows(folder.right, 'write');
         session.selection = new Selection(session, folder, index, isReadOnly);

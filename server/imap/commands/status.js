@@ -30,6 +30,6 @@ export default {
     parse: async (reader) => ({path: await readPath(reader), items: await readStatusItems(reader)}),
 
     async run(session, {path, items}) {
-        reportStatus(session, path, (await FolderTree.load(session)).requireFolder(path), items);
+        reportStatus(session, path, await FolderTree.loadFolder(session, path), items);
     },
 };

@@ -2,8 +2,7 @@ import sql from 'sql-template-tag';
 import {signedOut} from '../../../common/errors.js';
 import {readableResourcesSql, rightName, stillSignedInSql} from '../../workspaces/rights.js';
 
-/** Every folder of every mailbox that the actor may read, with its counters and the actor's `right`. */
-export async function listReadableFolders(ctx, actor) {
+async function listFolders(ctx, actor, source) {
     const folders = await ctx.db.rows(sql`
         select f.id, f.mailbox_id, f.parent_id, f.name, f.system, f.subscribed, f.uid_validity, f.uid_next,
             f.total, f.unread, r.owner_user_id, r.workspace_id, r.level,
@@ -11,12 +10,26 @@ export async function listReadableFolders(ctx, actor) {
             m.encrypt_incoming, case when r.workspace_id is not null then m.address end as shared_address
         from ${readableResourcesSql(actor, 'mailbox')} r,
         lateral (select * from mailboxes where id = r.id offset 0) m,
-        lateral (select * from mail_folders where mailbox_id = r.id order by uid_validity) f`);
-    // Everyone has an Inbox, for as long as they may see anything.
-    if (folders.length === 0) throw signedOut();
+        lateral (select * from ${source} where mailbox_id = r.id order by uid_validity) f`);
     for (const folder of folders) folder.right = rightName(folder.level);
     return folders;
 }
+
+/** Every folder of every mailbox that the actor may read, with its counters and the actor's `right`. */
+export async function listReadableFolders(ctx, actor) {
+    const folders = await listFolders(ctx, actor, sql`mail_folders`);
+    // Everyone has an Inbox, for as long as they may see anything.
+    if (folders.length === 0) throw signedOut();
+    return folders;
+}
+
+/** As `listReadableFolders`, for those with these ids. */
+export const findReadableFolders = (ctx, actor, ids) =>
+    listFolders(
+        ctx,
+        actor,
+        sql`(select * from mail_folders where id = any((select ${ids}::uuid[])::uuid[]) offset 0) named`,
+    );
 
 export async function requireSignedIn(ctx, actor) {
     if (!(await ctx.db.value(sql`select ${stillSignedInSql(actor)}`))) throw signedOut();

@@ -5,7 +5,24 @@ import {MAIL_CACHE_MEMORY} from '../../../common/limits.js';
 const PAGE_BITS = 8;
 const PAGE_SIZE = 1 << PAGE_BITS;
 const PAGE_OVERHEAD_BYTES = 8 * PAGE_SIZE;
-const NO_VALUES = new Array(PAGE_SIZE);
+const [FAILS, PASSES, MISSING] = [0, 1, 2];
+
+function pack(view, values) {
+    const verdicts = new Uint8Array(PAGE_SIZE).fill(MISSING);
+    values.forEach((_, slot) => (verdicts[slot] = FAILS));
+    return {verdicts, together: view.pack(values)};
+}
+
+/** Sorts one page's positions, from `start` on, into `lists` by their verdicts. Returns where the next page starts. */
+function sortPage(uids, positions, start, verdicts, lists) {
+    const firstUid = (uids[positions[start]] >> PAGE_BITS) << PAGE_BITS;
+    for (let at = start; at < positions.length; at++) {
+        const slot = uids[positions[at]] - firstUid;
+        if (slot >= verdicts.length) return at;
+        if (verdicts[slot] !== FAILS) (verdicts[slot] === PASSES ? lists.kept : lists.missing).push(positions[at]);
+    }
+    return positions.length;
+}
 
 // Two caches, so that one client downloading a whole folder does not push out everybody's lists.
 const createCaches = () => ({
@@ -47,24 +64,15 @@ export class ViewCache {
      * @returns the positions that are `kept`, and those that are `missing` from the cache
      */
     sift(positions, find) {
-        const uids = this.#uids;
-        const kept = [];
-        const missing = [];
-        const passes = new Uint8Array(PAGE_SIZE);
-        for (let at = 0; at < positions.length;) {
-            const number = uids[positions[at]] >> PAGE_BITS;
-            const page = this.#pages.get(number + this.#name);
-            const values = page?.values ?? NO_VALUES;
-            passes.fill(0);
-            if (page) for (const slot of find((page.packed ??= this.#view.pack(values)))) passes[slot] = 1;
-
-            for (; at < positions.length && uids[positions[at]] >> PAGE_BITS === number; at++) {
-                const slot = uids[positions[at]] % PAGE_SIZE;
-                if (values[slot] === undefined) missing.push(positions[at]);
-                else if (passes[slot]) kept.push(positions[at]);
-            }
+        const lists = {kept: [], missing: []};
+        const verdicts = new Uint8Array(PAGE_SIZE);
+        for (let at = 0; at < positions.length; at = sortPage(this.#uids, positions, at, verdicts, lists)) {
+            const page = this.#pages.get((this.#uids[positions[at]] >> PAGE_BITS) + this.#name) ?? {values: []};
+            page.packed ??= pack(this.#view, page.values);
+            verdicts.set(page.packed.verdicts);
+            for (const slot of find(page.packed.together)) if (verdicts[slot] !== MISSING) verdicts[slot] = PASSES;
         }
-        return {kept, missing: new Int32Array(missing)};
+        return {kept: lists.kept, missing: new Int32Array(lists.missing)};
     }
 
     /** @param {[number, any][]} entries positions and their values */

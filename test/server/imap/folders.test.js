@@ -136,6 +136,25 @@ test('APPEND to a mailbox that encrypts incoming mail never hands its text to th
     assert.deepEqual(await imap.search('SEARCH TEXT confidential'), []);
 });
 
+test('a path leads to the folder that has it now', async () => {
+    const {imap} = await newUser('kim');
+    const holds = (path, count) => imap.expect(`STATUS ${path} (MESSAGES)`, `* STATUS … (MESSAGES ${count})`, 'OK …');
+    const isGone = (path) => imap.expect(`STATUS ${path} (MESSAGES)`, 'NO [NONEXISTENT] …');
+    await imap.ok('CREATE Work/Plans');
+    await imap.append('Work/Plans', note('one'));
+    await holds('Work/Plans', 1);
+
+    await imap.ok('RENAME Work Old');
+    await isGone('Work/Plans');
+    await imap.ok('CREATE Work/Plans');
+    await holds('Work/Plans', 0);
+    await imap.ok('RENAME Old/Plans Work/Earlier');
+    await isGone('Old/Plans');
+    await holds('Work/Earlier', 1);
+    await imap.ok('DELETE Work/Plans');
+    await isGone('Work/Plans');
+});
+
 test('a full account refuses APPEND and COPY, and can still move mail', async () => {
     const {imap, id} = await newUser('joe');
     await imap.append('INBOX', note('one'));
