@@ -16,7 +16,7 @@ import {noticesToOrganizer, withCancellation, withRequest} from './attendee.js';
 import {noteUnsent} from './delivery.js';
 import {withReply} from './organizer.js';
 import {invitedAddress, isAmong, participantOf} from './scheduling.js';
-import {counterpartIn} from './versions.js';
+import {alignedWith, counterpartIn} from './versions.js';
 
 /** Where the user keeps the event with this UID: in their own calendars first, then in shared ones they may write. */
 export function findCopies(ctx, userId, uid) {
@@ -42,7 +42,7 @@ async function takeReply(ctx, user, reply, sender) {
     for (const calendar of await findCopies(ctx, user.id, reply.uid)) {
         const {object, stored} = await lockCopy(ctx, calendar, reply.uid);
         if (!user.addresses.includes(stored?.organizer)) continue;
-        const series = readSeries(withReply(stored, reply, sender));
+        const series = readSeries(withReply(stored, alignedWith(stored, reply), sender));
         await storeEvent(ctx, user.id, calendar, {series, scheduleTag: scheduleTagOf(object)});
     }
 }
@@ -78,7 +78,7 @@ async function takeMessage(ctx, user, {method, series}, sender, {mayAdd}) {
     const {calendar, stored} = await attendeeCopy(ctx, user, series.uid);
     if (!comesFromOrganizer(sender, series, stored) || !(stored || mayAdd)) return;
 
-    const merged = readSeries(MERGES[method](stored, series, settleAddress(series, user)));
+    const merged = readSeries(MERGES[method](stored, alignedWith(stored, series), settleAddress(series, user)));
     if (String(merged.calendar) === String(stored?.calendar)) return;
     const {object} = await storeEvent(ctx, user.id, calendar, {series: merged});
     if (method === 'REQUEST') tellUser(ctx, user.id, 'event:invite', {calendarId: calendar.id, eventId: object.id});
@@ -104,8 +104,9 @@ export async function onMailArrived(ctx, {mailbox, from, spam, calendars}) {
     }
 }
 
-async function answerInvitation(ctx, actor, user, {series}, {from, status}) {
-    const {calendar, stored} = await attendeeCopy(ctx, user, series.uid);
+async function answerInvitation(ctx, actor, user, message, {from, status}) {
+    const {calendar, stored} = await attendeeCopy(ctx, user, message.series.uid);
+    const series = alignedWith(stored, message.series);
     if (user.addresses.includes(series.organizer) || (stored && stored.organizer !== series.organizer)) {
         throw forbidden('not_invited', 'This invitation is not for you to answer.');
     }

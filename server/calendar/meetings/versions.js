@@ -3,10 +3,11 @@ import {isEmailAddress} from '../../../common/addresses.js';
 import {occurrenceAt, ownOccurrence} from '../../../common/calendar/occurrences.js';
 import {addressOf} from '../../../common/calendar/people.js';
 import {splitRule} from '../../../common/calendar/repeats.js';
-import {sequenceOf, timeProperty} from '../../../common/calendar/series.js';
+import {readSeries, sequenceOf, timeProperty} from '../../../common/calendar/series.js';
 import {formatIcalTime, momentInSeries, timeAt, utcTime} from '../../../common/calendar/times.js';
 import {tooLarge} from '../../../common/errors.js';
 import {MAX_MEETING_MAIL_BYTES} from '../../../common/limits.js';
+import {DAY} from '../../../common/units.js';
 
 export const stampOf = (date) => formatIcalTime(utcTime(date));
 
@@ -23,6 +24,17 @@ export function counterpartIn(series, {recurrenceId}) {
     if (!series?.keyKind) return null;
     if (recurrenceId) return occurrenceAt(series, momentInSeries(series.keyKind, recurrenceId));
     return series.master && ownOccurrence(series.master);
+}
+
+/** A mail's series, with its occurrences named as `stored` names them: Outlook may give the day's midnight. */
+export function alignedWith(stored, series) {
+    for (const {component, recurrenceId} of series.overrides.values()) {
+        if (recurrenceId.wall % DAY !== 0 || counterpartIn(stored, {recurrenceId})) continue;
+        const meant = counterpartIn(stored, {recurrenceId: {wall: recurrenceId.wall, isDate: true}});
+        const {range} = component.first('RECURRENCE-ID').params;
+        if (meant) component.put(timeProperty('RECURRENCE-ID', timeAt(stored.keyKind, meant.key)).withParams({range}));
+    }
+    return readSeries(series.calendar);
 }
 
 /** When an occurrence takes place; for the master also by which pattern, though not for how long. */

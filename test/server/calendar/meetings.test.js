@@ -204,6 +204,15 @@ test("only the organiser's mail changes an event, an older one never wins, and S
     assert.deepEqual(await seenBy(ben), []);
 });
 
+test('an occurrence that Outlook names by its midnight is moved or cancelled', async () => {
+    const ben = await signUp();
+    const midnight = (day) => `RECURRENCE-ID;TZID=W. Europe Standard Time:2031030${day}T000000`;
+    await mail(ben, 'REQUEST', meeting(ben, {}, 'RRULE:FREQ=DAILY;COUNT=2'));
+    await mail(ben, 'REQUEST', meeting(ben, {sequence: 1, hour: 15}, midnight(3)));
+    await mail(ben, 'CANCEL', meeting(ben, {sequence: 2}, midnight(4)));
+    assert.deepEqual(await seenBy(ben), ['2031-03-03T15:00:00Z Visit needsAction']);
+});
+
 test("only an attendee's own, current mail changes their answer", async () => {
     const ada = await signUp();
     const pia = 'pia@outside.example';
