@@ -17,7 +17,7 @@ export function joinRule({FREQ, ...rest}) {
 }
 
 export const weekdayOf = (wall) => WEEKDAYS[new Date(wall).getUTCDay()];
-export const weekOfMonth = (wall) => Math.ceil(new Date(wall).getUTCDate() / 7);
+const weekOfMonth = (wall) => Math.ceil(new Date(wall).getUTCDate() / 7);
 export const isInLastWeek = (wall) => new Date(wall + 7 * DAY).getUTCDate() <= 7;
 
 /** The day as "second Tuesday" (`2TU`) or, if it is that and `preferLast` or a fifth, "last Tuesday" (`-1TU`). */

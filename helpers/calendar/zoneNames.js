@@ -3,7 +3,7 @@ import {tzlib_get_timezones as libraryZones} from 'timezones-ical-library';
 
 const PLACES = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
-export const zoneLabel = (name) => name.replaceAll('_', ' ').replaceAll('/', ' / ');
+const zoneLabel = (name) => name.replaceAll('_', ' ').replaceAll('/', ' / ');
 
 /** Options for a Select, with the zones in `first` on top. */
 export function zoneOptions(...first) {

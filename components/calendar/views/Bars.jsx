@@ -25,7 +25,7 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, c
         borderRadius: 4,
         gap: 4,
         paddingLeft: isRoomy ? 6 : 3,
-        paddingRight: isRoomy ? 4 : 0,
+        paddingRight: isRoomy ? 4 : 2,
     };
     const type = {
         fontFamily: fonts.medium,

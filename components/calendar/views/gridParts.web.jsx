@@ -52,7 +52,7 @@ const TEXT = {
     overflow: 'hidden',
     whiteSpace: 'nowrap',
     textAlign: 'left',
-    // They hardly show at this size, and take a third of the time that a month needs for its layout.
+    // They hardly show at this size, and slow the layout of a month.
     fontKerning: 'none',
     fontVariantLigatures: 'none',
 };
