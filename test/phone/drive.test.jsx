@@ -77,8 +77,8 @@ test('the trash asks before it deletes for good', async () => {
     };
     const {requests} = await renderScreen(<DriveScreen />, {routes, params: {view: 'trash'}});
     const deletions = () => requests.filter(({route}) => route.startsWith('DELETE'));
-    await press('Delete Notes.txt forever');
+    await press('Delete Notes.txt permanently');
     expect(deletions()).toHaveLength(0);
-    await press('Delete forever');
+    await press('Delete permanently');
     await waitFor(() => expect(deletions()).toHaveLength(1));
 });

@@ -60,7 +60,7 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                         )}
                     </View>
                     {facts.length > 0 && (
-                        <View style={styles.line}>
+                        <View style={[styles.line, styles.wraps]}>
                             <Text variant="footnote" color="muted" numberOfLines={1} style={styles.facts}>
                                 {facts.join(' · ')}
                             </Text>
@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
     texts: {flex: 1, paddingLeft: space.md, paddingRight: space.xs, gap: 1},
     beforeColumns: {paddingRight: space.xl},
     line: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20},
+    wraps: {flexWrap: 'wrap', rowGap: 2},
     shrinks: {flexShrink: 1},
     facts: {maxWidth: '100%'},
     labels: {flexWrap: 'nowrap', overflow: 'hidden'},

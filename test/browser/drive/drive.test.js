@@ -152,7 +152,7 @@ test('an attachment saves to the drive, and compose attaches it from there', asy
     const page = await openDrive(ada);
     await openTab(page, 'Mail');
     await messageRow(page, 'Your ferry').click();
-    await button(page, 'Actions for this file').click();
+    await menuOf(page, 'Ticket.pdf').click();
     await choose(page, 'Save to Drive', 'Save here');
     await eventually(async () => (await ada.send('GET', 'Ticket.pdf')).text === 'Seat 14');
 
