@@ -8,29 +8,44 @@ const ALWAYS_WELCOME = 1 * MB;
 const createTally = () => ({bytes: 0});
 const busy = () => new Refusal(503, 'busy', 'The server is taking in a lot of mail. Try again shortly.');
 
+/** One sender's share of the memory for arriving mail. `add(bytes)` returns a refusal if they do not fit. */
+export function openHolding(ctx) {
+    const tally = ctx.once(createTally);
+    let held = 0;
+    return {
+        add(bytes) {
+            held += bytes;
+            tally.bytes += bytes;
+            return held > ALWAYS_WELCOME && tally.bytes > MAX_ARRIVING_BYTES ? busy() : null;
+        },
+        release() {
+            tally.bytes -= held;
+            held = 0;
+        },
+    };
+}
+
 /**
  * Reads a stream whole and runs `work(bytes)`. Mail is not spooled, since it may have to be encrypted before
  * anything of it reaches a disk. A refused stream is still read to its end, so that the refusal can be sent.
  * @param {{maxBytes: number, refusal: Error}} limit
  */
 export async function holdInMemory(ctx, stream, {maxBytes, refusal}, work) {
-    const tally = ctx.once(createTally);
+    const holding = openHolding(ctx);
     const chunks = [];
-    let held = 0;
+    let size = 0;
     let refused = null;
     function release() {
-        tally.bytes -= held;
-        held = chunks.length = 0;
+        holding.release();
+        chunks.length = 0;
     }
 
     try {
         for await (const chunk of stream) {
             if (refused) continue;
             chunks.push(chunk);
-            held += chunk.length;
-            tally.bytes += chunk.length;
-            if (held > maxBytes) refused = refusal;
-            else if (held > ALWAYS_WELCOME && tally.bytes > MAX_ARRIVING_BYTES) refused = busy();
+            size += chunk.length;
+            refused = size > maxBytes ? refusal : holding.add(chunk.length);
             if (refused) release();
         }
         if (refused) throw refused;

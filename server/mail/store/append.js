@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
+import {MAX_ARRIVING_BYTES, MAX_MESSAGE_BYTES} from '../../../common/limits.js';
 import {checkSpace, freeBytesSql} from '../../accounts/quota.js';
 import {requireLabels} from '../../labels/labels.js';
 import {readContent} from '../../storage/content.js';
@@ -7,8 +9,12 @@ import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.j
 import {replaceSubmittedCopies} from '../sending/sentCopies.js';
 import {insertMessages, prepareMessage} from './intake.js';
 
+// A message that streamed to the blob store is read whole to be analysed, so it waits for its turn.
+const createTurns = () => pLimit(Math.floor(MAX_ARRIVING_BYTES / MAX_MESSAGE_BYTES));
+
 async function prepareAppended(ctx, mailbox, {raw, content, flags = 0, labelIds = [], receivedAt = ctx.clock.now()}) {
-    const entry = await prepareMessage(ctx, mailbox, raw ?? (await readContent(ctx, content)), {content});
+    const prepare = async () => prepareMessage(ctx, mailbox, raw ?? (await readContent(ctx, content)), {content});
+    const entry = await (content?.objectKey ? ctx.once(createTurns)(prepare) : prepare());
     if (entry.wasEncrypted && content?.objectKey) await ctx.blobs.remove(content.objectKey);
     return {...entry, flags, labelIds, receivedAt};
 }

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import sql from 'sql-template-tag';
+import {MAX_ARRIVING_BYTES} from '../../../common/limits.js';
+import {KB, MB} from '../../../common/units.js';
+import {openHolding} from '../../../server/mail/arrival/holding.js';
 import {connectImap, literal, note} from '../../support/imap.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
@@ -134,6 +137,16 @@ test('APPEND to a mailbox that encrypts incoming mail never hands its text to th
     await imap.ok('SELECT INBOX');
     assert.match((await imap.ok('FETCH 1 BODY[2]'))[0], /BEGIN PGP MESSAGE/);
     assert.deepEqual(await imap.search('SEARCH TEXT confidential'), []);
+});
+
+test('APPEND shares the memory for arriving mail, and gives its share back', async (t) => {
+    const {imap} = await newUser('lou');
+    const others = openHolding(server.ctx);
+    t.after(others.release);
+    others.add(MAX_ARRIVING_BYTES - 1.5 * MB);
+    const appending = (count) => `APPEND INBOX${` ${literal(note('long', 'x'.repeat(100 * KB)))}`.repeat(count)}`;
+    await imap.expect(appending(20), 'NO [UNAVAILABLE] …');
+    for (const uids of ['1:12', '13:24']) await imap.expect(appending(12), `OK [APPENDUID … ${uids}] …`);
 });
 
 test('a path leads to the folder that has it now', async () => {

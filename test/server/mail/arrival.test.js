@@ -5,6 +5,7 @@ import {dkimSign} from 'mailauth';
 import sql from 'sql-template-tag';
 import {MAX_HEADER_BYTES, MAX_MIME_DEPTH, MAX_READ_LIST_ENTRIES} from '../../../common/limits.js';
 import {DAY} from '../../../common/units.js';
+import {analyse} from '../../../server/mail/parsing/offload.js';
 import {auditAndStop, mailBytes, nestedMail, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -227,6 +228,13 @@ test('lists in headers are read up to their limit, and the message keeps them wh
     assert.deepEqual(references, ids.toSpliced(1, 1));
     assert.ok(headers.includes(`To: ${list}`));
     assert.equal(threadId, (await find('First')).threadId);
+});
+
+test('others get a turn while many small messages are read in a row', async () => {
+    let hadTurn = false;
+    setImmediate(() => (hadTurn = true));
+    for (let count = 0; count < 2000 && !hadTurn; count++) await analyse(server.ctx, mailBytes());
+    assert.ok(hadTurn);
 });
 
 test('a NUL in the headers of an attachment does not turn the message away', async () => {

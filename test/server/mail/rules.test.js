@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import sql from 'sql-template-tag';
+import {MAX_RECIPIENTS} from '../../../common/limits.js';
 import {readMessage} from '../../../common/mime/read.js';
 import {DAY, MINUTE} from '../../../common/units.js';
 import {submitMessage} from '../../../server/mail/sending/submit.js';
@@ -12,6 +13,18 @@ import {startTestServer} from '../../support/server.js';
 let server;
 before(async () => (server = await startTestServer()));
 after(() => auditAndStop(server));
+
+test('a rule finds the last of the most recipients', async () => {
+    const {api, path, receive, subjects} = await signUpForMail(server, 'zed');
+    const to = Array.from({length: MAX_RECIPIENTS}, (_, n) => ({
+        name: `Someone With Quite A Long Name ${n}`,
+        address: `someone.with.a.long.name.${n}@department.outside.example`,
+    }));
+    const conditions = [{field: 'recipient', test: 'is', value: to.at(-1).address}];
+    await api.post(`${path}/rules`, {conditions, actions: {trash: true}});
+    await receive({subject: 'To all', to});
+    assert.deepEqual(await subjects('trash'), ['To all']);
+});
 
 test('every matching rule acts, the first move wins, and only unread mail is announced', async () => {
     const {api, path, receive, list, subjects} = await signUpForMail(server, 'ada');
