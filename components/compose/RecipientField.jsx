@@ -131,7 +131,7 @@ export default function RecipientField({
                         enterKeyHint="next"
                         autoComplete="off"
                         inputMode={INPUT_MODE}
-                        style={[styles.input, typed && styles.inUse]}
+                        style={[styles.input, typed && styles.inUse, standalone && styles.withPlaceholder]}
                         {...VERBATIM}
                         {...combobox.inputProps}
                     />
@@ -153,4 +153,5 @@ const styles = StyleSheet.create({
     },
     input: {flexBasis: 12, minHeight: TOUCH, marginVertical: -6, padding: 0},
     inUse: {flexBasis: 150},
+    withPlaceholder: {flexBasis: 200},
 });

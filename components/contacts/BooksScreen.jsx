@@ -44,7 +44,8 @@ export default function BooksScreen() {
                                 />
                             ))}
                             <ListRow
-                                icon="add-circle-outline"
+                                adds
+                                icon="add"
                                 title={t('books.new')}
                                 onPress={() => present(NewBookDialog, {account, workspaces})}
                             />
@@ -61,7 +62,7 @@ export default function BooksScreen() {
                                     onPress={label.editable ? () => setEditing({label}) : undefined}
                                 />
                             ))}
-                            <ListRow icon="add-circle-outline" title={t('newLabel')} onPress={() => setEditing({})} />
+                            <ListRow adds icon="add" title={t('newLabel')} onPress={() => setEditing({})} />
                         </Section>
                         {editing && (
                             <LabelEditor

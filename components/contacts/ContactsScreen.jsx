@@ -75,12 +75,16 @@ export default function ContactsScreen() {
                 )
             }
             placeholder={
-                <EmptyState icon={showsLists ? 'people-outline' : 'person-outline'} title={t(`placeholder.${view}`)} />
+                <EmptyState
+                    icon={showsLists ? 'people-outline' : 'person-outline'}
+                    title={t(`placeholder.${view}`)}
+                    message={t('placeholder.message')}
+                />
             }
         />
     );
 }
 
 const styles = StyleSheet.create({
-    controls: {paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm},
+    controls: {paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm, gap: space.sm},
 });

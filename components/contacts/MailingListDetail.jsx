@@ -23,7 +23,7 @@ export default function MailingListDetail({id, back = '/contacts?view=lists', on
     }
 
     const actions = list && [
-        {icon: 'trash-outline', label: t('lists.delete'), destructive: true, onPress: remove},
+        {icon: 'trash-outline', label: t('lists.delete'), onPress: remove},
         {label: t('edit'), onPress: () => router.push({pathname: '/mailing-list/edit', params: {id}})},
     ];
     return (

@@ -16,7 +16,7 @@ export default function EncryptionCheckScreen() {
     });
     return (
         <Screen scroll title={t('check.title')}>
-            <QueryState query={query}>
+            <QueryState query={query} loadingLabel={t('check.running')}>
                 {(results) => <Results results={results} onRepeat={() => query.refetch()} />}
             </QueryState>
         </Screen>

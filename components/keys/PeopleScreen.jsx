@@ -1,15 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {isEmailAddress, normalizeAddress} from '@/common/addresses';
-import {KeyError} from '@/common/pgp/errors';
+import {normalizeAddress} from '@/common/addresses';
 import {EmptyState, Fab, List, ListRow, QueryState, Screen, SearchBar, space} from '@/components/ui';
-import {readKeys} from '@/helpers/keys/importing';
 import {usePins} from '@/hooks/keys/useKeyLists';
 import {useAccount} from '@/hooks/useAccount';
-import {acceptKey} from './correspondentActions';
+import {keyImports} from './correspondentActions';
 import {shortFingerprint} from './Fingerprint';
-import {keySources} from './keyFileActions';
 import KeyStatusChip from './KeyStatusChip';
 import {showKey} from './showKey';
 
@@ -32,14 +29,6 @@ export default function PeopleScreen() {
     const query = usePins();
     const [search, setSearch] = useState('');
 
-    async function importKeys(bytes) {
-        const keys = (await readKeys(bytes)).flatMap((key) =>
-            key.addresses.filter(isEmailAddress).map((address) => ({...key, address})),
-        );
-        if (keys.length === 0) throw new KeyError('key_without_address');
-        for (const key of keys) await acceptKey(account, key);
-    }
-
     const empty = search ? (
         <EmptyState title={t('nothingFound')} />
     ) : (
@@ -47,7 +36,9 @@ export default function PeopleScreen() {
     );
     return (
         <Screen plain title={t('people.title')}>
-            <SearchBar value={search} onChange={setSearch} placeholder={t('search')} style={styles.search} />
+            {query.data?.length > 0 && (
+                <SearchBar value={search} onChange={setSearch} placeholder={t('search')} style={styles.search} />
+            )}
             <QueryState query={query}>
                 {(pins) => (
                     <List
@@ -60,7 +51,7 @@ export default function PeopleScreen() {
                     />
                 )}
             </QueryState>
-            <Fab icon="add" label={t('offer.import')} actions={keySources(importKeys)} />
+            <Fab icon="add" label={t('offer.import')} actions={keyImports(account)} />
         </Screen>
     );
 }

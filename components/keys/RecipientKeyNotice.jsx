@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components/ui';
+import {Banner, showActions} from '@/components/ui';
 import {useRecipientKeys} from '@/hooks/keys/useRecipientKeys';
 import {useAccount} from '@/hooks/useAccount';
-import {reviewChangedKey} from './correspondentActions';
+import {keyImports, reviewChangedKey} from './correspondentActions';
 
 const BLOCKING = ['missing', 'changed', 'expired', 'revoked', 'unsupported'];
 
@@ -11,6 +11,10 @@ export default function RecipientKeyNotice({addresses}) {
     const {t} = useTranslation('keys');
     const account = useAccount();
     const recipients = useRecipientKeys(addresses).data ?? [];
+    const importing = {
+        label: t('offer.import'),
+        onPress: () => showActions({title: t('offer.import'), actions: keyImports(account)}),
+    };
 
     return BLOCKING.map((status) => {
         const blocked = recipients.filter((recipient) => recipient.status === status);
@@ -23,7 +27,7 @@ export default function RecipientKeyNotice({addresses}) {
                 icon="key-outline"
                 title={t(`blocked.${status}.title`, {addresses: blocked.map(({address}) => address).join(', ')})}
                 message={t(`blocked.${status}.message`)}
-                action={status === 'changed' && review}
+                action={status === 'changed' ? review : importing}
             />
         );
     });

@@ -1,10 +1,13 @@
 import i18next from 'i18next';
+import {isEmailAddress} from '@/common/addresses';
+import {KeyError} from '@/common/pgp/errors';
 import {present, showSnackbar} from '@/components/ui';
-import {importKey} from '@/helpers/keys/importing';
+import {importKey, readKeys} from '@/helpers/keys/importing';
 import {pinKey} from '@/helpers/keys/pins';
 import {findRecipientKeys} from '@/helpers/keys/recipients';
 import {offerKind} from '@/helpers/keys/trust';
 import KeyChangeDialog from './KeyChangeDialog';
+import {keySources} from './keyFileActions';
 
 const tell = (key, address) => showSnackbar(i18next.t(key, {ns: 'keys', address}));
 
@@ -40,6 +43,16 @@ export async function acceptKey(account, key, name) {
     await refresh(account);
     tell('offer.imported', address);
 }
+
+/** Menu entries that import other people's keys, each for the addresses that it names. */
+export const keyImports = (account) =>
+    keySources(async (bytes) => {
+        const keys = (await readKeys(bytes)).flatMap((key) =>
+            key.addresses.filter(isEmailAddress).map((address) => ({...key, address})),
+        );
+        if (keys.length === 0) throw new KeyError('key_without_address');
+        for (const key of keys) await acceptKey(account, key);
+    });
 
 /** The message menu's action. `offeredKeys` are those of `openMessage`, if the message was opened by it. */
 export async function importSenderKey(account, {address, name}, offeredKeys = []) {

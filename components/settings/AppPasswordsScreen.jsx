@@ -28,7 +28,7 @@ export default function AppPasswordsScreen() {
         <Screen scroll title={t('appPasswords.title')} back="/settings">
             <About>{t('appPasswords.about')}</About>
             <Button icon="add" title={t('appPasswords.new')} onPress={create} />
-            <CredentialList part="app-passwords" texts="appPasswords" icon="apps-outline" />
+            <CredentialList part="app-passwords" texts="appPasswords" icon="apps-outline" revokeIcon="trash-outline" />
         </Screen>
     );
 }

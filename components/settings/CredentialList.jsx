@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Button, confirm, EmptyState, ListRow, QueryState, Section} from '@/components/ui';
+import {confirm, EmptyState, IconButton, ListRow, QueryState, Section} from '@/components/ui';
 import {formatDate, formatDateTime} from '@/helpers/format';
 import {useAccountSettings, useChangeSettings} from '@/hooks/settings/useAccountSettings';
 
 /** Devices or app passwords, each with its last use and a way to revoke it. `texts` is their key in the namespace. */
-export default function CredentialList({part, texts, icon}) {
+export default function CredentialList({part, texts, icon, revokeIcon}) {
     const {t} = useTranslation('settings');
     const query = useAccountSettings(part);
     const change = useChangeSettings();
@@ -24,7 +24,6 @@ export default function CredentialList({part, texts, icon}) {
     function drawRow(credential) {
         const name = credential.name || t('devices.unnamed');
         const button = {
-            title: t(`${texts}.revoke`),
             label: t(`${texts}.revokeNamed`, {name}),
             onPress: () => revoke(credential.id, name),
         };
@@ -35,7 +34,7 @@ export default function CredentialList({part, texts, icon}) {
                 iconColor={credential.current ? 'success' : 'muted'}
                 title={name}
                 subtitle={`${describeUse(credential)}\n${t('added', {date: formatDate(credential.createdAt)})}`}
-                right={!credential.current && <Button small destructive variant="plain" {...button} />}
+                right={!credential.current && <IconButton icon={revokeIcon} color="error" {...button} />}
             />
         );
     }

@@ -8,7 +8,7 @@ export default function DevicesScreen() {
     return (
         <Screen scroll title={t('devices.title')} back="/settings">
             <About>{t('devices.about')}</About>
-            <CredentialList part="devices" texts="devices" icon="phone-portrait-outline" />
+            <CredentialList part="devices" texts="devices" icon="phone-portrait-outline" revokeIcon="log-out-outline" />
         </Screen>
     );
 }

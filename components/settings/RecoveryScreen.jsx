@@ -86,6 +86,7 @@ function Addresses({recoveryAddress, unconfirmedRecoveryAddress: unconfirmed}) {
                     />
                 )}
                 <ListRow
+                    adds={!recoveryAddress}
                     icon={recoveryAddress ? 'create-outline' : 'add'}
                     title={recoveryAddress ? t('recovery.change') : t('recovery.add')}
                     onPress={propose}

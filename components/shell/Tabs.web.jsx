@@ -1,4 +1,6 @@
+import {useIsFocused} from 'expo-router';
 import {Tabs as PageTabs} from 'expo-router/js-tabs';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HAIRLINE, useColors, useWide} from '@/components/ui';
@@ -7,6 +9,7 @@ import TabButtons from './TabButtons';
 
 const OPTIONS = {headerShown: false};
 const drawBar = (props) => <Bar {...props} />;
+const drawPage = ({children}) => <Page>{children}</Page>;
 
 /** Going to another folder of the open tab is a step that Back can undo; the tab router would overwrite the last one. */
 const withStepsInsideTabs = (router) => ({
@@ -24,12 +27,30 @@ export default function Tabs() {
             screenOptions={OPTIONS}
             backBehavior="fullHistory"
             tabBar={drawBar}
+            screenLayout={drawPage}
             UNSTABLE_router={withStepsInsideTabs}
         >
             {TABS.map(({name}) => (
                 <PageTabs.Screen key={name} name={name} />
             ))}
         </PageTabs>
+    );
+}
+
+/** The navigator only covers a tab that was left, where the keyboard would still reach its controls. */
+function Page({children}) {
+    const shown = useIsFocused();
+    const lastFocused = useRef(null);
+
+    useEffect(() => {
+        // The screen that lay over this one has taken the focus with it.
+        if (shown && document.activeElement === document.body) lastFocused.current?.focus({preventScroll: true});
+    }, [shown]);
+
+    return (
+        <View onFocus={({target}) => (lastFocused.current = target)} style={[styles.page, !shown && styles.hidden]}>
+            {children}
+        </View>
     );
 }
 
@@ -51,6 +72,9 @@ function Bar({state, navigation}) {
 }
 
 const styles = StyleSheet.create({
+    page: {flex: 1},
+    // Unlike `display: none`, this keeps the lists' sizes and places.
+    hidden: {visibility: 'hidden'},
     bar: {borderTopWidth: HAIRLINE},
     tabs: {flexDirection: 'row'},
 });

@@ -26,7 +26,7 @@ export function Header({title, subtitle, large, back, left, actions}) {
                     <Text
                         heading={1}
                         variant={large && !subtitle ? 'largeTitle' : 'title'}
-                        numberOfLines={1}
+                        numberOfLines={large || subtitle ? 1 : 2}
                         maxFontSizeMultiplier={1.5}
                         style={!large && styles.compact}
                     >
@@ -47,10 +47,7 @@ export function Header({title, subtitle, large, back, left, actions}) {
 }
 
 function Action({label, primary, ...props}) {
-    if (props.icon && !primary) {
-        const {destructive, ...button} = props;
-        return <IconButton label={label} color={destructive ? 'error' : undefined} {...button} />;
-    }
+    if (props.icon && !primary) return <IconButton label={label} {...props} />;
     return (
         <Button
             small
@@ -66,6 +63,6 @@ const styles = StyleSheet.create({
     header: {minHeight: 60, padding: space.xs, flexDirection: 'row', alignItems: 'center'},
     titles: {flex: 1, paddingLeft: space.xs, paddingRight: space.sm},
     atGutter: {paddingLeft: space.md},
-    compact: {fontSize: 18, lineHeight: 24},
+    compact: {fontSize: 18, lineHeight: 22},
     primary: {marginLeft: space.xs, marginRight: space.md, paddingHorizontal: space.lg},
 });

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useOnline} from '@/hooks/useOnline';
 import {Icon} from './Icon';
 import {Text} from './Text';
-import {useColors} from './theme';
+import {space, useColors} from './theme';
 
 export function OfflineBanner() {
     const {t} = useTranslation();
@@ -23,5 +23,12 @@ export function OfflineBanner() {
 }
 
 const styles = StyleSheet.create({
-    strip: {padding: 6, gap: 6, flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+    strip: {
+        padding: 6,
+        marginBottom: space.sm,
+        gap: 6,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
 });

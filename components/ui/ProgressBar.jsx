@@ -17,7 +17,7 @@ export function ProgressBar({value, label, color = 'accent', style}) {
             aria-valuenow={percent}
             style={[styles.track, {backgroundColor: colors.divider}, style]}
         >
-            <View style={[styles.done, {width: `${percent}%`, backgroundColor: colors[color]}]} />
+            {value > 0 && <View style={[styles.done, {width: `${percent}%`, backgroundColor: colors[color]}]} />}
         </View>
     );
 }

@@ -20,8 +20,9 @@ export function Select({label, value, options, onChange, row, icon, placeholder,
     const box = useFieldBox({error});
     const chosen = options.find((option) => option.value === value);
     const shown = chosen?.label ?? placeholder ?? t('choose');
-    const said = [label, row && (error ?? hint)].filter(Boolean).join(', ');
-    const opener = {label: `${said}: ${shown}`, 'aria-haspopup': 'dialog', disabled, onPress: () => setOpen(true)};
+    // A row with a second line is named by all that it shows.
+    const name = row && (error ?? hint) ? undefined : `${label}: ${shown}`;
+    const opener = {label: name, 'aria-haspopup': 'dialog', disabled, onPress: () => setOpen(true)};
 
     function choose(option) {
         setOpen(false);

@@ -51,9 +51,9 @@ export function ErrorState({error, onRetry}) {
 }
 
 /** Draws `children(data)` whenever there is data, however old; otherwise a spinner or the error. */
-export function QueryState({query, children}) {
+export function QueryState({query, loadingLabel, children}) {
     if (query.data !== undefined) return children(query.data);
-    return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
+    return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading label={loadingLabel} />;
 }
 
 const styles = StyleSheet.create({

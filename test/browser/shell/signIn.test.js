@@ -205,9 +205,16 @@ test('the keyboard, Back, page titles and the language work, and last through a 
     await expectAccessible(page);
     await page.keyboard.press('Escape');
     await page.keyboard.press('5');
-    await button(page, 'Privacy').click();
+    await button(page, 'Privacy').waitFor();
+    // From the rail's end, Tab passes over the Mail tab, which is still in the page.
+    await button(page, 'Accounts').press('Tab');
+    assert.equal(await page.locator('[aria-hidden=true] :focus').count(), 0);
+
+    await button(page, 'Privacy').press('Enter');
     await eventually(async () => (await page.title()) === 'Privacy – Letterlock');
+    await button(page, 'Back').focus();
     await page.goBack();
+    await button(page, 'Privacy').and(page.locator(':focus')).waitFor();
 
     await page.getByRole('button', {name: /^Language/}).click();
     // Playwright's goBack would wait for a navigation, and this Back only closes the sheet.

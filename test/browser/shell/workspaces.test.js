@@ -75,11 +75,11 @@ test('the admin shares one thing of each kind, each with its own right', async (
         await press('Share something new');
         await button(dialog, kind).click();
         await answer(values, 'Create');
-        await press(`${ben.address}: No access`);
+        await press(`${ben.address} No access`);
         await dialog.getByRole('radio', {name: new RegExp(`^${right}`)}).click();
         // Ben's copy of the mailbox's key is made from Ada's.
         if (kind === 'Mailbox') await answer({Passphrase: ada.passphrase}, 'Unlock');
-        await button(admin, `Ben, ${ben.address}: ${right}`).waitFor();
+        await button(admin, `Ben ${ben.address} ${right}`).waitFor();
         await button(admin, 'Back').click();
     }
 
