@@ -6,7 +6,7 @@ const ZONES = {
     ...{EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8},
     ...{BST: 1, CET: 1, MET: 1, WEST: 1, CEST: 2, EET: 2, MEST: 2, EEST: 3, MSK: 3, JST: 9, KST: 9, AEST: 10, AEDT: 11},
 };
-const AROUND_TIME = /^(.*?)([01]?\d|2[0-3]):([0-5]\d)(?::(\d\d)(?:\.\d+)?)?\s*([AP]M\b)?(.*)$/s;
+const AROUND_TIME = /^(.*?)([01]?\d|2[0-3]):(\d\d?)(?::(\d\d?)(?:\.\d+)?)?\s*([AP]M\b)?(.*)$/s;
 const OFFSET = /([+-])(\d\d):?(\d\d)\b/;
 
 /** @returns `[year, month, day]` of "3 Mar 2020", "Mar 3 2020", "2020-03-03" or "3/3/2020" */

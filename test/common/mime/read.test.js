@@ -161,6 +161,7 @@ test('dates are read with the zones that programs write, and nonsense is no date
         '2020-03-03T10:00:00+02:00': 8,
         'Tue Mar 03 2020 10:30:00 GMT-0330': 14,
         'Tue Mar 3 10:00:00 PST 2020': 18,
+        'Tue,3 Mar 2020 9:0:0 +0100': 8,
         'Tuesday, 03-Mar-20 12:00:00 AM': 0,
     };
     for (const [value, hour] of Object.entries(hours)) {
