@@ -1,5 +1,5 @@
 import {useLocalSearchParams} from 'expo-router';
-import {ErrorState, QueryState, Screen} from '@/components/ui';
+import WhenLoaded from '@/components/forms/WhenLoaded';
 import {useMailboxes} from '@/hooks/mail/useMailboxes';
 import {useMailboxSetting} from '@/hooks/mail/useMailboxSettings';
 
@@ -11,24 +11,17 @@ export default function WithMailbox({title, setting, children}) {
     const {id} = useLocalSearchParams();
     const mailboxes = useMailboxes();
     const mailbox = mailboxes.data?.find((each) => each.id === id);
-    if (!mailbox) return <Waiting title={title} query={mailboxes} />;
-    return setting ? <WithSetting {...{title, mailbox, setting}}>{children}</WithSetting> : children(mailbox);
+    const frame = {title, back: '/settings'};
+    if (!mailbox) return <WhenLoaded {...frame} query={mailboxes.data ? {error: {code: 'not_found'}} : mailboxes} />;
+    return setting ? <WithSetting {...{frame, mailbox, setting}}>{children}</WithSetting> : children(mailbox);
 }
 
-function WithSetting({title, mailbox, setting, children}) {
+function WithSetting({frame, mailbox, setting, children}) {
     const query = useMailboxSetting(mailbox, setting);
     // A form that began with a cached copy would save it over what another device has changed.
-    return query.data && query.isFetchedAfterMount ? (
-        children(mailbox, query.data)
-    ) : (
-        <Waiting title={title} query={{...query, data: undefined}} />
-    );
-}
-
-function Waiting({title, query}) {
     return (
-        <Screen scroll title={title} back="/settings">
-            <QueryState query={query}>{() => <ErrorState error={{code: 'not_found'}} />}</QueryState>
-        </Screen>
+        <WhenLoaded {...frame} query={query.isFetchedAfterMount ? query : {...query, data: undefined}}>
+            {(value) => children(mailbox, value)}
+        </WhenLoaded>
     );
 }
