@@ -1,4 +1,3 @@
-import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import ExpiredNotice from '@/components/auth/ExpiredNotice';
 import {Avatar} from '@/components/ui';
@@ -7,7 +6,7 @@ import {useAccount, useExpiredAccounts} from '@/hooks/useAccount';
 import {VIEW_ICONS} from '../wording';
 import {SwitcherHeading, SwitcherRow} from './SwitcherRow';
 
-export default function MailboxRows({place, onOpen, onLeave}) {
+export default function MailboxRows({place, onOpen, onAddAccount}) {
     const {t} = useTranslation('mail');
     const current = useAccount();
     const expired = useExpiredAccounts();
@@ -16,16 +15,11 @@ export default function MailboxRows({place, onOpen, onLeave}) {
     const unreadByMailbox = new Map(everyMailbox.map(({mailbox}) => [mailbox.id, mailbox.unread]));
     const showsAll = place.view === 'inboxes';
 
-    function addAccount() {
-        onLeave?.();
-        router.push('/sign-in');
-    }
-
     return (
         <>
             <SwitcherHeading
                 title={t('mailboxes')}
-                add={{icon: 'person-add-outline', size: 19, label: t('addAccount'), onPress: addAccount}}
+                add={{icon: 'person-add-outline', size: 19, label: t('addAccount'), onPress: onAddAccount}}
             />
             {unreadByMailbox.size > 1 && (
                 <SwitcherRow
@@ -57,7 +51,7 @@ export default function MailboxRows({place, onOpen, onLeave}) {
                 <ExpiredNotice
                     key={account.id}
                     account={account}
-                    action={{label: t('signInAgain'), onPress: addAccount}}
+                    action={{label: t('signInAgain'), onPress: onAddAccount}}
                 />
             ))}
         </>

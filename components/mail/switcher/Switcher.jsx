@@ -1,14 +1,18 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {space, useColors} from '@/components/ui';
+import {HAIRLINE, space, useColors} from '@/components/ui';
 import {useAccount} from '@/hooks/useAccount';
 import {goToList} from '../navigation';
 import FolderRows from './FolderRows';
 import LabelRows from './LabelRows';
 import MailboxRows from './MailboxRows';
+import {SwitcherRow} from './SwitcherRow';
 
 /** Every account's mailboxes, then the folders and labels of the open one. `onChosen` hears that the user goes on. */
 export default function Switcher({place, onChosen}) {
+    const {t} = useTranslation('workspaces');
     const account = useAccount();
     const colors = useColors();
 
@@ -17,12 +21,20 @@ export default function Switcher({place, onChosen}) {
         goToList(owner, {mailbox: place.mailbox.id, ...params});
     }
 
+    function leaveFor(href) {
+        onChosen?.();
+        router.push(href);
+    }
+
     return (
         <SafeAreaView edges={['top', 'bottom', 'left']} style={[styles.fill, {backgroundColor: colors.background}]}>
             <ScrollView contentContainerStyle={styles.content}>
-                <MailboxRows place={place} onOpen={open} onLeave={onChosen} />
+                <MailboxRows place={place} onOpen={open} onAddAccount={() => leaveFor('/sign-in')} />
                 <FolderRows place={place} onOpen={open} />
                 <LabelRows place={place} onOpen={open} />
+                <View style={[styles.foot, {borderTopColor: colors.border}]}>
+                    <SwitcherRow icon="people-outline" title={t('title')} onPress={() => leaveFor('/workspaces')} />
+                </View>
             </ScrollView>
         </SafeAreaView>
     );
@@ -30,5 +42,6 @@ export default function Switcher({place, onChosen}) {
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
+    foot: {marginTop: space.sm, paddingTop: space.sm, borderTopWidth: HAIRLINE},
     content: {paddingHorizontal: space.sm, paddingBottom: space.lg},
 });

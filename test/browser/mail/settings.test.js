@@ -82,6 +82,12 @@ test('a folder is renamed, moved into another and moved out again in the drawer'
     await page.keyboard.press('Escape');
 });
 
+test('the drawer leads to Workspaces', async () => {
+    await openFolder(page, 'Workspaces');
+    await page.getByRole('heading', {name: 'Workspaces', exact: true}).waitFor();
+    await back();
+});
+
 test('the signature, an alias and the vacation reply are saved', async () => {
     await openSettings();
     await press(/^Signature/);
