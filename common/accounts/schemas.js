@@ -29,6 +29,7 @@ export const signUpRequest = newAddress.extend({
     encryptedPrivateKey: armoredKey,
     keyring: z.looseObject({}).optional(),
     invitationCode: z.string().max(64).optional(),
+    personalName: name.default('Personal').describe('The name of the first calendar and address book'),
     deviceName: name.optional(),
 });
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ListRow, present, Sheet, space, Text, useColors} from '@/components/ui';
 import {activeShortcuts, useShortcuts} from '@/hooks/useShortcuts';
-import {goToTab, TABS} from './navigation';
+import {TABS, useGoToTab} from './navigation';
 
 const SYMBOLS = {arrowleft: '←', arrowright: '→', arrowup: '↑', arrowdown: '↓'};
 const onMac = () => /Mac|iPad/.test(navigator.userAgent);
@@ -18,6 +18,7 @@ export function showShortcutHelp() {
 
 export default function AppShortcuts() {
     const {t} = useTranslation();
+    const goToTab = useGoToTab();
     useShortcuts([
         ...TABS.map(({name}, index) => ({
             keys: String(index + 1),

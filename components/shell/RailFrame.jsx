@@ -6,7 +6,7 @@ import {HAIRLINE, space, useColors, useWide} from '@/components/ui/theme';
 import {useCurrentAccount} from '@/hooks/useAccount';
 import AccountButton from './AccountButton';
 import Logo from './Logo';
-import {goToTab, OPEN_ROUTES, tabOf} from './navigation';
+import {OPEN_ROUTES, tabOf, useGoToTab} from './navigation';
 import TabButtons from './TabButtons';
 
 /** On a wide screen the tabs are a rail, which stays beside every screen. */
@@ -26,6 +26,7 @@ function Rail() {
     const {t} = useTranslation();
     const colors = useColors();
     const segments = useSegments();
+    const goToTab = useGoToTab();
     if (OPEN_ROUTES.has(segments[0]) && !tabOf(segments)) return null;
 
     return (

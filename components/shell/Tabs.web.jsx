@@ -58,7 +58,13 @@ function Bar({state, navigation}) {
     const {t} = useTranslation();
     const colors = useColors();
     if (useWide()) return null;
-    const open = (name) => navigation.navigate(name, state.routes.find((route) => route.name === name).params);
+    const current = state.routes[state.index];
+
+    function open(name) {
+        // A second press leads out of Drive's folders, as on a phone.
+        if (name === current.name) navigation.emit({type: 'tabPress', target: current.key, canPreventDefault: true});
+        else navigation.navigate(name, state.routes.find((route) => route.name === name).params);
+    }
 
     return (
         <View
@@ -66,7 +72,7 @@ function Bar({state, navigation}) {
             aria-label={t('tabs.label')}
             style={[styles.bar, {backgroundColor: colors.surface, borderColor: colors.divider}]}
         >
-            <TabButtons current={state.routes[state.index].name} onPress={open} style={styles.tabs} />
+            <TabButtons current={current.name} onPress={open} style={styles.tabs} />
         </View>
     );
 }

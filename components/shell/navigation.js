@@ -1,4 +1,4 @@
-import {router} from 'expo-router';
+import {router, useSegments} from 'expo-router';
 import {switchAccount} from '@/helpers/accounts/accounts';
 
 export const TABS = [
@@ -29,10 +29,15 @@ export function tabOf(segments) {
     return TABS.find(({name}) => name === first)?.name ?? TAB_OF_ROUTE[first];
 }
 
-/** Also closes whatever lies above the tabs. */
-export function goToTab(name) {
-    if (router.canDismiss()) router.dismissTo(`/${name}`);
-    else router.navigate(`/${name}`);
+/** Going to a tab also closes whatever lies above the tabs. */
+export function useGoToTab() {
+    const [group, current] = useSegments();
+    return (name) => {
+        // Drive's folders can be dismissed too, but no other tab lies below them.
+        const isBeside = group === '(tabs)' && name !== current;
+        if (!isBeside && router.canDismiss()) router.dismissTo(`/${name}`);
+        else router.navigate(`/${name}`);
+    };
 }
 
 /** For when the account changes: no screen of the one before stays open. */

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import * as z from 'zod';
 import {signUpRequest} from '@/common/accounts/schemas';
 import {newPassphrase} from '@/common/keys/schemas';
@@ -21,5 +22,5 @@ export async function signUp({passphrase, repeatedPassphrase, ...request}) {
         name: request.displayName,
         passphrase,
     });
-    return enterBy('/auth/signup', {...request, ...keys});
+    return enterBy('/auth/signup', {...request, ...keys, personalName: i18next.t('auth:signUp.personalName')});
 }

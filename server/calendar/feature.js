@@ -12,8 +12,8 @@ export default {
         {name: 'reminders', every: 2 * SECOND, run: sendReminders},
         {name: MEETING_MAIL, every: 5 * SECOND, run: sendMeetingMail},
     ],
-    onAccountCreated: (ctx, actor) =>
-        createCalendar(ctx, actor, {name: 'Personal', slug: PERSONAL_SLUG, personal: true}),
+    onAccountCreated: (ctx, actor, {personalName}) =>
+        createCalendar(ctx, actor, {name: personalName, slug: PERSONAL_SLUG, personal: true}),
     onMailArrived,
     exportFiles,
     audit: (ctx) => auditObjects(ctx, 'calendar'),

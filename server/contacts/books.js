@@ -18,8 +18,8 @@ export function describeBook({id, ownerUserId, workspaceId, name, personal, righ
     return {id, ownerId: ownerUserId ?? workspaceId, workspaceId, name, personal, right, change};
 }
 
-export const createPersonalBook = (ctx, actor) =>
-    createObjectCollection(ctx, actor, {kind: KIND, name: 'Personal', personal: true});
+export const createPersonalBook = (ctx, actor, {personalName}) =>
+    createObjectCollection(ctx, actor, {kind: KIND, name: personalName, personal: true});
 
 export async function createBook(ctx, actor, {name, workspaceId, slug}) {
     if ((await listBooks(ctx, actor)).length >= MAX_ADDRESS_BOOKS) {

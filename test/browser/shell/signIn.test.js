@@ -198,15 +198,20 @@ test("an open page follows the system's theme as a whole, and a pull refreshes i
 
 test('the keyboard, Back, page titles and the language work, and last through a reload', async (t) => {
     const page = await install(t, {viewport: DESKTOP, colorScheme: 'dark'});
-    await signIn(page, await server.signUp('dora'));
+    const dora = await server.signUp('dora');
+    await dora.api.post('/drive/folders', {name: 'Plans'});
+    await signIn(page, dora);
     await text(page, 'No messages here.').waitFor();
     await page.keyboard.press('?');
     await text(page.getByRole('dialog', {name: 'Keyboard shortcuts'}), 'Go to Settings').waitFor();
     await expectAccessible(page);
     await page.keyboard.press('Escape');
+    await page.keyboard.press('3');
+    await text(page, 'Plans').click();
+    await text(page, 'This folder is empty').waitFor();
     await page.keyboard.press('5');
     await button(page, 'Privacy').waitFor();
-    // From the rail's end, Tab passes over the Mail tab, which is still in the page.
+    // From the rail's end, Tab passes over Mail and Drive, which are still in the page.
     await button(page, 'Accounts').press('Tab');
     assert.equal(await page.locator('[aria-hidden=true] :focus').count(), 0);
 
