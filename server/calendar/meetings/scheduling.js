@@ -1,5 +1,6 @@
 // Who is told of a change to an event, whichever protocol made it (RFC 6638 §3.2).
 import sql from 'sql-template-tag';
+import {spanOf} from '../../../common/calendar/occurrences.js';
 import {readSeries} from '../../../common/calendar/series.js';
 import {keepVersions, noticesToOrganizer} from './attendee.js';
 import {noticesToGuests, reviseMeeting} from './organizer.js';
@@ -76,6 +77,8 @@ async function lettersAbout(ctx, actor, calendar, {eventId, before, after}) {
  */
 export async function scheduleChange(ctx, actor, calendar, change) {
     const {before, after} = change;
+    // A client that uploads or tidies up an old calendar must not mail years of attendees.
+    if ([before, after].every((series) => !series || spanOf(series).to < ctx.clock.now())) return [];
     if (!before || !after || before.organizer === after.organizer) {
         return lettersAbout(ctx, actor, calendar, change);
     }

@@ -228,6 +228,25 @@ test('a shared calendar shows its privileges, and follows a change of rights', a
     assert.equal((await ben.request('GET', `${id}/chore`)).status, 404);
 });
 
+test('uploading or deleting a meeting that is over mails nobody, but a series that goes on invites', async () => {
+    const meeting = (guest, ...lines) =>
+        ics(
+            vevent(
+                `UID:${guest}`,
+                'DTSTART:20150505T120000Z',
+                `ORGANIZER:mailto:${ada.address}`,
+                `ATTENDEE:mailto:${guest}`,
+                ...lines,
+            ),
+        );
+    await ada.put('personal/over', meeting('then@outside.example'));
+    assert.equal((await ada.request('DELETE', 'personal/over')).status, 204);
+    await ada.put('personal/yearly', meeting('still@outside.example', 'RRULE:FREQ=YEARLY'));
+    await server.advance(0);
+    await takeMeetingMail(server, 'still@outside.example');
+    assert.deepEqual(server.relay.outside, []);
+});
+
 test("a meeting made in a phone's calendar invites, is answered from another, and is cancelled", async () => {
     const olga = 'olga@outside.example';
     const meeting = (organizer, summary = 'Lunch') =>
