@@ -50,7 +50,6 @@ function SortedList({contacts, search, bookId, labelId, selectedId, onOpen, onRe
                 keyExtractor={idOf}
                 getItemType={typeOf}
                 renderItem={renderRow}
-                keyboardDismissMode="on-drag"
                 onRefresh={onRefresh}
                 empty={<NoContacts search={search} bookId={bookId} labelId={labelId} />}
             />

@@ -1,11 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {Platform, ScrollView, StyleSheet} from 'react-native';
 import {reportFailure} from '@/helpers/notices';
 import {FAB_SPACE} from './Fab';
 import {RefreshControl} from './RefreshControl';
 
-const KEYBOARD = {keyboardShouldPersistTaps: 'handled'};
+const KEYBOARD = {
+    keyboardShouldPersistTaps: 'handled',
+    // In a browser every scroll counts as a drag, also the one that comes from typing a search.
+    keyboardDismissMode: Platform.select({web: 'none', default: 'on-drag'}),
+};
 // By default FlashList holds the first row in place, which hides new rows above it.
 const FOLLOW_TOP = {disabled: true};
 

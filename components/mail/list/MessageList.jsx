@@ -104,7 +104,6 @@ export default function MessageList({place, openId, onOpenDrawer}) {
                 onRefresh={listing.refresh}
                 onEndReached={listing.loadMore}
                 onEndReachedThreshold={3}
-                keyboardDismissMode="on-drag"
                 ListHeaderComponent={typed ? null : <ListNotices place={place} />}
                 ListFooterComponent={<ListEnd listing={listing} />}
                 empty={<NoRows listing={listing} place={place} typed={typed} />}

@@ -41,7 +41,7 @@ export default function Aliases({mailbox}) {
                         }
                     />
                 ))}
-                {canManage && <ListRow icon="add" title={t('aliases.add')} onPress={() => setAdding(true)} />}
+                {canManage && <ListRow adds icon="add" title={t('aliases.add')} onPress={() => setAdding(true)} />}
             </Section>
             {adding && <NewAlias mailbox={mailbox} onClose={() => setAdding(false)} />}
         </>

@@ -112,6 +112,11 @@ test('a long list loads as it scrolls, and is still at its place after a message
     await listed(gus, 'archive', ['Number 66']);
     const {y} = await row('Number 65').boundingBox();
     assert.ok(y > 0 && y < page.viewportSize().height);
+
+    await field(page, 'Search mail').focus();
+    await row('Number 65').hover();
+    await eventually(() => page.mouse.wheel(0, -9000).then(() => row('Number 0').isVisible()));
+    assert.equal(await field(page, 'Search mail').and(page.locator(':focus')).count(), 1, 'scrolling keeps the focus');
 });
 
 test('offline, mail stays readable and searchable, and changes wait across a reload', async () => {
