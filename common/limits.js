@@ -278,9 +278,11 @@ export const MAX_ZONES_PER_EVENT = 20;
 export const MAX_ZONE_OBSERVANCES = 1000;
 /** Years that the rules of such a zone cover between them. Exchange's two rules begin in 1601. */
 export const MAX_ZONE_RULE_YEARS = 5000;
-/** One page of occurrences, by number, by size and by the time spent searching. A busy team's month fits in one. */
+/** Occurrences in one page. A busy team's month fits in one. */
 export const OCCURRENCES_PER_PAGE = 20_000;
+/** The size at which that page ends early, since each occurrence repeats its event's description. */
 export const OCCURRENCE_PAGE_BYTES = 16 * MB;
+/** The time spent searching after which it ends early, so that sparse rules hold nobody up. */
 export const OCCURRENCE_PAGE_TIME = 2 * SECOND;
 /** Occurrences of one event that a CalDAV client may have spelled out: a daily one for 27 years. */
 export const MAX_EXPANDED_OCCURRENCES = 10_000;
