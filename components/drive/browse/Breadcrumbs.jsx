@@ -39,5 +39,11 @@ const styles = StyleSheet.create({
     bar: {flexGrow: 0, flexShrink: 0, marginTop: -space.xs},
     crumbs: {alignItems: 'center', paddingHorizontal: space.sm},
     crumb: {maxWidth: 200, paddingHorizontal: space.sm},
-    pressable: {minHeight: TOUCH, minWidth: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control},
+    pressable: {
+        minHeight: TOUCH,
+        minWidth: TOUCH,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.control,
+    },
 });
