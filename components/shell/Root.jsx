@@ -1,7 +1,7 @@
 import {useFonts} from 'expo-font';
 import {SplashScreen} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
-import {lazy, Suspense, useEffect} from 'react';
+import {createElement, useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {EmptyState} from '@/components/ui/states';
@@ -12,10 +12,9 @@ import {accountsState} from '@/helpers/accounts/accounts';
 import {useAccounts} from '@/hooks/useAccount';
 import {start, useStart} from '@/hooks/useStart';
 import AccountScope from './AccountScope';
+import ServicesContext from './entry/ServicesContext';
 import GestureRoot from './GestureRoot';
 import RootStack from './RootStack';
-
-const AccountServices = lazy(() => import('./entry/signedInPart'));
 
 const FONTS = {
     'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
@@ -29,6 +28,7 @@ export default function Root() {
     const {t} = useTranslation();
     const accounts = useAccounts();
     const status = useStart();
+    const services = useContext(ServicesContext);
     const [fontsLoaded, fontError] = useFonts(
         Object.fromEntries(Object.entries(FONTS).map(([name, uri]) => [name, {uri, display: 'swap'}])),
     );
@@ -61,9 +61,7 @@ export default function Root() {
                 <RootStack />
                 {accounts.map((account) => (
                     <AccountScope key={account.id} account={account}>
-                        <Suspense>
-                            <AccountServices />
-                        </Suspense>
+                        {createElement(services)}
                     </AccountScope>
                 ))}
                 <Presenter />

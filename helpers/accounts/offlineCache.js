@@ -12,6 +12,8 @@ const AT_START = {answers: 48, bytesEach: 256 * KB};
 const BATCH = 32;
 const KEPT_PAGES = 6;
 
+export const LONGEST_SAVE_DELAY = SECOND / 2;
+
 const isKept = ({meta, queryKey}) => meta?.persist !== false && queryKey[0] !== 'decrypted';
 const newestFirst = (index) => Object.entries(index).sort(([, one], [, other]) => other.updatedAt - one.updatedAt);
 
@@ -90,7 +92,7 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     }
 
     const save = () => exclusively(INDEX, write).catch(() => {});
-    const saveSoon = debounce(save, 150, {maxWait: SECOND});
+    const saveSoon = debounce(save, 150, {maxWait: LONGEST_SAVE_DELAY});
 
     const unsubscribe = cache.subscribe(({type, action, query}) => {
         const changesData = type === 'removed' || action?.type === 'success' || isGone(action?.error);

@@ -17,8 +17,10 @@ export async function catchUpOnRights(account) {
 
     if (store.get(SHARED_WITH_ME)?.some((id) => !shared.has(id))) {
         await offlineCache.restored;
+        await queryClient.invalidateQueries();
+        // Only now: a screen that closes meanwhile cancels its fetch, and would leave the old answer behind.
         queryClient.removeQueries({predicate: (query) => query.getObserversCount() === 0});
-        await Promise.all([queryClient.invalidateQueries(), offlineCache.save()]);
+        await offlineCache.save();
     }
     // Subfolders come and go in daily work, and the drive forgets those by itself.
     const outermostIds = resources.filter(({parentId}) => !shared.has(parentId)).map(({id}) => id);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
+import {LONGEST_SAVE_DELAY} from '../../helpers/accounts/offlineCache.js';
 import {DOMAINS, PASSPHRASE, PASSWORD} from './accounts.js';
 
 // Screens further back stay in the page, hidden, so these look only at what shows.
@@ -47,8 +48,17 @@ export async function signUpInApp(page, {invitationCode, ...fields}) {
     return account;
 }
 
-/** Waits until the page could be loaded again with no network. */
-export const readyForOffline = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+/** Waits until the page could be loaded again with no network, and show what it shows now. */
+export function readyForOffline(page) {
+    return page.evaluate(async (saveDelay) => {
+        const pause = (time) => new Promise((resolve) => setTimeout(resolve, time));
+        await Promise.all([navigator.serviceWorker.ready, pause(saveDelay)]);
+        const isSaving = async () =>
+            (await navigator.locks.query()).held.some(({name}) => name.includes('offlineCache'));
+        do await pause(25);
+        while (await isSaving());
+    }, LONGEST_SAVE_DELAY);
+}
 
 /** Fails on every serious or critical fault that axe-core finds on the page. */
 export async function expectAccessible(page) {

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useCurrentAccount} from '@/hooks/useAccount';
 import {useStart} from '@/hooks/useStart';
 import CrashScreen from '../CrashScreen';
+import ServicesContext from './ServicesContext';
 
 // Any other address is not found among these, and so asks for a sign-in.
 const openRoutes = require.context(
@@ -30,7 +31,12 @@ export default function WebApp() {
     useEffect(() => {
         if (!waiting) return;
         import('./signedInPart').then(
-            ({allRoutes}) => setWhole(<ExpoRoot key="whole" context={allRoutes} location={firstPlace()} />),
+            ({allRoutes, AccountServices}) =>
+                setWhole(
+                    <ServicesContext value={AccountServices}>
+                        <ExpoRoot context={allRoutes} location={firstPlace()} />
+                    </ServicesContext>,
+                ),
             () => setWhole(<CrashScreen />),
         );
     }, [waiting]);

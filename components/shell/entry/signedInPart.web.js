@@ -1,7 +1,0 @@
-// A browser fetches all this as one file, after the sign-in. Whatever two such files share, the bundler moves
-// before the sign-in, so import() a heavy library through one module only.
-import '@/helpers/accounts/traces';
-
-export {default} from '../AccountServices';
-
-export const allRoutes = require.context('../../../app', true, /\.jsx$/);
