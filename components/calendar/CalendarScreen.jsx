@@ -12,8 +12,8 @@ import {
     SegmentedControl,
     Sheet,
     space,
+    useAtLeast,
     useColors,
-    useWide,
 } from '@/components/ui';
 import {turn, usualStart, wallOf} from '@/helpers/calendar/days';
 import {newEventHref} from '@/helpers/calendar/links';
@@ -47,7 +47,7 @@ function Period(props) {
 export default function CalendarScreen() {
     const {t} = useTranslation('calendar');
     const colors = useColors();
-    const wide = useWide();
+    const wide = useAtLeast('laptop');
     const {width, fontScale} = useWindowDimensions();
     const today = useToday();
     const [day, goTo] = useShownDay(today);

@@ -1,16 +1,13 @@
 import {router, useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
-import {EmptyState, QueryState, Screen, SplitView, useWide} from '@/components/ui';
+import {EmptyState, QueryState, Screen, SplitView, useAtLeast, useWide} from '@/components/ui';
 import {useMailboxes} from '@/hooks/mail/useMailboxes';
 import {usePlace} from '@/hooks/mail/usePlace';
 import MessageList from './list/MessageList';
 import MessageScreen from './message/MessageScreen';
 import Drawer from './switcher/Drawer';
 import Switcher from './switcher/Switcher';
-
-const ROOM_FOR_THREE_PANES = 1180;
 
 export default function MailScreen() {
     const {t} = useTranslation('mail');
@@ -30,7 +27,7 @@ function Panes({mailboxes}) {
     const {message, account} = useLocalSearchParams();
     const place = usePlace(mailboxes);
     const openId = useWide() ? message : undefined;
-    const hasSidebar = useWindowDimensions().width >= ROOM_FOR_THREE_PANES;
+    const hasSidebar = useAtLeast('desktop');
     const [drawerOpen, setDrawerOpen] = useState(false);
     const closeDrawer = () => setDrawerOpen(false);
 

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAvoidingView} from './keyboard';
 import {Overlay} from './Overlay';
 import {SheetHeader} from './SheetHeader';
-import {radius, space, useColors} from './theme';
+import {radius, SHEET_WIDTH, space, useColors} from './theme';
 
 const FULL_HEIGHT = ['100%'];
 
@@ -17,7 +17,7 @@ export function Sheet({visible = true, ...props}) {
 
     return (
         <Overlay label={props.title} onClose={slideAway}>
-            <KeyboardAvoidingView behavior="padding" style={styles.through}>
+            <KeyboardAvoidingView behavior="padding" style={styles.column}>
                 <Panel ref={sheet} slideAway={slideAway} {...props} />
             </KeyboardAvoidingView>
         </Overlay>
@@ -53,5 +53,5 @@ function Panel({ref, title, tall, slideAway, onClose, children}) {
 }
 
 const styles = StyleSheet.create({
-    through: {flex: 1, pointerEvents: 'box-none'},
+    column: {flex: 1, width: '100%', maxWidth: SHEET_WIDTH, alignSelf: 'center', pointerEvents: 'box-none'},
 });

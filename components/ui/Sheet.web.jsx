@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Overlay} from './Overlay';
 import {SheetHeader} from './SheetHeader';
-import {FLOATING_SHADOW, radius, space, useColors, useWide} from './theme';
+import {FLOATING_SHADOW, radius, SHEET_WIDTH, space, useColors, useWide} from './theme';
 
 export function Sheet({visible = true, title, tall, onClose, children}) {
     const {t} = useTranslation();
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
         animationTimingFunction: 'ease-out',
     },
     centred: {maxWidth: 440},
-    docked: {maxWidth: 560, marginBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+    docked: {maxWidth: SHEET_WIDTH, marginBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
     tall: {height: 640},
     content: {paddingBottom: space.md},
 });

@@ -3,6 +3,8 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {SidePane} from './Screen';
 import {HAIRLINE, useColors, useWide} from './theme';
 
+const NARROWEST_PANE = 320;
+
 /** On a wide screen: `sidebar`, `list`, and `detail` or else `placeholder`. On a narrow one: only the list. */
 export function SplitView({sidebar, list, detail, placeholder, sidebarWidth = 256, listWidth = 380}) {
     const colors = useColors();
@@ -17,7 +19,7 @@ export function SplitView({sidebar, list, detail, placeholder, sidebarWidth = 25
                     <SidePane value>{sidebar}</SidePane>
                 </SafeAreaProvider>
             )}
-            <SafeAreaProvider style={wide && column(listWidth)}>{list}</SafeAreaProvider>
+            <SafeAreaProvider style={wide && [column(listWidth), styles.list]}>{list}</SafeAreaProvider>
             {wide && (
                 <SafeAreaProvider style={styles.detail}>
                     <SidePane value>{detail || placeholder}</SidePane>
@@ -30,5 +32,6 @@ export function SplitView({sidebar, list, detail, placeholder, sidebarWidth = 25
 const styles = StyleSheet.create({
     panes: {flex: 1, flexDirection: 'row'},
     column: {flexGrow: 0, flexShrink: 1, borderRightWidth: HAIRLINE},
-    detail: {minWidth: 340},
+    list: {minWidth: NARROWEST_PANE, maxWidth: '43%'},
+    detail: {minWidth: NARROWEST_PANE},
 });

@@ -71,8 +71,12 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 export const TOUCH = 44;
 export const CONTROL_HEIGHT = 48;
 export const COLUMN_WIDTH = 680;
+export const SHEET_WIDTH = 560;
 export const FLOATING_SHADOW = '0 8px 28px rgba(0, 0, 0, 0.18), 0 1px 3px rgba(0, 0, 0, 0.12)';
-const WIDE = 900;
+
+const LEAST_WIDTH = {tablet: 740, laptop: 1000, desktop: 1180};
+// Text that is larger still needs wider panes, so fewer of them fit.
+const TEXT_SCALE_IN_PANES = 1.35;
 
 // A browser draws in its own face until ours has arrived.
 const face = (name) => Platform.select({web: `${name}, system-ui, sans-serif`, default: name});
@@ -84,10 +88,13 @@ export const fonts = {
     mono: Platform.select({ios: 'Menlo', android: 'monospace', web: 'ui-monospace, Menlo, Consolas, monospace'}),
 };
 
-const readDisplay = () => ({
-    colors: Appearance.getColorScheme() === 'dark' ? dark : light,
-    wide: Dimensions.get('window').width >= WIDE,
-});
+function readDisplay() {
+    const {width, fontScale} = Dimensions.get('window');
+    return {
+        colors: Appearance.getColorScheme() === 'dark' ? dark : light,
+        room: width / Math.max(1, fontScale / TEXT_SCALE_IN_PANES),
+    };
+}
 
 // One subscription serves every component, so that all of them change in the same frame.
 const useDisplay = create(readDisplay);
@@ -95,12 +102,14 @@ Appearance.addChangeListener(() => useDisplay.setState(readDisplay));
 Dimensions.addEventListener('change', () => useDisplay.setState(readDisplay));
 
 const colorsOf = ({colors}) => colors;
-const isWide = ({wide}) => wide;
 
 export const useColors = () => useDisplay(colorsOf);
 
-/** Whether a list and its detail fit side by side. */
-export const useWide = () => useDisplay(isWide);
+/** A `tablet` has room for two panes, a `laptop` for a table or grid beside a sidebar, a `desktop` for three panes. */
+export const useAtLeast = (size) => useDisplay(({room}) => room >= LEAST_WIDTH[size]);
+
+/** Whether the rail, a list and its detail fit side by side. */
+export const useWide = () => useAtLeast('tablet');
 
 const tints = new Map();
 

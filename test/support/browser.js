@@ -6,6 +6,7 @@ const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MAC_PROGRAM = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 
 export const PHONE = {width: 390, height: 844};
+export const TABLET = {width: 820, height: 1180};
 export const DESKTOP = {width: 1360, height: 860};
 
 function findChromium() {

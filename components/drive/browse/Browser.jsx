@@ -1,7 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {IconButton, List, QueryState, Screen, SectionTitle, showActions, space, useWide} from '@/components/ui';
+import {IconButton, List, QueryState, Screen, SectionTitle, showActions, space, useAtLeast} from '@/components/ui';
 import {refreshDrive} from '@/helpers/drive/queries';
 import {useSelection} from '@/hooks/useSelection';
 import {useAccount} from '@/hooks/useAccount';
@@ -24,7 +24,7 @@ const typeOf = ({kind = 'heading'}) => kind;
 export default function Browser({query, sortable, menu = [], above, overlay, empty, below, openId, onOpen, ...screen}) {
     const {t} = useTranslation('drive');
     const account = useAccount();
-    const asTable = useWide() && !openId;
+    const asTable = useAtLeast('laptop') && !openId;
     const sortAction = useSortAction();
     const items = useMemo(() => query.data?.filter(({id}) => id) ?? [], [query.data]);
     const selection = useSelection(items);
