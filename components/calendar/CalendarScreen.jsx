@@ -14,6 +14,7 @@ import {
     space,
     useAtLeast,
     useColors,
+    useFontScale,
 } from '@/components/ui';
 import {turn, usualStart, wallOf} from '@/helpers/calendar/days';
 import {newEventHref} from '@/helpers/calendar/links';
@@ -48,7 +49,8 @@ export default function CalendarScreen() {
     const {t} = useTranslation('calendar');
     const colors = useColors();
     const wide = useAtLeast('laptop');
-    const {width, fontScale} = useWindowDimensions();
+    const {width} = useWindowDimensions();
+    const fontScale = useFontScale();
     const today = useToday();
     const [day, goTo] = useShownDay(today);
     const [view, setView] = useStored('calendar.view.v1', wide ? 'week' : 'month');

@@ -19,8 +19,8 @@ import {
     useEditorBridge,
 } from '@10play/tentap-editor';
 import {useEffect, useEffectEvent, useMemo, useReducer, useRef} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useColors} from '@/components/ui';
+import {StyleSheet, View} from 'react-native';
+import {useColors, useFontScale} from '@/components/ui';
 import {editorCss, FORMATS} from './formats';
 
 // There is none for images, so nothing that is pasted makes a request.
@@ -74,7 +74,7 @@ export const focusEditor = (editor) => editor.focus('end');
 
 /** `onGrow` gets the height of each new line. The scroll view around cannot see the cursor, and must follow it. */
 export default function BodyEditor({editor, label, minHeight, onGrow}) {
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const css = editorCss(useColors(), {font: `${16 * fontScale}px/1.5 system-ui, sans-serif`, minHeight});
     const height = useRef(0);
     // The system may end a web view's process while the app is in the background.

@@ -1,10 +1,9 @@
 import {openURL} from 'expo-linking';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {forDarkSurface} from '@/common/html/dark';
 import {frameDocument} from '@/common/html/frame';
-import {useColors} from '@/components/ui';
+import {useColors, useFontScale} from '@/components/ui';
 import {holdShared} from '@/helpers/compose/shared';
 import {reportFailure} from '@/helpers/notices';
 import {useAccount} from '@/hooks/useAccount';
@@ -19,7 +18,7 @@ export default function MessageBody({html, images, allowRemote, foldsQuotes}) {
     const {t} = useTranslation('mail');
     const account = useAccount();
     const colors = useColors();
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const quoteLabel = foldsQuotes ? t('quotedText') : undefined;
     const page = useMemo(() => {
         const look = {

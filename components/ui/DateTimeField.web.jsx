@@ -62,5 +62,5 @@ const inputStyle = {
     border: 0,
     background: 'none',
     fontFamily: fonts.regular,
-    fontSize: 16,
+    fontSize: '1rem',
 };

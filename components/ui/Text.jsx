@@ -1,4 +1,5 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
+import {scaledText} from './fontScale';
 import {fonts, useColors} from './theme';
 
 /** `color` names a theme colour or is one. `heading` is true, or a level. */
@@ -8,14 +9,17 @@ export function Text({variant = 'body', color = 'text', weight, center, heading,
         <NativeText
             {...(heading && {role: 'heading', 'aria-level': heading === true ? 2 : heading})}
             {...props}
-            style={[
-                variants[variant],
-                weights[weight],
-                props.numberOfLines > 0 && styles.inColumn,
-                center && styles.center,
-                {color: colors[color] ?? color},
-                style,
-            ]}
+            style={scaledText(
+                [
+                    variants[variant],
+                    weights[weight],
+                    props.numberOfLines > 0 && styles.inColumn,
+                    center && styles.center,
+                    {color: colors[color] ?? color},
+                    style,
+                ],
+                props,
+            )}
         />
     );
 }

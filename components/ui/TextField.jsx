@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {IconButton} from './Button';
 import {FieldFrame, useFieldBox} from './FieldFrame';
+import {scaledText} from './fontScale';
 import {fonts, space, useColors} from './theme';
 
 /** For addresses, codes and secrets, which a keyboard must neither correct nor learn. */
@@ -17,7 +18,7 @@ export function BareInput({label, onChange, style, ...props}) {
             onChangeText={onChange}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
-            style={[styles.bare, {color: colors.text}, style]}
+            style={scaledText([styles.bare, {color: colors.text}, style])}
             {...props}
         />
     );

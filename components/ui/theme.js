@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {Appearance, Dimensions, Platform, StyleSheet} from 'react-native';
 import tinycolor from 'tinycolor2';
 import {create} from 'zustand';
+import {readFontScale} from './fontScale';
 
 // iOS system colours. A plain tone is for text and icons, and is shaded until it meets WCAG AA on every ground here;
 // its Fill carries `onFill` text, and its Soft is a ground for the plain tone.
@@ -89,10 +90,11 @@ export const fonts = {
 };
 
 function readDisplay() {
-    const {width, fontScale} = Dimensions.get('window');
+    const fontScale = readFontScale();
     return {
         colors: Appearance.getColorScheme() === 'dark' ? dark : light,
-        room: width / Math.max(1, fontScale / TEXT_SCALE_IN_PANES),
+        fontScale,
+        room: Dimensions.get('window').width / Math.max(1, fontScale / TEXT_SCALE_IN_PANES),
     };
 }
 
@@ -104,6 +106,9 @@ Dimensions.addEventListener('change', () => useDisplay.setState(readDisplay));
 const colorsOf = ({colors}) => colors;
 
 export const useColors = () => useDisplay(colorsOf);
+
+/** How much larger than usual the user wants text, by the phone's or the browser's settings. */
+export const useFontScale = () => useDisplay(({fontScale}) => fontScale);
 
 /** A `tablet` has room for two panes, a `laptop` for a table or grid beside a sidebar, a `desktop` for three panes. */
 export const useAtLeast = (size) => useDisplay(({room}) => room >= LEAST_WIDTH[size]);

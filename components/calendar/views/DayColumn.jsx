@@ -1,8 +1,8 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {HOUR} from '@/common/units';
-import {HAIRLINE, Text, Touchable, useColors} from '@/components/ui';
+import {HAIRLINE, Text, Touchable, useColors, useFontScale} from '@/components/ui';
 import {usualStart, wallOf} from '@/helpers/calendar/days';
 import {layOutDay} from '@/helpers/calendar/layout';
 import {newEventHref} from '@/helpers/calendar/links';
@@ -17,7 +17,7 @@ const LINE_HEIGHT = 15;
 
 function Block({item, frame}) {
     const look = lookOf(item, useColors());
-    const lines = Math.max(1, Math.floor((frame.height - 4) / (LINE_HEIGHT * useWindowDimensions().fontScale)));
+    const lines = Math.max(1, Math.floor((frame.height - 4) / (LINE_HEIGHT * useFontScale())));
     const isRoomy = frame.width >= FITS_DETAILS;
     const details = isRoomy
         ? [describeSpan(item)[1], item.event.location].filter(Boolean).slice(0, Math.floor(lines / 2))

@@ -1,5 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {HAIRLINE, useColors} from '@/components/ui';
+import {StyleSheet, View} from 'react-native';
+import {HAIRLINE, useColors, useFontScale} from '@/components/ui';
 import {startOfMonth, weeksOfMonth} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {layOutBars} from '@/helpers/calendar/layout';
@@ -16,7 +16,7 @@ export default function MonthView({day: chosen, items, size, onOpenDay}) {
     const today = useToday();
     const weeks = weeksOfMonth(chosen, firstWeekday());
     const columnWidth = size.width / 7;
-    const laneHeight = laneHeightFor(columnWidth, useWindowDimensions().fontScale);
+    const laneHeight = laneHeightFor(columnWidth, useFontScale());
     const room = (size.height - NAMES_HEIGHT) / weeks.length - NUMBER_HEIGHT;
     const lanes = Math.max(1, Math.floor(room / laneHeight));
     const ruled = {borderColor: colors.divider};

@@ -1,8 +1,8 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {HOUR} from '@/common/units';
-import {FAB_SPACE, HAIRLINE, radius, space, Text, TOUCH, useColors} from '@/components/ui';
+import {FAB_SPACE, HAIRLINE, radius, space, Text, TOUCH, useColors, useFontScale} from '@/components/ui';
 import {isBand, touches} from '@/helpers/calendar/agenda';
 import {weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
@@ -22,7 +22,7 @@ export default function TimeView({view, day: chosen, items: all, size, topHourRe
     const {t} = useTranslation('calendar');
     const colors = useColors();
     const today = useToday();
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const week = weekOf(chosen, firstWeekday());
     const days = view === 'week' ? week : [chosen];
     const items = all.filter((item) => touches(item, days[0], days.at(-1)));

@@ -1,6 +1,7 @@
 // A month has some two hundred of each. As plain elements they halve the script time of turning it.
 import {useState} from 'react';
 import {useColors} from '@/components/ui';
+import {scaledText} from '@/components/ui/fontScale';
 
 function Wash({state}) {
     return <span style={{...WASH, backgroundColor: useColors()[state]}} />;
@@ -27,10 +28,11 @@ export function GridButton({label, onPress, tabIndex, style, children}) {
     );
 }
 
-export function GridText({ellipsizeMode, style, children}) {
+export function GridText({ellipsizeMode, mostScale, style, children}) {
     const textOverflow = ellipsizeMode === 'clip' ? 'clip' : 'ellipsis';
+    const type = scaledText(style, {maxFontSizeMultiplier: mostScale});
     return (
-        <span dir="auto" style={{...TEXT, ...style, textOverflow, lineHeight: `${style.lineHeight}px`}}>
+        <span dir="auto" style={{...TEXT, ...type, textOverflow, lineHeight: `${type.lineHeight}px`}}>
             {children}
         </span>
     );
