@@ -29,12 +29,13 @@ async function writeTicket(conversation, {publicKey, signingKey}) {
     return toBase64(sealed).replace(/.{72}/g, '$& ');
 }
 
-/** The conversation in a ticket of our own; null for anything else. */
-async function readTicket(ticket, privateKeys) {
+/** The conversation in a ticket of our own, and whether one of `currentKeys` signed it; null for anything else. */
+async function readTicket(ticket, {privateKeys, currentKeys = []}) {
     try {
         const {bytes} = await decrypt(fromBase64(ticket.replace(/\s/g, '')), {privateKeys});
         const {conversation, signature} = JSON.parse(utf8Text(bytes));
-        return (await verifyRecord('ticket', conversation, signature, privateKeys)) ? conversation : null;
+        const isSignedBy = (keys) => verifyRecord('ticket', conversation, signature, keys);
+        return (await isSignedBy(privateKeys)) ? {conversation, isCurrent: await isSignedBy(currentKeys)} : null;
     } catch {
         return null;
     }
@@ -56,10 +57,10 @@ export async function sealProtectedMail(fields, conversation, sender) {
 export async function openAnyMail(raw, keys) {
     const opened = await openMail(raw, keys);
     const {message} = opened;
-    const ticket = headerOf(message, TICKET_HEADER.toLowerCase()) ?? headerOf(message, ANSWER_HEADER.toLowerCase());
-    const conversation =
-        ticket && opened.encryption === 'end-to-end' ? await readTicket(ticket, keys.privateKeys) : null;
-    return conversation?.addresses.includes(normalizeAddress(message.from?.address ?? ''))
-        ? {...opened, encryption: 'password', conversation}
-        : {...opened, conversation: null};
+    const header = headerOf(message, TICKET_HEADER.toLowerCase()) ?? headerOf(message, ANSWER_HEADER.toLowerCase());
+    const ticket = header && opened.encryption === 'end-to-end' ? await readTicket(header, keys) : null;
+    const isOurs = ticket?.conversation.addresses.includes(normalizeAddress(message.from?.address ?? ''));
+    if (!isOurs) return {...opened, conversation: null};
+    // Whoever has a retired key can read or forge its tickets, so a reply to those needs a password anew.
+    return {...opened, encryption: 'password', conversation: ticket.isCurrent ? ticket.conversation : null};
 }

@@ -8,7 +8,7 @@ const isNamed = ({address, keys}) => keys.some((key) => key.source === 'director
 export async function publishAliasKeys(account, {id, name, aliases}) {
     const unnamed = (await findRecipientKeys(account, aliases)).filter((alias) => !isNamed(alias));
     for (const {address} of unnamed) {
-        const {signingKey} = await senderKeys(account, id);
+        const {signingKey} = await senderKeys(account, {from: address, mailboxId: id});
         const publicKey = await run('publicKeyFor', signingKey, {name, address});
         await account.api.put(`/keys/${address}`, {publicKey});
     }

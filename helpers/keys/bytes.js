@@ -1,7 +1,7 @@
 import {run} from '@/helpers/crypto/engine';
 import {loadPins} from './pins';
 import {findRecipientKeys, requireRecipientKeys} from './recipients';
-import {holderKeys, withPrivateKeys} from './sharedKeys';
+import {findKeyring, holderKeys, withPrivateKeys} from './sharedKeys';
 import {signatureStatus} from './trust';
 
 /**
@@ -12,7 +12,8 @@ export async function encryptBytes(account, bytes, {resourceId, name, addresses 
     // The format has room for 255 bytes of a name.
     const shortName = [...(name ?? '')].slice(-63).join('');
     const others = await requireRecipientKeys(account, addresses);
-    return run('encryptToHolders', bytes, [...(await holderKeys(account, resourceId)), ...others.values()], shortName);
+    const holders = holderKeys(account, await findKeyring(account, resourceId));
+    return run('encryptToHolders', bytes, [...holders, ...others.values()], shortName);
 }
 
 export async function decryptBytes(account, data, {resourceId} = {}) {

@@ -3,12 +3,18 @@ import {protectionFault} from '@/common/keys/protection';
 import {KeyError} from '@/common/pgp/errors';
 import {KB} from '@/common/units';
 import {run} from '@/helpers/crypto/engine';
-import {encryptBytes} from './bytes';
 import {openedKeys, ownPublicKeys} from './lock';
 import {provenPublicKey, publicKeyFile} from './ownKeys';
 import {pinOnFirstUse} from './pins';
 import {findRecipientKeys, requireRecipientKeys} from './recipients';
-import {findKeyring, holderKeys, openShared, publicKeyOfKeyring, withPrivateKeys} from './sharedKeys';
+import {
+    currentPublicKeys,
+    findSenderKeyring,
+    holderKeys,
+    openShared,
+    publicKeyOfKeyring,
+    withPrivateKeys,
+} from './sharedKeys';
 import {offerKind, signatureStatus} from './trust';
 
 // Enough of a message to find its sender in. If it is not, the signature merely stays unverified.
@@ -17,11 +23,9 @@ const HEAD_BYTES = 256 * KB;
 const addressesOf = (...lists) =>
     lists.flatMap((list) => list ?? []).map((one) => normalizeAddress(one.address ?? one));
 
-/** Mail from the account's address uses the account's key, whichever mailbox the server says that it is in. */
-const sharedId = (account, {from}, mailboxId) => ((from?.address ?? from) === account.address ? undefined : mailboxId);
-
-export async function senderKeys(account, mailboxId) {
-    const keyring = await findKeyring(account, mailboxId);
+/** @param sender `{from, mailboxId}` */
+export async function senderKeys(account, sender) {
+    const keyring = await findSenderKeyring(account, sender);
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : ownPublicKeys(account)[0];
     const [signingKey] = (keyring ? await openShared(account, keyring) : openedKeys(account)).privateKeys;
     if ((await run('describeKey', publicKey)).status !== 'ok') throw new KeyError('own_key_unusable');
@@ -33,7 +37,7 @@ export async function senderKeys(account, mailboxId) {
  * @param fields as `buildMessage` takes them
  */
 export async function sealMessage(account, fields, {mailboxId} = {}) {
-    const {publicKey, signingKey} = await senderKeys(account, sharedId(account, fields, mailboxId));
+    const {publicKey, signingKey} = await senderKeys(account, {from: fields.from, mailboxId});
     const [open, blind] = [addressesOf(fields.to, fields.cc), [...new Set(addressesOf(fields.bcc))]];
     const keys = await requireRecipientKeys(account, [...open, ...blind]);
     const {ciphertext, keyPackets} = await run('sealMail', fields, {
@@ -44,20 +48,22 @@ export async function sealMessage(account, fields, {mailboxId} = {}) {
     return {ciphertext, bccKeys: blind.map((address, index) => ({address, keyPacket: keyPackets[index]}))};
 }
 
+const writerKeys = async (account, sender) => holderKeys(account, await findSenderKeyring(account, sender));
+
 /** Encrypts a draft, Bcc and all, for those who write from the mailbox. It needs no passphrase. */
 export async function sealDraft(account, fields, {mailboxId} = {}) {
-    return run('sealUnsentMail', fields, await holderKeys(account, sharedId(account, fields, mailboxId)));
+    return run('sealUnsentMail', fields, await writerKeys(account, {from: fields.from, mailboxId}));
 }
 
 /** Encrypts a draft's attachment, or the device's copy of it, for the same readers as `sealDraft`. */
-export const sealDraftPart = (account, draft, bytes) =>
-    encryptBytes(account, bytes, {resourceId: sharedId(account, draft, draft.mailboxId)});
+export const sealDraftPart = async (account, draft, bytes) =>
+    run('encryptToHolders', bytes, await writerKeys(account, draft));
 
 /** Protects mail with a new `password` and `hint`, or with those of the `conversation` that `openMessage` found. */
 export async function sealWithPassword(account, fields, {mailboxId, password, hint, conversation, language}) {
     const fault = !conversation && protectionFault({password, hint});
     if (fault) throw new KeyError(fault.code);
-    const sender = await senderKeys(account, sharedId(account, fields, mailboxId));
+    const sender = await senderKeys(account, {from: fields.from, mailboxId});
     const secrets = conversation ?? (await run('startConversation', password, hint));
     const addresses = addressesOf([fields.from], fields.to, fields.cc, fields.bcc);
     const {ciphertext, protection} = await run('sealProtectedMail', fields, {...secrets, addresses}, sender);
@@ -66,7 +72,7 @@ export async function sealWithPassword(account, fields, {mailboxId, password, hi
 
 /** The mailbox's key as a file: for an alias as `address`, the copy that names it. */
 export async function ownKeyAttachment(account, {mailboxId, address = account.address} = {}) {
-    const keyring = await findKeyring(account, sharedId(account, {from: address}, mailboxId));
+    const keyring = await findSenderKeyring(account, {from: address, mailboxId});
     const publicKey = keyring ? publicKeyOfKeyring(keyring) : await provenPublicKey(account);
     const fingerprint = await run('fingerprintOf', publicKey);
     const [{keys}] = await findRecipientKeys(account, [address]);
@@ -103,7 +109,7 @@ export async function openMessage(account, raw, {mailboxId, from, maxBytes, veri
     const sender = verify ? await findSender(account, raw, from) : null;
     const publicKeys = sender?.keys.map(({publicKey}) => publicKey) ?? [];
     const opened = await withPrivateKeys(account, mailboxId, (privateKeys) =>
-        run('openAnyMail', raw, {privateKeys, publicKeys, maxBytes}),
+        run('openAnyMail', raw, {privateKeys, publicKeys, currentKeys: currentPublicKeys(account), maxBytes}),
     );
     if (!verify) return {...opened, signature: null, offeredKeys: []};
 

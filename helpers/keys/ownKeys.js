@@ -4,7 +4,7 @@ import {utf8Bytes} from '@/common/mime/bytes';
 import {KeyError} from '@/common/pgp/errors';
 import {run} from '@/helpers/crypto/engine';
 import {openOwnKeys, ownPublicKeys, requestUnlock, unlock} from './lock';
-import {pushPins} from './pins';
+import {loadPins, syncPins} from './pins';
 import {heldKeys, loadKeyrings} from './sharedKeys';
 
 /** Fails unless the credentials open the keys as the server has them now. */
@@ -16,13 +16,14 @@ export async function openLatestKeys(account, credentials) {
 async function changeKeys(account, credentials, change, passphrase = credentials.passphrase) {
     const keys = await openLatestKeys(account, credentials);
     const current = account.user;
+    // Once their signer is retired, the pins of other devices would no longer count as the user's decisions.
+    await loadPins(account);
     const {record, secret} = await run('lockKeyring', await change(keys), passphrase);
     const signature = await run('signKeysChange', current, record, keys.privateKeys[0]);
     const user = await account.api.put('/account/keys', {...record, signature});
     await unlock(account, {secret}, user);
     account.setUser(user);
-    // A device that signs in later knows only the new key, until it is unlocked.
-    if (record.publicKey !== current.publicKey) await Promise.allSettled([pushPins(account)]);
+    await syncPins(account);
 }
 
 const identityOf = ({address, user}) => ({address, name: user.displayName});

@@ -8,7 +8,7 @@ const STORED = 'keys:pins';
 const FORMAT = 1;
 const SAVE_ATTEMPTS = 4;
 
-/** `unsynced` holds the keys of pins that the server does not have yet. */
+/** `unsynced` holds the keys of pins that the server does not have yet, and `signer` the key that signed its record. */
 const readLocal = (account) => account.store.get(STORED) ?? {pins: [], signature: '', unsynced: []};
 const updateLocal = (account, change) => account.store.set(STORED, {...readLocal(account), ...change});
 const byAddress = (pins) => new Map(pins.map((pin) => [pin.address, pin]));
@@ -16,11 +16,19 @@ const byAddress = (pins) => new Map(pins.map((pin) => [pin.address, pin]));
 /** Of two pins for one address, the one with the higher `at` holds. */
 const merge = (...lists) => [...byAddress(lists.flat().sort((a, b) => a.at - b.at)).values()];
 
+const firstUse = ({address, fingerprint}, at) => ({address, fingerprint, earlier: [], verified: false, at});
+
 async function pull(account) {
     const {version, text, signature} = await account.api.get('/account/pins');
-    const isNew = signature && signature !== readLocal(account).signature;
-    if (isNew && (await run('verifyRecord', 'pins', text, signature, ownPublicKeys(account)))) {
-        updateLocal(account, {signature, pins: merge(readLocal(account).pins, JSON.parse(text).pins)});
+    if (!signature || signature === readLocal(account).signature) return version;
+    const [current, ...retired] = ownPublicKeys(account);
+    const isSignedBy = (keys) => run('verifyRecord', 'pins', text, signature, keys);
+    if (await isSignedBy([current])) {
+        updateLocal(account, {signature, signer: current, pins: merge(readLocal(account).pins, JSON.parse(text).pins)});
+    } else if (await isSignedBy(retired)) {
+        // That key may have leaked, so its word counts for no more than the server's does at a first use.
+        const weakest = JSON.parse(text).pins.map((pin) => firstUse(pin, Number.MIN_SAFE_INTEGER));
+        updateLocal(account, {signature, signer: null, pins: merge(weakest, readLocal(account).pins)});
     }
     return version;
 }
@@ -32,10 +40,11 @@ export async function loadPins(account) {
 }
 
 /** Signs and uploads the record. */
-export async function pushPins(account, attempts = SAVE_ATTEMPTS) {
+async function pushPins(account, attempts = SAVE_ATTEMPTS) {
     const version = await pull(account);
     const {pins, unsynced} = readLocal(account);
     const text = JSON.stringify({format: FORMAT, pins});
+    const [signer] = ownPublicKeys(account);
     const signature = (await run('signRecord', 'pins', text, openedKeys(account).privateKeys[0])) ?? '';
     try {
         await account.api.put('/account/pins', {version, text, signature, keys: unsynced});
@@ -44,14 +53,19 @@ export async function pushPins(account, attempts = SAVE_ATTEMPTS) {
         return pushPins(account, attempts - 1);
     }
     const sent = new Set(unsynced.map(({id}) => id));
-    updateLocal(account, {signature, unsynced: readLocal(account).unsynced.filter(({id}) => !sent.has(id))});
+    updateLocal(account, {signature, signer, unsynced: readLocal(account).unsynced.filter(({id}) => !sent.has(id))});
+}
+
+function isDue(account) {
+    const {pins, signer, unsynced} = readLocal(account);
+    return unsynced.length > 0 || (pins.length > 0 && signer !== ownPublicKeys(account)[0]);
 }
 
 const syncing = new WeakMap();
 
-/** Uploads pins made while locked or offline. What fails stays on the device, for the next time. */
+/** Uploads pins made while locked or offline, or under an earlier key. What fails is tried again the next time. */
 export function syncPins(account) {
-    const push = () => isUnlocked(account) && readLocal(account).unsynced.length > 0 && pushPins(account);
+    const push = () => isUnlocked(account) && isDue(account) && pushPins(account);
     syncing.set(account, Promise.allSettled([Promise.resolve(syncing.get(account)).then(push)]));
     return syncing.get(account);
 }
@@ -75,8 +89,7 @@ function savePins(account, keys, pins) {
 export async function pinOnFirstUse(account, keys) {
     const pinned = byAddress(readLocal(account).pins);
     const fresh = keys.filter(({address, source}) => source !== 'own' && !pinned.has(address));
-    const at = -Date.now();
-    const pins = fresh.map(({address, fingerprint}) => ({address, fingerprint, earlier: [], verified: false, at}));
+    const pins = fresh.map((key) => firstUse(key, -Date.now()));
     if (fresh.length > 0) await savePins(account, fresh, pins);
 }
 

@@ -8,6 +8,7 @@ import {whenOffline} from './offline';
 const STORED = 'keys:keyrings';
 // A user knows a mailbox by its address, so the same address under another id is not a first sight.
 const trustedItem = ({address, resourceId}) => `keys:trusted:${address ?? resourceId}`;
+const mailboxItem = (address) => `keys:mailbox:${address}`;
 
 export const knownKeyrings = (account) => account.store.get(STORED) ?? [];
 
@@ -38,6 +39,20 @@ export async function findKeyring(account, resourceId) {
     return (await loadKeyrings(account)).find((keyring) => keyring.resourceId === resourceId);
 }
 
+/** An address never moves to another mailbox, so the device holds the server to the one that it first saw. */
+export function rememberAddresses({store}, {address, aliases}) {
+    for (const item of [address, ...aliases].map(mailboxItem)) if (!store.get(item)) store.set(item, address);
+}
+
+/** The keyring for mail `from` an address. Undefined for the account's own, whichever mailbox it is said to be in. */
+export async function findSenderKeyring(account, {from, mailboxId}) {
+    const address = from?.address ?? from;
+    const owner = address === account.address ? address : account.store.get(mailboxItem(address));
+    if (!owner) return findKeyring(account, mailboxId);
+    if (owner === account.address) return undefined;
+    return (await loadKeyrings(account)).find((keyring) => keyring.address === owner);
+}
+
 export function publicKeyOfKeyring({keys, trusted, name}) {
     if (!keys) throw new KeyError('shared_key_missing', {name});
     if (!trusted) throw new KeyError('shared_key_changed', {name});
@@ -55,9 +70,14 @@ export async function openShared(account, keyring) {
 }
 
 /** Whom to encrypt a draft or file to: its author, and whoever holds the key of its mailbox or folder. */
-export async function holderKeys(account, resourceId) {
-    const keyring = await findKeyring(account, resourceId);
+export function holderKeys(account, keyring) {
     return [ownPublicKeys(account)[0], ...(keyring?.keys ? [publicKeyOfKeyring(keyring)] : [])];
+}
+
+/** The keys that the account and its shared mailboxes and folders sign with now. */
+export function currentPublicKeys(account) {
+    const shared = knownKeyrings(account).filter(({trusted}) => trusted);
+    return [ownPublicKeys(account)[0], ...shared.map(({keys}) => keys.publicKey)];
 }
 
 /** The account's private keys, and those it holds of the `keyrings`. */

@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {publishAliasKeys} from '@/helpers/keys/aliases';
 import {syncPins} from '@/helpers/keys/pins';
+import {rememberAddresses} from '@/helpers/keys/sharedKeys';
 import {mayChange, updateSharedKeys} from '@/helpers/keys/sharing';
 import {mailboxesQuery} from '@/helpers/mail/queries';
 import {useAccount} from '@/hooks/useAccount';
@@ -9,10 +10,8 @@ import {useRealtime} from '@/hooks/useRealtime';
 import {useKeyrings} from './useKeyLists';
 import {useLock} from './useLock';
 
-const withAliases = (mailboxes) =>
-    mailboxes
-        .filter(({right, aliases}) => right === 'manage' && aliases.length > 0)
-        .map(({id, name, aliases}) => ({id, name, aliases}));
+const withoutCounts = (mailboxes) =>
+    mailboxes.map(({id, name, address, aliases, right}) => ({id, name, address, aliases, right}));
 
 /** Keeps keys and pins current, and replaces a shared key as soon as someone has left with it. */
 export function useKeySync() {
@@ -31,12 +30,17 @@ export function useKeySync() {
         if (unlocked) syncPins(account);
     }, [account, unlocked]);
 
-    const aliased = useQuery({...mailboxesQuery(account), select: withAliases, enabled: unlocked}).data;
+    const mailboxes = useQuery({...mailboxesQuery(account), select: withoutCounts}).data;
+    useEffect(() => {
+        mailboxes?.forEach((mailbox) => rememberAddresses(account, mailbox));
+    }, [account, mailboxes]);
+
     const {publicKey} = account.user;
     useEffect(() => {
         // A new key needs new copies. What fails is tried again at the next unlocking.
-        if (unlocked && aliased) Promise.allSettled(aliased.map((mailbox) => publishAliasKeys(account, mailbox)));
-    }, [account, unlocked, aliased, publicKey, keyrings]);
+        const managed = mailboxes?.filter(({right}) => right === 'manage') ?? [];
+        if (unlocked) Promise.allSettled(managed.map((mailbox) => publishAliasKeys(account, mailbox)));
+    }, [account, unlocked, mailboxes, publicKey, keyrings]);
 
     const isDue = unlocked && keyrings?.some((keyring) => keyring.needsNewKey && mayChange(account, keyring));
     useEffect(() => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {onlineManager} from '@tanstack/react-query';
 import {MAX_LIST_MEMBERS} from '../../../common/limits.js';
 import {MINUTE} from '../../../common/units.js';
 import {beginDraft} from '../../../helpers/compose/begin.js';
@@ -9,7 +10,7 @@ import {draftRecord} from '../../../helpers/compose/localDrafts.js';
 import {findWaiting, queueMail} from '../../../helpers/compose/outbox.js';
 import {recipientField} from '../../../helpers/compose/recipients.js';
 import {withdrawMail} from '../../../helpers/compose/withdraw.js';
-import {unlock} from '../../../helpers/keys/lock.js';
+import {lock, unlock} from '../../../helpers/keys/lock.js';
 import {createSharedKeyring} from '../../../helpers/keys/sharing.js';
 import {vcard} from '../../support/contacts.js';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
@@ -172,6 +173,22 @@ test('an encrypted reply that is taken back still counts as quoting encrypted ma
     assert.ok(continuesEncrypted(resumed.draft));
     await save(phone, resumed, {security: 'plain'});
     assert.doesNotMatch(await readableOn(phone), /Secret/);
+});
+
+test('an unencrypted reply to encrypted mail shows nothing in the Outbox, and leaves while locked', async (t) => {
+    const note = await send(phone, await write(phone, {security: 'encrypted', subject: 'Plan', html: '<p>Secret</p>'}));
+    const {draft, files} = await beginDraft(phone, {reply: note});
+    t.after(() => onlineManager.setOnline(true));
+    onlineManager.setOnline(false);
+    const id = await queueMail(phone, {...draft, security: 'plain'}, files);
+    t.after(() => unlock(phone, {passphrase: ada.passphrase}));
+    lock(phone);
+    assert.doesNotMatch(JSON.stringify(findWaiting(phone, id).payload.row), /Plan|Secret/);
+
+    onlineManager.setOnline(true);
+    await phone.queue.flush();
+    assert.deepEqual(phone.queue.entries(), []);
+    assert.match((await ada.api.get(`/messages/${id}`)).bodyHtml, /Secret/);
 });
 
 test('a protected reply keeps its password on another device, and when it is taken back', async () => {

@@ -3,12 +3,16 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {decrypt} from '../../../common/pgp/decrypt.js';
+import {fingerprintOf} from '../../../common/pgp/keys.js';
+import {signRecord} from '../../../common/pgp/records.js';
 import {lockSharedKeyring} from '../../../helpers/crypto/keyring.js';
 import {encryptBytes} from '../../../helpers/keys/bytes.js';
-import {unlock} from '../../../helpers/keys/lock.js';
+import {openedKeys, unlock} from '../../../helpers/keys/lock.js';
 import {openMessage, ownKeyAttachment, sealDraft, sealDraftPart, sealMessage} from '../../../helpers/keys/messages.js';
 import {replaceKey} from '../../../helpers/keys/ownKeys.js';
-import {requireRecipientKeys} from '../../../helpers/keys/recipients.js';
+import {loadPins, pinKey, syncPins} from '../../../helpers/keys/pins.js';
+import {findRecipientKeys, requireRecipientKeys} from '../../../helpers/keys/recipients.js';
+import {rememberAddresses} from '../../../helpers/keys/sharedKeys.js';
 import {createSharedKeyring, updateSharedKeys} from '../../../helpers/keys/sharing.js';
 import {mailboxesQuery} from '../../../helpers/mail/queries.js';
 import {openDeviceAccount} from '../../support/deviceAccount.js';
@@ -50,6 +54,27 @@ test("a keyring listed for the user's own mailbox, or for a pinned address, is n
     assert.equal(Buffer.from((await ownKeyAttachment(device, {mailboxId})).bytes).toString(), ada.publicKey);
     await device.queryClient.fetchQuery(mailboxesQuery(device));
     await assertHidden(await encryptBytes(device, Uint8Array.of(7), {resourceId: mailboxId}));
+});
+
+test('mail from an alias keeps the key of the mailbox that the device first saw it in', async (t) => {
+    const {device} = ada;
+    const own = await ada.api.post(`${ada.path}/aliases`, {local: 'ada.shop', domain: 'sealed.test'});
+    const [from] = own.aliases;
+    const planted = {id: randomUUID(), address: 'team@sealed.test', aliases: own.aliases};
+    for (const mailbox of [own, planted]) rememberAddresses(device, mailbox);
+
+    for (const address of [planted.address, ada.address, from]) {
+        const keyring = {resourceId: planted.id, address, keys: await spyKeys(), readers: [holder(ada)]};
+        lie(t, device, 'get', '/keyrings', {items: [keyring]});
+        await updateSharedKeys(device);
+        const mail = {from, mailboxId: planted.id, to: [ben.address], text: 'Secret'};
+        await assertHidden((await sealMessage(device, mail, mail)).ciphertext);
+        await assertHidden(await sealDraft(device, mail, mail));
+        await assertHidden(await sealDraftPart(device, mail, Uint8Array.of(7)));
+        const attached = await ownKeyAttachment(device, {mailboxId: planted.id, address: from});
+        assert.equal(Buffer.from(attached.bytes).toString(), ada.publicKey);
+        t.mock.restoreAll();
+    }
 });
 
 test('a shared key is not handed to someone who is only said to hold it', async (t) => {
@@ -95,4 +120,40 @@ test("a retired key cannot be put in the current one's place", async () => {
         keyring: {...keyring, retiredKeys: [encryptedPrivateKey]},
     };
     await assert.rejects(unlock(ben.device, {passphrase: ben.passphrase}, swapped), {code: 'wrong_passphrase'});
+});
+
+async function signUpHavingVerifiedBen(name) {
+    const person = await signUpWithDevice(server, name);
+    const [key] = await findRecipientKeys(person.device, [ben.address]);
+    await pinKey(person.device, key, {verified: true});
+    return {...person, pin: (await loadPins(person.device)).get(ben.address)};
+}
+
+test('a record signed by a retired key neither replaces a pin nor verifies one', async (t) => {
+    const {device, passphrase, pin} = await signUpHavingVerifiedBen('cleo');
+    const [stolen] = openedKeys(device).privateKeys;
+    await replaceKey(device, passphrase);
+
+    const fingerprint = await fingerprintOf(spy.publicKey);
+    const forged = {fingerprint, earlier: [fingerprint], verified: true, at: pin.at + 1};
+    const text = JSON.stringify({format: 1, pins: [ben, ada].map(({address}) => ({...forged, address}))});
+    lie(t, device, 'get', '/account/pins', {version: 9, text, signature: await signRecord('pins', text, stolen)});
+    const pins = await loadPins(device);
+    assert.deepEqual(pins.get(ben.address), pin);
+    assert.deepEqual([pins.get(ada.address).verified, pins.get(ada.address).earlier], [false, []]);
+});
+
+test('pins outlast a new key, even if signing them with it fails at first', async (t) => {
+    const dora = await signUpHavingVerifiedBen('dora');
+    const laptop = await openDeviceAccount(server, dora);
+    const {put} = laptop.api;
+    t.mock.method(laptop.api, 'put', (path, body) => (path === '/account/pins' ? Promise.reject({}) : put(path, body)));
+    await replaceKey(laptop, dora.passphrase);
+    t.mock.restoreAll();
+
+    const tablet = await openDeviceAccount(server, dora);
+    await unlock(tablet, {passphrase: dora.passphrase}, laptop.user);
+    assert.equal((await loadPins(tablet)).get(ben.address).fingerprint, dora.pin.fingerprint);
+    await syncPins(laptop);
+    assert.deepEqual((await loadPins(tablet)).get(ben.address), dora.pin);
 });

@@ -8,6 +8,7 @@ import {decrypt} from '../../../common/pgp/decrypt.js';
 import {DAY, MINUTE} from '../../../common/units.js';
 import {ANSWER_HEADER, TICKET_HEADER, unwrapSessionKey} from '../../../helpers/crypto/protection.js';
 import {openMessage} from '../../../helpers/keys/messages.js';
+import {replaceKey} from '../../../helpers/keys/ownKeys.js';
 import {signUpWithDevice, takeProtectedLink} from '../../support/keys.js';
 import {encryptTo} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
@@ -119,4 +120,16 @@ test('a link expires after 30 days and its ciphertext is deleted, while the Sent
     await assert.rejects(server.api.get(link.path), {status: 410, code: 'link_expired'});
     assert.equal(await isKept(id), false);
     assert.equal((await openMessage(ada.device, await ada.api.get(`/messages/${id}/raw`))).message.subject, 'Merger');
+});
+
+test('after a new key, a reply does not take the password from a ticket of the retired one', async () => {
+    const cleo = await signUpWithDevice(server, 'cleo');
+    const {id} = await cleo.sendProtected({to: [OLGA], password: 'open sesame'});
+    await takeProtectedLink(server, OLGA);
+    const raw = await cleo.api.get(`/messages/${id}/raw`);
+    assert.ok((await openMessage(cleo.device, raw)).conversation);
+
+    await replaceKey(cleo.device, cleo.passphrase);
+    const {encryption, conversation} = await openMessage(cleo.device, raw);
+    assert.deepEqual([encryption, conversation], ['password', null]);
 });
