@@ -17,6 +17,10 @@ export const emailAddress = z.string().trim().toLowerCase().refine(isEmailAddres
 export const color = z.string().regex(/^#[0-9a-fA-F]{6}$/, 'color_format');
 export const right = z.enum(['read', 'write', 'manage']);
 
+export const language = z.enum(['en', 'fr', 'de']);
+/** A language, and perhaps the region that dates follow: `de` or `de-CH`. */
+export const locale = z.string().regex(new RegExp(`^(${language.options.join('|')})(-[A-Z]{2})?$`));
+
 export const pageOf = (item) => z.object({items: z.array(item), nextCursor: z.string().nullable()});
 
 /** The answer of a list that is short enough to need no second page. */

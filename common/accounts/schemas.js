@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {localPartFault} from '../addresses.js';
 import {MAX_ARMORED_KEY_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from '../limits.js';
-import {emailAddress, id, name} from '../schemas.js';
+import {emailAddress, id, locale, name} from '../schemas.js';
 
 const typedAddress = z.string().trim().toLowerCase().max(254, 'address_format');
 const armoredKey = z.string().min(1).max(MAX_ARMORED_KEY_LENGTH);
@@ -19,6 +19,7 @@ export const newPassword = z
 
 export const code = z.string().trim().min(1, 'code_missing').max(64, 'wrong_code');
 export const displayName = z.string().trim().length(0).or(name);
+const mailLocale = locale.describe('The language and region of the mail that the server writes, such as `de-CH`');
 export const availabilityQuery = z.object({local: typedAddress, domain: typedAddress});
 export const newAddress = z.object({local: localPart, domain: typedAddress});
 
@@ -31,6 +32,7 @@ export const signUpRequest = newAddress.extend({
     invitationCode: z.string().max(64).optional(),
     personalName: name.default('Personal').describe('The name of the first calendar and address book'),
     deviceName: name.optional(),
+    locale: mailLocale.optional(),
 });
 
 export const signInRequest = z.object({
@@ -44,12 +46,15 @@ export const user = z.object({
     id,
     address: z.string(),
     displayName: z.string(),
+    locale: mailLocale.nullable(),
     createdAt: z.date(),
     publicKey: z.string(),
     encryptedPrivateKey: z.string(),
     keyring: z.looseObject({}).nullable(),
     deletionRequestedAt: z.date().nullable(),
 });
+
+export const userChanges = z.object({displayName, locale: mailLocale}).partial();
 
 export const session = z.object({token: z.string(), user});
 

@@ -6,7 +6,7 @@ import {
     MAX_PASSWORD_LENGTH,
     MIN_PASSPHRASE_LENGTH,
 } from '../limits.js';
-import {id, right} from '../schemas.js';
+import {id, right, language} from '../schemas.js';
 
 const armoredKey = z.string().min(1).max(MAX_ARMORED_KEY_LENGTH);
 const address = z.string().trim().toLowerCase().max(254);
@@ -62,7 +62,7 @@ export const protection = z.object({
     salt: shortBytes,
     proof: shortBytes,
     wrappedKey: shortBytes,
-    language: z.enum(['en', 'fr', 'de']).catch('en'),
+    language: language.nullable().catch(null).describe('Of the notice, if not that of the account'),
 });
 
 export const protectedLink = z.object({

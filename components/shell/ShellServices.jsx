@@ -1,7 +1,8 @@
 import {router} from 'expo-router';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showSnackbar} from '@/components/ui';
+import {shareLocale} from '@/helpers/accounts/mailLocale';
 import {discardHandedFiles} from '@/helpers/files/handOver';
 import {onLockChange} from '@/helpers/keys/lock';
 import {catchUpOnRights} from '@/helpers/workspaces/rights';
@@ -11,14 +12,19 @@ import {useRealtime} from '@/hooks/useRealtime';
 import {useStored} from '@/hooks/useStored';
 import {useWorkspaces} from '@/hooks/workspaces/useWorkspaces';
 
-/** Keeps the account's profile, labels and rights current. */
+/** Keeps the account's profile, language, labels and rights current. */
 export default function ShellServices() {
     const account = useAccount();
     const refresh = (queryKey) => account.queryClient.invalidateQueries({queryKey});
     // What fails here is made up for at the next connection.
     const checkRights = () => catchUpOnRights(account).catch(() => {});
+    const checkLocale = useCallback(() => shareLocale(account).catch(() => {}), [account]);
+    const {language} = useTranslation().i18n;
+    useEffect(() => void checkLocale(), [checkLocale, language]);
 
-    useRealtime('connect', () => Promise.all([account.checkIn(), refresh(LABELS_KEY), checkRights()]));
+    useRealtime('connect', () =>
+        Promise.all([account.checkIn().then(checkLocale), refresh(LABELS_KEY), checkRights()]),
+    );
     useRealtime('account:changed', () => Promise.all([account.checkIn(), refresh(['account'])]));
     useRealtime('labels:changed', () => refresh(LABELS_KEY));
     useRealtime('resources:changed', checkRights);

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import * as z from 'zod';
 import {signUpRequest} from '@/common/accounts/schemas';
 import {newPassphrase} from '@/common/keys/schemas';
+import {currentLocale} from '../format';
 import {createKeyring} from '../keys/keyring';
 import {enterBy} from './entering';
 
@@ -22,5 +23,6 @@ export async function signUp({passphrase, repeatedPassphrase, ...request}) {
         name: request.displayName,
         passphrase,
     });
-    return enterBy('/auth/signup', {...request, ...keys, personalName: i18next.t('auth:signUp.personalName')});
+    const personalName = i18next.t('auth:signUp.personalName');
+    return enterBy('/auth/signup', {...request, ...keys, personalName, locale: currentLocale()});
 }

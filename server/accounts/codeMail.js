@@ -4,25 +4,8 @@ import {MINUTE} from '../../common/units.js';
 import {nextAttemptAt} from '../mail/sending/relay.js';
 import {sendServiceMail} from '../mail/sending/serviceMail.js';
 import {transact} from '../storage/database.js';
+import {wordingFor} from '../texts.js';
 import {unsealCode} from './mailedCodes.js';
-
-const WORDING = {
-    confirm: (account) => ({
-        subject: 'Confirm your recovery address',
-        use: `Enter this code in Letterlock to make this the recovery address of ${account}:`,
-        otherwise: 'If you did not ask for this, ignore this mail.',
-    }),
-    reset: (account) => ({
-        subject: 'Reset your Letterlock password',
-        use: `Enter this code in Letterlock to choose a new password for ${account}:`,
-        otherwise: 'If you did not ask for this, ignore this mail. Your password stays as it is.',
-    }),
-    second_step: (account) => ({
-        subject: 'Your Letterlock sign-in code',
-        use: `Enter this code to finish signing in as ${account}:`,
-        otherwise: 'If this is not you, someone knows your password. Change it in Settings.',
-    }),
-};
 
 function sendNextCode(ctx) {
     return transact(ctx, async (ctx) => {
@@ -31,8 +14,9 @@ function sendNextCode(ctx) {
             where c.send_at <= ${ctx.clock.now()} limit 1 for update of c skip locked`);
         if (!due) return false;
 
-        const {subject, use, otherwise} = WORDING[due.purpose](due.account);
-        const validity = `It works once, for ${CODE_LIFETIME / MINUTE} minutes.`;
+        const {t} = wordingFor(due.locale);
+        const {subject, use, otherwise} = t(`code.${due.purpose}`, {account: due.account, returnObjects: true});
+        const validity = t('code.validity', {minutes: CODE_LIFETIME / MINUTE});
         const {sent} = await sendServiceMail(ctx, {
             to: due.address,
             subject,

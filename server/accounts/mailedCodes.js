@@ -6,6 +6,7 @@ import {CODE_LIFETIME, CODES_PER_ACCOUNT, MAX_CODE_TRIES} from '../../common/lim
 import {hashToken, withoutSpacing} from '../storage/secrets.js';
 import {wakeWork} from '../storage/timedWork.js';
 import {limitAttempts, refundAttempt} from './attempts.js';
+import {localeOf} from './locales.js';
 
 const DIGITS = 8;
 
@@ -23,12 +24,12 @@ export async function issueCode(ctx, userId, purpose, {address = null, lifetime 
     const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, '0');
     const now = ctx.clock.now();
     await ctx.db.run(sql`
-        insert into sign_in_codes (user_id, purpose, address, sealed_code, expires_at, send_at)
+        insert into sign_in_codes (user_id, purpose, address, sealed_code, expires_at, send_at, locale)
         values (${userId}, ${purpose}, ${address}, ${ctx.secrets.seal('mailed code', code)},
-                ${new Date(now.getTime() + lifetime)}, ${address && now})
+                ${new Date(now.getTime() + lifetime)}, ${address && now}, ${await localeOf(ctx, userId)})
         on conflict (user_id, purpose) do update set
             address = excluded.address, sealed_code = excluded.sealed_code, expires_at = excluded.expires_at,
-            send_at = excluded.send_at, tries = 0, send_attempts = 0`);
+            send_at = excluded.send_at, locale = excluded.locale, tries = 0, send_attempts = 0`);
     wakeWork(ctx, CODE_MAIL);
     return code;
 }

@@ -17,9 +17,9 @@ export async function signUp(ctx, request, ip) {
         if (ctx.settings.signUp === 'invitation') await redeemInvitationCode(ctx, request.invitationCode);
         const address = await claimAddress(ctx, request);
         const user = await ctx.db.row(sql`
-            insert into users (address, display_name, public_key, encrypted_private_key, keyring, created_at)
-            values (${address}, ${request.displayName}, ${request.publicKey}, ${request.encryptedPrivateKey},
-                    ${request.keyring ?? null}, ${ctx.clock.now()})
+            insert into users (address, display_name, locale, public_key, encrypted_private_key, keyring, created_at)
+            values (${address}, ${request.displayName}, ${request.locale ?? null}, ${request.publicKey},
+                    ${request.encryptedPrivateKey}, ${request.keyring ?? null}, ${ctx.clock.now()})
             returning id, address, display_name`);
         const credential = await addCredential(ctx, user.id, {kind: 'password', secretHash});
         await ctx.callHooks('onAccountCreated', ctx, {...user, credentialId: credential.id}, request);

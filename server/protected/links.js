@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {notFound, tooLarge} from '../../common/errors.js';
 import {MAX_PROTECTED_BYTES, PROTECTED_LIFETIME} from '../../common/limits.js';
 import {messageIdOf} from '../../common/mail/sendSchemas.js';
+import {localeOf, localesAt} from '../accounts/locales.js';
 import {storeContent} from '../storage/content.js';
 import {transact} from '../storage/database.js';
 import {hashToken, randomToken} from '../storage/secrets.js';
@@ -46,10 +47,13 @@ export async function protectMessage(ctx, actor, message) {
         insert into protected_links (message_id, address, token_hash)
         select ${messageId}, * from unnest(${recipients}::text[], ${tokens.map(hashToken)}::bytea[])`);
 
-    const notice = {from, messageId: messageIdOf(messageId, from.address), date, expiresAt, language};
+    const notice = {from, messageId: messageIdOf(messageId, from.address), date, expiresAt};
+    const own = await localeOf(ctx, actor.id);
+    const senderLocale = !language || own?.startsWith(language) ? own : language;
+    const locales = await localesAt(ctx, recipients);
     const notices = recipients.map((address, index) => ({
         address,
-        raw: buildNotice(ctx, {...notice, to: address, token: tokens[index]}),
+        raw: buildNotice(ctx, {...notice, to: address, token: tokens[index], locale: locales[index] ?? senderLocale}),
     }));
     return {expiresAt, notices};
 }

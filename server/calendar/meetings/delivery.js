@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
+import {localeOf, localesAt} from '../../accounts/locales.js';
 import {countRecipients} from '../../mail/sending/dailyLimit.js';
 import {nextAttemptAt, sendThroughRelay} from '../../mail/sending/relay.js';
 import {wakeWork} from '../../storage/timedWork.js';
@@ -20,10 +21,15 @@ export async function noteUnsent(ctx, actor, eventId, letters) {
             const recipients = [...notices.keys()].filter((recipient) => notices.get(recipient) === list);
             const unsent = list.map((notice) => ({...notice, id: randomUUID(), from, date: ctx.clock.now()}));
             await countRecipients(ctx, actor.id, recipients.length * list.length);
+            const senderLocale = await localeOf(ctx, sender.id);
+            const locales = (await localesAt(ctx, recipients)).map((locale) => locale ?? senderLocale);
             await ctx.db.run(sql`
                 insert into meeting_participants as p (event_id, sender_id, role, unsent, send_at, address)
-                select ${eventId}, ${sender.id}, ${organizes ? 'attendee' : 'organizer'}, ${JSON.stringify(unsent)},
-                    ${ctx.clock.now()}, unnest(${recipients}::text[])
+                select ${eventId}, ${sender.id}, ${organizes ? 'attendee' : 'organizer'},
+                    (select jsonb_agg(notice || jsonb_build_object('locale', locale) order by place)
+                     from jsonb_array_elements(${JSON.stringify(unsent)}) with ordinality list (notice, place)),
+                    ${ctx.clock.now()}, address
+                from unnest(${recipients}::text[], ${locales}::text[]) recipient (address, locale)
                 on conflict (event_id, sender_id, address) do update set
                     unsent = case when p.failure is not null and ${list[0].isWhole} then excluded.unsent
                         else p.unsent || excluded.unsent end,

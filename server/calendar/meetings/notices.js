@@ -5,7 +5,8 @@ import {ownOccurrence} from '../../../common/calendar/occurrences.js';
 import {parseSeries} from '../../../common/calendar/series.js';
 import {buildMessage} from '../../../common/mime/build.js';
 import {splitAddress} from '../../../common/addresses.js';
-import {describeOccurrence, describeTime, titleOf} from '../wording.js';
+import {wordingFor} from '../../texts.js';
+import {describeOccurrence} from '../wording.js';
 import {stampOf} from './versions.js';
 
 /** The SEQUENCE that attendees last got with the whole series, where ours has risen since. */
@@ -15,13 +16,13 @@ export const REPLY_STAMP = 'x-letterlock-reply-stamp';
 
 const OWN_PARAMS = ['schedule-agent', 'schedule-status', 'schedule-force-send', REPLY_STAMP];
 
-const NEWS = {
-    invitation: {method: 'REQUEST', subject: 'Invitation', deed: 'invites you to this event'},
-    update: {method: 'REQUEST', subject: 'Updated invitation', deed: 'has changed this event'},
-    cancellation: {method: 'CANCEL', subject: 'Cancelled', deed: 'has cancelled this event'},
-    accepted: {method: 'REPLY', subject: 'Accepted', deed: 'has accepted this invitation'},
-    declined: {method: 'REPLY', subject: 'Declined', deed: 'has declined this invitation'},
-    tentative: {method: 'REPLY', subject: 'Tentative', deed: 'may attend this event'},
+const METHODS = {
+    invitation: 'REQUEST',
+    update: 'REQUEST',
+    cancellation: 'CANCEL',
+    accepted: 'REPLY',
+    declined: 'REPLY',
+    tentative: 'REPLY',
 };
 
 function withoutOwnParams(line) {
@@ -38,21 +39,24 @@ export function makeNotice(news, series, components, now) {
     }
     const calendar = newCalendar([...series.calendar.childrenNamed('VTIMEZONE'), ...components]);
     const isWhole = !components[0].first('RECURRENCE-ID');
-    return {news, text: calendar.add('METHOD', NEWS[news].method).toString(), isWhole};
+    return {news, text: calendar.add('METHOD', METHODS[news]).toString(), isWhole};
 }
 
 /** A waiting notice as iMIP mail (RFC 6047). The same notice always gives the same bytes. */
-export function noticeAsMail({id, news, text, from, date}, to) {
-    const {method, subject, deed} = NEWS[news];
+export function noticeAsMail({id, news, text, from, date, locale}, to) {
+    const wording = wordingFor(locale);
     const series = parseSeries(text);
-    const occurrence = ownOccurrence(series.instances[0]);
+    const {line, body} = describeOccurrence(ownOccurrence(series.instances[0]), wording);
+    const deed = wording.t(`meeting.${news}.${series.repeat ? 'repeatingDeed' : 'deed'}`, {
+        name: from.name || from.address,
+    });
     return buildMessage({
         from,
         to: [to],
         date: new Date(date),
         messageId: `${id}@${splitAddress(from.address).domain}`,
-        subject: `${subject}: ${titleOf(occurrence)}, ${describeTime(occurrence)}`,
-        text: `${from.name || from.address} ${deed}${series.repeat ? ', which repeats' : ''}.\n\n${describeOccurrence(occurrence)}\n`,
-        calendar: {method, text},
+        subject: wording.t(`meeting.${news}.subject`, {event: line}),
+        text: `${deed}\n\n${body}\n`,
+        calendar: {method: METHODS[news], text},
     });
 }

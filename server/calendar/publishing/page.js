@@ -4,22 +4,16 @@ import {readFileSync} from 'node:fs';
 import {startOfDay} from '../../../common/calendar/zones.js';
 import {escapeHtml} from '../../../common/html/escape.js';
 import {DAY} from '../../../common/units.js';
+import {wordingFor} from '../../texts.js';
 
 const STYLE = readFileSync(new URL('page.css', import.meta.url), 'utf8');
 const SHOWN_LENGTH = 1000;
-const WORDS = Object.fromEntries(
-    ['en', 'fr', 'de'].map((language) => {
-        const file = new URL(`../../../assets/locales/${language}/calendar.json`, import.meta.url);
-        return [language, JSON.parse(readFileSync(file)).publicPage];
-    }),
-);
 
 function chooseLanguage(acceptLanguage = '') {
-    const [locale = 'en', language = 'en'] = /(?<![\w-])(en|fr|de)(-[A-Z]{2})?(?![\w-])/.exec(acceptLanguage) ?? [];
+    const [locale = 'en'] = /(?<![\w-])(en|fr|de)(-[A-Z]{2})?(?![\w-])/.exec(acceptLanguage) ?? [];
     const formatter = (options) => new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}).format;
     return {
-        locale,
-        words: WORDS[language],
+        ...wordingFor(locale),
         month: formatter({month: 'long', year: 'numeric'}),
         day: formatter({weekday: 'long', day: 'numeric', month: 'long'}),
         shortDay: formatter({day: 'numeric', month: 'short'}),
@@ -30,12 +24,12 @@ function chooseLanguage(acceptLanguage = '') {
 const shown = (text) => escapeHtml(text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text);
 const quiet = (text) => (text ? `<p class="quiet">${shown(text)}</p>` : '');
 
-function entryHtml({from, to, allDay, texts}, day, {words, shortDay, clock}) {
+function entryHtml({from, to, allDay, texts}, day, {t, shortDay, clock}) {
     const lastDay = startOfDay(Math.max(from, to - 1));
     const join = (...parts) => parts.filter(Boolean).join(' ');
-    const start = join(from < day && shortDay(from), !allDay && clock(from)) || words.allDay;
+    const start = join(from < day && shortDay(from), !allDay && clock(from)) || t('publicPage.allDay');
     const end = join(lastDay > day && `– ${shortDay(allDay ? lastDay : to)}`, !allDay && to > from && clock(to));
-    const title = texts ? texts.title || words.untitled : words.busy;
+    const title = texts ? texts.title || t('publicPage.untitled') : t('publicPage.busy');
     const details = `<p><strong>${shown(title)}</strong></p>${quiet(texts?.location)}${quiet(texts?.description)}`;
     return `<li><div><p>${start}</p>${quiet(end)}</div><div>${details}</div></li>`;
 }
@@ -69,20 +63,23 @@ function page({title, body, color}, {locale}) {
 export function monthPage(month, acceptLanguage) {
     const {feedUrl} = month;
     const language = chooseLanguage(acceptLanguage);
-    const {words} = language;
+    const {t} = language;
     const link = (wall, label, sign) =>
         `<a href="?month=${new Date(wall).toISOString().slice(0, 7)}" aria-label="${label}">${sign}</a>`;
     const note = (text) => `<p class="note">${escapeHtml(text)}</p>`;
     const body = `
-<p><a href="${feedUrl.replace(/^https?/, 'webcal')}">${words.subscribe}</a> · <a href="${feedUrl}">${words.download}</a></p>
+<p><a href="${feedUrl.replace(/^https?/, 'webcal')}">${t('publicPage.subscribe')}</a> · <a href="${feedUrl}">${t('publicPage.download')}</a></p>
 <nav><h2>${language.month(month.first)}</h2>
-${link(month.first - DAY, words.earlier, '‹')}${link(month.first + 31 * DAY, words.later, '›')}</nav>
-${daysHtml(month, language) || note(words.empty)}${month.isCut ? note(words.cut) : ''}
-${note(words.timeZone.replace('{{zone}}', month.timeZone.replaceAll('_', ' ')))}`;
+${link(month.first - DAY, t('publicPage.earlier'), '‹')}${link(month.first + 31 * DAY, t('publicPage.later'), '›')}</nav>
+${daysHtml(month, language) || note(t('publicPage.empty'))}${month.isCut ? note(t('publicPage.cut')) : ''}
+${note(t('publicPage.timeZone', {zone: month.timeZone.replaceAll('_', ' ')}))}`;
     return page({title: month.name, body, color: month.color}, language);
 }
 
 export function missingPage(acceptLanguage) {
     const language = chooseLanguage(acceptLanguage);
-    return page({title: language.words.missing, body: quiet(language.words.missingHint), color: 'none'}, language);
+    return page(
+        {title: language.t('publicPage.missing'), body: quiet(language.t('publicPage.missingHint')), color: 'none'},
+        language,
+    );
 }

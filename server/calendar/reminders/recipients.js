@@ -10,7 +10,7 @@ import {comingReminders} from './planning.js';
 
 export async function readersOf(ctx, calendar) {
     const {userIds} = await findReaders(ctx, calendar.id);
-    return ctx.db.rows(sql`select id, address from users where id = any(${userIds}) and active`);
+    return ctx.db.rows(sql`select id, address, locale from users where id = any(${userIds}) and active`);
 }
 
 /** An alarm may name any address, but only people who can read the calendar are reminded, unless they declined. */

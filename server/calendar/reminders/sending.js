@@ -5,9 +5,10 @@ import {sendServiceMail} from '../../mail/sending/serviceMail.js';
 import {collectionIdOf, findObject} from '../../objects/reading.js';
 import {lockCollection} from '../../objects/writing.js';
 import {transact} from '../../storage/database.js';
+import {wordingFor} from '../../texts.js';
 import {sendDue} from '../dueMail.js';
 import {localZoneOf} from '../timeline.js';
-import {describeOccurrence, describeTime, titleOf} from '../wording.js';
+import {describeOccurrence} from '../wording.js';
 import {occurrenceStarting, planReminders} from './planning.js';
 import {readersOf, remindedAmong} from './recipients.js';
 
@@ -21,28 +22,30 @@ function planFollowing(ctx, {eventId, userId, dueAt}) {
         if (!object) return null;
         const series = parseSeries(object.text);
         await planReminders(ctx, calendar, [{id: eventId, series, userId}], {notBefore: dueAt});
-        return {calendar, series, localZone: await localZoneOf(ctx, calendar)};
+        return {series, localZone: await localZoneOf(ctx, calendar), readers: await readersOf(ctx, calendar)};
     });
 }
 
-async function mailReminder(ctx, row, {calendar, series, localZone}) {
+async function mailReminder(ctx, row, {series, localZone, readers}) {
     const occurrence = occurrenceStarting(series, row.start);
     if (!occurrence?.instance.reminder || row.endsAt <= ctx.clock.now()) return [];
-    const mail = {
-        subject: `Reminder: ${titleOf(occurrence)}, ${describeTime(occurrence, localZone)}`,
-        text: describeOccurrence(occurrence, localZone),
-        date: row.firstTriedAt,
-    };
-    const recipients = remindedAmong(await readersOf(ctx, calendar), occurrence, row.userId);
     const key = `reminder ${row.eventId} ${row.start} ${Number(row.firstTriedAt)}`;
-    return Promise.all(recipients.map(({address}) => sendServiceMail(ctx, {...mail, to: address, key})));
+    function mailTo({id, address}) {
+        const wording = wordingFor(row.locales[id]);
+        const {line, body} = describeOccurrence(occurrence, wording, localZone);
+        const subject = wording.t('reminder', {event: line});
+        return sendServiceMail(ctx, {to: address, subject, text: body, date: row.firstTriedAt, key});
+    }
+    return Promise.all(remindedAmong(readers, occurrence, row.userId).map(mailTo));
 }
 
 async function remind(ctx, claimed) {
     const event = await planFollowing(ctx, claimed);
     const thisRow = sql`event_id = ${claimed.eventId} and start = ${claimed.start}`;
+    const locales = Object.fromEntries(event?.readers.map(({id, locale}) => [id, locale]) ?? []);
     const row = await ctx.db.row(sql`
-        update reminded_occurrences set first_tried_at = coalesce(first_tried_at, ${ctx.clock.now()})
+        update reminded_occurrences
+        set first_tried_at = coalesce(first_tried_at, ${ctx.clock.now()}), locales = coalesce(locales, ${locales})
         where ${thisRow} returning *`);
     if (!event || !row) return;
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import {confirmation, displayName, user} from '../../../common/accounts/schemas.js';
+import {confirmation, user, userChanges} from '../../../common/accounts/schemas.js';
 import {requestDeletion} from '../../accounts/deletion.js';
 import {createExportTicket, exportAccount, redeemExportTicket} from '../../accounts/export.js';
 import {storageOfUser} from '../../accounts/quota.js';
-import {getUser, setDisplayName} from '../../accounts/users.js';
+import {changeUser, getUser} from '../../accounts/users.js';
 import {routesAbout} from '../describe.js';
 import {asDownload} from '../download.js';
 
@@ -17,8 +17,8 @@ export default async function accountRoutes(app) {
 
     app.get('/account', route('My account', {answer: user}), ({actor}) => getUser(ctx, actor.id));
 
-    app.patch('/account', route('Change my name', {body: z.object({displayName}), answer: user}), ({actor, body}) =>
-        setDisplayName(ctx, actor, body.displayName),
+    app.patch('/account', route('Change my name or locale', {body: userChanges, answer: user}), ({actor, body}) =>
+        changeUser(ctx, actor, body),
     );
 
     app.get(

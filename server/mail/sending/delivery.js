@@ -9,7 +9,7 @@ import {offload} from '../parsing/offload.js';
 import {withoutFields} from '../parsing/rawText.js';
 import {lockMailbox} from '../store/bookkeeping.js';
 import {announceStatus} from '../store/locate.js';
-import {reportFailure} from './failureReport.js';
+import {reportFailure, UNREADABLE} from './failureReport.js';
 import {unsealCopy} from './queue.js';
 import {nextAttemptAt, RELAY_UNREACHABLE, sendThroughRelay} from './relay.js';
 
@@ -51,7 +51,7 @@ async function attemptCopy(ctx, message, copy) {
         });
     } catch (err) {
         ctx.log.error({err, contentId: message.id}, 'could not read a queued message');
-        return failAll(copy, 'The server could not read it.');
+        return failAll(copy, UNREADABLE);
     }
 }
 

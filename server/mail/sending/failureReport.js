@@ -4,8 +4,19 @@ import {messageIdOf} from '../../../common/mail/sendSchemas.js';
 import {contentParts, writeMessage} from '../../../common/mime/build.js';
 import {encodeQuotedPrintable} from '../../../common/mime/transferEncodings.js';
 import {headerBlock, messageHeaders} from '../../../common/mime/writeHeaders.js';
+import {localesAt} from '../../accounts/locales.js';
+import {wordingFor} from '../../texts.js';
 import {deliverToInbox} from '../arrival/deliver.js';
 import {orderedId} from '../store/ids.js';
+import {RELAY_UNREACHABLE} from './relay.js';
+
+export const UNREADABLE = 'The server could not read it.';
+
+// Any other reason is another server's own words.
+const OWN_REASONS = new Map([
+    [RELAY_UNREACHABLE, 'failure.relayUnreachable'],
+    [UNREADABLE, 'failure.unreadable'],
+]);
 
 const statusOf = ({address, reason}) =>
     headerBlock([
@@ -21,19 +32,19 @@ export async function reportFailure(ctx, {id, mailboxId, envelopeFrom}, failures
         select header, summary ->> 'messageIdHeader' as message_id
         from mail_bytes b join mail_contents c on c.id = b.content_id where c.id = ${id}`);
     const {domain} = splitAddress(envelopeFrom);
+    const [locale] = await localesAt(ctx, [envelopeFrom]);
+    const {t} = wordingFor(locale);
     const headers = messageHeaders({
         from: {name: 'Letterlock', address: `mailer-daemon@${domain}`},
         to: envelopeFrom,
-        subject: 'Not delivered',
+        subject: t('failure.subject'),
         date: ctx.clock.now(),
         messageId: messageIdOf(orderedId(ctx), envelopeFrom),
         inReplyTo: original.messageId,
         headers: {'Auto-Submitted': 'auto-replied'},
     });
-    const lines = [
-        'Your message was not delivered to:',
-        ...failures.map(({address, reason}) => `${address}: ${reason}`),
-    ];
+    const inWords = (reason) => (OWN_REASONS.has(reason) ? t(OWN_REASONS.get(reason)) : reason);
+    const lines = [t('failure.intro'), ...failures.map(({address, reason}) => `${address}: ${inWords(reason)}`)];
     const status = [headerBlock([['Reporting-MTA', `dns; ${domain}`]]), ...failures.map(statusOf)];
     const raw = writeMessage(headers, {
         type: 'multipart/report; report-type=delivery-status',

@@ -14,6 +14,7 @@ function flatten(texts, prefix = '') {
 }
 
 const english = new Map(flatten(readTexts('en')));
+const APP_NAMESPACES = Object.keys(readTexts('en')).filter((name) => name !== 'server');
 const withoutPlurals = (keys) => new Set([...keys].map((key) => key.replace(PLURAL, '')));
 const placeholdersOf = (text) =>
     [...new Set(text.match(/(?<={{)\w+/g))]
@@ -40,10 +41,10 @@ for (const language of ['fr', 'de']) {
     });
 }
 
-test('every language loads every namespace', () => {
+test('the app loads every namespace of every language, but not that of the server', () => {
     for (const language of ['en', 'fr', 'de']) {
         const index = readFileSync(path.join(ROOT, 'assets/locales', language, 'index.js'), 'utf8');
-        assert.deepEqual(index.match(/\w+(?=\.json)/g).sort(), Object.keys(readTexts('en')).sort());
+        assert.deepEqual(index.match(/\w+(?=\.json)/g).sort(), APP_NAMESPACES.toSorted());
     }
 });
 
@@ -57,7 +58,7 @@ test('an error code has one text, since it is looked up in every namespace', () 
 
 test('every key that the code spells out has a text', () => {
     const known = withoutPlurals(english.keys());
-    const files = ['app', 'components', 'hooks', 'helpers'].flatMap((layer) =>
+    const files = ['app', 'components', 'hooks', 'helpers', 'server'].flatMap((layer) =>
         readdirSync(path.join(ROOT, layer), {recursive: true})
             .filter((file) => /\.jsx?$/.test(file))
             .map((file) => path.join(layer, file)),
@@ -68,10 +69,8 @@ test('every key that the code spells out has a text', () => {
         if (/const t = \(/.test(source)) return [];
         const named = source.match(/(?<=(useTranslation\(\[?|getFixedT\(null, )')\w+/g);
         // A file that is handed its `t` may use any namespace.
-        const namespaces = [
-            'common',
-            ...(named ?? (source.includes('useTranslation()') ? [] : Object.keys(readTexts('en')))),
-        ];
+        const inApp = named ?? (source.includes('useTranslation()') ? [] : APP_NAMESPACES);
+        const namespaces = file.startsWith('server') ? ['server'] : ['common', ...inApp];
         const exists = (key) =>
             known.has(key.replace(':', '.')) || namespaces.some((name) => known.has(`${name}.${key}`));
         return (source.match(/(?<=\bt\(')[^']+(?='[,)])/g) ?? [])
