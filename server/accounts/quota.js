@@ -40,10 +40,11 @@ export function freeBytesSql(ctx, resourceId) {
     return sql`(select quota_bytes - used_bytes from (${storageSql(ctx, payerSql(resourceId))}) storage)`;
 }
 
+export const storageFull = () =>
+    new Refusal(507, 'quota_exceeded', 'The storage is full. Delete mail or files, and empty the trash.');
+
 export function checkSpace(freeBytes, addedBytes) {
-    if (addedBytes > 0 && addedBytes > freeBytes) {
-        throw new Refusal(507, 'quota_exceeded', 'The storage is full. Delete mail or files, and empty the trash.');
-    }
+    if (addedBytes > 0 && addedBytes > freeBytes) throw storageFull();
 }
 
 export const freeBytesOf = (ctx, resourceId) => ctx.db.value(sql`select ${freeBytesSql(ctx, resourceId)}`);

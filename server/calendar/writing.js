@@ -4,7 +4,7 @@ import {checkEventSize} from '../../common/calendar/exceptions.js';
 import {parseSeries, readSeries} from '../../common/calendar/series.js';
 import {conflict} from '../../common/errors.js';
 import {findObject} from '../objects/reading.js';
-import {lockCollection, moveObject, putObject, removeObject} from '../objects/writing.js';
+import {lockCollection, moveObject, putObject, putObjectAtOnce, removeObject} from '../objects/writing.js';
 import {noteUnsent} from './meetings/delivery.js';
 import {scheduleChange} from './meetings/scheduling.js';
 import {hasReminder, planReminders} from './reminders/planning.js';
@@ -24,19 +24,25 @@ export function remindOf(ctx, userId, calendar, stored, options) {
 /** RFC 6638 §3.2.10: like the ETag, but an answer that arrives does not change it. */
 export const scheduleTagOf = ({facts, etag}) => facts.scheduleTag ?? etag;
 
-/** Stores an event and tells nobody. `id`, `name` and `precondition` are as `putObject` takes them. */
-export async function storeEvent(
-    ctx,
-    userId,
-    calendar,
-    {series, text = String(series.calendar), scheduleTag, ...options},
-) {
+async function putEvent(ctx, {series, text = String(series.calendar), scheduleTag, ...options}, put) {
     checkEventSize(Buffer.byteLength(text));
-    const facts = {...factsOf(series), scheduleTag};
-    const stored = await putObject(ctx, calendar, {...options, uid: series.uid, text, facts});
-    if (stored.object !== stored.previous) await remindOf(ctx, userId, calendar, [{...stored, series}]);
-    ctx.db.afterCommit(() => rememberEvent(ctx, stored.object, series));
+    const stored = await put({...options, uid: series.uid, text, facts: {...factsOf(series), scheduleTag}});
+    if (stored) ctx.db.afterCommit(() => rememberEvent(ctx, stored.object, series));
     return stored;
+}
+
+/** Stores an event's `series` and tells nobody. `id`, `name` and `precondition` are as `putObject` takes them. */
+export async function storeEvent(ctx, userId, calendar, event) {
+    const stored = await putEvent(ctx, event, (given) => putObject(ctx, calendar, given));
+    if (stored.object !== stored.previous) await remindOf(ctx, userId, calendar, [{...stored, series: event.series}]);
+    return stored;
+}
+
+/** Most events cause no mail, and so need no transaction. Takes `previous` and gives null as `putObjectAtOnce` does. */
+export function saveEventAtOnce(ctx, calendar, event, previous) {
+    const causesMail = (series) => series.organizer || hasReminder(series);
+    if (causesMail(event.series) || (previous && causesMail(parseSeries(previous.text)))) return null;
+    return putEvent(ctx, event, (given) => putObjectAtOnce(ctx, calendar, given, previous));
 }
 
 /**

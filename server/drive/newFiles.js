@@ -5,13 +5,13 @@ import {nameFault} from '../../common/drive/names.js';
 import {foldText} from '../../common/mail/words.js';
 import {freeBytesSql} from '../accounts/quota.js';
 import {raiseChangeSql} from '../storage/changes.js';
+import {nullIfConstrained} from '../storage/database.js';
 import {rightLevelSql} from '../workspaces/rights.js';
 import {announceFolderChange} from './changes.js';
 import {hasLocksSql, walkSql} from './items.js';
 
 const UNKNOWN_TYPE = 'application/octet-stream';
 const MEDIA_TYPE = /^[\w.+-]{1,64}\/[\w.+-]{1,127}/;
-const CONSTRAINT_VIOLATION = /^23/;
 
 export function mimeOf({name, mime}) {
     const given = MEDIA_TYPE.exec(mime ?? '')?.[0].toLowerCase();
@@ -77,8 +77,5 @@ export async function addFileAtOnce(ctx, actor, {folderId, path = []}, upload) {
             select collection_id, (select change from confirmed), found.id as folder_id, null::uuid as key_folder_id
             from found, raised
         )`;
-    return insertFile(ctx, upload, placing).catch((error) => {
-        if (CONSTRAINT_VIOLATION.test(error.code)) return null;
-        throw error;
-    });
+    return insertFile(ctx, upload, placing).catch(nullIfConstrained);
 }

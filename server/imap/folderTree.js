@@ -35,8 +35,8 @@ export class FolderTree {
     #root = {children: []};
     #byId;
 
-    static async load({ctx, actor}) {
-        const tree = new FolderTree(await listReadableFolders(ctx, actor));
+    static async load({ctx, actor}, options) {
+        const tree = new FolderTree(await listReadableFolders(ctx, actor, options));
         ctx.once(createLastTrees).set(actor.id, tree);
         return tree;
     }
@@ -45,10 +45,10 @@ export class FolderTree {
      * As `requireFolder` of a loaded tree. Clients go through thousands of folders one by one, so this first reads
      * only those that the path led through last time, and sees whether it still does.
      */
-    static async loadFolder({ctx, actor}, path, responseCode) {
+    static async loadFolder({ctx, actor}, path, {responseCode, ...options} = {}) {
         const ids = ctx.once(createLastTrees).get(actor.id)?.#idsAlong(path) ?? [];
-        const folder = ids.length > 0 && new FolderTree(await findReadableFolders(ctx, actor, ids)).find(path)?.folder;
-        return folder || (await FolderTree.load({ctx, actor})).requireFolder(path, responseCode);
+        const few = ids.length > 0 && new FolderTree(await findReadableFolders(ctx, actor, ids, options)).find(path);
+        return few?.folder ?? (await FolderTree.load({ctx, actor}, options)).requireFolder(path, responseCode);
     }
 
     constructor(folders) {

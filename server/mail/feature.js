@@ -13,6 +13,7 @@ import {countWaitingMail, DELIVERY_WORK} from './sending/queue.js';
 import {dropOldUploads} from './sending/uploads.js';
 import {auditMail} from './store/audit.js';
 import {forgetOldFlagChanges} from './store/flags.js';
+import {settleAllFlags} from './store/locks.js';
 import {exportMail} from './transfer/export.js';
 
 export default {
@@ -22,6 +23,7 @@ export default {
         {name: VACATION_WORK, every: 5 * SECOND, run: sendVacationReplies},
         {name: OPERATOR_WORK, every: MINUTE, run: handOverOperatorMail},
         {name: 'snoozed mail', every: 5 * SECOND, run: wakeSnoozedMail},
+        {name: 'unwritten flags', every: 5 * SECOND, run: settleAllFlags},
         {name: 'old arrivals', every: HOUR, run: forgetOldArrivals},
         {name: 'old flag changes', every: 6 * HOUR, run: forgetOldFlagChanges},
         {name: 'old mail uploads', every: HOUR, run: dropOldUploads},

@@ -20,9 +20,9 @@ export async function createObjectCollection(ctx, actor, {kind, name, workspaceI
     return openCollection(ctx, actor, kind, id, 'read');
 }
 
-function selectCollection(ctx, actor, kind, condition) {
+function selectCollection(ctx, actor, kind, condition, columns = COLUMNS) {
     return ctx.db.row(sql`
-        select ${COLUMNS}, ${rightLevelSql(actor, sql`r.id`)} as level
+        select ${columns}, ${rightLevelSql(actor, sql`r.id`)} as level
         from object_collections o join resources r using (id) join collections c using (id)
         where r.kind = ${kind} and ${condition}
         order by o.slug_owner_id limit 1`);
@@ -36,10 +36,12 @@ export async function openCollection(ctx, actor, kind, id, needed) {
     return {...collection, right: checkRight(level, needed)};
 }
 
-/** The collection that the actor knows by this slug, or null if they may read none. */
-export async function findCollectionBySlug(ctx, actor, kind, slug) {
+/** The collection that the actor knows by this slug, and whether it `holds` the name; or null if they may read none. */
+export async function findCollectionBySlug(ctx, actor, kind, slug, objectName = null) {
     const condition = sql`o.slug = ${slug} and (o.slug_owner_id = ${actor.id} or o.slug_owner_id is null)`;
-    const {level = 0, ...collection} = (await selectCollection(ctx, actor, kind, condition)) ?? {};
+    const columns = sql`
+        ${COLUMNS}, exists (select from objects where collection_id::text || name = o.id::text || ${objectName}) as holds`;
+    const {level = 0, ...collection} = (await selectCollection(ctx, actor, kind, condition, columns)) ?? {};
     return level === 0 ? null : {...collection, right: checkRight(level, 'read')};
 }
 

@@ -4,13 +4,14 @@ import {hash, randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {conflict, invalid, notFound, Refusal} from '../../common/errors.js';
 import {MAX_OBJECT_KEY_BYTES} from '../../common/limits.js';
-import {checkSpace, freeBytesSql, requireSpace} from '../accounts/quota.js';
+import {freeBytesSql, requireSpace, storageFull} from '../accounts/quota.js';
 import {addTombstones, announceChange, raiseChange, raiseChangeSql} from '../storage/changes.js';
+import {columnsOf} from '../storage/columns.js';
+import {nullIfConstrained} from '../storage/database.js';
 import {findObject, findObjects, objectsSql} from './reading.js';
 
 const EXTENSIONS = {calendar: 'ics', address_book: 'vcf'};
 
-const totalSize = (objects) => objects.reduce((sum, object) => sum + (object?.size ?? 0), 0);
 const uidTaken = ({name}) => conflict('uid_taken', 'Another item here has the same UID.', {name});
 
 /** A precondition for an edit made on the copy with this ETag. */
@@ -44,29 +45,54 @@ function describe(ctx, collection, {id = randomUUID(), name, uid, text, facts = 
     };
 }
 
-/** Stores `{object, previous}` pairs as one change, and gives each object its change number. */
-async function store(ctx, collection, pairs) {
+const bytesAddedBy = (pairs) => pairs.reduce((sum, {object, previous}) => sum + object.size - (previous?.size ?? 0), 0);
+
+/** Stores `{object, previous}` pairs as one change if the collection's row meets `condition`, and numbers the objects. */
+async function write(ctx, collection, pairs, condition) {
     const objects = pairs.map(({object}) => object);
-    const addedBytes = totalSize(objects) - totalSize(pairs.map(({previous}) => previous));
-    const [ids, names, uids, etags, sizes, texts] = ['id', 'name', 'uid', 'etag', 'size', 'text'].map((field) =>
-        objects.map((object) => object[field]),
-    );
-    const facts = objects.map((object) => object.facts && JSON.stringify(object.facts));
+    const given = columnsOf(objects, {
+        id: ['uuid', ({id}) => id],
+        name: ['text', ({name}) => name],
+        uid: ['text', ({uid}) => uid],
+        etag: ['text', ({etag}) => etag],
+        size: ['int', ({size}) => size],
+        text: ['text', ({text}) => text],
+        facts: ['text', ({facts}) => facts && JSON.stringify(facts)],
+    });
     const raised = await ctx.db.row(sql`
-        with raised as (${raiseChangeSql(collection.id, addedBytes)}), stored as (
+        with raised as (${raiseChangeSql(collection.id, bytesAddedBy(pairs), condition)}), stored as (
             insert into objects (collection_id, change, modified_at, id, name, uid, etag, size, text, facts)
-            select raised.collection_id, raised.change, ${objects[0].modifiedAt}, given.*
-            from raised, unnest(${ids}::uuid[], ${names}::text[], ${uids}::text[], ${etags}::text[],
-                                ${sizes}::integer[], ${texts}::text[], ${facts}::jsonb[]) given
+            select collection_id, change, ${objects[0].modifiedAt}, id, name, uid, etag, size, text, facts::jsonb
+            from raised, ${given}
             on conflict ((collection_id::text || name)) do update set
                 (change, modified_at, uid, etag, size, text, facts) =
                 (excluded.change, excluded.modified_at, excluded.uid, excluded.etag, excluded.size, excluded.text,
                  excluded.facts)
         )
-        select *, ${freeBytesSql(ctx, collection.id)} as free_bytes from raised`);
-    checkSpace(raised.freeBytes, addedBytes);
+        select * from raised`);
+    if (!raised) return false;
     announceChange(ctx, raised);
     for (const object of objects) object.change = raised.change;
+    return true;
+}
+
+const fitsSql = (ctx, collection, pairs) =>
+    sql`${bytesAddedBy(pairs)} <= greatest(${freeBytesSql(ctx, collection.id)}, 0)`;
+
+async function store(ctx, collection, pairs) {
+    if (!(await write(ctx, collection, pairs, fitsSql(ctx, collection, pairs)))) throw storageFull();
+}
+
+/**
+ * As `putObject` with a name, in one statement and no transaction, for an object that has no derived rows.
+ * @param previous what the caller found under the name after opening the collection
+ * @returns null if it takes `putObject` to decide, as when the collection has changed since it was opened
+ */
+export async function putObjectAtOnce(ctx, collection, given, previous) {
+    if (previous && (previous.uid !== given.uid || previous.text === given.text)) return null;
+    const pair = {object: describe(ctx, collection, given, previous), previous};
+    const condition = sql`change = ${collection.change} and ${fitsSql(ctx, collection, [pair])}`;
+    return (await write(ctx, collection, [pair], condition).catch(nullIfConstrained)) ? pair : null;
 }
 
 /**

@@ -16,10 +16,10 @@ export function createCollection(ctx, id, resourceId) {
  * The statement behind `raiseChange`, for a feature that makes a whole change in one statement:
  * put it in a WITH clause, and hand its row to `announceChange`.
  */
-export function raiseChangeSql(collectionId, addedBytes = 0) {
+export function raiseChangeSql(collectionId, addedBytes = 0, condition = sql`true`) {
     return sql`
         update collections set change = change + 1, bytes = bytes + ${addedBytes}
-        where id = ${collectionId}
+        where id = ${collectionId} and ${condition}
         returning id as collection_id, resource_id, change, bytes`;
 }
 

@@ -2,6 +2,7 @@ import os from 'node:os';
 import pg from 'pg';
 
 const MAX_PREPARED_STATEMENTS = 2000;
+const CONSTRAINT_VIOLATION = /^23/;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 
@@ -111,6 +112,12 @@ export function openDatabase({databaseUrl, databaseConnections}, log) {
  */
 export function transact(ctx, work) {
     return ctx.db.transaction((db) => work({...ctx, db}));
+}
+
+/** Catches for a statement that leaves some of its checks to constraints. */
+export function nullIfConstrained(error) {
+    if (CONSTRAINT_VIOLATION.test(error.code)) return null;
+    throw error;
 }
 
 /** Whether the database or blob store is down or full, so that the caller should try again later. */

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import * as openpgp from 'openpgp';
 import {buildMessage} from '../../common/mime/build.js';
+import {listReadableFolders} from '../../server/mail/openFolders/folderList.js';
+import {appendMessages} from '../../server/mail/store/append.js';
 import {eventually} from './eventually.js';
 
 export const OUTSIDER = 'olga@outside.example';
@@ -33,6 +35,12 @@ export async function signUpForMail(server, local, fields) {
         /** Delivers a message by SMTP. `sender` is that of the envelope. */
         receive: ({sender = OUTSIDER, ...message} = {}) =>
             server.receive({from: sender, to: [address], raw: mailBytes({to: address, ...message})}),
+        /** Stores messages in the Inbox as APPEND does. */
+        async append(...raws) {
+            const inbox = listReadableFolders(server.ctx, account.actor, {withSpace: true}).then(([first]) => first);
+            const messages = raws.map((raw) => ({raw}));
+            return appendMessages(server.ctx, account.actor, inbox, messages);
+        },
         send: (request) => api.post('/messages', {subject: 'Hello', bodyHtml: '<p>Some text.</p>', ...request}),
         /** Waits until a sent message has this status, and returns it. */
         settled: (id, status = 'sent') =>

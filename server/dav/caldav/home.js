@@ -8,7 +8,7 @@ import {invalid} from '../../../common/errors.js';
 import {MAX_ATTENDEES, MAX_EVENT_BYTES} from '../../../common/limits.js';
 import {createCalendar, deleteCalendar, updateCalendar, withSettings} from '../../calendar/calendars.js';
 import {COLLATIONS} from '../../calendar/query.js';
-import {moveEvent, removeEvent, saveEvent} from '../../calendar/writing.js';
+import {moveEvent, removeEvent, saveEvent, saveEventAtOnce} from '../../calendar/writing.js';
 import {transact} from '../../storage/database.js';
 import {childrenNamed, escapeXml, tag} from '../xml.js';
 import {shapeData} from './calendarData.js';
@@ -29,12 +29,13 @@ function readKinds(element) {
     return {kinds: kinds.length > 0 ? kinds : null};
 }
 
-function put(ctx, actor, calendar, {name, bytes, precondition, headers}) {
+async function put(ctx, actor, calendar, {name, bytes, previous, precondition, headers}) {
     const text = decodeCalendar(bytes);
+    const event = {name, text, series: parseSeries(text)};
     const guard = withScheduleTag(precondition, headers);
-    return transact(ctx, (ctx) =>
-        saveEvent(ctx, actor, calendar, {name, text, series: parseSeries(text), precondition: guard}),
-    );
+    guard(previous);
+    const saved = await saveEventAtOnce(ctx, calendar, event, previous);
+    return saved ?? transact(ctx, (ctx) => saveEvent(ctx, actor, calendar, {...event, precondition: guard}));
 }
 
 function remove(ctx, actor, calendar, {name, precondition, headers}) {

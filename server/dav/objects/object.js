@@ -29,22 +29,23 @@ function inDavTerms(error, {kind, href: collectionHref}) {
     return isBadData ? violated(403, kind.names.validData, error.message) : error;
 }
 
-async function store(parent, given) {
+async function store({parent, name, entry: previous = null}, given) {
     const {ctx, actor, kind, collection} = parent;
     try {
-        return await kind.put(ctx, actor, collection, given);
+        return await kind.put(ctx, actor, collection, {...given, name, previous});
     } catch (error) {
         throw inDavTerms(error, parent);
     }
 }
 
-async function put({parent, name}, request, {precondition}) {
+async function put(node, request, {precondition}) {
+    const {parent} = node;
     const {maxObjectBytes, names} = parent.kind;
     requireWrite(parent);
     const bytes = await readBody(request, maxObjectBytes, () =>
         violated(413, `${names.prefix}:max-resource-size`, `An item may have ${maxObjectBytes} bytes at most.`),
     );
-    const {object} = await store(parent, {name, bytes, precondition, headers: request.headers});
+    const {object} = await store(node, {bytes, precondition, headers: request.headers});
     // RFC 4791 §5.3.4: without an ETag, the client fetches what the server made of its data.
     const etag = bytes.equals(Buffer.from(object.text)) && {etag: `"${object.etag}"`};
     return {...etag, ...parent.kind.objectHeaders?.(object)};
@@ -127,7 +128,7 @@ export class ObjectNode extends DavNode {
         function precondition(current) {
             if (current && !replace) throw preconditionFailed();
         }
-        return store(target.parent, {name: target.name, bytes: Buffer.from(this.text), precondition, headers: {}});
+        return store(target, {bytes: Buffer.from(this.text), precondition, headers: {}});
     }
 
     moveTo(target, options, {precondition}) {

@@ -31,11 +31,11 @@ export function objectTree(config) {
             return name ? new Vacancy(session) : new FixedCollection(home, slug);
         }
 
-        const collection = await findCollectionBySlug(ctx, actor, kind.kind, slug);
+        const collection = await findCollectionBySlug(ctx, actor, kind.kind, slug, name);
         if (!collection) return name ? new Vacancy(session) : new CollectionVacancy(home, slug);
         const parent = new CollectionNode(home, collection);
         if (!name) return parent;
-        const object = await findObject(ctx, collection, {name});
+        const object = collection.holds && (await findObject(ctx, collection, {name}));
         return object ? new ObjectNode(parent, object) : new ObjectVacancy(parent, name);
     }
 

@@ -1,43 +1,48 @@
 // RFC 3501 §6.3.11, with several messages as in RFC 3502 and APPENDUID as in RFC 4315 §3.
-import {buffer} from 'node:stream/consumers';
 import {tooLarge} from '../../../common/errors.js';
 import {MAX_APPEND_MESSAGES, MAX_MESSAGE_BYTES} from '../../../common/limits.js';
 import {MB} from '../../../common/units.js';
-import {requireSpace} from '../../accounts/quota.js';
 import {openHolding} from '../../mail/arrival/holding.js';
 import {storeMessages} from '../../mail/openFolders/indexes.js';
+import {admitMail} from '../../mail/store/append.js';
 import {MAX_INLINE_BYTES, storeContent} from '../../storage/content.js';
-import {checkRight} from '../../workspaces/rights.js';
 import {no} from '../failures.js';
 import {findLabels, readFlags} from '../flags.js';
 import {FolderTree, readPath} from '../folderTree.js';
 import {readDateTime} from '../syntax/dates.js';
 import {formatSet} from '../syntax/sequenceSet.js';
 
-async function* countInto(holding, chunks) {
+async function readInto(holding, chunks) {
+    const held = [];
     for await (const chunk of chunks) {
         const refusal = holding.add(chunk.length);
         if (refusal) throw refusal;
-        yield chunk;
+        held.push(chunk);
     }
+    return {raw: Buffer.concat(held)};
 }
 
-// Mail that is to be encrypted stays in memory until it is, so that its text never reaches the blob store.
-async function takeLiteral(ctx, {folder, holding}, {size, chunks}) {
-    if (folder.encryptIncoming) return {raw: await buffer(countInto(holding, chunks))};
-    return {content: await storeContent(ctx, size > MAX_INLINE_BYTES ? chunks : countInto(holding, chunks))};
+async function takeLiteral(ctx, {findFolder, holding}, {size, waits, chunks}, bytesBefore) {
+    const isSmall = size <= MAX_INLINE_BYTES;
+    if (isSmall && !waits) return readInto(holding, chunks);
+
+    // So that a client does not send its mail in vain, nor fill the blob store with mail that is then refused.
+    const folder = await findFolder();
+    admitMail(folder, bytesBefore + size);
+    // Mail that is to be encrypted stays in memory until it is, so that its text never reaches the blob store.
+    return isSmall || folder.encryptIncoming ? readInto(holding, chunks) : {content: await storeContent(ctx, chunks)};
 }
 
 async function readMessage(ctx, reader, target, room) {
     const {mask = 0, keywords = []} = reader.sees(' (') ? await readFlags(reader.space()) : {};
     const receivedAt = reader.sees(' "') ? readDateTime(reader.space()) : ctx.clock.now();
-    const {size, chunks} = reader.space().literal();
+    const literal = reader.space().literal();
+    const {size} = literal;
     if (size > room) throw tooLarge('message_too_large', `One APPEND can carry ${MAX_MESSAGE_BYTES / MB} MB.`);
     // RFC 3502 §6.3.11: this is how a client calls the whole command off.
     if (size === 0) throw no('CANNOT', 'A message cannot be empty.');
-    // Or a full account could still fill the blob store with mail that is then refused.
-    if (size > MAX_INLINE_BYTES) await requireSpace(ctx, target.folder.mailboxId, MAX_MESSAGE_BYTES - room + size);
-    return {flags: mask, keywords, receivedAt, size, ...(await takeLiteral(ctx, target, {size, chunks}))};
+    const taken = await takeLiteral(ctx, target, literal, MAX_MESSAGE_BYTES - room);
+    return {flags: mask, keywords, receivedAt, size, ...taken};
 }
 
 async function readMessages(ctx, reader, target) {
@@ -53,12 +58,18 @@ async function readMessages(ctx, reader, target) {
     return messages;
 }
 
-async function append({ctx, actor, selection}, {folder, messages}) {
-    const allKeywords = messages.flatMap(({keywords}) => keywords);
-    const labelIdsOf = await findLabels(ctx, actor, folder, allKeywords, {create: true});
-    const labelled = messages.map(({keywords, ...message}) => ({...message, labelIds: labelIdsOf(keywords)}));
-    const {uidValidity, uids, change} = await storeMessages(ctx, actor, folder.id, labelled);
-    if (selection?.folder.id === folder.id) await selection.catchUpAfterChange(change);
+async function withLabels({ctx, actor}, {findFolder, messages}) {
+    const keywords = messages.flatMap((message) => message.keywords);
+    if (keywords.length === 0) return messages;
+    const labelIdsOf = await findLabels(ctx, actor, await findFolder(), keywords, {create: true});
+    return messages.map((message) => ({...message, labelIds: labelIdsOf(message.keywords)}));
+}
+
+async function append(session, request) {
+    const {ctx, actor, selection} = session;
+    const messages = await withLabels(session, request);
+    const {folderId, uidValidity, uids, change} = await storeMessages(ctx, actor, request.findFolder(), messages);
+    if (selection?.folder.id === folderId) await selection.catchUpAfterChange(change);
     return `[APPENDUID ${uidValidity} ${formatSet(uids)}] Stored.`;
 }
 
@@ -67,11 +78,8 @@ export default {
 
     async parse(reader, session) {
         const path = await readPath(reader);
-        // Looked up now, so that a client which waits to be asked does not send its mail in vain.
-        const folder = await FolderTree.loadFolder(session, path, 'TRYCREATE');
-        checkRight(folder.level, 'write');
-
-        const target = {folder, holding: openHolding(session.ctx)};
+        const findFolder = () => FolderTree.loadFolder(session, path, {responseCode: 'TRYCREATE', withSpace: true});
+        const target = {findFolder, holding: openHolding(session.ctx)};
         try {
             return {...target, messages: await readMessages(session.ctx, reader, target)};
         } catch (error) {

@@ -109,10 +109,10 @@ export class CommandReader {
         return Buffer.from(await this.string(), 'latin1').toString();
     }
 
-    /** A literal's `size` and `chunks`. A client that waits to be asked is asked when the first chunk is wanted. */
+    /** A literal's `size` and `chunks`. A client that `waits` to be asked is asked when the first chunk is wanted. */
     literal() {
         const [, digits, unasked] = this.require(LITERAL, 'a literal');
-        return {size: Number(digits), chunks: this.#readLiteral(Number(digits), !unasked)};
+        return {size: Number(digits), waits: !unasked, chunks: this.#readLiteral(Number(digits), !unasked)};
     }
 
     async *#readLiteral(size, ask) {

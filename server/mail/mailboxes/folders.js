@@ -7,7 +7,7 @@ import {SECOND} from '../../../common/units.js';
 import {announceChange, raiseChange} from '../../storage/changes.js';
 import {transact} from '../../storage/database.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
-import {lockMailbox} from '../store/bookkeeping.js';
+import {lockMailbox} from '../store/locks.js';
 import {relocate} from '../store/transfer.js';
 import {pickFolder, readFolders, requireMailbox} from './lookup.js';
 import {forgetRuleTarget} from './rules.js';

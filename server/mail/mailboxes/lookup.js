@@ -4,6 +4,8 @@ import {splitAddress} from '../../../common/addresses.js';
 import {notFound} from '../../../common/errors.js';
 import {announceResource} from '../../workspaces/resources.js';
 import {checkRight, hasKeeperSql, rightLevelSql} from '../../workspaces/rights.js';
+import {settleFlags} from '../store/locks.js';
+import {hasUnwrittenFlagsSql} from '../store/unwrittenFlags.js';
 
 export const MAILBOX_COLUMNS = sql`
     m.id, r.owner_user_id, r.workspace_id, coalesce(owner.display_name, r.name) as name, m.address, m.encrypt_incoming,
@@ -49,12 +51,15 @@ export async function requireMailbox(ctx, actor, mailboxId, needed) {
     return mailbox;
 }
 
-/** All the folders of a mailbox that the actor may read, oldest first. */
+/** All the folders of a mailbox that the actor may read, oldest first. Their messages' rows can then be read. */
 export async function readFolders(ctx, actor, mailboxId) {
     const folders = await ctx.db.rows(sql`
-        select f.*, (select change from collections where id = f.id), (select ${rightLevelSql(actor, mailboxId)}) as level
+        select f.*, (select change from collections where id = f.id), (select ${rightLevelSql(actor, mailboxId)}) as level,
+            ${hasUnwrittenFlagsSql(sql`f.id`)} as is_behind
         from mail_folders f where mailbox_id = ${mailboxId} order by uid_validity`);
     checkRight(folders[0]?.level, 'read');
+    const behind = folders.filter(({isBehind}) => isBehind).map(({id}) => id);
+    await settleFlags(ctx, behind);
     return folders;
 }
 

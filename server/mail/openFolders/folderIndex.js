@@ -1,3 +1,4 @@
+import {SEEN} from '../store/flagBits.js';
 import {countTo, firstAtLeast} from './sortedLists.js';
 
 const COLUMNS = {
@@ -69,6 +70,10 @@ export class FolderIndex {
         return this.uids[position] === uid ? position : -1;
     }
 
+    #positionAfter(position, uid) {
+        return this.uids[position + 1] === uid ? position + 1 : this.positionOf(uid);
+    }
+
     /** The positions of those of the ascending `uids` that are here. */
     positionsOf(uids) {
         if (uids.buffer === this.uids.buffer) {
@@ -78,7 +83,7 @@ export class FolderIndex {
         const positions = new Int32Array(uids.length);
         let count = 0;
         for (let at = 0, position = -1; at < uids.length; at++) {
-            position = this.uids[position + 1] === uids[at] ? position + 1 : this.positionOf(uids[at]);
+            position = this.#positionAfter(position, uids[at]);
             if (position >= 0) positions[count++] = position;
         }
         return positions.subarray(0, count);
@@ -106,8 +111,9 @@ export class FolderIndex {
      * The next index. Only the newest index of a folder may be advanced.
      * @param {Buffer} delta.records the new and changed messages in UID order, as big-endian COLUMNS
      * @param {Record<number, string[]>} delta.labels the label names of those that have any
+     * @param {{change, uids, flags}[]} delta.unwritten flags that may be newer than those of the records
      */
-    advance({change, uidNext, records, labels, removedUids}) {
+    advance({change, uidNext, records, labels, removedUids, unwritten}) {
         const dropped = this.positionsOf(new Int32Array(removedUids).sort());
         let added = 0;
         for (let at = 0; at < records.length; at += RECORD_BYTES) if (records.readInt32BE(at) >= this.uidNext) added++;
@@ -126,6 +132,7 @@ export class FolderIndex {
                 labels[uid] && share(labels[uid]),
             );
         }
+        for (const flags of unwritten) next.#putFlags(flags);
         return next;
     }
 
@@ -149,14 +156,41 @@ export class FolderIndex {
         return next;
     }
 
-    /** As `advance`, where the next change is known to have done nothing but this to these messages. */
-    advanceFlags(uids, {add = 0, remove = 0}) {
-        const next = this.#copy({change: this.change + 1});
-        for (const uid of uids) {
-            const position = next.positionOf(uid);
-            next.flags[position] = (next.flags[position] & ~remove) | add;
-            next.changes[position] = next.change;
+    /** As `advance`, where the next change is known to have only removed messages. */
+    advanceRemovals(removedUids) {
+        return this.advance({change: this.change + 1, uidNext: this.uidNext, records: [], removedUids, unwritten: []});
+    }
+
+    /** What adding and removing flags would do: the `uids` that would differ, their `flags`, and how many more `unread`. */
+    planFlags(uids, {add = 0, remove = 0, unchangedSince = Infinity}) {
+        const {flags, changes} = this;
+        const positions = this.positionsOf(uids);
+        const [changedUids, newFlags] = [new Int32Array(uids.length), new Int32Array(uids.length)];
+        let [count, unread] = [0, 0];
+        for (let place = 0; place < positions.length; place++) {
+            const at = positions[place];
+            const after = (flags[at] & ~remove) | add;
+            if (after === flags[at] || changes[at] > unchangedSince) continue;
+            unread += Boolean(flags[at] & SEEN) - Boolean(after & SEEN);
+            changedUids[count] = this.uids[at];
+            newFlags[count++] = after;
         }
+        return {uids: changedUids.subarray(0, count), flags: newFlags.subarray(0, count), unread};
+    }
+
+    #putFlags({change, uids, flags}) {
+        for (let at = 0, position = -1; at < uids.length; at++) {
+            position = this.#positionAfter(position, uids[at]);
+            if (position < 0 || this.changes[position] > change) continue;
+            this.flags[position] = flags[at];
+            this.changes[position] = change;
+        }
+    }
+
+    /** As `advance`, where the next change is known to have done nothing but what `planFlags` gave. */
+    advanceFlags({uids, flags}) {
+        const next = this.#copy({change: this.change + 1});
+        next.#putFlags({change: next.change, uids, flags});
         return next;
     }
 }

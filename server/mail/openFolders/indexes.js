@@ -7,7 +7,9 @@ import {FOLDER_INDEX_MEMORY} from '../../../common/limits.js';
 import {KB} from '../../../common/units.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
 import {appendMessages} from '../store/append.js';
-import {changeFlags, changesLabels} from '../store/flags.js';
+import {changeFlags, changesLabels, setFlagsIfCurrent} from '../store/flags.js';
+import {moveMessages} from '../store/transfer.js';
+import {unwrittenFlagsSql} from '../store/unwrittenFlags.js';
 import {FolderIndex} from './folderIndex.js';
 
 const OVERHEAD_BYTES = 2 * KB;
@@ -33,7 +35,8 @@ function readDelta(ctx, {id, change, uidNext}) {
             to_json(array(
                 select unnest(item_keys)::integer from tombstones
                 where collection_id = c.id and change between ${since} + 1 and c.change
-            )) as removed_uids
+            )) as removed_uids,
+            ${unwrittenFlagsSql(sql`c.id`, sql`(select ${change}::bigint)`)} as unwritten
         from collections c join mail_folders f using (id),
         lateral (
             select
@@ -127,10 +130,30 @@ function advanceIfNext(ctx, folderId, change, advance) {
 }
 
 /** As `appendMessages`, for a folder that may be open. */
-export async function storeMessages(ctx, actor, folderId, messages) {
-    const done = await appendMessages(ctx, actor, folderId, messages);
-    if (done.arrivals) advanceIfNext(ctx, folderId, done.change, (index) => index.advanceArrivals(done.arrivals));
+export async function storeMessages(ctx, actor, findingFolder, messages) {
+    const done = await appendMessages(ctx, actor, findingFolder, messages);
+    if (done.arrivals) advanceIfNext(ctx, done.folderId, done.change, (index) => index.advanceArrivals(done.arrivals));
     return done;
+}
+
+/** As `moveMessages`, out of an open folder. */
+export async function moveOut(ctx, actor, folderId, uids, toFolderId) {
+    const done = await moveMessages(ctx, actor, folderId, uids, toFolderId);
+    if (done.departure) advanceIfNext(ctx, folderId, done.departure, (index) => index.advanceRemovals(done.fromUids));
+    return done;
+}
+
+/** Works the change out from the index, which spares reading the rows. Null if that cannot tell, or is out of date. */
+async function storeFlagsByIndex(ctx, actor, folderId, uids, {setLabelIds, ...edit}) {
+    const index = ctx.once(createIndexes).newest.get(folderId);
+    if (!index || changesLabels(edit) || setLabelIds?.length > 0) return null;
+    if (setLabelIds && uids.some((uid) => index.labels.has(uid))) return null;
+
+    const plan = index.planFlags(uids, edit);
+    if (!(await setFlagsIfCurrent(ctx, actor, index, plan))) return null;
+    if (plan.uids.length === 0) return {change: index.change, uids: []};
+    advanceIfNext(ctx, folderId, index.change + 1, (before) => before.advanceFlags(plan));
+    return {change: index.change + 1, uids: plan.uids};
 }
 
 /**
@@ -138,10 +161,9 @@ export async function storeMessages(ctx, actor, folderId, messages) {
  * @returns {Promise<{index: FolderIndex, changed: Int32Array}>} the folder afterwards, and the positions that differ
  */
 export async function storeFlags(ctx, actor, folderId, uids, edit) {
-    const done = await changeFlags(ctx, actor, folderId, Array.from(uids), edit);
-    if (done.uids.length > 0 && !changesLabels(edit)) {
-        advanceIfNext(ctx, folderId, done.change, (index) => index.advanceFlags(done.uids, edit));
-    }
+    const done =
+        (await storeFlagsByIndex(ctx, actor, folderId, uids, edit)) ??
+        (await changeFlags(ctx, actor, folderId, Array.from(uids), edit));
     const index = await indexAsOf(ctx, folderId, done.change);
     return {index, changed: index.positionsOf(done.uids)};
 }

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import {forgetRuleTarget} from '../mailboxes/rules.js';
-import {lockMailbox} from '../store/bookkeeping.js';
 import {applyFlags} from '../store/flags.js';
+import {lockMailbox} from '../store/locks.js';
 
 async function mailboxesFor(ctx, {scope, ownerId}, condition = sql`true`) {
     if (scope !== 'mail') return [];

@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import {transact} from '../../storage/database.js';
 import {tellReaders} from '../../storage/feed.js';
 import {pickFolder} from '../mailboxes/lookup.js';
-import {lockMailbox} from '../store/bookkeeping.js';
 import {SEEN} from '../store/flagBits.js';
 import {flagByIds, locate} from '../store/locate.js';
+import {lockMailbox} from '../store/locks.js';
 import {relocate} from '../store/transfer.js';
 import {timeAhead} from './later.js';
 

@@ -3,6 +3,8 @@ import {notFound} from '../../../common/errors.js';
 import {readContent} from '../../storage/content.js';
 import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
 import {display, offload} from '../parsing/offload.js';
+import {settleFlags} from '../store/locks.js';
+import {hasUnwrittenFlagsSql} from '../store/unwrittenFlags.js';
 import {presentSummary, SUMMARY_COLUMNS, WITH_CONTENT} from './summaries.js';
 
 const RECIPIENTS = sql`(
@@ -11,12 +13,18 @@ const RECIPIENTS = sql`(
 
 /** A message that the actor may read, without its body, and the stored `content` of its bytes. */
 export async function findMessage(ctx, actor, messageId) {
-    const found = await ctx.db.row(sql`
+    const query = sql`
         select ${SUMMARY_COLUMNS}, c.attachments, coalesce(c.upload_ids, '{}') as upload_ids, ${RECIPIENTS} as recipients,
-            b.inline_bytes, b.object_key, b.abridged, ${rightLevelSql(actor, sql`c.mailbox_id`)} as level
+            b.inline_bytes, b.object_key, b.abridged, ${rightLevelSql(actor, sql`c.mailbox_id`)} as level,
+            ${hasUnwrittenFlagsSql(sql`m.folder_id`)} as is_behind
         from messages m ${WITH_CONTENT}
         cross join lateral (select * from mail_bytes where content_id = c.id offset 0) b
-        where m.id = ${messageId}`);
+        where m.id = ${messageId}`;
+    let found = await ctx.db.row(query);
+    if (found?.level && found.isBehind) {
+        await settleFlags(ctx, [found.folderId]);
+        found = await ctx.db.row(query);
+    }
     checkRight(found?.level, 'read');
     const {attachments, uploadIds, recipients, size, inlineBytes, objectKey, abridged} = found;
     return {

@@ -1,7 +1,7 @@
 // What becomes of mail that has yet to leave when its mailbox or account goes.
 import sql from 'sql-template-tag';
 import {MAX_UNDO_TIME} from '../../../common/limits.js';
-import {lockMailbox} from '../store/bookkeeping.js';
+import {lockMailbox} from '../store/locks.js';
 import {withdrawWaiting} from './secondThoughts.js';
 
 /**

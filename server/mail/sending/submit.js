@@ -6,8 +6,8 @@ import {headerBlock, messageHeaders} from '../../../common/mime/writeHeaders.js'
 import {transact} from '../../storage/database.js';
 import {analyse, offload} from '../parsing/offload.js';
 import {fieldsOf} from '../parsing/rawText.js';
-import {lockMailbox} from '../store/bookkeeping.js';
 import {orderedId} from '../store/ids.js';
+import {lockMailbox} from '../store/locks.js';
 import {fieldValue} from '../structure/headers.js';
 import {checkRecipientCount, prepareOutgoing, queueMessage} from './queue.js';
 import {mailboxToSendAs} from './senders.js';

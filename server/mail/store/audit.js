@@ -1,12 +1,15 @@
 import sql from 'sql-template-tag';
 import {TOTALS} from './bookkeeping.js';
+import {settleAllFlags} from './locks.js';
+import {hasUnwrittenFlagsSql} from './unwrittenFlags.js';
 
 /** Each finds the ids of what its sentence is true of. */
 const CHECKS = {
     'Mail folder %s has wrong counts or booked bytes.': sql`
         select f.id from mail_folders f join collections c using (id),
         lateral (select ${TOTALS} from messages where folder_id = f.id) actual
-        where (f.total, f.unread, c.bytes) <> (actual.total, actual.unread, coalesce(actual.bytes, 0))`,
+        where (f.total, f.unread, c.bytes) <> (actual.total, actual.unread, coalesce(actual.bytes, 0))
+            and not ${hasUnwrittenFlagsSql(sql`f.id`)}`,
     'Message %s has a UID or change number that its folder has not given out.': sql`
         select m.id from messages m join mail_folders f on f.id = m.folder_id join collections c on c.id = f.id
         where m.uid not between 1 and f.uid_next - 1 or m.change > c.change`,
@@ -29,6 +32,7 @@ const CHECKS = {
 };
 
 export async function auditMail(ctx) {
+    await settleAllFlags(ctx);
     const found = [];
     for (const [sentence, query] of Object.entries(CHECKS)) {
         for (const id of await ctx.db.column(query, {prepare: false})) found.push(sentence.replace('%s', id));

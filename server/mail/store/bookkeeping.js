@@ -1,8 +1,6 @@
 // What follows when messages enter or leave a folder, as clauses of the one statement that moves them: the change
 // number, booked bytes, counters, UIDs and tombstones. They read a clause named `picked`, and do nothing if it is empty.
 import sql from 'sql-template-tag';
-import {notFound} from '../../../common/errors.js';
-import {checkRight, rightLevelSql} from '../../workspaces/rights.js';
 import {SEEN} from './flagBits.js';
 
 export const isUnreadSql = (flags) => sql`(${flags} & ${SEEN} = 0)`;
@@ -22,10 +20,13 @@ export function hasUidSql(uids) {
         : sql`uid = any(${uids}::int[])`;
 }
 
+/** Hides the folder's size from the planner, for the same reason. */
+export const inFolderSql = (folderId) => sql`folder_id = (select ${folderId}::uuid)`;
+
 export const pickSql = (folderId, condition) => sql`
     picked as (
         select array_agg(uid) as uids, array_agg(id) as ids, ${TOTALS}
-        from (select * from messages where folder_id = ${folderId} and ${condition} order by uid) found
+        from (select * from messages where ${inFolderSql(folderId)} and ${condition} order by uid) found
         having count(*) > 0)`;
 
 /** Gives `entered`, whose `uid_before` is the last UID before the new ones. */
@@ -54,27 +55,3 @@ export const departSql = (ctx, folderId) => sql`
         from picked, departed)`;
 
 export const uidsAfter = (uidBefore, count) => Array.from({length: count}, (_, index) => uidBefore + index + 1);
-
-// Always in the order of the ids, so that two writers cannot wait for each other.
-const lockSql = (condition, level) => sql`
-    select f.id, f.mailbox_id, f.parent_id, f.name, f.system, f.uid_validity, c.change, ${level} as level
-    from collections c join mail_folders f using (id)
-    where ${condition} order by c.id for no key update of c`;
-
-/**
- * Keeps other writers out of the folders until the commit.
- * @param {...[string, string]} wanted each folder's id, and the right that the actor needs on it
- */
-export async function lockFolders(ctx, actor, ...wanted) {
-    const level = rightLevelSql(actor, sql`f.mailbox_id`);
-    const locked = await ctx.db.rows(lockSql(sql`c.id = any(${wanted.map(([id]) => id)})`, level));
-    return wanted.map(([id, needed]) => {
-        const folder = locked.find((row) => row.id === id);
-        if (!folder) throw notFound();
-        checkRight(folder.level, needed);
-        return folder;
-    });
-}
-
-/** Locks and returns all the folders of a mailbox, so that its messages stay where they are. Checks no right. */
-export const lockMailbox = (ctx, mailboxId) => ctx.db.rows(lockSql(sql`c.resource_id = ${mailboxId}`, sql`null`));

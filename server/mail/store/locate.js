@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import {transact} from '../../storage/database.js';
-import {hasUidSql, lockMailbox} from './bookkeeping.js';
+import {hasUidSql} from './bookkeeping.js';
 import {applyFlags} from './flags.js';
+import {lockMailbox} from './locks.js';
 import {dropUnplacedContents} from './remove.js';
 
 /** Each of the locked `folders` that holds some of the messages, with the condition that picks them there. */

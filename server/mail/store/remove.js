@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 import {announceChange} from '../../storage/changes.js';
 import {transact} from '../../storage/database.js';
-import {departSql, hasUidSql, lockFolders, pickSql} from './bookkeeping.js';
+import {departSql, hasUidSql, pickSql} from './bookkeeping.js';
 import {DELETED} from './flagBits.js';
+import {lockFolders} from './locks.js';
 
 /** Deletes those of the contents that are in no folder any more, unless they still have to leave. */
 export async function dropUnplacedContents(ctx, contentIds) {

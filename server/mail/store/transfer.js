@@ -5,9 +5,10 @@ import {announceChange} from '../../storage/changes.js';
 import {readContent} from '../../storage/content.js';
 import {transact} from '../../storage/database.js';
 import {findMailbox} from '../mailboxes/lookup.js';
-import {departSql, enterSql, hasUidSql, lockFolders, pickSql, uidsAfter} from './bookkeeping.js';
+import {departSql, enterSql, hasUidSql, inFolderSql, pickSql, uidsAfter} from './bookkeeping.js';
 import {orderedId} from './ids.js';
 import {insertMessages, prepareMessage} from './intake.js';
+import {lockFolders} from './locks.js';
 import {removeMessages} from './remove.js';
 
 const BATCH = 100;
@@ -17,7 +18,12 @@ const NEW_UID = sql`(select uid_before from entered) + width_bucket(uid, (select
 function describeTransfer(ctx, to, entered) {
     if (entered) announceChange(ctx, entered);
     const fromUids = entered?.uids ?? [];
-    return {uidValidity: to.uidValidity, fromUids, toUids: uidsAfter(entered?.uidBefore, fromUids.length)};
+    return {
+        uidValidity: to.uidValidity,
+        fromUids,
+        toUids: uidsAfter(entered?.uidBefore, fromUids.length),
+        departure: entered?.departure,
+    };
 }
 
 /** Moves the messages that meet `condition` between two locked folders of one mailbox. A move ends a snooze. */
@@ -27,7 +33,7 @@ export async function relocate(ctx, from, condition, to) {
         moved as (
             update messages
             set folder_id = ${to.id}, uid = ${NEW_UID}, change = (select change from entered), snoozed_until = null
-            where folder_id = ${from.id} and ${condition})
+            where ${inFolderSql(from.id)} and ${condition})
         select entered.*, to_json(uids) as uids, departed.change as departure from picked, entered, departed`);
     if (entered) announceChange(ctx, {collectionId: from.id, resourceId: from.mailboxId, change: entered.departure});
     return describeTransfer(ctx, to, entered);
@@ -81,7 +87,7 @@ export function copyMessages(ctx, actor, folderId, uids, toFolderId) {
     });
 }
 
-/** @returns {Promise<{uidValidity: number, fromUids: number[], toUids: number[]}>} */
+/** @returns what `copyMessages` does, and the source's change as `departure` where it was only that */
 export function moveMessages(ctx, actor, folderId, uids, toFolderId) {
     return transact(ctx, async (ctx) => {
         const [from, to] = await lockFolders(ctx, actor, [folderId, 'write'], [toFolderId, 'write']);

@@ -6,9 +6,9 @@ import {transact} from '../../storage/database.js';
 import {noteCorrespondents} from '../mailboxes/correspondents.js';
 import {requireMailbox} from '../mailboxes/lookup.js';
 import {WITH_MESSAGES} from '../reading/summaries.js';
-import {lockMailbox} from '../store/bookkeeping.js';
 import {contentDigest} from '../store/ids.js';
 import {insertMessages, prepareMessage} from '../store/intake.js';
+import {lockMailbox} from '../store/locks.js';
 
 /**
  * A message counts as there in whichever folder it lies. Only our own export can say that it had several `copies`,

@@ -9,7 +9,7 @@ import {tellUser} from '../../storage/feed.js';
 import {pickFolder, readFolders, requireMailbox} from '../mailboxes/lookup.js';
 import {analyse, toWireForm} from '../parsing/offload.js';
 import {messageTooLarge} from '../sending/queue.js';
-import {lockFolders} from '../store/bookkeeping.js';
+import {lockFolders} from '../store/locks.js';
 import {relocate} from '../store/transfer.js';
 import {storeBatch} from './batches.js';
 import {importFile, sniff} from './files.js';

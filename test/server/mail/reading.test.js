@@ -3,7 +3,6 @@ import {randomBytes} from 'node:crypto';
 import {after, before, describe, test} from 'node:test';
 import {MAX_MAIL_FOLDER_DEPTH} from '../../../common/limits.js';
 import {HOUR} from '../../../common/units.js';
-import {appendMessages} from '../../../server/mail/store/append.js';
 import {auditAndStop, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../../dev/team.js';
@@ -16,15 +15,8 @@ after(() => auditAndStop(server));
 async function newAccount() {
     const account = await signUpForMail(server, `reader${++accounts}`);
     const folders = async () => (await account.api.get(`${account.path}/folders`)).items;
-    const [inbox] = await folders();
-    const append = (...messages) =>
-        appendMessages(
-            server.ctx,
-            account.actor,
-            inbox.id,
-            messages.map((fields) => ({raw: mailBytes(fields)})),
-        );
-    return {...account, folders, append};
+    const append = (...messages) => account.append(...messages.map((fields) => mailBytes(fields)));
+    return {...account, folders, append, appendRaw: account.append};
 }
 
 test('a new mailbox has its system folders and no mail', async () => {
@@ -115,14 +107,14 @@ test('a message with more distinct words than the index takes is stored, and fou
 });
 
 test('a large message shows every text part in order, and gives each file whole', async () => {
-    const {api, actor, folders} = await newAccount();
+    const {api, appendRaw} = await newAccount();
     const bytes = randomBytes(120_000);
     const file = (type) =>
         `Content-Type: ${type}; name=f\nContent-Transfer-Encoding: base64\n\n${bytes.toString('base64')}`;
     const html = (text) => `Content-Type: text/html\n\n<p onclick="x()">${text}</p>`;
     const parts = [html('One'), file('image/png'), html('Two'), file('application/pdf'), html('Three')];
     const raw = Buffer.from(`Content-Type: multipart/mixed; boundary=b\n\n--b\n${parts.join('\n--b\n')}\n--b--\n`);
-    const {ids} = await appendMessages(server.ctx, actor, (await folders())[0].id, [{raw}]);
+    const {ids} = await appendRaw(raw);
 
     const {bodyHtml, attachmentIds} = await api.get(`/messages/${ids[0]}`);
     assert.match(bodyHtml, /<p>One.*<img src="cid:.*<p>Two.*<p>Three/s);

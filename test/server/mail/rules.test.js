@@ -5,7 +5,6 @@ import {MAX_RECIPIENTS} from '../../../common/limits.js';
 import {readMessage} from '../../../common/mime/read.js';
 import {DAY, MINUTE} from '../../../common/units.js';
 import {submitMessage} from '../../../server/mail/sending/submit.js';
-import {appendMessages} from '../../../server/mail/store/append.js';
 import {findLeaks, readServerPlaces} from '../../support/leaks.js';
 import {auditAndStop, decryptAs, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
@@ -109,18 +108,17 @@ test('a vacation reply goes to people only, once a week, and only while away', a
 
 test('a mailbox that encrypts incoming mail stores no text, however it comes in and while it waits to leave', async () => {
     const dora = await signUpForMail(server, 'dora');
-    const {api, path, actor, address} = dora;
+    const {api, path, actor, append, address} = dora;
     await api.patch(path, {encryptIncoming: true});
     const secret = 'marzipanheist';
     const file = {name: `${secret}.txt`, bytes: Buffer.from(`${secret}\n`.repeat(12_000))};
     const mail = (from) =>
         mailBytes({from, subject: secret, text: secret, attachments: [file], headers: {'Thread-Topic': secret}});
-    const [inbox] = (await api.get(`${path}/folders`)).items;
 
     await server.relay.stop();
     await server.receive({from: OUTSIDER, to: [address], raw: mail(OUTSIDER)});
     await api.upload(`${path}/import`, {name: 'old.eml', bytes: mail(OUTSIDER)});
-    await appendMessages(server.ctx, actor, inbox.id, [{raw: mail(OUTSIDER)}]);
+    await append(mail(OUTSIDER));
     await submitMessage(server.ctx, actor, {from: address, to: [OUTSIDER], raw: mail(address)});
     const attachmentIds = [(await api.upload('/attachments', file)).id];
     await dora.send({to: [OUTSIDER], subject: secret, bodyHtml: secret, attachmentIds});
