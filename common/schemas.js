@@ -13,7 +13,10 @@ export const name = z
     .max(MAX_NAME_LENGTH, 'name_too_long')
     .refine((text) => !/\p{Cc}/u.test(text), 'name_characters');
 
-export const emailAddress = z.string().trim().toLowerCase().refine(isEmailAddress, 'address_format');
+/** An address with its capitals kept. `code` is the error for anything else. */
+export const addressAsTyped = (code = 'address_format') => z.string().trim().refine(isEmailAddress, code);
+export const emailAddress = addressAsTyped().toLowerCase();
+
 export const color = z.string().regex(/^#[0-9a-fA-F]{6}$/, 'color_format');
 export const right = z.enum(['read', 'write', 'manage']);
 

@@ -6,13 +6,13 @@ import {emailAddress, id, locale, name} from '../schemas.js';
 const typedAddress = z.string().trim().toLowerCase().max(254, 'address_format');
 const armoredKey = z.string().min(1).max(MAX_ARMORED_KEY_LENGTH);
 
-export const localPart = typedAddress.superRefine((local, check) => {
+const localPart = typedAddress.superRefine((local, check) => {
     const fault = localPartFault(local);
     if (fault) check.addIssue(fault);
 });
 
 export const currentPassword = z.string().min(1, 'password_missing').max(MAX_PASSWORD_LENGTH, 'password_too_long');
-export const newPassword = z
+const newPassword = z
     .string()
     .min(MIN_PASSWORD_LENGTH, 'password_too_short')
     .max(MAX_PASSWORD_LENGTH, 'password_too_long');

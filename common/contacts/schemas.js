@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import {isEmailAddress, normalizeAddress} from '../addresses.js';
+import {normalizeAddress} from '../addresses.js';
 import {MAX_ARMORED_KEY_LENGTH, MAX_COMMENT_LENGTH, MAX_CONTACT_VALUES, MAX_LIST_MEMBERS} from '../limits.js';
-import {id, name, right} from '../schemas.js';
+import {addressAsTyped, id, name, right} from '../schemas.js';
 import {isBirthday} from './birthdays.js';
 
 export const PLACE_TYPES = ['home', 'work', 'other'];
@@ -10,7 +10,7 @@ export const PHONE_TYPES = ['mobile', 'home', 'work', 'fax', 'pager', 'other'];
 const MAX_FIELD_LENGTH = 1000;
 
 export const shortText = z.string().trim().max(MAX_FIELD_LENGTH, 'contact_text_too_long');
-export const emailAddress = z.string().trim().refine(isEmailAddress, 'contact_email_format');
+const contactEmail = addressAsTyped('contact_email_format');
 const valueType = z.enum(PHONE_TYPES);
 const several = (value) => z.array(value).max(MAX_CONTACT_VALUES, 'contact_too_many_values');
 
@@ -34,7 +34,7 @@ export const contactFields = z.object({
     name: shortText,
     company: shortText,
     jobTitle: shortText,
-    emails: several(emailAddress),
+    emails: several(contactEmail),
     emailTypes: several(valueType),
     phones: several(shortText.min(1, 'contact_phone_missing')),
     phoneTypes: several(valueType),
@@ -80,7 +80,7 @@ export const contactQuery = z.object({
     limit: z.coerce.number().int().min(1).max(5000).default(200),
 });
 
-export const contactKey = z.object({address: emailAddress, name: shortText.optional(), publicKey});
+export const contactKey = z.object({address: contactEmail, name: shortText.optional(), publicKey});
 
 export const newAddressBook = z.object({name, workspaceId: id.nullish()});
 
@@ -114,7 +114,7 @@ export const contactImportReport = z.object({
 export const mailingListFields = z.object({
     name,
     memberEmails: z
-        .array(emailAddress)
+        .array(contactEmail)
         .overwrite((addresses) => [...new Set(addresses.map(normalizeAddress))])
         .max(MAX_LIST_MEMBERS, 'too_many_list_members'),
 });

@@ -1,15 +1,13 @@
 import * as z from 'zod';
-import {isEmailAddress, splitAddress} from '../addresses.js';
+import {splitAddress} from '../addresses.js';
 import {protection} from '../keys/schemas.js';
 import {MAX_ATTACHMENTS, MAX_RECIPIENTS, MAX_SUBJECT_LENGTH, MAX_UNDO_TIME} from '../limits.js';
-import {id} from '../schemas.js';
+import {addressAsTyped, id} from '../schemas.js';
 import {SECOND} from '../units.js';
 import {instant} from './schemas.js';
 
 /** The Message-ID of the message with this id. The device needs it too, for the headers inside the encryption. */
 export const messageIdOf = (messageId, from) => `<${messageId}@${splitAddress(from).domain}>`;
-
-export const emailAddress = z.string().trim().refine(isEmailAddress, 'address_format');
 
 const recipients = z
     .array(
@@ -64,7 +62,7 @@ export const sendRequest = z.object({
         .object({
             id: id.describe('The upload of a binary OpenPGP message to To, Cc and the sender'),
             bcc: z
-                .array(z.object({address: emailAddress, keyPacket: z.base64().min(1).max(8192)}))
+                .array(z.object({address: addressAsTyped(), keyPacket: z.base64().min(1).max(8192)}))
                 .max(MAX_RECIPIENTS, 'too_many_recipients')
                 .default([])
                 .describe('For each Bcc recipient, the session key encrypted to them alone'),

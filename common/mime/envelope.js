@@ -14,7 +14,7 @@ const withQuotedNames = (header) =>
     );
 
 /** The `{name, address}` of everyone in an address header, with groups flattened. */
-export const parsePeople = (header) =>
+const parsePeople = (header) =>
     addressParser(withQuotedNames(header), {flatten: true}).map(({name, address}) => ({
         name: oneLine(name ?? ''),
         address: oneLine(address ?? ''),

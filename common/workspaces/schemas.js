@@ -18,7 +18,7 @@ export const workspace = z.object({
     memberCount: z.int(),
 });
 
-export const member = z.object({
+const member = z.object({
     workspaceId: id,
     userId: id,
     address: z.string(),
@@ -28,7 +28,7 @@ export const member = z.object({
     rights: z.record(id, right).describe("Admins see everyone's, and members their own"),
 });
 
-export const workspaceResource = z.object({
+const workspaceResource = z.object({
     id,
     kind: z.enum(['mailbox', 'drive_folder', 'calendar', 'address_book']),
     name: z.string(),

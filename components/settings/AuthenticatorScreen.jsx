@@ -2,7 +2,7 @@ import {openURL} from 'expo-linking';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {secondStepRequest} from '@/common/accounts/schemas';
-import {CURRENT_PASSWORD, DIGIT_CODE} from '@/components/auth/fields';
+import {DIGIT_CODE} from '@/components/auth/fields';
 import {
     Button,
     CopyRow,
@@ -20,6 +20,7 @@ import {useAuthenticatorSecret, useChangeSettings} from '@/hooks/settings/useAcc
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import About from './About';
 import {showBackupCodes} from './BackupCodesDialog';
+import PasswordField from './PasswordField';
 
 export default function AuthenticatorScreen() {
     const {t} = useTranslation('settings');
@@ -59,13 +60,7 @@ function Setup({secret, uri}) {
                 {...DIGIT_CODE}
                 onSubmitEditing={() => form.setFocus('password')}
             />
-            <Field
-                form={form}
-                name="password"
-                label={t('yourPassword')}
-                {...CURRENT_PASSWORD}
-                onSubmitEditing={submit}
-            />
+            <PasswordField form={form} onSubmitEditing={submit} />
             <FormError form={form} />
             <Button title={t('secondStep.turnOn')} loading={form.formState.isSubmitting} onPress={submit} />
         </>

@@ -1,24 +1,16 @@
-import {useTranslation} from 'react-i18next';
-import {CURRENT_PASSWORD} from '@/components/auth/fields';
 import {Field, FormDialog} from '@/components/ui';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
+import PasswordField from './PasswordField';
 
 /** For `present`: asks for one `field` and the password, and ends with what `save(values)` returns. */
 export default function ConfirmedFieldDialog({schema, field, save, onDone, ...dialog}) {
-    const {t} = useTranslation('settings');
     const form = useZodForm(schema, {[field.name]: '', password: ''});
     const submit = useSubmit(form, async (values) => onDone(await save(values)), {wrong_password: 'password'});
 
     return (
         <FormDialog form={form} onSubmit={submit} onClose={onDone} {...dialog}>
             <Field form={form} autoFocus onSubmitEditing={() => form.setFocus('password')} {...field} />
-            <Field
-                form={form}
-                name="password"
-                label={t('yourPassword')}
-                {...CURRENT_PASSWORD}
-                onSubmitEditing={submit}
-            />
+            <PasswordField form={form} onSubmitEditing={submit} />
         </FormDialog>
     );
 }

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {passwordChange} from '@/common/accounts/schemas';
 import {MIN_PASSWORD_LENGTH} from '@/common/limits';
-import {CURRENT_PASSWORD, NEW_PASSWORD} from '@/components/auth/fields';
+import {NEW_PASSWORD} from '@/components/auth/fields';
 import {Field, FormDialog, showSnackbar} from '@/components/ui';
 import {changePassword} from '@/helpers/accounts/password';
 import {useAccount} from '@/hooks/useAccount';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
+import PasswordField from './PasswordField';
 
 export default function PasswordDialog({onClose}) {
     const {t} = useTranslation('settings');
@@ -27,11 +28,10 @@ export default function PasswordDialog({onClose}) {
             onSubmit={submit}
             onClose={onClose}
         >
-            <Field
+            <PasswordField
                 form={form}
-                name="password"
                 label={t('password.current')}
-                {...CURRENT_PASSWORD}
+
                 autoFocus
                 onSubmitEditing={() => form.setFocus('newPassword')}
             />

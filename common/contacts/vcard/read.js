@@ -41,7 +41,7 @@ export function postalAddressOf(property) {
     };
 }
 
-export const isFilledAddress = ({type: _type, ...parts}) => Object.values(parts).some(Boolean);
+const isFilledAddress = ({type: _type, ...parts}) => Object.values(parts).some(Boolean);
 
 /** The name that the parts of an N spell. */
 export function spelledName([family, given, middle, prefix, suffix]) {
