@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {Platform, ScrollView, StyleSheet} from 'react-native';
 import {reportFailure} from '@/helpers/notices';
 import {FAB_SPACE} from './Fab';
+import {LongList} from './LongList';
 import {RefreshControl} from './RefreshControl';
 
 const KEYBOARD = {
@@ -10,12 +10,8 @@ const KEYBOARD = {
     // In a browser every scroll counts as a drag, also the one that comes from typing a search.
     keyboardDismissMode: Platform.select({web: 'none', default: 'on-drag'}),
 };
-// By default FlashList holds the first row in place, which hides new rows above it.
-const FOLLOW_TOP = {disabled: true};
 
-const asElement = (Part) => (typeof Part === 'function' ? <Part /> : Part);
-
-/** A FlashList with pull to refresh, and an `empty` state that fills its place. */
+/** Takes FlashList's props, with elements as header and footer. It adds pull to refresh and an `empty` state. */
 export function List({onRefresh, empty, fabSpace, contentContainerStyle, ...props}) {
     const [refreshing, setRefreshing] = useState(false);
 
@@ -29,16 +25,15 @@ export function List({onRefresh, empty, fabSpace, contentContainerStyle, ...prop
     if (empty && !props.data?.length) {
         return (
             <ScrollView {...KEYBOARD} refreshControl={refreshControl} contentContainerStyle={styles.empty}>
-                {asElement(props.ListHeaderComponent)}
+                {props.ListHeaderComponent}
                 {empty}
             </ScrollView>
         );
     }
     return (
-        <FlashList
+        <LongList
             {...KEYBOARD}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={FOLLOW_TOP}
             contentContainerStyle={StyleSheet.flatten([fabSpace && styles.aboveFab, contentContainerStyle])}
             {...props}
         />

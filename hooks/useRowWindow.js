@@ -1,0 +1,75 @@
+import {measureElement, observeElementOffset, observeElementRect, useVirtualizer} from '@tanstack/react-virtual';
+import {useMemo, useState} from 'react';
+import {flushSync} from 'react-dom';
+
+const GUESSED_HEIGHT = 80;
+const ROWS_BEYOND_EDGE = 6;
+// Rows follow the scroll in steps, since a frame that lays out two costs little more than one that lays out one.
+const STEP = 120;
+// They are drawn between two frames, unless the scroll has gone so far that the next one would be blank.
+const JUMP = 200;
+
+// A list behind another screen measures as zero, and must not lose its rows or its place by that.
+const OPTIONS = {
+    useFlushSync: false,
+    observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
+    observeElementOffset: (list, report) =>
+        observeElementOffset(list, (offset, isScrolling) => {
+            if (!isScrolling && list.scrollElement.clientHeight === 0) return;
+            const distance = Math.abs(offset - list.scrollOffset);
+            if (distance > JUMP) flushSync(() => report(offset, isScrolling));
+            else if (distance >= STEP || isScrolling !== list.isScrolling) report(offset, isScrolling);
+        }),
+};
+
+/** The rows in and around the view. Their number holds steady, so that each one that comes finds a free cell. */
+function steadyRange(kept) {
+    let inView = 0;
+    return ({startIndex, endIndex, count}) => {
+        inView = Math.max(inView, endIndex - startIndex + 1);
+        const first = Math.max(0, startIndex - ROWS_BEYOND_EDGE);
+        const end = Math.min(count, startIndex + inView + ROWS_BEYOND_EDGE);
+        const indexes = Array.from({length: end - first}, (_, position) => first + position);
+        if (kept < 0 || indexes.includes(kept)) return indexes;
+        return kept < first ? [kept, ...indexes] : [...indexes, kept];
+    };
+}
+
+/** A row that was not drawn yet is taken to be as high as the first of its type, so that few need correcting. */
+function useRowHeights(data, keyExtractor, getItemType) {
+    const [usual, setUsual] = useState({});
+    return useMemo(
+        () => ({
+            getItemKey: (index) => keyExtractor(data[index]),
+            estimateSize: (index) => usual[getItemType(data[index])] ?? GUESSED_HEIGHT,
+            measureElement(element, entry, list) {
+                const index = list.indexFromElement(element);
+                const type = getItemType(data[index]);
+                const height = measureElement(element, entry, list);
+                if (height > 0 && !usual[type]) setUsual((before) => ({[type]: height, ...before}));
+                return height || list.measurementsCache[index].size;
+            },
+        }),
+        [data, keyExtractor, getItemType, usual],
+    );
+}
+
+/** A browser's virtualizer for the rows in the element `scroller`. The row with `keptKey` is drawn wherever it is. */
+export function useRowWindow({scroller, headerHeight, data, keyExtractor, getItemType, keptKey}) {
+    const kept = useMemo(
+        () => (keptKey === null ? -1 : data.findIndex((item) => keyExtractor(item) === keptKey)),
+        [data, keyExtractor, keptKey],
+    );
+    // eslint-disable-next-line react-hooks/incompatible-library -- the app is not built with React Compiler
+    const list = useVirtualizer({
+        ...OPTIONS,
+        ...useRowHeights(data, keyExtractor, getItemType),
+        count: data.length,
+        scrollMargin: headerHeight,
+        getScrollElement: () => scroller,
+        rangeExtractor: useMemo(() => steadyRange(kept), [kept]),
+    });
+    // It would correct the scroll from an offset that is up to a step old.
+    list.shouldAdjustScrollPositionOnItemSizeChange = () => false;
+    return {list, showsKept: kept >= 0 && kept >= list.range?.startIndex - 1 && kept <= list.range.endIndex + 1};
+}
