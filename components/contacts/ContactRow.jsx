@@ -1,6 +1,6 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Avatar, HAIRLINE, space, Text, Touchable, useColors} from '@/components/ui';
+import {StyleSheet} from 'react-native';
+import {Avatar, Box, HAIRLINE, space, Text, Touchable, useColors} from '@/components/ui';
 
 function ContactRow({contact, bookName, selected, indexed, onOpen}) {
     const {divider} = useColors();
@@ -9,21 +9,21 @@ function ContactRow({contact, bookName, selected, indexed, onOpen}) {
     return (
         <Touchable selected={selected} onPress={() => onOpen(contact.id)} style={styles.row}>
             <Avatar name={name} icon={kind === 'group' ? 'people' : undefined} />
-            <View style={[styles.beside, indexed && styles.beforeIndex, {borderColor: divider}]}>
-                <View style={styles.line}>
+            <Box style={[styles.beside, indexed && styles.beforeIndex, {borderColor: divider}]}>
+                <Box style={styles.line}>
                     <Text weight="medium" numberOfLines={1} style={styles.name}>
                         {name}
                     </Text>
                     <Text variant="caption" color="muted" numberOfLines={1} style={styles.book}>
                         {bookName}
                     </Text>
-                </View>
+                </Box>
                 {detail && (
                     <Text variant="footnote" color="muted" numberOfLines={1}>
                         {detail}
                     </Text>
                 )}
-            </View>
+            </Box>
         </Touchable>
     );
 }

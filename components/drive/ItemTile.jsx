@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {PALETTE} from '@/common/labels';
-import {Icon, useColors, useTint} from '@/components/ui';
+import {Box, Icon, useColors, useTint} from '@/components/ui';
 import {familyOf} from '@/helpers/drive/items';
 import {t} from '@/helpers/drive/texts';
 
@@ -29,14 +29,14 @@ export default function ItemTile({item, size = 40}) {
 
     if (icon) {
         return (
-            <View style={[box, {borderRadius: size / 4.5, backgroundColor: soft}]}>
+            <Box style={[box, {borderRadius: size / 4.5, backgroundColor: soft}]}>
                 <Icon name={icon} size={size * 0.55} color={text} />
-            </View>
+            </Box>
         );
     }
     const emblem = item.keyFolderId ? 'lock-closed' : item.workspaceId && 'people';
     return (
-        <View style={box}>
+        <Box style={[box, styles.folder]}>
             <Icon name="folder" size={size * 0.95} color="accent" />
             {Boolean(emblem) && (
                 <Icon
@@ -47,11 +47,12 @@ export default function ItemTile({item, size = 40}) {
                     style={[styles.emblem, {top: size * 0.47}]}
                 />
             )}
-        </View>
+        </Box>
     );
 }
 
 const styles = StyleSheet.create({
     tile: {alignItems: 'center', justifyContent: 'center'},
+    folder: {position: 'relative'},
     emblem: {position: 'absolute'},
 });

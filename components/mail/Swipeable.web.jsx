@@ -1,5 +1,6 @@
 import {useLayoutEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Box} from '@/components/ui';
 import {DRAG_START, isSwipe, SLIDE_TIME} from './swiping';
 
 function slide(element, offset, duration = 0) {
@@ -64,7 +65,7 @@ export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, page, o
     }
 
     return (
-        <View
+        <Box
             style={[styles.draggable, style]}
             onPointerDown={start}
             onPointerMove={move}
@@ -72,10 +73,10 @@ export default function Swipeable({onSwipeLeft, onSwipeRight, slidesOut, page, o
             onPointerCancel={finish}
         >
             {children}
-        </View>
+        </Box>
     );
 }
 
 const styles = StyleSheet.create({
-    draggable: {touchAction: 'pan-y pinch-zoom', userSelect: 'none'},
+    draggable: {position: 'relative', touchAction: 'pan-y pinch-zoom', userSelect: 'none'},
 });

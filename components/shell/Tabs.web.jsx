@@ -80,7 +80,7 @@ function Bar({state, navigation}) {
 const styles = StyleSheet.create({
     page: {flex: 1},
     // Unlike `display: none`, this keeps the lists' sizes and places.
-    hidden: {visibility: 'hidden'},
+    hidden: CSS.supports('content-visibility', 'hidden') ? {contentVisibility: 'hidden'} : {visibility: 'hidden'},
     bar: {borderTopWidth: HAIRLINE},
     tabs: {flexDirection: 'row'},
 });

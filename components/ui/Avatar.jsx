@@ -1,5 +1,6 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import {PALETTE} from '@/common/labels';
+import {Box} from './elements';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {useTint} from './theme';
@@ -22,7 +23,7 @@ export function Avatar({name, uri, icon, size = 40, style}) {
     const shape = {width: size, height: size, borderRadius: size / 2};
 
     return (
-        <View aria-hidden style={[styles.avatar, shape, {backgroundColor: tint.soft}, style]}>
+        <Box aria-hidden style={[styles.avatar, shape, {backgroundColor: tint.soft}, style]}>
             {initials ? (
                 <Text
                     weight="semibold"
@@ -35,11 +36,12 @@ export function Avatar({name, uri, icon, size = 40, style}) {
             ) : (
                 <Icon name={icon ?? 'person'} size={size / 2} color={tint.text} />
             )}
-            {Boolean(uri) && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
-        </View>
+            {Boolean(uri) && <Image source={{uri}} style={[styles.photo, shape]} />}
+        </Box>
     );
 }
 
 const styles = StyleSheet.create({
-    avatar: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+    avatar: {alignItems: 'center', justifyContent: 'center'},
+    photo: {position: 'absolute'},
 });

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Box} from './elements';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {radius, space, tintOf, TOUCH, useColors} from './theme';
@@ -40,7 +41,7 @@ export function Chip({label, color, tone, icon, selected, onPress, onRemove, acc
     );
 
     return (
-        <View style={[styles.chip, {backgroundColor: ground}, style]}>
+        <Box style={[styles.chip, {backgroundColor: ground}, style]}>
             {onPress ? (
                 <Touchable
                     label={accessibilityLabel ?? label}
@@ -52,7 +53,7 @@ export function Chip({label, color, tone, icon, selected, onPress, onRemove, acc
                     {content}
                 </Touchable>
             ) : (
-                <View style={face}>{content}</View>
+                <Box style={face}>{content}</Box>
             )}
             {onRemove && (
                 <Touchable
@@ -63,7 +64,7 @@ export function Chip({label, color, tone, icon, selected, onPress, onRemove, acc
                     <Icon name="close" size={16} color={ink} />
                 </Touchable>
             )}
-        </View>
+        </Box>
     );
 }
 

@@ -1,11 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import {memo} from 'react';
+import {Glyph} from './elements';
 import {useColors} from './theme';
 
 /** Decoration, unless it has a `label`. */
-export function Icon({name, size = 22, color = 'text', label, style}) {
+export const Icon = memo(function Icon({name, size = 22, color = 'text', label, style}) {
     const colors = useColors();
     return (
-        <Ionicons
+        <Glyph
             name={name}
             size={size}
             color={colors[color] ?? color}
@@ -13,4 +14,4 @@ export function Icon({name, size = 22, color = 'text', label, style}) {
             {...(label ? {role: 'img', 'aria-label': label} : {'aria-hidden': true})}
         />
     );
-}
+});

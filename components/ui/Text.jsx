@@ -1,4 +1,5 @@
-import {Text as NativeText, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Words} from './elements';
 import {scaledText} from './fontScale';
 import {fonts, useColors} from './theme';
 
@@ -6,7 +7,7 @@ import {fonts, useColors} from './theme';
 export function Text({variant = 'body', color = 'text', weight, center, heading, style, ...props}) {
     const colors = useColors();
     return (
-        <NativeText
+        <Words
             {...(heading && {role: 'heading', 'aria-level': heading === true ? 2 : heading})}
             {...props}
             style={scaledText(

@@ -10,6 +10,7 @@ export {ColorPicker} from './ColorPicker';
 export {CopyRow, copyText} from './CopyRow';
 export {DateTimeField} from './DateTimeField';
 export {Dialog} from './Dialog';
+export {Box} from './elements';
 export {Divider} from './Divider';
 export {Fab, FAB_SPACE} from './Fab';
 export {FieldFrame} from './FieldFrame';

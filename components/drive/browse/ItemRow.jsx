@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {Divider, Icon, IconButton, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
+import {Box, Divider, Icon, IconButton, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
 import {isFolder, mayWrite, nameOf} from '@/helpers/drive/items';
 import {canShare, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatListDate, formatSize} from '@/helpers/format';
@@ -35,7 +35,7 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
     const facts = [!asTable && size, item.workspaceName ?? (!asTable && date), item.folderName].filter(Boolean);
 
     return (
-        <View style={(checked ?? isOpen) && {backgroundColor: colors.primarySoft}}>
+        <Box style={(checked ?? isOpen) && {backgroundColor: colors.primarySoft}}>
             <Touchable
                 role={selecting ? 'checkbox' : 'button'}
                 checked={checked}
@@ -44,8 +44,8 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                 style={[styles.main, asTable && styles.denser]}
             >
                 <ItemTile item={item} size={TILE} />
-                <View style={[styles.texts, asTable && styles.beforeColumns]}>
-                    <View style={styles.line}>
+                <Box style={[styles.texts, asTable && styles.beforeColumns]}>
+                    <Box style={styles.line}>
                         <Text numberOfLines={1} ellipsizeMode="middle" style={styles.shrinks}>
                             {nameOf(item)}
                         </Text>
@@ -58,18 +58,18 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                         {asTable && (
                             <LabelChips scope="drive" labelIds={item.labelIds} most={3} style={styles.labels} />
                         )}
-                    </View>
+                    </Box>
                     {facts.length > 0 && (
-                        <View style={[styles.line, styles.wraps]}>
+                        <Box style={[styles.line, styles.wraps]}>
                             <Text variant="footnote" color="muted" numberOfLines={1} style={styles.facts}>
                                 {facts.join(' · ')}
                             </Text>
                             {!asTable && (
                                 <LabelChips scope="drive" labelIds={item.labelIds} most={1} style={styles.labels} />
                             )}
-                        </View>
+                        </Box>
                     )}
-                </View>
+                </Box>
                 {asTable && (
                     <Text variant="callout" color="muted" numberOfLines={1} style={columns.date}>
                         {date}
@@ -80,7 +80,7 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                         {size}
                     </Text>
                 )}
-                <View style={[styles.tick, buttonsRoom]}>
+                <Box style={[styles.tick, buttonsRoom]}>
                     {selecting && (
                         <Icon
                             name={checked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -88,16 +88,15 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
                             color={checked ? 'primary' : 'faint'}
                         />
                     )}
-                </View>
+                </Box>
             </Touchable>
-            {!selecting && <Buttons item={item} asTable={asTable} />}
-            <Divider style={styles.divider} />
-        </View>
+            {!selecting && <Buttons item={item} asTable={asTable} t={t} />}
+            {DIVIDER}
+        </Box>
     );
 }
 
-function Buttons({item, asTable}) {
-    const {t} = useTranslation('drive');
+function Buttons({item, asTable, t}) {
     const account = useAccount();
     const name = nameOf(item);
     const isFile = !isFolder(item);
@@ -105,7 +104,7 @@ function Buttons({item, asTable}) {
 
     // A narrow row has room for one of Share and Download; its menu has both.
     return (
-        <View style={styles.buttons}>
+        <Box style={styles.buttons}>
             {isFile && canShare && (
                 <IconButton icon="share-outline" size={21} label={t('shareNamed', {name})} onPress={pass(shareFile)} />
             )}
@@ -126,7 +125,7 @@ function Buttons({item, asTable}) {
                     onPress={() => showItemMenu(account, item)}
                 />
             )}
-        </View>
+        </Box>
     );
 }
 
@@ -153,3 +152,5 @@ const styles = StyleSheet.create({
     tick: {alignItems: 'flex-end', paddingHorizontal: 10},
     divider: {position: 'absolute', left: NAME_INSET, right: 0, bottom: 0},
 });
+
+const DIVIDER = <Divider style={styles.divider} />;

@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View} from 'react-native';
-import {Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
+import {Platform, StyleSheet} from 'react-native';
+import {Box, Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
 import {fetchAhead} from '@/helpers/mail/content';
 import {reportFailure} from '@/helpers/notices';
 import {usePreview} from '@/hooks/mail/usePreview';
@@ -26,16 +26,20 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
     const preview = usePreview(row.account, row);
     const [direction, setDirection] = useState(0);
     const [hoveredId, setHoveredId] = useState(null);
+    const [touchedId, setTouchedId] = useState(null);
     const selecting = ticked !== undefined;
 
-    const commands = selecting ? {} : commandsFor([row]);
+    // Most rows only scroll by. In a browser nothing asks for their commands until a pointer comes.
+    const isReached = Platform.OS !== 'web' || hoveredId === row.id || touchedId === row.id;
+    const commands = isReached && !selecting ? commandsFor([row]) : {};
     const {archive, move, remove, toggleRead} = commands;
     const leftward = (swipeSetting === 'archive' && archive) || move || remove;
     const run = (command) => command && (() => reportFailure(command.onPress));
 
     return (
-        <View
+        <Box
             style={direction !== 0 && styles.swiped}
+            onPointerDown={() => setTouchedId(row.id)}
             onPointerMove={({nativeEvent}) => nativeEvent.pointerType === 'mouse' && setHoveredId(row.id)}
             onPointerLeave={() => setHoveredId(null)}
         >
@@ -67,7 +71,7 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
                     <RowFace row={row} preview={preview} ticked={ticked} />
                 </Touchable>
                 {hoveredId === row.id && direction === 0 && remove && (
-                    <View style={[styles.underMouse, {backgroundColor: colors.raised}]}>
+                    <Box style={[styles.underMouse, {backgroundColor: colors.raised}]}>
                         {asActions(archive, remove, toggleRead).map((action) => (
                             <IconButton
                                 key={action.label}
@@ -78,10 +82,10 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
                                 {...action}
                             />
                         ))}
-                    </View>
+                    </Box>
                 )}
             </Swipeable>
-        </View>
+        </Box>
     );
 }
 
@@ -89,21 +93,20 @@ export default memo(MessageRow);
 
 function SwipeHint({command, color, side}) {
     return (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind, side, {backgroundColor: color}]}>
-            <View style={styles.hint}>
+        <Box aria-hidden style={[StyleSheet.absoluteFill, styles.behind, side, {backgroundColor: color}]}>
+            <Box style={styles.hint}>
                 <Icon name={command.icon} color="onFill" />
                 <Text variant="caption" weight="semibold" color="onFill">
                     {command.label}
                 </Text>
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 
 const styles = StyleSheet.create({
-    // Lets a browser paint only the row that changed, which halves the painting during a scroll.
-    face: {flexDirection: 'row', ...Platform.select({web: {contain: 'content'}})},
-    swiped: {overflow: 'hidden'},
+    face: {flexDirection: 'row'},
+    swiped: {position: 'relative', overflow: 'hidden'},
     behind: {paddingHorizontal: space.xl, justifyContent: 'center', alignItems: 'flex-start'},
     atRight: {alignItems: 'flex-end'},
     hint: {alignItems: 'center', gap: space.xs},

@@ -1,18 +1,20 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
 import AccountScope from '@/components/shell/AccountScope';
-import {Avatar, Chip, HAIRLINE, Icon, space, Text, useColors} from '@/components/ui';
+import {Avatar, Box, Chip, HAIRLINE, Icon, space, Text, useColors} from '@/components/ui';
 import {formatListDate} from '@/helpers/format';
 import {isOutgoing, unreadIn} from '@/helpers/mail/rows';
 import {correspondentsOf, sealOf, senderOf, STAR_COLOR, statusOf, subjectOf, t} from '../wording';
 
 const AVATAR = 40;
 const PADDING = 11;
+// Letters that are cut off take as long to lay out as those that show.
+const LONGEST_LINE = 120;
 
 /** The columns of a row. `preview` is what the device has decrypted of it. */
 export default function RowFace({row, preview, ticked}) {
     const colors = useColors();
-    const shown = {...row, ...preview};
+    const shown = preview ? {...row, ...preview} : row;
     const unread = unreadIn(row) > 0;
     const correspondents = correspondentsOf(shown);
     const seal = sealOf(row);
@@ -21,7 +23,7 @@ export default function RowFace({row, preview, ticked}) {
     return (
         <>
             {unread && (
-                <View role="img" aria-label={t('unread')} style={[styles.dot, {backgroundColor: colors.accent}]} />
+                <Box role="img" aria-label={t('unread')} style={[styles.dot, {backgroundColor: colors.accent}]} />
             )}
             {ticked === undefined ? (
                 <Avatar
@@ -37,8 +39,8 @@ export default function RowFace({row, preview, ticked}) {
                     style={[styles.leading, styles.tick]}
                 />
             )}
-            <View style={[styles.texts, {borderBottomColor: colors.divider}]}>
-                <View style={styles.line}>
+            <Box style={[styles.texts, {borderBottomColor: colors.divider}]}>
+                <Box style={styles.line}>
                     <Text numberOfLines={1} weight={unread ? 'semibold' : 'medium'} style={styles.shrinks}>
                         {correspondents}
                     </Text>
@@ -50,8 +52,8 @@ export default function RowFace({row, preview, ticked}) {
                     <Text variant="footnote" color={unread ? 'primary' : 'muted'} style={styles.date}>
                         {formatListDate(row.listedAt)}
                     </Text>
-                </View>
-                <View style={styles.line}>
+                </Box>
+                <Box style={styles.line}>
                     {seal && <Icon name={seal.icon} size={14} color={seal.color} label={seal.label} />}
                     <Text
                         variant="callout"
@@ -64,10 +66,10 @@ export default function RowFace({row, preview, ticked}) {
                     {row.answered && <Icon name="arrow-undo" label={t('answered')} size={14} color="faint" />}
                     {shown.hasAttachments && <Icon name="attach" label={t('hasAttachments')} size={17} color="muted" />}
                     {row.starred && <Icon name="star" label={t('views.starred')} size={14} color={STAR_COLOR} />}
-                </View>
-                <View style={styles.line}>
+                </Box>
+                <Box style={styles.line}>
                     <Text variant="callout" color="muted" numberOfLines={1} style={styles.fills}>
-                        {shown.snippet || (!preview && seal?.label)}
+                        {shown.snippet?.slice(0, LONGEST_LINE) || (!preview && seal?.label)}
                     </Text>
                     {Boolean(row.snoozedUntil) && (
                         <Chip icon="time-outline" tone="warning" label={formatListDate(row.snoozedUntil)} />
@@ -78,8 +80,8 @@ export default function RowFace({row, preview, ticked}) {
                         </AccountScope>
                     )}
                     {status && <Chip {...status} />}
-                </View>
-            </View>
+                </Box>
+            </Box>
         </>
     );
 }
