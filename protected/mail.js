@@ -1,6 +1,6 @@
 import {toBase64} from '@exodus/bytes/base64.js';
 import {cleanHtml} from '@/common/html/clean';
-import {escapeHtml} from '@/common/html/escape';
+import {escapeHtml, MARKUP} from '@/common/html/escape';
 import {frameDocument} from '@/common/html/frame';
 import {hasRemoteContent} from '@/common/html/remote';
 import {headerOf} from '@/common/mime/parts';
@@ -33,8 +33,8 @@ export async function openMessage(ciphertext, {contentKey, wrappedKey}) {
         date,
         recipients: [...to, ...cc].map(({address}) => address),
         files: attachments.filter(({inline}) => !inline),
-        // Always on white, like the paper that it may be printed on.
         page: frameDocument(html, {images: Object.fromEntries(images)}),
+        hasOwnColors: (html.match(MARKUP) ?? []).some((markup) => /color|background/.test(markup)),
         hasRemoteContent: hasRemoteContent(html),
         thread: {subject, publicKey, ticket: headerOf(message, TICKET_HEADER.toLowerCase())},
     };

@@ -2,9 +2,24 @@ import {showAnswerForm} from './answer';
 import {locale, personText, t} from './texts';
 import {download, listFiles, show} from './view';
 
-function showBody(frame, page) {
+/** Only on screen: the frame's own colours are those of paper. */
+function followPageColors({contentDocument}) {
+    const style = Object.assign(contentDocument.createElement('style'), {media: 'screen'});
+    const color = (name) => getComputedStyle(document.body).getPropertyValue(`--${name}`);
+    function paint() {
+        style.textContent = `html { background: ${color('surface')} } body { color: ${color('text')} }
+            a { color: ${color('primary')} } blockquote[type=cite] { color: ${color('muted')} }`;
+    }
+    paint();
+    matchMedia('(prefers-color-scheme: dark)').addEventListener('change', paint);
+    contentDocument.head.append(style);
+}
+
+function showBody(frame, {page, hasOwnColors}) {
     frame.title = t('body');
     frame.onload = () => {
+        // Quoted mail may bring colours that are readable only on white.
+        if (!hasOwnColors) followPageColors(frame);
         const root = frame.contentDocument.documentElement;
         new ResizeObserver(() => {
             frame.style.height = `${root.offsetHeight + 1}px`;
@@ -32,7 +47,7 @@ export function showMessage(message, link) {
     const details = [t('to', {recipients}), date].filter(Boolean).join(' · ');
 
     const view = show('message', {subject, from: personText(link.sender), details});
-    showBody(view.body, message.page);
+    showBody(view.body, message);
     listFiles(view.files, message.files, t('download'), download);
     view.remote.hidden = !message.hasRemoteContent;
     view.save.onclick = () => download({name: `${subject.slice(0, 80)}.eml`, bytes: message.bytes});

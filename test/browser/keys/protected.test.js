@@ -68,6 +68,22 @@ test('acceptance check 6: five wrong passwords lock the link for 15 minutes, the
         assert.match((await downloadBy(button(page, 'Save'))).buffer.toString(), /^Subject: The lease/m);
     });
 
+    await t.test('the letter turns dark with the page, but not on paper', async () => {
+        const hasColors = (expected) =>
+            page.waitForFunction((expected) => {
+                const {documentElement, body} = frames[0].document;
+                return (
+                    `${getComputedStyle(body).color} on ${getComputedStyle(documentElement).backgroundColor}` ===
+                    expected
+                );
+            }, expected);
+        await page.emulateMedia({colorScheme: 'dark'});
+        await hasColors('rgb(255, 255, 255) on rgb(28, 28, 30)');
+        await page.emulateMedia({media: 'print'});
+        await hasColors('rgb(0, 0, 0) on rgb(255, 255, 255)');
+        await page.emulateMedia({media: null, colorScheme: 'light'});
+    });
+
     await t.test('printing takes the subject and the text', async () => {
         await page.evaluate(() =>
             frames[0].addEventListener('beforeprint', () => (window.printed = frames[0].document.body.innerText)),
