@@ -1,6 +1,6 @@
 // The one MIME writer, for device and server. A part is `{type, headers?, body}` or `{type, parts}`.
 import {joinBytes} from './bytes.js';
-import {encodeBase64Lines, encodeQuotedPrintable} from './transferEncodings.js';
+import {base64Lines, encodeQuotedPrintable} from './transferEncodings.js';
 import {fileNameParameters, headerBlock, messageHeaders} from './writeHeaders.js';
 
 // RFC 2045 §6.4 forbids base64 for the two composite types, and only base64 keeps a file byte for byte.
@@ -21,7 +21,7 @@ function filePart({name, mime, bytes, contentId}) {
             ...(contentId ? [['Content-ID', `<${contentId.replace(/[<>]/g, '')}>`]] : []),
             ['Content-Transfer-Encoding', 'base64'],
         ],
-        body: encodeBase64Lines(bytes),
+        body: base64Lines(bytes),
     };
 }
 

@@ -3,6 +3,8 @@ import PostalMime from 'postal-mime';
 import {MB} from '../units.js';
 
 const BASE64_SLICE = 1 * MB;
+const BUSY_MILLISECONDS = 16;
+const LF = 10;
 const utf8 = new TextDecoder();
 
 const letOthersRun = () => new Promise((resolve) => setTimeout(resolve));
@@ -13,27 +15,46 @@ function decodeDigits(digits) {
     return fromBase64(filled).subarray(0, Math.floor((digits.length * 3) / 4));
 }
 
+/** Whole groups of digits and nothing but white space beside them, by the platform's own decoder; otherwise null. */
+function decodeRegular(text) {
+    // A phone's decoder would take these two for digits.
+    if (!Uint8Array.fromBase64 || text.includes('-') || text.includes('_')) return null;
+    try {
+        const bytes = Uint8Array.fromBase64(text);
+        return bytes.length % 3 === 0 ? bytes : null;
+    } catch {
+        return null;
+    }
+}
+
 /** RFC 2045 §6.8: foreign characters are skipped. Some programs pad every line, so padding ends only a run. */
 async function decodeBase64(body) {
     const decoded = new Uint8Array(Math.ceil((body.length * 3) / 4));
     let length = 0;
-    const append = (digits) => {
-        const bytes = decodeDigits(digits);
+    const append = (bytes) => {
         decoded.set(bytes, length);
         length += bytes.length;
     };
 
     let carried = '';
-    for (let at = 0; at < body.length; at += BASE64_SLICE) {
-        if (at > 0) await letOthersRun();
-        const slice = utf8.decode(body.subarray(at, at + BASE64_SLICE)).replace(/[^A-Za-z0-9+/=]+/g, '');
-        const runs = (carried + slice).split('=');
+    function decodeSlice(text) {
+        const regular = !carried && decodeRegular(text);
+        if (regular) return append(regular);
+        const runs = (carried + text.replace(/[^A-Za-z0-9+/=]+/g, '')).split('=');
         const open = runs.pop();
         const whole = open.length - (open.length % 4);
-        [...runs, open.slice(0, whole)].filter(Boolean).forEach(append);
+        for (const digits of [...runs, open.slice(0, whole)]) if (digits) append(decodeDigits(digits));
         carried = open.slice(whole);
     }
-    append(carried);
+
+    for (let at = 0, busySince = Date.now(); at < body.length;) {
+        if (Date.now() - busySince > BUSY_MILLISECONDS) busySince = await letOthersRun().then(Date.now);
+        const slice = body.subarray(at, at + BASE64_SLICE);
+        const lines = slice.subarray(0, slice.lastIndexOf(LF) + 1 || slice.length);
+        decodeSlice(utf8.decode(lines));
+        at += lines.length;
+    }
+    append(decodeDigits(carried));
     return decoded.slice(0, length);
 }
 
@@ -43,7 +64,7 @@ function parseAlone(contentType, encoding, body) {
     message.set(head);
     message.set(body, head.length);
     // postal-mime ends every body with a line break. Adding one ourselves makes it certain which to take off.
-    message[message.length - 1] = '\n'.charCodeAt(0);
+    message[message.length - 1] = LF;
     return PostalMime.parse(message);
 }
 

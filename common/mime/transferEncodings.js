@@ -3,24 +3,33 @@ import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {utf8Bytes} from './bytes.js';
 
 const LINE_LENGTH = 76;
+const BYTES_AT_ONCE = 1024 * (LINE_LENGTH / 4) * 3;
 const [CR, LF] = [13, 10];
 
-/** Base64 in lines, each ended by CRLF. */
-export function encodeBase64Lines(bytes) {
-    const text = toBase64(bytes);
-    const lineCount = Math.ceil(text.length / LINE_LENGTH);
-    const lines = new Uint8Array(text.length + 2 * lineCount);
+const lengthInLines = (digits) => digits + 2 * Math.ceil(digits / LINE_LENGTH);
+
+function writeLines(text, lines) {
     new TextEncoder().encodeInto(text, lines);
     // Spread in place from the last line up: one native move a line, and no garbage.
-    for (let line = lineCount - 1, end = text.length; line >= 0; line--) {
+    for (let line = Math.ceil(text.length / LINE_LENGTH) - 1, end = text.length; line >= 0; line--) {
         const start = line * LINE_LENGTH;
         lines.copyWithin(start + 2 * line, start, end);
         lines[end + 2 * line] = CR;
         lines[end + 2 * line + 1] = LF;
         end = start;
     }
-    return lines;
+    return lengthInLines(text.length);
 }
+
+/** Base64 in lines, each ended by CRLF. It is a piece for `joinBytes`, so a large body is written only once. */
+export const base64Lines = (bytes) => ({
+    length: lengthInLines(4 * Math.ceil(bytes.length / 3)),
+    writeInto(target) {
+        for (let start = 0, written = 0; start < bytes.length; start += BYTES_AT_ONCE) {
+            written += writeLines(toBase64(bytes.subarray(start, start + BYTES_AT_ONCE)), target.subarray(written));
+        }
+    },
+});
 
 /** Throws on anything but base64 and white space. */
 export function decodeBase64Lines(text) {

@@ -1,7 +1,7 @@
 // ASCII armor for message bodies. The OpenPGP library's own takes three times as long as the encryption.
 import {toBase64} from '@exodus/bytes/base64.js';
 import {utf8Text} from '../mime/bytes.js';
-import {decodeBase64Lines, encodeBase64Lines} from '../mime/transferEncodings.js';
+import {base64Lines, decodeBase64Lines} from '../mime/transferEncodings.js';
 import {KB} from '../units.js';
 
 // RFC 9580 §4.2: the first byte of a one-pass signature or of compressed data, in the old and the new format.
@@ -24,7 +24,7 @@ function checksum(bytes) {
 export function armorMessage(bytes) {
     return [
         '-----BEGIN PGP MESSAGE-----\r\n\r\n',
-        encodeBase64Lines(bytes),
+        base64Lines(bytes),
         `=${checksum(bytes)}\r\n-----END PGP MESSAGE-----\r\n`,
     ];
 }

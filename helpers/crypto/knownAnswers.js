@@ -41,3 +41,12 @@ XL2+/ePtrbB8k8gxWECyvBxGme9wOJbxgITLYW+PgddqOvq3Lw==
 -----END PGP MESSAGE-----`;
 
 export const GNUPG_TEXT = 'Καλημέρα';
+
+/** The plaintext, encrypted by RNP to the same key, in the OCB packet that GnuPG writes from version 2.3. */
+export const OCB_MESSAGE = `-----BEGIN PGP MESSAGE-----
+
+wV4DmNKLQ2RFsVwSAQdAeDf3RYVvFL4wqMmLRrQ0AvnGOFGPUP+GpHkQAOk+W3cwWbwxCLem5QCz
+9sfGJ5/6nR3eYF4pVNJCr/3ot9X3ueIfCMUFIsyN98mT4RkXkSgv1EcBCQIMI9Q/fcPzsOa2rpaA
+59E9EahPywEHt0bWIfnjnHzSduBJXxPaGjNUrab6Y1X3PcZG0YObfJp3cRpz2gjetTzo9IDdyw==
+=qHo0
+-----END PGP MESSAGE-----`;

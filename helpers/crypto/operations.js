@@ -1,4 +1,10 @@
 // Everything that the engine runs. Arguments and results are plain data, since they may cross to a worker.
+import {config} from 'openpgp';
+import {ciphers} from './ciphers';
+
+// The setting comes from our patch to the library.
+config.ciphers = ciphers;
+
 export {decrypt} from '@/common/pgp/decrypt';
 export {encryptToHolders} from '@/common/pgp/encrypt';
 export {keysInFile} from '@/common/pgp/keyFiles';

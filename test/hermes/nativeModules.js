@@ -13,15 +13,21 @@ export function createNativeModules(PhoneUint8Array) {
     const work = {base64Read: 0, base64Written: 0, encrypted: 0, decrypted: 0};
     const toPhone = (bytes) => new PhoneUint8Array(bytes).buffer;
 
-    function createCipher({isCipher, cipherType, cipherKey, iv}) {
+    function createCipher({isCipher, cipherType, cipherKey, iv, authTagLen}) {
         const create = isCipher ? crypto.createCipheriv : crypto.createDecipheriv;
-        const cipher = create(cipherType, Buffer.from(cipherKey), Buffer.from(iv));
+        const cipher = create(cipherType, Buffer.from(cipherKey), Buffer.from(iv), {authTagLength: authTagLen});
         return {
             update(data) {
                 work[isCipher ? 'encrypted' : 'decrypted'] += data.byteLength;
                 return toPhone(cipher.update(Buffer.from(data)));
             },
-            final: () => toPhone(cipher.final()),
+            final() {
+                try {
+                    return toPhone(cipher.final());
+                } catch {
+                    throw new Error('Cipher final failed: error:00000000:lib(0)::reason(0)');
+                }
+            },
             getAuthTag: () => toPhone(cipher.getAuthTag()),
             setAAD: (data) => Boolean(cipher.setAAD(Buffer.from(data))),
             setAuthTag: (tag) => Boolean(cipher.setAuthTag(Buffer.from(tag))),
@@ -113,7 +119,8 @@ export function createNativeModules(PhoneUint8Array) {
             return Buffer.from(bytes).toString(urlSafe ? 'base64url' : 'base64');
         },
         base64ToArrayBuffer(text, removeLinebreaks) {
-            if (/[^\w\t\n\f\r +/=-]/.test(text) || (text.includes('\n') && !removeLinebreaks)) {
+            const digits = text.replace(/[\t\n\f\r ]/g, '').replace(/==?$/, '');
+            if (/[^\w+/-]/.test(digits) || digits.length % 4 === 1 || (text.includes('\n') && !removeLinebreaks)) {
                 throw new Error('Input is not valid base64-encoded data');
             }
             const bytes = Buffer.from(text, 'base64');
