@@ -1,6 +1,6 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useRef} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAvoidingView} from './keyboard';
 import {Overlay} from './Overlay';
@@ -18,7 +18,10 @@ export function Sheet({visible = true, ...props}) {
     return (
         <Overlay label={props.title} onClose={slideAway}>
             <KeyboardAvoidingView behavior="padding" style={styles.column}>
-                <Panel ref={sheet} slideAway={slideAway} {...props} />
+                {/* The sheet is placed absolutely, so it would ignore its parent's padding. */}
+                <View style={styles.column}>
+                    <Panel ref={sheet} slideAway={slideAway} {...props} />
+                </View>
             </KeyboardAvoidingView>
         </Overlay>
     );

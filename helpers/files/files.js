@@ -3,7 +3,7 @@ import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {safeFileName, UNKNOWN_TYPE} from './names';
 
 const OWN_FOLDER = 'temporary';
-const PICKERS_FOLDERS = ['DocumentPicker', 'ImagePicker'];
+const LIBRARIES_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ShareIntent'];
 
 export function fileFrom({uri, name, mime}) {
     const onDisk = new File(uri);
@@ -51,7 +51,7 @@ export function discardFile({uri}) {
     if (uri.startsWith(Paths.cache.uri) && onDisk.exists) onDisk.delete();
 }
 
-export function discardTemporaryFiles(folderNames = [OWN_FOLDER, ...PICKERS_FOLDERS]) {
+export function discardTemporaryFiles(folderNames = [OWN_FOLDER, ...LIBRARIES_FOLDERS]) {
     for (const name of folderNames) {
         const folder = new Directory(Paths.cache, name);
         if (folder.exists) folder.delete();
