@@ -1,22 +1,21 @@
 import {router} from 'expo-router';
-import {useRef, useState} from 'react';
+import {memo, useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
     Banner,
-    Button,
     Fab,
+    FAB_SPACE,
     HAIRLINE,
-    IconButton,
     Screen,
-    SegmentedControl,
     Sheet,
     space,
     useAtLeast,
     useColors,
     useFontScale,
 } from '@/components/ui';
-import {turn, usualStart, wallOf} from '@/helpers/calendar/days';
+import {firstDayOfPage, pageOf, turn, usualStart, wallOf} from '@/helpers/calendar/days';
+import {firstWeekday as readFirstWeekday} from '@/helpers/calendar/firstWeekday';
 import {newEventHref} from '@/helpers/calendar/links';
 import {formatMonth} from '@/helpers/calendar/wording';
 import {errorText} from '@/helpers/errorText';
@@ -25,13 +24,14 @@ import {useToday} from '@/hooks/calendar/useClock';
 import {useShownDay} from '@/hooks/calendar/useShownDay';
 import {useShortcuts} from '@/hooks/useShortcuts';
 import {useStored} from '@/hooks/useStored';
+import {NarrowActions, Toolbar, useViewShortcuts, WideActions} from './Controls';
 import LayerPanel from './LayerPanel';
+import {GridStyles} from './views/gridParts';
 import MiniMonth from './views/MiniMonth';
 import MonthView from './views/MonthView';
 import Pager from './views/Pager';
 import TimeView from './views/TimeView';
 
-const VIEWS = ['day', 'week', 'month'];
 const FITS_LONG_MONTH = 380;
 
 /** The time grid opens on the working day, unless the present lies outside it. */
@@ -40,10 +40,11 @@ function firstTopHour() {
     return hour >= 8 && hour < 17 ? 7.7 : Math.max(0, hour - 2.3);
 }
 
-function Period(props) {
+const Period = memo(function Period({page, ...props}) {
+    const first = firstDayOfPage(props.view, page, props.firstWeekday);
     const Grid = props.view === 'month' ? MonthView : TimeView;
-    return <Grid items={useItems(props.day)} {...props} />;
-}
+    return <Grid first={first} items={useItems(first)} {...props} />;
+});
 
 export default function CalendarScreen() {
     const {t} = useTranslation('calendar');
@@ -56,50 +57,36 @@ export default function CalendarScreen() {
     const [view, setView] = useStored('calendar.view.v1', wide ? 'week' : 'month');
     const [panelOpen, setPanelOpen] = useState(false);
     const topHourRef = useRef(firstTopHour());
-    const {isLoading, error, refresh} = useAgenda(day);
+    const firstWeekday = readFirstWeekday();
+    const page = pageOf(view, day, firstWeekday);
+    const {isLoading, error, refresh} = useAgenda(firstDayOfPage(view, page, firstWeekday));
 
-    const turnBy = (steps) => goTo(turn(view, day, steps));
+    // These stay the same from page to page, so that a turn draws no control again.
+    const controls = useMemo(
+        () => ({
+            view,
+            onView: setView,
+            onTurn: (steps) => goTo((shown) => turn(view, shown, steps)),
+            onToday: () => goTo(today),
+            onLayers: () => setPanelOpen(true),
+            onRefresh: refresh,
+        }),
+        [view, setView, goTo, today, refresh],
+    );
+    const onOpenDay = useCallback(
+        (wanted) => {
+            goTo(wanted);
+            setView('day');
+        },
+        [goTo, setView],
+    );
+
     const addEvent = () => router.push(newEventHref(usualStart(day, wallOf(new Date()))));
-    function openDay(wanted) {
-        goTo(wanted);
-        setView('day');
-    }
+    useShortcuts([{keys: 'n', label: t('newEvent'), run: addEvent}, ...useViewShortcuts(controls)]);
 
-    useShortcuts([
-        {keys: 'n', label: t('newEvent'), run: addEvent},
-        {keys: 't', label: t('today'), run: () => goTo(today)},
-        {keys: 'k', label: t(`previous.${view}`), run: () => turnBy(-1)},
-        {keys: 'j', label: t(`next.${view}`), run: () => turnBy(1)},
-        ...VIEWS.map((name) => ({keys: name[0], label: t(`views.${name}`), run: () => setView(name)})),
-    ]);
-
-    const options = VIEWS.map((value) => ({value, label: t(`views.${value}`)}));
-    const switcher = (
-        <SegmentedControl
-            label={t('view')}
-            value={view}
-            options={options}
-            onChange={setView}
-            style={wide ? styles.wideSwitcher : styles.fill}
-        />
-    );
-    const earlier = <IconButton icon="chevron-back" label={t(`previous.${view}`)} onPress={() => turnBy(-1)} />;
-    const later = <IconButton icon="chevron-forward" label={t(`next.${view}`)} onPress={() => turnBy(1)} />;
-    const toToday = <Button small variant="plain" title={t('today')} onPress={() => goTo(today)} />;
-    const actions = wide ? (
-        <>
-            <IconButton icon="refresh-outline" label={t('refresh')} onPress={refresh} />
-            {earlier}
-            {toToday}
-            {later}
-            {switcher}
-        </>
-    ) : (
-        <>
-            <IconButton icon="today-outline" label={t('today')} onPress={() => goTo(today)} />
-            <IconButton icon="layers-outline" label={t('calendars')} onPress={() => setPanelOpen(true)} />
-        </>
-    );
+    // The button floats over the sidebar where there is one, and otherwise the grids end above it.
+    const fab = <Fab label={t('newEvent')} onPress={addEvent} />;
+    const footSpace = wide ? 0 : FAB_SPACE - space.md;
 
     return (
         <Screen
@@ -107,23 +94,21 @@ export default function CalendarScreen() {
             plain
             title={formatMonth(day, width / fontScale < FITS_LONG_MONTH ? 'short' : 'long')}
             pageTitle={t('tabs.calendar')}
-            actions={actions}
+            actions={wide ? <WideActions {...controls} /> : <NarrowActions {...controls} />}
             contentStyle={styles.panes}
         >
+            <GridStyles />
             {wide && (
-                <ScrollView style={[styles.sidebar, {borderColor: colors.divider}]}>
-                    <MiniMonth day={day} onChoose={goTo} />
-                    <LayerPanel />
-                </ScrollView>
+                <View style={[styles.sidebar, {borderColor: colors.divider}]}>
+                    <ScrollView contentContainerStyle={styles.aboveFab}>
+                        <MiniMonth day={day} onChoose={goTo} />
+                        <LayerPanel />
+                    </ScrollView>
+                    {fab}
+                </View>
             )}
             <View style={styles.fill}>
-                {!wide && (
-                    <View style={styles.toolbar}>
-                        {earlier}
-                        {switcher}
-                        {later}
-                    </View>
-                )}
+                {!wide && <Toolbar {...controls} />}
                 {error && (
                     <Banner
                         tone="warning"
@@ -132,12 +117,12 @@ export default function CalendarScreen() {
                         action={{label: t('retry'), onPress: refresh}}
                     />
                 )}
-                <Pager page={day} onTurn={turnBy} busy={isLoading}>
-                    {(steps, size) => (
-                        <Period view={view} day={turn(view, day, steps)} onOpenDay={openDay} {...{size, topHourRef}} />
+                <Pager kind={view} page={page} onTurn={controls.onTurn} busy={isLoading}>
+                    {(drawn, size) => (
+                        <Period page={drawn} {...{view, size, footSpace, firstWeekday, today, topHourRef, onOpenDay}} />
                     )}
                 </Pager>
-                <Fab label={t('newEvent')} onPress={addEvent} />
+                {!wide && fab}
             </View>
             <Sheet visible={panelOpen} title={t('calendars')} onClose={() => setPanelOpen(false)}>
                 <LayerPanel onLeave={() => setPanelOpen(false)} onRefresh={refresh} />
@@ -149,7 +134,6 @@ export default function CalendarScreen() {
 const styles = StyleSheet.create({
     fill: {flex: 1},
     panes: {flexDirection: 'row'},
-    sidebar: {width: 260, flexGrow: 0, flexShrink: 0, borderRightWidth: HAIRLINE},
-    toolbar: {flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingBottom: space.sm},
-    wideSwitcher: {minWidth: 260, marginHorizontal: space.md},
+    sidebar: {width: 260, borderRightWidth: HAIRLINE},
+    aboveFab: {paddingBottom: FAB_SPACE},
 });

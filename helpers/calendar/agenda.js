@@ -16,19 +16,22 @@ export function itemsOf(pages, calendars) {
     const places = new Map(calendars.map(({id}, place) => [id, place]));
     const items = [];
     const meetings = new Map();
+    // Thousands of occurrences share a few hundred times.
+    const walls = new Map();
+    const wallAt = (time) => walls.get(time) ?? walls.set(time, localWall(time)).get(time);
     for (const {events, occurrences} of pages) {
         for (const [index, start, end, recurrenceId] of occurrences) {
             const event = events[index];
             const place = places.get(event.calendarId);
             if (place === undefined) continue;
-            const from = localWall(start);
+            const from = wallAt(start);
             const item = {
                 event,
                 start,
                 recurrenceId,
                 color: calendars[place].color,
                 from,
-                to: Math.max(from, localWall(end)),
+                to: Math.max(from, wallAt(end)),
             };
             const meeting = event.organizer && `${event.uid} ${start}`;
             if (!meeting) items.push(item);

@@ -1,7 +1,7 @@
 // The views reckon in wall times of the device's zone (see common/calendar/zones.js), in which every day has
 // 24 hours. A day is the wall time of its midnight.
 import {formatMoment} from '@/common/calendar/times';
-import {startOfDay, wallTime} from '@/common/calendar/zones';
+import {startOfDay, wallTime, yearOf} from '@/common/calendar/zones';
 import {DAY, HOUR, MINUTE} from '@/common/units';
 
 export const WEEK = 7 * DAY;
@@ -54,6 +54,15 @@ export function turn(view, day, steps) {
     if (view !== 'month') return day + steps * (view === 'week' ? WEEK : DAY);
     return Math.min(startOfMonth(day, steps) + day - startOfMonth(day), startOfMonth(day, steps + 1) - DAY);
 }
+
+/** A view's pages are numbered in order. This is the number of the one that holds `day`. */
+export function pageOf(view, day, firstWeekday) {
+    if (view === 'month') return 12 * (yearOf(day) - yearOf(0)) + new Date(day).getUTCMonth();
+    return view === 'week' ? Math.ceil(weekOf(day, firstWeekday)[0] / WEEK) : day / DAY;
+}
+
+export const firstDayOfPage = (view, page, firstWeekday) =>
+    turn(view, view === 'week' ? weekOf(0, firstWeekday)[0] : 0, page);
 
 /** The last day that something touches; one that ends at midnight does not reach into the next. */
 export const lastDayOf = ({from, to}) => startOfDay(Math.max(from, to - 1));

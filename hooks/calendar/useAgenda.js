@@ -1,13 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {itemsOf} from '@/helpers/calendar/agenda';
 import {spellMonth, startOfMonth} from '@/helpers/calendar/days';
 import {agendaQuery, refreshCalendars} from '@/helpers/calendar/queries';
 import {useAccount} from '../useAccount';
+import {useAfterPaint} from './useAfterPaint';
 import {useCalendars, useLayers} from './useCalendars';
 
 const NONE = [];
-const LOOK_AHEAD_DELAY = 150;
 const prepared = new WeakMap();
 
 function prepare(pages, shown) {
@@ -17,37 +17,39 @@ function prepare(pages, shown) {
     return prepared.get(pages).items;
 }
 
-/** The items around the month of `day`. */
+/** The items around the month of `day`, as far as `useAgenda` has loaded them. */
 export function useItems(day) {
-    const {data} = useQuery(agendaQuery(useAccount(), spellMonth(day)));
+    const {data} = useQuery({...agendaQuery(useAccount(), spellMonth(day)), enabled: false});
     return prepare(data, useLayers().shown);
+}
+
+/** Loads the months beside `month`, and one further in the direction in which the user is turning. */
+function useLookAhead(account, month) {
+    const previous = useRef(month);
+    useEffect(() => {
+        if (month === undefined) return;
+        const direction = Math.sign(month - (previous.current ?? month));
+        previous.current = month;
+        for (const step of direction ? [direction, 2 * direction, -direction] : [1, -1]) {
+            account.queryClient.prefetchQuery(agendaQuery(account, spellMonth(startOfMonth(month, step))));
+        }
+    }, [account, month]);
 }
 
 /** Loads the month of `day`, and then those beside it, so that turning to them is instant. */
 export function useAgenda(day) {
     const account = useAccount();
-    const {shown} = useLayers();
     const first = startOfMonth(day);
     const agenda = useQuery(agendaQuery(account, spellMonth(first)));
     const missing = [agenda, useCalendars()].filter(({data}) => !data);
     const isLoaded = missing.length === 0;
 
-    useEffect(() => {
-        if (!isLoaded) return;
-        const timer = setTimeout(async () => {
-            for (const step of [1, -1]) {
-                const query = agendaQuery(account, spellMonth(startOfMonth(first, step)));
-                await account.queryClient.prefetchQuery(query);
-                prepare(account.queryClient.getQueryData(query.queryKey), shown);
-            }
-        }, LOOK_AHEAD_DELAY);
-        return () => clearTimeout(timer);
-    }, [account, first, isLoaded, shown]);
+    useLookAhead(account, useAfterPaint(first, isLoaded));
 
     const error = missing.find((query) => query.error)?.error;
     return {
         isLoading: !isLoaded && !error,
         error,
-        refresh: () => refreshCalendars(account),
+        refresh: useCallback(() => refreshCalendars(account), [account]),
     };
 }

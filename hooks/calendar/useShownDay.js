@@ -4,7 +4,7 @@ import {parseTime} from '@/common/calendar/times';
 import {startOfDay} from '@/common/calendar/zones';
 import {spellDay} from '@/helpers/calendar/days';
 
-const ADDRESS_DELAY = 200;
+const ADDRESS_DELAY = 500;
 
 /**
  * Like useState, for the day that the calendar shows. The address follows a moment later: changing it draws

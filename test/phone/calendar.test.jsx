@@ -76,7 +76,8 @@ test("the month, week and day show an event, start on the device's first weekday
     fireEvent(screen.getByTestId('periods'), 'layout', {nativeEvent: {layout: {width: 390, height: 640}}});
     for (const view of ['Month', 'Week', 'Day']) {
         fireEvent(screen.UNSAFE_getAllByProps({label: 'View'})[0], 'change', view.toLowerCase());
-        expect(await screen.findByLabelText(/^Visit, .*Tuesday, March 5, 2041/)).toBeOnTheScreen();
+        const target = view === 'Month' ? 'Tuesday, March 5, 2041, 1 event' : /^Visit, .*Tuesday, March 5, 2041/;
+        expect(await screen.findByLabelText(target)).toBeOnTheScreen();
         expect(screen.getAllByLabelText(/day, \w+ \d+, 2041$/)[0].props.accessibilityLabel).toMatch(/^Monday/);
     }
     expect(screen.getAllByLabelText(/^Add an event on/)).toHaveLength(1);

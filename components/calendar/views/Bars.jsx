@@ -3,78 +3,93 @@ import {fonts, useColors} from '@/components/ui';
 import {isBand} from '@/helpers/calendar/agenda';
 import {formatDay, formatShortClock, titleOf} from '@/helpers/calendar/wording';
 import {showDayList} from './DayList';
-import {GridButton, GridText} from './gridParts';
+import {GridText, HAS_MOUSE} from './gridParts';
+import {scaleIn} from './gridType';
 import {labelOf, lookOf, openItem} from './itemLook';
 
 const GAP = 2;
 const ROOMY = 96;
 const FITS_TIME = 175;
+const TIME_WIDTH = 62;
 
-export const laneHeightFor = (columnWidth, fontScale) => Math.round((columnWidth < ROOMY ? 14 : 17) * fontScale) + 5;
+/** How bars are drawn in columns of this width. A finger cannot tell them apart, so it presses their day instead. */
+export function barSizes(columnWidth, fontScale) {
+    const scale = scaleIn(columnWidth, fontScale);
+    const isRoomy = columnWidth >= ROOMY;
+    const laneHeight = Math.round((isRoomy ? 17 : 14) * scale) + 5;
+    return {columnWidth, laneHeight, scale, isRoomy, arePressable: isRoomy && HAS_MOUSE};
+}
 
 /** The result of `layOutBars`, drawn over a row of days from `top` down. */
-export default function Bars({layout: {bars, hidden}, days, items, lanes, top, columnWidth, laneHeight}) {
+export default function Bars({layout: {bars, hidden}, days, items, lanes, top, sizes}) {
     const {t} = useTranslation('calendar');
     const colors = useColors();
-    const isRoomy = columnWidth >= ROOMY;
+    const {columnWidth, laneHeight, scale, isRoomy, arePressable} = sizes;
+    const height = laneHeight - GAP;
     const shape = {
         position: 'absolute',
-        flexDirection: 'row',
-        alignItems: 'center',
-        height: laneHeight - GAP,
+        height,
         borderRadius: 4,
-        gap: 4,
         paddingLeft: isRoomy ? 6 : 3,
         paddingRight: isRoomy ? 4 : 2,
-    };
-    const type = {
         fontFamily: fonts.medium,
-        ...(isRoomy ? {fontSize: 12, lineHeight: 16} : {fontSize: 10.5, lineHeight: 14, letterSpacing: -0.2}),
+        fontSize: (isRoomy ? 12 : 10.5) * scale,
+        ...(!isRoomy && {letterSpacing: -0.2}),
+        ...(!arePressable && {pointerEvents: 'none'}),
     };
 
-    // Keyed by place, so that turning the page changes the bars instead of making them anew.
-    function draw({lane, first, last}, look, {title, aside, ...props}) {
-        const place = {
-            top: top + lane * laneHeight,
-            left: first * columnWidth + GAP,
-            width: (last - first + 1) * columnWidth - GAP - 1,
-        };
-        const ink = {color: look.ink, ...type, ...look.title};
+    const styleOf = ({lane, first, last}, {ink, box, title}) => ({
+        ...shape,
+        top: top + lane * laneHeight,
+        left: first * columnWidth + GAP,
+        width: (last - first + 1) * columnWidth - GAP - 1,
+        lineHeight: height - 2 * (box?.borderTopWidth ?? 0),
+        color: ink,
+        ...box,
+        ...title,
+    });
+
+    // Keyed by place, so that another period changes the bars instead of making them anew.
+    function draw(key, text, style, button) {
         return (
-            <GridButton key={`${lane} ${first}`} style={{...shape, ...place, ...look.box}} {...props}>
-                <GridText ellipsizeMode={isRoomy ? 'tail' : 'clip'} style={{flex: 1, ...ink}}>
-                    {title}
-                </GridText>
-                {aside && <GridText style={ink}>{aside}</GridText>}
-            </GridButton>
+            <GridText
+                key={key}
+                ellipsizeMode={isRoomy ? 'tail' : 'clip'}
+                style={style}
+                {...(button || {isSilent: true})}
+            >
+                {text}
+            </GridText>
         );
     }
 
     function drawItem(bar) {
-        const {item} = bar;
-        const aside = columnWidth >= FITS_TIME && !isBand(item) && formatShortClock(item.from);
-        const label = labelOf(item, aside ? [aside] : []);
-        return draw(bar, lookOf(item, colors), {
-            label,
-            title: titleOf(item.event),
-            aside,
-            onPress: () => openItem(item),
-        });
+        const {item, lane, first} = bar;
+        const key = `${lane} ${first}`;
+        const style = styleOf(bar, lookOf(item, colors));
+        const time = columnWidth >= FITS_TIME * scale && !isBand(item) && formatShortClock(item.from);
+        const button = arePressable && {label: labelOf(item), onPress: () => openItem(item)};
+        if (!time) return draw(key, titleOf(item.event), style, button);
+        return [
+            draw(key, titleOf(item.event), {...style, paddingRight: TIME_WIDTH * scale}, button),
+            draw(`${key} time`, time, {...styleOf(bar, {ink: style.color}), textAlign: 'right', pointerEvents: 'none'}),
+        ];
     }
 
     function drawCount(count, place) {
         if (count === 0) return null;
-        const more = t('moreEvents', {count});
-        return draw(
-            {lane: lanes - 1, first: place, last: place},
-            {ink: colors.muted},
-            {
-                label: `${more}, ${formatDay(days[place])}`,
-                title: isRoomy ? more : `+${count}`,
-                onPress: () => showDayList(days[place], items),
-            },
-        );
+        const more = isRoomy ? t('moreEvents', {count}) : `+${count}`;
+        const style = styleOf({lane: lanes - 1, first: place, last: place}, {ink: colors.muted});
+        const button = arePressable && {
+            label: `${more}, ${formatDay(days[place])}`,
+            onPress: () => showDayList(days[place], items),
+        };
+        return draw(`${lanes - 1} ${place}`, more, style, button);
     }
 
-    return [...bars.map(drawItem), ...hidden.map(drawCount)];
+    // Day by day, which is the order in which the keyboard reaches them.
+    return days.flatMap((_, place) => [
+        ...bars.filter(({first}) => first === place).flatMap(drawItem),
+        drawCount(hidden[place], place),
+    ]);
 }

@@ -1,55 +1,51 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {HOUR} from '@/common/units';
-import {HAIRLINE, Text, Touchable, useColors, useFontScale} from '@/components/ui';
+import {fonts, HAIRLINE, useColors} from '@/components/ui';
 import {usualStart, wallOf} from '@/helpers/calendar/days';
 import {layOutDay} from '@/helpers/calendar/layout';
 import {newEventHref} from '@/helpers/calendar/links';
 import {describeSpan, formatDay, titleOf} from '@/helpers/calendar/wording';
 import {useThisMinute} from '@/hooks/calendar/useClock';
 import {showDayList} from './DayList';
+import {GridButton, GridText} from './gridParts';
+import {typeAt} from './gridType';
 import {labelOf, lookOf, openItem} from './itemLook';
 
 const NARROWEST = 44;
 const FITS_DETAILS = 64;
-const LINE_HEIGHT = 15;
 
-function Block({item, frame}) {
-    const look = lookOf(item, useColors());
-    const lines = Math.max(1, Math.floor((frame.height - 4) / (LINE_HEIGHT * useFontScale())));
-    const isRoomy = frame.width >= FITS_DETAILS;
+const smallType = (scale) => ({...typeAt(scale, 10.5, 13), fontFamily: fonts.medium, letterSpacing: -0.2});
+
+function Block({item, frame, scale, colors}) {
+    const look = lookOf(item, colors);
+    const isRoomy = frame.width >= FITS_DETAILS * scale;
+    const type = isRoomy ? {...typeAt(scale, 12, 15), fontFamily: fonts.semibold} : smallType(scale);
+    const lines = Math.max(1, Math.floor((frame.height - 4) / type.lineHeight));
     const details = isRoomy
         ? [describeSpan(item)[1], item.event.location].filter(Boolean).slice(0, Math.floor(lines / 2))
         : [];
+    const edge = look.edge && {borderLeftWidth: 3, borderColor: look.edge};
     return (
-        <Touchable
+        <GridButton
             label={labelOf(item, details)}
             onPress={() => openItem(item)}
-            style={[styles.block, isRoomy && styles.roomy, frame, look.box]}
+            style={{...styles.block, ...frame, ...look.box, ...(isRoomy && {...styles.roomy, ...edge})}}
         >
-            {look.edge && isRoomy && <View style={[styles.edge, {backgroundColor: look.edge}]} />}
-            <Text
-                variant="caption"
-                weight={isRoomy ? 'semibold' : 'medium'}
-                color={look.ink}
-                numberOfLines={lines - details.length}
-                style={[styles.line, !isRoomy && styles.small, look.title]}
+            <GridText
+                lines={lines - details.length}
+                ellipsizeMode={isRoomy ? 'tail' : 'clip'}
+                style={{color: look.ink, ...type, ...look.title}}
             >
                 {titleOf(item.event)}
-            </Text>
+            </GridText>
             {details.map((detail, place) => (
-                <Text
-                    key={place}
-                    variant="caption"
-                    color={look.ink}
-                    numberOfLines={1}
-                    style={[styles.line, styles.detail]}
-                >
+                <GridText key={place} style={{color: look.ink, fontFamily: fonts.regular, ...typeAt(scale, 11, 15)}}>
                     {detail}
-                </Text>
+                </GridText>
             ))}
-        </Touchable>
+        </GridButton>
     );
 }
 
@@ -63,7 +59,7 @@ function NowLine({day, hourHeight}) {
     );
 }
 
-export default function DayColumn({day, items, isToday, width, hourHeight}) {
+export default function DayColumn({day, items, isToday, width, hourHeight, scale}) {
     const {t} = useTranslation('calendar');
     const colors = useColors();
 
@@ -81,30 +77,30 @@ export default function DayColumn({day, items, isToday, width, hourHeight}) {
             left: block.left * (width - 3) + 1,
             width: block.width * (width - 3) - 1,
         };
-        if (block.item) return <Block key={place} item={block.item} frame={frame} />;
+        if (block.item) return <Block key={place} item={block.item} {...{frame, scale, colors}} />;
         return (
-            <Touchable
+            <GridText
                 key={place}
                 label={`${t('moreEvents', {count: block.hidden})}, ${formatDay(day)}`}
                 onPress={() => showDayList(day, items)}
-                style={[styles.block, styles.count, frame, {backgroundColor: colors.fill}]}
+                ellipsizeMode="clip"
+                style={{
+                    ...styles.count,
+                    ...frame,
+                    ...smallType(scale),
+                    color: colors.muted,
+                    backgroundColor: colors.fill,
+                }}
             >
-                <Text variant="caption" weight="medium" color="muted" center style={styles.small}>
-                    {`+${block.hidden}`}
-                </Text>
-            </Touchable>
+                {`+${block.hidden}`}
+            </GridText>
         );
     }
 
     return (
         <View style={[styles.column, {width, height: 24 * hourHeight, borderColor: colors.divider}]}>
-            <Pressable
-                role="button"
-                aria-label={t('addOn', {day: formatDay(day)})}
-                onPress={addEventAt}
-                style={({pressed}) => [StyleSheet.absoluteFill, pressed && {backgroundColor: colors.hover}]}
-            />
-            {layOutDay(items, day, Math.max(2, Math.floor(width / NARROWEST))).map(draw)}
+            <GridButton label={t('addOn', {day: formatDay(day)})} onPress={addEventAt} style={styles.free} />
+            {layOutDay(items, day, Math.max(2, Math.floor(width / scale / NARROWEST))).map(draw)}
             {isToday && <NowLine day={day} hourHeight={hourHeight} />}
         </View>
     );
@@ -112,13 +108,10 @@ export default function DayColumn({day, items, isToday, width, hourHeight}) {
 
 const styles = StyleSheet.create({
     column: {borderLeftWidth: HAIRLINE},
-    block: {position: 'absolute', paddingLeft: 3, paddingTop: 2, borderRadius: 5, overflow: 'hidden'},
-    roomy: {paddingLeft: 8, paddingRight: 3, paddingTop: 3},
-    count: {paddingLeft: 0},
-    edge: {position: 'absolute', left: 0, top: 0, bottom: 0, width: 3},
-    line: {lineHeight: LINE_HEIGHT, textAlign: 'left'},
-    detail: {fontSize: 11},
-    small: {fontSize: 10.5, lineHeight: 13, letterSpacing: -0.2, wordWrap: 'normal'},
+    block: {position: 'absolute', paddingLeft: 3, paddingTop: 2, borderRadius: 5},
+    roomy: {paddingLeft: 5, paddingRight: 3, paddingTop: 3},
+    count: {position: 'absolute', borderRadius: 5, textAlign: 'center'},
+    free: {width: '100%', height: '100%'},
     now: {position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none'},
     nowDot: {position: 'absolute', left: -5, top: -4, width: 10, height: 10, borderRadius: 5},
 });

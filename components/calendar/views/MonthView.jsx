@@ -1,58 +1,79 @@
-import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {HAIRLINE, useColors, useFontScale} from '@/components/ui';
+import {touches} from '@/helpers/calendar/agenda';
 import {startOfMonth, weeksOfMonth} from '@/helpers/calendar/days';
-import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {layOutBars} from '@/helpers/calendar/layout';
-import {useToday} from '@/hooks/calendar/useClock';
-import Bars, {laneHeightFor} from './Bars';
+import Bars, {barSizes} from './Bars';
 import DayButton from './DayButton';
+import {showDayList} from './DayList';
 import WeekdayNames from './WeekdayNames';
 
 const NAMES_HEIGHT = 24;
-const NUMBER_HEIGHT = 29;
+const DISC = 24;
+const AROUND_DISC = 5;
+const FEWEST_LANES = 2;
 
-export default function MonthView({day: chosen, items, size, onOpenDay}) {
+function Week({days, month, today, items: all, height, sizes, onOpenDay}) {
+    const {t} = useTranslation('calendar');
     const colors = useColors();
-    const today = useToday();
-    const weeks = weeksOfMonth(chosen, firstWeekday());
-    const columnWidth = size.width / 7;
-    const laneHeight = laneHeightFor(columnWidth, useFontScale());
-    const room = (size.height - NAMES_HEIGHT) / weeks.length - NUMBER_HEIGHT;
-    const lanes = Math.max(1, Math.floor(room / laneHeight));
+    const items = all.filter((item) => touches(item, days[0], days.at(-1)));
+    const top = DISC * sizes.scale + AROUND_DISC;
+    const lanes = Math.max(FEWEST_LANES, Math.floor((height - top) / sizes.laneHeight));
     const ruled = {borderColor: colors.divider};
 
-    const cell = (day, place) => (
-        <DayButton
-            key={place}
-            day={day}
-            size={24}
-            isToday={day === today}
-            isFaint={startOfMonth(day) !== startOfMonth(chosen)}
-            colors={colors}
-            onChoose={onOpenDay}
-            style={{borderLeftWidth: place > 0 ? HAIRLINE : 0, ...styles.cell, ...ruled}}
-        />
-    );
+    function cell(day, place) {
+        const count = sizes.arePressable ? 0 : items.filter((item) => touches(item, day)).length;
+        return (
+            <DayButton
+                key={place}
+                day={day}
+                note={count > 0 && t('events', {count})}
+                size={DISC * sizes.scale}
+                fontSize={13 * sizes.scale}
+                isToday={day === today}
+                isFaint={startOfMonth(day) !== month}
+                colors={colors}
+                onChoose={count > 0 ? () => showDayList(day, items, onOpenDay) : onOpenDay}
+                style={{borderLeftWidth: place > 0 ? HAIRLINE : 0, ...styles.cell, ...ruled}}
+            />
+        );
+    }
 
     return (
+        <View style={[styles.week, ruled, {height: Math.max(height, top + lanes * sizes.laneHeight)}]}>
+            {days.map(cell)}
+            <Bars layout={layOutBars(items, days, lanes)} {...{days, items, lanes, top, sizes}} />
+        </View>
+    );
+}
+
+/** It fills `size` but for `footSpace`, and scrolls where that would leave a week too low. */
+export default function MonthView({first: month, size, footSpace, firstWeekday, today, items, onOpenDay}) {
+    const weeks = weeksOfMonth(month, firstWeekday);
+    const sizes = barSizes(size.width / 7, useFontScale());
+    const names = {height: Math.round(NAMES_HEIGHT * sizes.scale), borderColor: useColors().divider};
+    const height = (Math.floor(size.height) - names.height - footSpace) / weeks.length;
+    return (
         <>
-            <WeekdayNames week={weeks[0]} style={styles.names} />
-            {weeks.map((days, place) => (
-                <View key={place} style={[styles.week, ruled]}>
-                    {days.map(cell)}
-                    <Bars
-                        layout={layOutBars(items, days, lanes)}
-                        top={NUMBER_HEIGHT}
-                        {...{days, items, lanes, columnWidth, laneHeight}}
-                    />
-                </View>
-            ))}
+            <WeekdayNames week={weeks[0]} scale={sizes.scale} style={[styles.names, names]} />
+            <ScrollView
+                tabIndex={-1}
+                showsVerticalScrollIndicator={false}
+                style={styles.weeks}
+                contentContainerStyle={{paddingBottom: footSpace}}
+            >
+                {weeks.map((days, place) => (
+                    <Week key={place} {...{days, month, today, items, height, sizes, onOpenDay}} />
+                ))}
+            </ScrollView>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    names: {height: NAMES_HEIGHT},
-    week: {flex: 1, flexDirection: 'row', borderTopWidth: HAIRLINE, overflow: 'hidden'},
-    cell: {width: `${100 / 7}%`, paddingTop: 3, borderStyle: 'solid'},
+    names: {borderBottomWidth: HAIRLINE},
+    weeks: {flex: 1, touchAction: 'pan-y pinch-zoom'},
+    week: {flexDirection: 'row', borderBottomWidth: HAIRLINE},
+    cell: {width: `${100 / 7}%`, paddingTop: 3},
 });

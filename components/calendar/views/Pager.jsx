@@ -1,19 +1,49 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from '@/components/mail/Swipeable';
-import {Loading} from '@/components/ui';
+import {Loading, useColors} from '@/components/ui';
+import {useAfterPaint} from '@/hooks/calendar/useAfterPaint';
+import {PageShows, PageTakesFocus} from './pageContext';
 
-/**
- * Swipes between periods. `children(steps, size)` draws the one that many turns from `page`;
- * the one beside it exists only while a drag uncovers it.
- */
-export default function Pager({page, onTurn, busy, children}) {
+const SLOTS = [0, 1, 2];
+const slotOf = (page) => ((page % SLOTS.length) + SLOTS.length) % SLOTS.length;
+
+/** The pages on both sides are drawn ahead, out of sight, so a turn only moves them. Each reuses a slot's views. */
+function Pages({page, size, uncovered, busy, draw}) {
+    const middle = useAfterPaint(page, !busy);
+    const settled = useAfterPaint(middle) ?? page;
+    const backgroundColor = useColors().surface;
+    const ready = middle === undefined ? [] : [middle - 1, middle, middle + 1];
+    return SLOTS.map((slot) => {
+        const held = [page, page + uncovered, ...ready].find((each) => slotOf(each) === slot);
+        if (held === undefined) return null;
+        const shows = held === page || held === page + uncovered;
+        const place = {backgroundColor, transform: [{translateX: Math.sign(held - page) * size.width}]};
+        return (
+            <View
+                key={slot}
+                testID={held === page ? 'period' : undefined}
+                aria-hidden={held !== page}
+                style={[StyleSheet.absoluteFill, styles.page, place]}
+            >
+                <PageShows value={shows}>
+                    <PageTakesFocus value={held === (busy ? page : settled)}>{draw(held, size)}</PageTakesFocus>
+                </PageShows>
+            </View>
+        );
+    });
+}
+
+/** Swipes between the numbered pages of one `kind`, which `children(page, size)` draws. */
+export default function Pager({kind, page, onTurn, busy, children}) {
     const [size, setSize] = useState(null);
     const [drag, setDrag] = useState(null);
     if (drag && drag.page !== page) setDrag(null);
 
-    // A screen further back is laid out with no size, and keeps what it drew.
-    const measure = ({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout);
+    function measure({nativeEvent: {layout}}) {
+        // A screen further back is laid out with no size, and keeps what it drew.
+        if (layout.width > 0 && (layout.width !== size?.width || layout.height !== size.height)) setSize(layout);
+    }
 
     return (
         <View testID="periods" aria-busy={busy} onLayout={measure} style={styles.frame}>
@@ -25,12 +55,7 @@ export default function Pager({page, onTurn, busy, children}) {
                     onSwipeRight={() => onTurn(-1)}
                     style={styles.fill}
                 >
-                    {children(0, size)}
-                    {drag && (
-                        <View aria-hidden style={[styles.beside, {width: size.width, left: drag.steps * size.width}]}>
-                            {children(drag.steps, size)}
-                        </View>
-                    )}
+                    <Pages key={kind} uncovered={drag?.steps ?? 0} draw={children} {...{page, size, busy}} />
                 </Swipeable>
             )}
             {busy && <Loading style={[StyleSheet.absoluteFill, styles.untouchable]} />}
@@ -41,6 +66,7 @@ export default function Pager({page, onTurn, busy, children}) {
 const styles = StyleSheet.create({
     frame: {flex: 1, overflow: 'hidden'},
     fill: {flex: 1},
-    beside: {position: 'absolute', top: 0, bottom: 0},
+    // A browser then paints it ahead too.
+    page: {willChange: 'transform'},
     untouchable: {pointerEvents: 'none'},
 });

@@ -1,24 +1,17 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from '@/components/ui';
+import {fonts, useColors} from '@/components/ui';
 import {formatWall} from '@/helpers/calendar/wording';
-import {MOST_GRID_SCALE} from './DayButton';
+import {GridText} from './gridParts';
+import {typeAt} from './gridType';
 
-export default function WeekdayNames({week, form = 'short', style}) {
+export default function WeekdayNames({week, form = 'short', scale, style}) {
+    const type = {...styles.name, ...typeAt(scale, 11, 16), color: useColors().muted};
     return (
         <View aria-hidden style={[styles.row, style]}>
             {week.map((day, place) => (
-                <Text
-                    key={place}
-                    variant="caption"
-                    weight="medium"
-                    color="muted"
-                    center
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={MOST_GRID_SCALE}
-                    style={styles.name}
-                >
+                <GridText key={place} ellipsizeMode="clip" style={type}>
                     {formatWall(day, {weekday: form})}
-                </Text>
+                </GridText>
             ))}
         </View>
     );
@@ -26,5 +19,12 @@ export default function WeekdayNames({week, form = 'short', style}) {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center'},
-    name: {flex: 1, fontSize: 11, letterSpacing: 0.3, textTransform: 'uppercase'},
+    name: {
+        flex: 1,
+        minWidth: 0,
+        fontFamily: fonts.medium,
+        letterSpacing: 0.3,
+        textAlign: 'center',
+        textTransform: 'uppercase',
+    },
 });

@@ -1,60 +1,57 @@
-// A month has some two hundred of each. As plain elements they halve the script time of turning it.
-import {useState} from 'react';
+// A page has some two hundred of these, so they are plain elements that leave hover and press to a style sheet.
+import {use} from 'react';
 import {useColors} from '@/components/ui';
-import {scaledText} from '@/components/ui/fontScale';
+import {PageTakesFocus} from './pageContext';
 
-function Wash({state}) {
-    return <span style={{...WASH, backgroundColor: useColors()[state]}} />;
+export const HAS_MOUSE = matchMedia('(pointer: fine)').matches;
+
+// Kerning and ligatures hardly show at this size, and slow the layout.
+const sheetFor = ({hover, pressed}) => `
+    .grid-button {
+        position: relative; display: flex; flex-direction: column; padding: 0; border: 0 solid; background: none;
+        appearance: none; cursor: pointer; contain: size layout; outline-offset: -2px;
+    }
+    @media (hover) { .grid-button:hover { background-image: linear-gradient(${hover}, ${hover}); } }
+    .grid-button:active { background-image: linear-gradient(${pressed}, ${pressed}); }
+    .grid-text {
+        display: block; box-sizing: border-box; max-width: 100%; overflow: clip; white-space: nowrap; text-align: left;
+        text-overflow: ellipsis; font-kerning: none; font-variant-ligatures: none;
+    }
+    .grid-clipped { text-overflow: clip; }
+    .grid-lines { white-space: normal; }`;
+
+export function GridStyles() {
+    return <style>{sheetFor(useColors())}</style>;
 }
 
-export function GridButton({label, onPress, tabIndex, style, children}) {
-    const [state, setState] = useState(null);
+const showTip = ({currentTarget}) => (currentTarget.title = currentTarget.ariaLabel);
+const hideTip = ({currentTarget}) => currentTarget.removeAttribute('title');
+
+export function GridButton({label, onPress, tabIndex = 0, className = '', ...props}) {
     return (
         <button
             type="button"
+            className={`grid-button ${className}`}
             aria-label={label}
-            title={state ? label : undefined}
-            tabIndex={tabIndex}
+            tabIndex={use(PageTakesFocus) ? tabIndex : -1}
             onClick={onPress}
-            onPointerEnter={() => setState('hover')}
-            onPointerDown={() => setState('pressed')}
-            onPointerUp={() => setState('hover')}
-            onPointerLeave={() => setState(null)}
-            style={{...BUTTON, ...style}}
-        >
-            {children}
-            {state && <Wash state={state} />}
-        </button>
+            onPointerEnter={showTip}
+            onPointerLeave={hideTip}
+            {...props}
+        />
     );
 }
 
-export function GridText({ellipsizeMode, mostScale, style, children}) {
-    const textOverflow = ellipsizeMode === 'clip' ? 'clip' : 'ellipsis';
-    const type = scaledText(style, {maxFontSizeMultiplier: mostScale});
-    return (
-        <span dir="auto" style={{...TEXT, ...type, textOverflow, lineHeight: `${type.lineHeight}px`}}>
-            {children}
-        </span>
+export function GridText({lines = 1, ellipsizeMode, label, isSilent, onPress, style, children}) {
+    const text = {
+        dir: 'auto',
+        className: `grid-text ${lines > 1 ? 'grid-lines' : ''} ${ellipsizeMode === 'clip' ? 'grid-clipped' : ''}`,
+        style: {...style, lineHeight: `${style.lineHeight}px`, ...(lines > 1 && {maxHeight: lines * style.lineHeight})},
+        children,
+    };
+    return onPress ? (
+        <GridButton label={label} onPress={onPress} {...text} />
+    ) : (
+        <span aria-hidden={isSilent} {...text} />
     );
 }
-
-const BUTTON = {
-    position: 'relative',
-    display: 'flex',
-    flexDirection: 'column',
-    padding: 0,
-    borderWidth: 0,
-    backgroundColor: 'transparent',
-    cursor: 'pointer',
-    contain: 'strict',
-    outlineOffset: -2,
-};
-const WASH = {position: 'absolute', inset: 0, pointerEvents: 'none'};
-const TEXT = {
-    overflow: 'hidden',
-    whiteSpace: 'nowrap',
-    textAlign: 'left',
-    // They hardly show at this size, and slow the layout of a month.
-    fontKerning: 'none',
-    fontVariantLigatures: 'none',
-};

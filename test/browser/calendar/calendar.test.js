@@ -4,7 +4,7 @@ import {after, test} from 'node:test';
 import {namedZone, toWall} from '../../../common/calendar/zones.js';
 import {MINUTE} from '../../../common/units.js';
 import {button, expectAccessible, field, openTab, readyForOffline, signIn, text} from '../../support/app.js';
-import {launchBrowser, newDevice} from '../../support/browser.js';
+import {DESKTOP, launchBrowser, newDevice, PHONE} from '../../support/browser.js';
 import {ics, listEvents, receiveMeetingMail, takeMeetingMail, vevent} from '../../support/calendar.js';
 import {eventually} from '../../support/eventually.js';
 import {signUpForMail} from '../../support/mail.js';
@@ -24,11 +24,18 @@ after(async () => {
 });
 
 const item = (name) => page.getByRole('button', {name: new RegExp(`^${name}`)});
+const period = page.getByTestId('period');
 const choose = (name) => page.getByRole('radio', {name, exact: true}).click();
 
 async function select(label, option) {
     await item(`${label}:`).click();
     await choose(option);
+}
+
+/** On a phone, a month's day lists its events. */
+async function openFromMonth(day, title) {
+    await item(day).click();
+    await page.getByRole('dialog').getByRole('button', {name: title}).click();
 }
 
 async function showMonth(date) {
@@ -45,7 +52,7 @@ test('acceptance check 10: one reminder email arrives five minutes before the st
     await select('Reminder', '5 minutes before');
     await expectAccessible(page);
     await button(page, 'Save').click();
-    await item('Call the harbour').first().waitFor();
+    await text(period, 'Call the harbour').waitFor();
 
     await server.advance(start - 5.5 * MINUTE - server.clock.now());
     assert.deepEqual(await ada.list(), []);
@@ -69,7 +76,7 @@ test('a repeating meeting is made, changed for one day, and ended early', async 
     await button(page, 'Save').click();
     assert.equal((await takeMeetingMail(server, OLGA)).method, 'REQUEST');
 
-    await item('Planning, Monday, March 10, 2031, 9:00').click();
+    await openFromMonth('Monday, March 10, 2031, 1 event', /^Planning.*9:00/);
     await text(page, 'Weekly on Mon, Thu').waitFor();
     await expectAccessible(page);
     await button(page, 'Edit').click();
@@ -77,10 +84,10 @@ test('a repeating meeting is made, changed for one day, and ended early', async 
     await button(page, 'Save').click();
     await button(page, 'This event').click();
 
-    await item('Planning, Thursday, March 13').click();
+    await openFromMonth('Thursday, March 13', 'Planning');
     await button(page, 'Delete event').click();
     await button(page, 'This and following events').click();
-    await eventually(async () => (await item('Planning').count()) === 3);
+    await eventually(async () => (await period.getByText('Planning').count()) === 3);
     assert.deepEqual(
         (await listEvents(ada, {from: '2031-01-01'})).map(({start}) => start),
         ['2031-03-03T17:00:00Z', '2031-03-06T17:00:00Z', '2031-03-11T21:00:00Z'],
@@ -109,6 +116,32 @@ test('the week shows overlaps side by side and all-day dates unshifted, and turn
     await page.getByTestId('now-line').waitFor();
 });
 
+test('on a phone the day is what is pressed, and the button for a new event covers none', async () => {
+    await showMonth('2031-03-03');
+    await item('Monday, March 3, 2031, 2 events').waitFor();
+    const fab = await button(page, 'New event').boundingBox();
+    const targets = await period
+        .getByRole('button')
+        .evaluateAll((all) => all.map((one) => one.getBoundingClientRect()));
+    assert.equal(targets.length, 42);
+    assert.ok(targets.every(({width, height, bottom}) => width >= 44 && height >= 44 && bottom <= fab.y));
+});
+
+test('on a desktop the keyboard reaches the events of the month that shows, and of no other', async (t) => {
+    await page.setViewportSize(DESKTOP);
+    t.after(() => page.setViewportSize(PHONE));
+    await showMonth('2031-02-10');
+    await item('Monday, February 10').waitFor();
+    await page.keyboard.press('j');
+    await item('Holiday, Tuesday, March 4').waitFor();
+    const stopsIn = (scope) => scope.locator('button:not([tabindex="-1"])').count();
+    await eventually(async () => (await stopsIn(page.getByTestId('periods'))) === (await stopsIn(period)));
+    await item('Clash').focus();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+    await page.getByRole('heading', {name: 'Holiday'}).waitFor();
+});
+
 test('a shared calendar is a layer that can be hidden, and read rights hide its write actions', async () => {
     const ben = await server.signUp('ben');
     const team = await createTeam(ben, [ada]);
@@ -117,14 +150,14 @@ test('a shared calendar is a layer that can be hidden, and read rights hide its 
     await team.grant(ada, id, 'read');
     await ben.api.post('/events', {calendarId: id, title: 'Open day', start: '2031-05-06'});
 
-    await item('Open day').click();
+    await openFromMonth('Tuesday, May 6, 2031, 1 event', 'Open day');
     await text(page, 'Read only').waitFor();
     assert.equal(await button(page, 'Edit').or(button(page, 'Delete event')).count(), 0);
     await button(page, 'Back').click();
     await button(page, 'Calendars').click();
     await page.getByRole('checkbox', {name: 'Studio'}).click();
     await expectAccessible(page);
-    await page.getByText('Open day').waitFor({state: 'detached'});
+    await period.getByText('Open day').waitFor({state: 'detached'});
 });
 
 test('a new calendar takes an import, exports it, and is published and revoked', async () => {
@@ -210,15 +243,15 @@ test('nothing of an encrypted invitation leaves the device before it is accepted
 
 test('a month that was viewed stays readable offline, down to its events', async (t) => {
     await showMonth('2031-07-01');
-    await item('Concert').waitFor();
+    await text(period, 'Concert').waitFor();
     await readyForOffline(page);
     await page.context().setOffline(true);
     t.after(() => page.context().setOffline(false));
-    await item('Concert').click();
+    await openFromMonth('Thursday, July 3,', 'Concert');
     await text(page, 'Wear black').waitFor();
 
     await page.goto('/app/calendar?date=2031-03-03');
-    await item('Holiday').waitFor();
+    await text(period, 'Holiday').waitFor();
     await page.goto('/app/calendar?date=2040-01-01');
     await text(page, 'This month is not on this device yet').waitFor();
 });
@@ -232,7 +265,7 @@ test("the week's first day and the clock follow the locale", async () => {
     ]) {
         await device.goto('/app/calendar?date=2031-03-05');
         await device.getByRole('radio', {name: 'Week'}).click();
-        await device.getByText(hour).waitFor();
+        await device.getByTestId('period').getByText(hour).waitFor();
         assert.match(await device.getByRole('button', {name: /2031$/}).first().getAttribute('aria-label'), firstDay);
     }
 });

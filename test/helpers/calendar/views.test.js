@@ -3,7 +3,15 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {DAY, HOUR} from '../../../common/units.js';
 import {itemsOf, touches} from '../../../helpers/calendar/agenda.js';
-import {spellDay, turn, weekOf, weeksOfMonth} from '../../../helpers/calendar/days.js';
+import {
+    firstDayOfPage,
+    pageOf,
+    spellDay,
+    startOfMonth,
+    turn,
+    weekOf,
+    weeksOfMonth,
+} from '../../../helpers/calendar/days.js';
 import {changesIn, toForm} from '../../../helpers/calendar/eventForm.js';
 import {layOutBars, layOutDay} from '../../../helpers/calendar/layout.js';
 import {toChoices, toRule, usualRules} from '../../../helpers/calendar/repeatChoices.js';
@@ -118,5 +126,19 @@ test("the editor's rules read back as the same choices, and richer ones are mark
         ['FREQ=HOURLY', 'FREQ=YEARLY;BYMONTH=5;BYDAY=2SU', 'FREQ=MONTHLY;BYMONTHDAY=1,15'].every(
             (rule) => toChoices(rule, 0).isPartial,
         ),
+    );
+});
+
+test('a page begins with the period of its day, and a turn leads to the next number', () => {
+    fc.assert(
+        fc.property(fc.integer({min: -40_000, max: 40_000}), fc.integer({min: 0, max: 6}), (number, firstWeekday) => {
+            const day = number * DAY;
+            const firsts = {day, week: weekOf(day, firstWeekday)[0], month: startOfMonth(day)};
+            for (const [view, first] of Object.entries(firsts)) {
+                const page = pageOf(view, day, firstWeekday);
+                assert.equal(firstDayOfPage(view, page, firstWeekday), first);
+                assert.equal(pageOf(view, turn(view, day, 1), firstWeekday) - page, 1);
+            }
+        }),
     );
 });
