@@ -1,7 +1,7 @@
 import {toBase64} from '@exodus/bytes/base64.js';
 import {cleanHtml} from '@/common/html/clean';
 import {escapeHtml, MARKUP} from '@/common/html/escape';
-import {frameDocument} from '@/common/html/frame';
+import {frameDocument, framePage} from '@/common/html/frame';
 import {hasRemoteContent} from '@/common/html/remote';
 import {headerOf} from '@/common/mime/parts';
 import {buildPayload} from '@/common/mime/pgpMime';
@@ -33,7 +33,7 @@ export async function openMessage(ciphertext, {contentKey, wrappedKey}) {
         date,
         recipients: [...to, ...cc].map(({address}) => address),
         files: attachments.filter(({inline}) => !inline),
-        page: frameDocument(html, {images: Object.fromEntries(images)}),
+        page: frameDocument(framePage(html, {images: Object.fromEntries(images)})),
         hasOwnColors: (html.match(MARKUP) ?? []).some((markup) => /color|background/.test(markup)),
         hasRemoteContent: hasRemoteContent(html),
         thread: {subject, publicKey, ticket: headerOf(message, TICKET_HEADER.toLowerCase())},

@@ -36,7 +36,7 @@ summary::before { content: "•••"; padding: 0 9px; border-radius: 9px; back
     font: 12px/18px sans-serif; letter-spacing: 1px; }`;
 
 /**
- * The whole page that shows a body, for a sandboxed frame or a web view.
+ * The parts of the page that shows a body.
  * @param {string} html from `cleanHtml` or `bodyHtml`
  * @param {object} options
  * @param {Record<string, string>} [options.images] `data:` addresses of inline pictures, by Content-ID
@@ -44,18 +44,24 @@ summary::before { content: "•••"; padding: 0 9px; border-radius: 9px; back
  * @param {boolean} [options.fitted] whether the frame is sized to its content, and so never scrolls
  * @param {string} [options.quoteLabel] names the control that unfolds earlier mail; without it nothing is folded
  */
-export function frameDocument(html, options = {}) {
+export function framePage(html, options = {}) {
     const {images = {}, allowRemote = false, colors = PAPER, recolor, quoteLabel} = options;
     const themed = recolor ? recolor(html, colors.surface) : html;
     let body = themed ?? html;
     if (quoteLabel) body = foldQuotes(body, quoteLabel);
     if (allowRemote) body = withRemoteContent(body);
+    return {
+        allowRemote,
+        css: styleSheet(themed === null ? PAPER : colors, options),
+        body: withInlineImages(body, images),
+    };
+}
 
-    return `<!doctype html><html><head><meta charset="utf-8">
+/** The HTML of what `framePage` gave, for a sandboxed frame or a web view. */
+export const frameDocument = ({allowRemote, css = '', body = ''}) => `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy(allowRemote)}">
 <meta http-equiv="x-dns-prefetch-control" content="off">
 <meta name="referrer" content="no-referrer">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<style>${styleSheet(themed === null ? PAPER : colors, options)}</style>
-</head><body><main dir="auto">${withInlineImages(body, images)}</main></body></html>`;
-}
+<style>${css}</style>
+</head><body><main dir="auto">${body}</main></body></html>`;

@@ -1,7 +1,7 @@
 import {useMemo, useReducer, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
-import {WIDEST_DESIGN} from '@/common/html/frame';
+import {frameDocument, WIDEST_DESIGN} from '@/common/html/frame';
 
 // The page's policy forbids every script of its own; one that the app injects is exempt.
 const FIT_AND_MEASURE = `
@@ -24,7 +24,7 @@ const MOST_REVIVALS = 5;
 export default function BodyFrame({page, title, onLink}) {
     const [height, setHeight] = useState(80);
     const [generation, startAfresh] = useReducer((count) => count + 1, 0);
-    const source = useMemo(() => ({html: page}), [page]);
+    const source = useMemo(() => ({html: frameDocument(page)}), [page]);
 
     function mayLoad({url}) {
         if (url !== 'about:blank') onLink(url);

@@ -2,7 +2,7 @@ import {openURL} from 'expo-linking';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {forDarkSurface} from '@/common/html/dark';
-import {frameDocument} from '@/common/html/frame';
+import {framePage} from '@/common/html/frame';
 import {useColors, useFontScale} from '@/components/ui';
 import {holdShared} from '@/helpers/compose/shared';
 import {reportFailure} from '@/helpers/notices';
@@ -26,7 +26,7 @@ export default function MessageBody({html, images, allowRemote, foldsQuotes}) {
             recolor: colors.isDark && forDarkSurface,
             fontSize: 16 * fontScale,
         };
-        return frameDocument(html, {images, allowRemote, quoteLabel, fitted: true, ...look});
+        return framePage(html, {images, allowRemote, quoteLabel, fitted: true, ...look});
     }, [html, images, allowRemote, quoteLabel, colors, fontScale]);
 
     function follow(address) {

@@ -1,23 +1,23 @@
-import {DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused} from 'expo-router';
+import {DarkTheme, DefaultTheme, Stack, ThemeProvider} from 'expo-router';
 import {useMemo} from 'react';
-import SignInScreen from '@/components/auth/SignInScreen';
 import {useColors} from '@/components/ui/theme';
 import {useCurrentAccount} from '@/hooks/useAccount';
 import AccountScope from './AccountScope';
+import {Layer, LAYER_OPTIONS} from './Layer';
 import {OPEN_ROUTES} from './navigation';
 import RailFrame from './RailFrame';
+import {SignInInstead} from './SignInInstead';
 
 // Each screen draws its own flat header, so that it also serves as a pane of a split view.
-const OPTIONS = {headerShown: false};
+const OPTIONS = {headerShown: false, ...LAYER_OPTIONS};
 
-const guard = ({route, children}) => (OPEN_ROUTES.has(route.name) ? children : <SignedIn>{children}</SignedIn>);
+const guard = ({route, children}) => (
+    <Layer>{OPEN_ROUTES.has(route.name) ? children : <SignedIn>{children}</SignedIn>}</Layer>
+);
 
-/** Sign-in takes the screen's place, so a link that was followed while signed out opens right after it. */
 function SignedIn({children}) {
     const account = useCurrentAccount();
-    const focused = useIsFocused();
-    if (account) return <AccountScope account={account}>{children}</AccountScope>;
-    return focused ? <SignInScreen /> : null;
+    return account ? <AccountScope account={account}>{children}</AccountScope> : <SignInInstead />;
 }
 
 export default function RootStack() {

@@ -5,8 +5,9 @@ import {MAX_INLINE_IMAGE_BYTES} from '@/common/limits';
 import {MB} from '@/common/units';
 import {IN_MEMORY} from '@/helpers/accounts/queryClient';
 import {fileFromBytes} from '@/helpers/files/files';
+import {isUnlocked} from '@/helpers/keys/lock';
 import {openMessage} from '@/helpers/keys/messages';
-import {messageQuery} from './queries';
+import {conversationQuery, messageQuery} from './queries';
 import {isSealed, revisionOf} from './rows';
 
 // Larger mail is neither fetched ahead nor downloaded whole only to look at its Autocrypt header.
@@ -37,8 +38,13 @@ const rawQuery = ({api}, message, onProgress) => ({
 export async function fetchAhead(row) {
     const {account} = row;
     if (row.onDevice || row.size > SMALL_MESSAGE) return;
-    const queries = [messageQuery(account, row.id), ...(isSealed(row) ? [rawQuery(account, row)] : [])];
-    await Promise.allSettled(queries.map((query) => account.queryClient.ensureQueryData(query)));
+    const ensure = (query) => account.queryClient.ensureQueryData(query).catch(() => null);
+    const [message] = await Promise.all([
+        ensure(messageQuery(account, row.id)),
+        isSealed(row) && ensure(rawQuery(account, row)),
+        row.thread?.count > 1 && ensure(conversationQuery(account, row)),
+    ]);
+    if (message && isSealed(message) && isUnlocked(account)) await ensure(openedContentQuery(account, message));
 }
 
 /** `files` are listed below the body and `pictures` shown in it. A photo between two texts is both. */

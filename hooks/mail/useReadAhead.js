@@ -1,5 +1,8 @@
 import {useEffect} from 'react';
+import {useStore} from 'zustand';
+import {lockState} from '@/helpers/keys/lock';
 import {fetchAhead} from '@/helpers/mail/content';
+import {prepareFrame} from '@/helpers/mail/frames';
 import {listQuery} from '@/helpers/mail/queries';
 import {folderFilter} from '@/helpers/mail/rows';
 import {useConversationsSetting} from './usePreferences';
@@ -18,12 +21,14 @@ function fetchDestinations({account, mailboxId}, conversations) {
 /** Fetches the messages at the top of a list, so that they open at once, and offline too. */
 export function useReadAhead(rows, enabled) {
     const [conversations] = useConversationsSetting();
+    const unlockedIds = useStore(lockState, (state) => state.unlockedIds);
     useEffect(() => {
         if (!enabled || rows.length === 0) return;
         const timer = setTimeout(async () => {
+            prepareFrame();
             for (const row of rows.slice(0, FIRST_SCREEN)) await fetchAhead(row);
             await fetchDestinations(rows[0], conversations);
         }, AFTER_DRAWING);
         return () => clearTimeout(timer);
-    }, [rows, enabled, conversations]);
+    }, [rows, enabled, conversations, unlockedIds]);
 }

@@ -16,6 +16,7 @@ import {
 } from '../../support/compose.js';
 import {eventually} from '../../support/eventually.js';
 import {auditAndStop, decryptAs, mailBytes, OUTSIDER, signUpForMail} from '../../support/mail.js';
+import {bodyOf} from '../../support/mailScreens.js';
 import {remoteContent} from '../../support/remoteContent.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -91,7 +92,7 @@ test('acceptance check 5: the stored body is ciphertext, and the recipient reads
 
     await row(bensPage, 'Encrypted message').click();
     await enterPassphrase(bensPage, ben.passphrase);
-    await bensPage.frameLocator('iframe').getByText(secret.body).waitFor();
+    await bodyOf(bensPage).getByText(secret.body).waitFor();
     for (const words of [secret.subject, FILE.name, 'Signature verified']) await text(bensPage, words).waitFor();
 });
 
@@ -127,7 +128,7 @@ test('a reply goes out from the alias that was written to, and its quote asks no
     await server.receive({from: OUTSIDER, to: [alias], raw});
 
     await page.goto(`/app/compose?replyAll=${(await ada.find('Offer')).id}`);
-    await page.frameLocator('iframe').getByText('Half price').waitFor({state: 'attached'});
+    await bodyOf(page).getByText('Half price').waitFor({state: 'attached'});
     await fillMessage(page, {body: 'Yes please'});
     const sent = await sendOpenMessage(page, server);
     assert.deepEqual([sent.from, sent.to, sent.cc, sent.subject], [alias, [OUTSIDER], [ben.address], 'Re: Offer']);

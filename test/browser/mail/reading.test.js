@@ -35,10 +35,20 @@ test('nothing remote loads before "Load images", and nothing but images after it
     await once(remote.listen(0, '127.0.0.1'), 'listening');
     t.after(() => remote.close());
 
-    await ana.receive({subject: 'Offers', html: remoteContent(`http://127.0.0.1:${remote.address().port}`).join('')});
+    const origin = `http://127.0.0.1:${remote.address().port}`;
+    await ana.receive({subject: 'Offers', html: remoteContent(origin).join('')});
+    // The frame that is kept ready is the one to try.
+    await page.locator('body > iframe').waitFor({state: 'attached'});
     await row('Offers').click();
     await bodyOf(page).getByText('link', {exact: true}).click();
     await expectAccessible(page);
+    const missedByCleaner = (body, address) =>
+        new Promise((resolve) => {
+            body.ownerDocument.addEventListener('securitypolicyviolation', ({blockedURI}) => resolve(blockedURI));
+            body.insertAdjacentHTML('beforeend', `<img src="${address}">`);
+        });
+    const body = await page.getByTitle('Message text').evaluateHandle((frame) => frame.contentDocument.body);
+    assert.equal(await body.evaluate(missedByCleaner, `${origin}/missed`), `${origin}/missed`);
     assert.deepEqual(asked, []);
 
     await button(page, 'Load images').click();

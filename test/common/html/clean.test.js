@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {Parser} from 'htmlparser2';
 import {cleanHtml} from '../../../common/html/clean.js';
 import {forDarkSurface} from '../../../common/html/dark.js';
-import {frameDocument} from '../../../common/html/frame.js';
+import {frameDocument, framePage} from '../../../common/html/frame.js';
 import {textToHtml} from '../../../common/html/fromText.js';
 import {foldQuotes} from '../../../common/html/quotes.js';
 import {hasRemoteContent, withInlineImages, withRemoteContent} from '../../../common/html/remote.js';
@@ -130,9 +130,13 @@ test('earlier mail below a reply is folded; quotes between answers are not', () 
 });
 
 test('in the dark, a letter is recoloured and a designed newsletter keeps its paper', () => {
-    const letter = frameDocument(cleanHtml('<p style="color:#000;background:white">x;color:black</p>'), DARK);
+    const letter = frameDocument(
+        framePage(cleanHtml('<p style="color:#000;background:white">x;color:black</p>'), DARK),
+    );
     assert.match(letter, /html \{ background: #1C1C1E.*<p style="color:#ffffff;background:initial">x;color:black/s);
-    const newsletter = frameDocument(cleanHtml('<table bgcolor="#ffeecc"><tr><td style="color:#333">x'), DARK);
+    const newsletter = frameDocument(
+        framePage(cleanHtml('<table bgcolor="#ffeecc"><tr><td style="color:#333">x'), DARK),
+    );
     assert.match(newsletter, /html \{ background: #FFFFFF.*color:#333/s);
 });
 

@@ -1,0 +1,3 @@
+export {Fragment as Layer} from 'react';
+
+export const LAYER_OPTIONS = {};
