@@ -3,11 +3,7 @@ import * as z from 'zod';
 import {newAddress} from '../accounts/schemas.js';
 import {MAX_BULK_MESSAGES, MAX_LABELS, MAX_MESSAGE_PAGE, MAX_SIGNATURE_LENGTH} from '../limits.js';
 import {id, name, right} from '../schemas.js';
-
-/** In the order that they are listed. */
-export const SYSTEM_FOLDERS = ['inbox', 'sent', 'drafts', 'archive', 'trash', 'spam'];
-/** Lists across folders. They leave out Trash and Spam. */
-export const VIEWS = ['all', 'starred', 'snoozed', 'scheduled'];
+import {SYSTEM_FOLDERS, VIEWS} from './places.js';
 
 export const instant = z.iso.datetime({offset: true});
 

@@ -1,4 +1,3 @@
-import '@/helpers/compose/outbox';
 import {useQuery} from '@tanstack/react-query';
 import {dropIfOutdated} from '@/helpers/compose/drafts';
 import {draftRecords, forgetOldPlaces} from '@/helpers/compose/localDrafts';
@@ -7,7 +6,7 @@ import {useAccount, useIsCurrentAccount} from '@/hooks/useAccount';
 import {useRealtime} from '@/hooks/useRealtime';
 import ShareReceiver from './ShareReceiver';
 
-/** Brings the queue its handlers for drafts and mail, and keeps what compose needs offline current. */
+/** Keeps what compose needs offline current. */
 export default function ComposeServices() {
     const account = useAccount();
     useQuery(correspondentsQuery(account));

@@ -1,9 +1,8 @@
 import {refreshDrive, refreshDriveSoon, topFoldersQuery} from '@/helpers/drive/queries';
-import '@/helpers/drive/sending';
 import {useAccount} from '@/hooks/useAccount';
 import {useRealtime} from '@/hooks/useRealtime';
 
-/** Sends queued uploads, and shows what others change in the drive as it happens. */
+/** Shows what others change in the drive as it happens. */
 export default function DriveServices() {
     const account = useAccount();
     const noteChange = ({kind}) => kind === 'drive_folder' && refreshDriveSoon(account);

@@ -1,26 +1,16 @@
-import CalendarServices from '@/components/calendar/CalendarServices';
-import ComposeServices from '@/components/compose/ComposeServices';
-import ContactsServices from '@/components/contacts/ContactsServices';
-import DriveServices from '@/components/drive/DriveServices';
-import KeysServices from '@/components/keys/KeysServices';
-import MailServices from '@/components/mail/MailServices';
-import {useIsCurrentAccount} from '@/hooks/useAccount';
-import AppShortcuts from './AppShortcuts';
-import ShellServices from './ShellServices';
+import {useEffect} from 'react';
+import {showWaitingChanges} from '@/helpers/mail/changes';
+import {useAccount} from '@/hooks/useAccount';
+import {useIsDrawn} from '@/hooks/useIsDrawn';
+import {FeatureServices} from './FeatureServices';
 
-/** What runs for each signed-in account whichever screen is open. */
+/** What runs for each signed-in account whichever screen is open. It lets the first screen show before it starts. */
 export default function AccountServices() {
-    const isCurrent = useIsCurrentAccount();
-    return (
-        <>
-            <ShellServices />
-            <KeysServices />
-            <MailServices />
-            <ComposeServices />
-            <ContactsServices />
-            <DriveServices />
-            <CalendarServices />
-            {isCurrent && <AppShortcuts />}
-        </>
-    );
+    const account = useAccount();
+    const isDrawn = useIsDrawn();
+    useEffect(() => {
+        if (isDrawn) account.offlineCache.restored.then(() => showWaitingChanges(account));
+        else showWaitingChanges(account);
+    }, [account, isDrawn]);
+    return isDrawn && <FeatureServices />;
 }

@@ -7,7 +7,7 @@ import {STALE_TIME} from './queryClient';
 
 const INDEX = 'offlineCache.v1';
 const BLOBS = 'answer-';
-// The first screen waits for the latest small answers only, so a full cache does not slow the start.
+// The first screen waits only for the latest small answers that a screen has used, so a full cache does not slow it.
 const AT_START = {answers: 48, bytesEach: 256 * KB};
 const BATCH = 32;
 const KEPT_PAGES = 6;
@@ -27,7 +27,7 @@ function encode({state: {data}, meta}) {
 /**
  * Keeps a query client's answers in the account's encrypted storage, each by itself, so that a change costs
  * only its own size. Storage that fails or is full costs nothing but the offline copy.
- * @returns `{restored, save, stop}` once the latest answers are back; `restored` settles when all are
+ * @returns `{restored, save, stop}` once the latest answers are back; asking for `restored` brings the rest
  */
 export async function keepOffline(queryClient, {store, blobs, exclusively}, limits = OFFLINE_CACHE) {
     const cache = queryClient.getQueryCache();
@@ -36,6 +36,7 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     // What each blob holds, so that an answer that comes back unchanged is not written again.
     const contents = new Map();
     let restoring = false;
+    let restoringRest;
     let stopped = false;
 
     async function restore([hash, {queryKey, blob, isBytes, updatedAt}]) {
@@ -64,12 +65,13 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
 
     async function writeAnswer(query, before) {
         const {data, dataUpdatedAt: updatedAt} = query.state;
-        if (contents.get(before?.blob) === data) return {...before, updatedAt};
+        const isUnseen = (!before || before.isUnseen) && query.getObserversCount() === 0;
+        if (contents.get(before?.blob) === data) return {...before, updatedAt, isUnseen};
         const blob = BLOBS + crypto.randomUUID();
         const bytes = encode(query);
         await blobs.put(blob, bytes);
         contents.set(blob, data);
-        return {queryKey: query.queryKey, blob, size: bytes.length, isBytes: bytes === data, updatedAt};
+        return {queryKey: query.queryKey, blob, size: bytes.length, isBytes: bytes === data, updatedAt, isUnseen};
     }
 
     async function write() {
@@ -109,11 +111,15 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     }
 
     const stored = newestFirst(store.get(INDEX) ?? {});
-    const first = stored.filter(([, {size}]) => size <= AT_START.bytesEach).slice(0, AT_START.answers);
+    const first = stored
+        .filter(([, {size, isUnseen}]) => !isUnseen && size <= AT_START.bytesEach)
+        .slice(0, AT_START.answers);
     await Promise.allSettled(first.map(restore));
 
     return {
-        restored: restoreInBatches(stored.filter((entry) => !first.includes(entry))),
+        get restored() {
+            return (restoringRest ??= restoreInBatches(stored.filter((entry) => !first.includes(entry))));
+        },
         save,
         stop() {
             stopped = true;

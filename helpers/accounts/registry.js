@@ -9,9 +9,10 @@ const LAST_USED = 'lastUsedAccount';
 /**
  * The accounts on this device. The device's store has a record of each, and every tab follows those records.
  * In `state`, `expired` lists the accounts whose sign-in ended by itself, and whose queue waits for the next one.
+ * `isOpening` tells at the start, before any is open, that there are accounts.
  */
 export function createRegistry({serverUrl, openDisk}) {
-    const state = createStore(() => ({deviceStore: null, accounts: [], current: null, expired: []}));
+    const state = createStore(() => ({deviceStore: null, accounts: [], current: null, expired: [], isOpening: false}));
     const spaces = new Map();
     const inTurn = createTurns();
     let loading;
@@ -45,6 +46,7 @@ export function createRegistry({serverUrl, openDisk}) {
 
         state.setState({
             deviceStore: device,
+            isOpening: false,
             accounts,
             current: accounts.find(({id}) => id === wantedId) ?? accounts[0] ?? null,
             expired: records.filter((record) => !accounts.some(({id}) => id === record.id)),
@@ -81,6 +83,7 @@ export function createRegistry({serverUrl, openDisk}) {
             if (followed !== describeRecords()) inTurn(() => followRecords());
             followed = describeRecords();
         });
+        state.setState({isOpening: device.keys(RECORD).some((key) => device.get(key).signInId)});
         await followRecords();
     }
 

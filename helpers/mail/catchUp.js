@@ -36,6 +36,7 @@ async function announce(account, mailbox, arrivals) {
  */
 export async function catchUp(account, {quiet = false} = {}) {
     const mailboxes = await account.queryClient.fetchQuery(mailboxesQuery(account));
+    await account.offlineCache.restored;
     for (const mailbox of mailboxes) {
         const place = `mail.feed.v1.${mailbox.id}`;
         const params = {since: account.store.get(place)};

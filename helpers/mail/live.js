@@ -2,7 +2,6 @@ import debounce from 'lodash.debounce';
 import {SECOND} from '@/common/units';
 import {createTurns} from '@/helpers/turns';
 import {catchUp} from './catchUp';
-import {showWaitingChanges} from './changes';
 import {encryptedIndexOf} from './encrypted/encryptedIndex';
 import {CHANGE, refreshMail} from './queries';
 
@@ -43,7 +42,6 @@ export function followMail(account, {inFront}) {
         }),
         wake.cancel,
     ];
-    showWaitingChanges(account);
     // Mail that came while the app was closed is in the Inbox that the user is looking at.
     readFeed({quiet: inFront});
     return () => stops.forEach((stop) => stop());

@@ -1,6 +1,6 @@
 import {useLocalSearchParams} from 'expo-router';
 import {useMemo} from 'react';
-import {SYSTEM_FOLDERS, VIEWS} from '@/common/mail/schemas';
+import {SYSTEM_FOLDERS, VIEWS} from '@/common/mail/places';
 import {findFolder} from '@/helpers/mail/folders';
 import {useLabels} from '@/hooks/labels/useLabels';
 import {useFolders} from './useMailboxes';

@@ -8,7 +8,7 @@ import MailScreen from '@/components/mail/MailScreen';
 import MessageScreen from '@/components/mail/message/MessageScreen';
 import MailboxScreen from '@/components/mail/settings/MailboxScreen';
 import RuleScreen from '@/components/mail/settings/RuleScreen';
-import {SYSTEM_FOLDERS} from '@/common/mail/schemas';
+import {SYSTEM_FOLDERS} from '@/common/mail/places';
 import '@/helpers/mail/backgroundCheck';
 import {renderScreen, USER} from './support/render';
 

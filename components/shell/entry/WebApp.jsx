@@ -1,6 +1,7 @@
 import {ExpoRoot} from 'expo-router';
 import {useEffect, useState} from 'react';
-import {useCurrentAccount} from '@/hooks/useAccount';
+import {useStore} from 'zustand';
+import {accountsState} from '@/helpers/accounts/accounts';
 import {useStart} from '@/hooks/useStart';
 import CrashScreen from '../CrashScreen';
 import ServicesContext from './ServicesContext';
@@ -24,7 +25,7 @@ function firstPlace() {
  */
 export default function WebApp() {
     const starting = useStart() === 'pending';
-    const signedIn = Boolean(useCurrentAccount());
+    const signedIn = useStore(accountsState, ({current, isOpening}) => isOpening || Boolean(current));
     const [whole, setWhole] = useState(null);
     const waiting = signedIn && !whole;
 

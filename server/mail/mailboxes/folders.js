@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {conflict, invalid} from '../../../common/errors.js';
 import {MAX_MAIL_FOLDER_DEPTH, MAX_MAIL_FOLDERS} from '../../../common/limits.js';
-import {SYSTEM_FOLDERS} from '../../../common/mail/schemas.js';
+import {SYSTEM_FOLDERS} from '../../../common/mail/places.js';
 import {SECOND} from '../../../common/units.js';
 import {announceChange, raiseChange} from '../../storage/changes.js';
 import {transact} from '../../storage/database.js';

@@ -2,7 +2,7 @@
 import sql, {join} from 'sql-template-tag';
 import * as z from 'zod';
 import {invalid} from '../../../common/errors.js';
-import {VIEWS} from '../../../common/mail/schemas.js';
+import {VIEWS} from '../../../common/mail/places.js';
 import {parseSearch} from '../../../common/mail/search.js';
 import {pickFolder, readFolders} from '../mailboxes/lookup.js';
 import {FLAGGED, SEEN} from '../store/flagBits.js';

@@ -1,7 +1,7 @@
 import {isAscii, isUtf8} from 'node:buffer';
 import {crc32} from 'node:zlib';
 import {invalid} from '../../../common/errors.js';
-import {SYSTEM_FOLDERS} from '../../../common/mail/schemas.js';
+import {SYSTEM_FOLDERS} from '../../../common/mail/places.js';
 import {importFile, notMail, sniff} from './files.js';
 
 const MAIL_FILE = /\.(eml|mbox|mbx)$|(^|\/)mbox$/i;

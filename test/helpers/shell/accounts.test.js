@@ -61,6 +61,7 @@ test('two accounts share nothing, and the one last used comes back after a resta
         device.state.getState().accounts.map(({address}) => address),
         [ada.address, ben.address],
     );
+    await account.offlineCache.restored;
     assert.deepEqual(account.queryClient.getQueryData(['inbox']), ['for Ada']);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {QueryObserver} from '@tanstack/react-query';
 import {notFound} from '../../../common/errors.js';
 import {keepOffline} from '../../../helpers/accounts/offlineCache.js';
 import {createQueryClient, IN_MEMORY} from '../../../helpers/accounts/queryClient.js';
@@ -10,9 +11,11 @@ import {createMemoryDisk} from '../../support/memoryDisk.js';
 /** Uses a cache, and returns the one that the next start finds. */
 async function afterRestart(use, limits) {
     const {openDisk, spaces} = createMemoryDisk();
+    let atStart;
     async function run(work) {
         const client = createQueryClient();
         const cache = await keepOffline(client, await openSpace(await openDisk('account')), limits);
+        atStart = Object.fromEntries(client.getQueriesData({}));
         await cache.restored;
         await work?.(client, cache);
         await cache.save();
@@ -22,7 +25,7 @@ async function afterRestart(use, limits) {
         return answers;
     }
     await run(use);
-    return {kept: await run(), blobs: [...spaces.get('account').blobs.values()]};
+    return {kept: await run(), atStart, blobs: [...spaces.get('account').blobs.values()]};
 }
 
 test('answers come back, and lie encrypted meanwhile', async () => {
@@ -32,6 +35,18 @@ test('answers come back, and lie encrypted meanwhile', async () => {
     });
     assert.deepEqual(kept, {list: [{subject: 'Quarterly figures'}], raw: Uint8Array.of(1, 2, 3)});
     assert.equal(Buffer.concat(blobs).includes('Quarterly'), false);
+});
+
+test('the start waits for what a screen has used, and not for what was only fetched ahead', async () => {
+    const {kept, atStart} = await afterRestart(async (client, cache) => {
+        const leave = new QueryObserver(client, {queryKey: ['shown'], enabled: false}).subscribe(() => {});
+        for (const name of ['shown', 'ahead']) client.setQueryData([name], 1);
+        await cache.save();
+        leave();
+        for (const name of ['shown', 'ahead']) client.setQueryData([name], 2);
+    });
+    assert.deepEqual(atStart, {shown: 2});
+    assert.deepEqual(kept, {shown: 2, ahead: 2});
 });
 
 test('what was decrypted is never written', async () => {

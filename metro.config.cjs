@@ -1,0 +1,11 @@
+const {getDefaultConfig} = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when one of its named exports is first used, so the start pays only for the first screen.
+// One that must run regardless is imported by itself, as in `import './module'`.
+config.transformer.getTransformOptions = async (_entries, {platform}) => ({
+    transform: {experimentalImportSupport: true, inlineRequires: platform === 'web'},
+});
+
+module.exports = config;
