@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {DOMParser} from '@xmldom/xmldom';
 import * as limits from '../../../common/limits.js';
 import {MB} from '../../../common/units.js';
+import {parseXml} from '../../../server/dav/parseXml.js';
 import {authenticateClient} from '../../../server/accounts/passwords.js';
 import {listenForLines} from '../../../server/net/lineListener.js';
 import {answerCommand, greet} from '../../../server/imap/conversation.js';
@@ -204,8 +204,8 @@ describe('limits', () => {
 });
 
 describe('setting a client up', () => {
-    const parseXml = (bytes) => new DOMParser().parseFromString(String(bytes), 'text/xml');
-    const textsOf = (document, name) => [...document.getElementsByTagName(name)].map((element) => element.textContent);
+    const elementsOf = (element) => [element, ...element.children.flatMap(elementsOf)];
+    const textsOf = (root, wanted) => elementsOf(root).flatMap(({name, text}) => (name === `{}${wanted}` ? text : []));
 
     test('the settings name the ports that are really open', async () => {
         const settings = await ada.api.get('/client-settings');
@@ -241,8 +241,10 @@ describe('setting a client up', () => {
         const {appleProfileUrl} = await ada.api.get('/client-settings');
         const {headers, body} = await server.api.request('GET', appleProfileUrl);
         assert.match(headers.get('content-type'), /^application\/x-apple-aspen-config/);
-        const keys = [...parseXml(body).getElementsByTagName('key')];
-        const values = Object.fromEntries(keys.map((key) => [key.textContent, key.nextSibling.textContent]));
+        const elements = elementsOf(parseXml(body));
+        const values = Object.fromEntries(
+            elements.flatMap(({name, text}, at) => (name === '{}key' ? [[text, elements[at + 1].text]] : [])),
+        );
         assert.equal(values.IncomingMailServerPortNumber, String(ports.imapTls));
         assert.deepEqual(
             [values.EmailAddress, values.CalDAVUsername, values.CardDAVUsername],
