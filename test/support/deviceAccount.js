@@ -42,7 +42,7 @@ export async function openDevice(server, disk = createMemoryDisk()) {
 }
 
 /** The app's `account` for someone whom `server.signUp` made, on a device of its own. */
-export async function openDeviceAccount(server, {token, api}) {
-    const device = await openDevice(server);
+export async function openDeviceAccount(server, {token, api}, disk) {
+    const device = await openDevice(server, disk);
     return device.addAccount({token, user: await api.get('/account')});
 }

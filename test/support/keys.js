@@ -5,11 +5,13 @@ import {readMessage} from '../../common/mime/read.js';
 import {openDeviceAccount} from './deviceAccount.js';
 import {eventually} from './eventually.js';
 import {signUpForMail} from './mail.js';
+import {createMemoryDisk} from './memoryDisk.js';
 
 /** Signs up, and adds the app's unlocked account as `device`, with ways to send and open mail through it. */
 export async function signUpWithDevice(server, local, fields) {
     const person = await signUpForMail(server, local, fields);
-    const device = await openDeviceAccount(server, person);
+    const disk = createMemoryDisk();
+    const device = await openDeviceAccount(server, person, disk);
     await unlock(device, {passphrase: person.passphrase});
 
     async function post({from, to, cc, bcc, mailboxId}, {ciphertext, bccKeys, protection}) {
@@ -21,6 +23,7 @@ export async function signUpWithDevice(server, local, fields) {
     return {
         ...person,
         device,
+        disk,
         async sendSealed(fields) {
             const mail = {...usual, ...fields};
             return post(mail, await sealMessage(device, mail, mail));

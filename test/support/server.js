@@ -13,9 +13,10 @@ const ERROR_LEVEL = 50;
 /**
  * Starts the real server in this process, on a database of its own, with a clock that tests can move.
  * @param {object} environment settings to add or override, by their names in the environment
+ * @param {{surroundings?: object, time?: number}} earlier what the server finds at its start, and when that is
  */
-export async function startTestServer(environment = {}) {
-    const surroundings = await createSurroundings();
+export async function startTestServer(environment = {}, earlier = {}) {
+    const {surroundings = await createSurroundings(), time} = earlier;
     const resolver = createResolver();
     const running = [];
     const logLines = [];
@@ -25,7 +26,7 @@ export async function startTestServer(environment = {}) {
             if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
         },
     });
-    let clockOffset = 0;
+    let clockOffset = time ? time - Date.now() : 0;
     const clock = {now: () => new Date(Date.now() + clockOffset)};
 
     async function startCopy() {
