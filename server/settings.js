@@ -4,6 +4,7 @@ import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import {isEmailAddress} from '../common/addresses.js';
 import {GB} from '../common/units.js';
+import {inCamelCase} from './storage/database.js';
 import {StartupError} from './storage/startupError.js';
 
 const list = (item) =>
@@ -102,7 +103,7 @@ export function readSettings(environment) {
         const given = environment[name]?.trim() || undefined;
         const {success, data} = rule.safeParse(given);
         if (!success) throw new StartupError(`${name} is ${given ? 'wrong' : 'missing'}: it must be ${expected}.`);
-        settings[name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase())] = data;
+        settings[inCamelCase(name.toLowerCase())] = data;
     }
 
     const loopbackOnly = isLoopback(settings.listenHost);

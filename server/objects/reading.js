@@ -17,10 +17,9 @@ const createTextCache = () =>
 
 export function objectsSql(collection, {ids, names, uids}) {
     const keys = (names ?? uids)?.map((key) => collection.id + key);
-    // The subquery hides how many there are from the planner, which would otherwise plan each time anew.
     const wanted = ids
-        ? sql`o.id = any((select ${ids}::uuid[])::uuid[]) and o.collection_id::text = ${collection.id}`
-        : sql`o.collection_id::text || ${names ? sql`o.name` : sql`o.uid`} = any((select ${keys}::text[])::text[])`;
+        ? sql`o.id = any(${ids}) and o.collection_id::text = ${collection.id}`
+        : sql`o.collection_id::text || ${names ? sql`o.name` : sql`o.uid`} = any(${keys})`;
     return sql`select ${ENTRY_COLUMNS}, o.text from objects o where ${wanted}`;
 }
 

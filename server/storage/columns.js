@@ -46,8 +46,7 @@ export function columnsOf(rows, columns) {
     const arrays = Object.values(columns).map(([type, read]) => {
         const values = rows.map(read);
         const array = type in BINARY_TYPE_IDS ? binaryArray(values, BINARY_TYPE_IDS[type]) : values;
-        // The subquery hides the array's length from the planner, which would otherwise plan each batch anew.
-        return sql`(select ${array}::${raw(type)}[])`;
+        return sql`${array}::${raw(type)}[]`;
     });
     return sql`unnest(${join(arrays)}) with ordinality ${names}`;
 }

@@ -30,7 +30,7 @@ export async function listReadableFolders(ctx, actor, options) {
 
 /** As `listReadableFolders`, for those with these ids. */
 export function findReadableFolders(ctx, actor, ids, options) {
-    const named = sql`(select * from mail_folders where id = any((select ${ids}::uuid[])::uuid[]) offset 0) named`;
+    const named = sql`(select * from mail_folders where id = any(${ids}) offset 0) named`;
     return listFolders(ctx, actor, named, options);
 }
 

@@ -27,16 +27,15 @@ const createIndexes = () => ({
 
 // One statement, so that all of it is as of the same change.
 function readDelta(ctx, {id, change, uidNext}) {
-    // Subqueries hide the values from the planner, which would otherwise take longer than the statement each time.
-    const since = sql`(select ${change || NEVER}::bigint)`;
-    const firstNew = sql`(select ${uidNext}::integer)`;
+    const since = sql`${change || NEVER}::bigint`;
+    const firstNew = sql`${uidNext}::integer`;
     return ctx.db.row(sql`
         select c.change, c.forgotten_change, f.uid_next, touched.*,
             to_json(array(
                 select unnest(item_keys)::integer from tombstones
                 where collection_id = c.id and change between ${since} + 1 and c.change
             )) as removed_uids,
-            ${unwrittenFlagsSql(sql`c.id`, sql`(select ${change}::bigint)`)} as unwritten
+            ${unwrittenFlagsSql(sql`c.id`, change)} as unwritten
         from collections c join mail_folders f using (id),
         lateral (
             select

@@ -55,7 +55,7 @@ function placeConditions({folder, labelId}, {read, starred, before, after}) {
 const NEWEST_FIRST = sql`order by m.listed_at desc, m.id desc`;
 
 const newestSql = ({folderIds, condition}, count) => sql`
-    select m.* from unnest((select ${folderIds}::uuid[])) folder, lateral (
+    select m.* from unnest(${folderIds}::uuid[]) folder, lateral (
         select * from messages m where folder_id = folder and ${condition} ${NEWEST_FIRST} limit ${count}) m
     ${NEWEST_FIRST} limit ${count}`;
 
@@ -83,7 +83,7 @@ async function findByTerms(ctx, scope, terms, count) {
         if (found.length === count || scope.total <= newest) return found;
         newest = Math.ceil((MARGIN * newest * count) / found.length);
     }
-    const indexed = sql`terms @@ (select ${terms.indexed}::tsquery)`;
+    const indexed = sql`terms @@ ${terms.indexed}::tsquery`;
     const exact = terms.indexed === terms.exact ? indexed : sql`${indexed} and ${matches}`;
     return summariesOf(ctx, fromContentsSql(scope, exact, count));
 }

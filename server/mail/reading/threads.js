@@ -11,7 +11,7 @@ const isDiscarded = ({system}) => system === 'trash' || system === 'spam';
 
 const membersSql = (threadIds, folderIds, columns) => sql`
     select ${columns}
-    from unnest((select ${threadIds}::uuid[])) thread
+    from unnest(${threadIds}::uuid[]) thread
     cross join lateral (select * from mail_contents where thread_id = thread offset 0) c ${WITH_MESSAGES}
     where m.folder_id = any(${folderIds}) order by m.listed_at, m.id`;
 

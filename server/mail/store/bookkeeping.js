@@ -9,24 +9,16 @@ export const isUnreadSql = (flags) => sql`(${flags} & ${SEEN} = 0)`;
 export const TOTALS = sql`
     count(*)::int as total, count(*) filter (where ${isUnreadSql(sql`flags`)})::int as unread, sum(size) as bytes`;
 
-/**
- * Clients mostly name one unbroken run of UIDs, which takes one descent of the index instead of one for each.
- * The subqueries hide its length from the planner, which then keeps one plan for all runs.
- */
+/** Clients mostly name one unbroken run of UIDs, which takes one descent of the index instead of one for each. */
 export function hasUidSql(uids) {
     const unbroken = uids.length > 0 && uids.every((uid, index) => uid === uids[0] + index);
-    return unbroken
-        ? sql`uid between (select ${uids[0]}::int) and (select ${uids.at(-1)}::int)`
-        : sql`uid = any(${uids}::int[])`;
+    return unbroken ? sql`uid between ${uids[0]}::int and ${uids.at(-1)}::int` : sql`uid = any(${uids}::int[])`;
 }
-
-/** Hides the folder's size from the planner, for the same reason. */
-export const inFolderSql = (folderId) => sql`folder_id = (select ${folderId}::uuid)`;
 
 export const pickSql = (folderId, condition) => sql`
     picked as (
         select array_agg(uid) as uids, array_agg(id) as ids, ${TOTALS}
-        from (select * from messages where ${inFolderSql(folderId)} and ${condition} order by uid) found
+        from (select * from messages where folder_id = ${folderId} and ${condition} order by uid) found
         having count(*) > 0)`;
 
 /** Gives `entered`, whose `uid_before` is the last UID before the new ones. */

@@ -4,7 +4,7 @@ import {announceChange, forgetOldChanges} from '../../storage/changes.js';
 import {integersOf} from '../../storage/columns.js';
 import {transact} from '../../storage/database.js';
 import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.js';
-import {hasUidSql, inFolderSql, isUnreadSql} from './bookkeeping.js';
+import {hasUidSql, isUnreadSql} from './bookkeeping.js';
 import {lockFolders} from './locks.js';
 
 // Up to this many rows are rewritten in less time than coming back to them would take.
@@ -40,7 +40,7 @@ export async function applyFlags(ctx, folder, condition, changes) {
     const flags = sql`(flags & ${~remove}::int | ${add}::int)`;
     const labels = changesLabels(changes) ? labelsAfterSql(changes) : sql`label_ids`;
     const affected = sql`
-        ${inFolderSql(folder.id)} and ${condition}
+        folder_id = ${folder.id} and ${condition}
         and ${unchangedSince == null ? sql`true` : sql`change <= ${unchangedSince}`}
         and ${touch ? sql`true` : sql`(flags <> ${flags} or label_ids <> ${labels})`}`;
 

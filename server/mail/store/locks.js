@@ -22,7 +22,7 @@ async function lock(ctx, condition, level = sql`null`) {
  * @param {...[string, string]} wanted each folder's id, and the right that the actor needs on it
  */
 export async function lockFolders(ctx, actor, ...wanted) {
-    const isWanted = sql`c.id = any((select ${wanted.map(([id]) => id)}::uuid[])::uuid[])`;
+    const isWanted = sql`c.id = any(${wanted.map(([id]) => id)})`;
     const locked = await lock(ctx, isWanted, rightLevelSql(actor, sql`f.mailbox_id`));
     return wanted.map(([id, needed]) => {
         const folder = locked.find((row) => row.id === id);

@@ -5,7 +5,7 @@ import {announceChange} from '../../storage/changes.js';
 import {readContent} from '../../storage/content.js';
 import {transact} from '../../storage/database.js';
 import {findMailbox} from '../mailboxes/lookup.js';
-import {departSql, enterSql, hasUidSql, inFolderSql, pickSql, uidsAfter} from './bookkeeping.js';
+import {departSql, enterSql, hasUidSql, pickSql, uidsAfter} from './bookkeeping.js';
 import {orderedId} from './ids.js';
 import {insertMessages, prepareMessage} from './intake.js';
 import {lockFolders} from './locks.js';
@@ -33,7 +33,7 @@ export async function relocate(ctx, from, condition, to) {
         moved as (
             update messages
             set folder_id = ${to.id}, uid = ${NEW_UID}, change = (select change from entered), snoozed_until = null
-            where ${inFolderSql(from.id)} and ${condition})
+            where folder_id = ${from.id} and ${condition})
         select entered.*, to_json(uids) as uids, departed.change as departure from picked, entered, departed`);
     if (entered) announceChange(ctx, {collectionId: from.id, resourceId: from.mailboxId, change: entered.departure});
     return describeTransfer(ctx, to, entered);

@@ -15,7 +15,7 @@ export const unwrittenFlagsSql = (folderId, since) => sql`
 export function writeFlagsOut(ctx, folderIds) {
     return ctx.db.run(sql`
         with taken as (
-            delete from unwritten_flags where folder_id = any((select ${folderIds}::uuid[])::uuid[]) returning *),
+            delete from unwritten_flags where folder_id = any(${folderIds}) returning *),
         latest as (
             select distinct on (folder_id, uid) folder_id, uid, given.flags, change
             from taken, unnest(uids, taken.flags) given (uid, flags) order by folder_id, uid, change desc),

@@ -18,7 +18,7 @@ async function withoutKnown(ctx, messages) {
     const digests = [...new Set(messages.map(({digest}) => digest))];
     const held = new Map(digests.map((digest) => [digest, []]));
     const rows = await ctx.db.arrays(sql`
-        select wanted, m.folder_id from unnest((select ${digests}::uuid[])) wanted
+        select wanted, m.folder_id from unnest(${digests}::uuid[]) wanted
         cross join lateral (
             select id from mail_contents where digest = wanted
             union all select id from mail_contents where encrypted_digest = wanted) c
