@@ -12,9 +12,9 @@ const usedBytesSql = (userId) => sql`(
     from (
         select id from resources where owner_user_id = ${userId} and parent_id is null
         union all
-        select shared.id from memberships mine join resources shared using (workspace_id)
-        where mine.user_id = ${userId} and shared.parent_id is null
-            and mine.user_id = ${firstAdminSql(sql`mine.workspace_id`)}
+        select shared.id from memberships mine,
+        lateral (select id from resources where workspace_id = mine.workspace_id and parent_id is null offset 0) shared
+        where mine.user_id = ${userId} and mine.user_id = ${firstAdminSql(sql`mine.workspace_id`)}
     ) paid_for,
     lateral (select sum(bytes) as bytes from collections where resource_id = paid_for.id) held)`;
 

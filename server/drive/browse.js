@@ -123,8 +123,9 @@ async function findEverywhere(ctx, actor, {condition, newestBy, needed, offset},
                 select i.*, ${rightLevelSql(actor, RIGHTS_HOLDER)} as level
                 from (
                     select ${ITEM_COLUMNS}, i.trashed_at, drive.owner_user_id, drive.workspace_id
-                    from ${reachableDrivesSql(actor)} drive join drive_items i on i.drive_id = drive.id
-                    where ${condition} and ${SHOWN} order by ${newestBy} desc, i.id offset 0
+                    from ${reachableDrivesSql(actor)} drive,
+                    lateral (select * from drive_items i where drive_id = drive.id and ${condition} offset 0) i
+                    where ${SHOWN} order by ${newestBy} desc, i.id offset 0
                 ) i offset 0
             ) rated
             where level >= ${needed} offset ${offset} limit ${RESULT_PAGE + 1}

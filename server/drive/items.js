@@ -29,7 +29,7 @@ export function itemIdSql(actor, id) {
         select id from resources where owner_user_id = ${actor.id} and parent_id is null and kind = 'drive_folder')`;
 }
 
-/** A subquery of an item and all below it, those in the trash too: `id`, and `depth` from 0. */
+/** A subquery of an item and all below it, those in the trash too: `id`, `is_folder`, and `depth` from 0. */
 export function subtreeSql(id) {
     return sql`(
         with recursive below (id, is_folder, depth) as (
@@ -39,7 +39,7 @@ export function subtreeSql(id) {
             from below, lateral (select id, is_folder from drive_items where parent_id = below.id offset 0) child
             where below.is_folder
         )
-        select id, depth from below)`;
+        table below)`;
 }
 
 /** The ids in a subtree, as an array for `= any(…)`. */

@@ -34,7 +34,6 @@ export async function requirePlace(ctx, actor, item, folder, name, guard) {
 
     const path = await pathIdsOf(ctx, folder);
     if (path.includes(item.id)) throw forbidden('into_itself', 'A folder cannot go into itself.');
-    const height = await ctx.db.value(sql`
-        select max(depth) from ${subtreeSql(item.id)} subtree join drive_items using (id) where is_folder`);
+    const height = await ctx.db.value(sql`select max(depth) from ${subtreeSql(item.id)} subtree where is_folder`);
     checkDepth(path.length + height);
 }

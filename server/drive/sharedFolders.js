@@ -8,8 +8,9 @@ export function reachableDrivesSql(actor) {
         select id, owner_user_id, workspace_id from resources
         where owner_user_id = ${actor.id} and parent_id is null and kind = 'drive_folder'
         union all
-        select r.id, r.owner_user_id, r.workspace_id from memberships m join resources r using (workspace_id)
-        where m.user_id = ${actor.id} and r.parent_id is null and r.kind = 'drive_folder')`;
+        select r.id, r.owner_user_id, r.workspace_id from memberships m,
+        lateral (select * from resources where workspace_id = m.workspace_id and parent_id is null offset 0) r
+        where m.user_id = ${actor.id} and r.kind = 'drive_folder')`;
 }
 
 /** Whether a resource is a drive folder that lies in the trash. */

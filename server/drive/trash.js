@@ -103,7 +103,7 @@ async function purgeAll(ctx, condition) {
 export function emptyTrash(ctx, actor, workspaceId = null) {
     const drives = sql`
         select id from ${reachableDrivesSql(actor)} drive where workspace_id is not distinct from ${workspaceId}::uuid`;
-    return purgeAll(ctx, sql`i.drive_id in (${drives}) and right_level(${actor.id}, ${RIGHTS_HOLDER}) = 3`);
+    return purgeAll(ctx, sql`i.drive_id = any(array(${drives})) and right_level(${actor.id}, ${RIGHTS_HOLDER}) = 3`);
 }
 
 export function purgeOldTrash(ctx) {

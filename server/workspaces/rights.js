@@ -47,8 +47,9 @@ export function readableResourcesSql(actor, kind) {
             from (
                 select * from resources where owner_user_id = ${actor.id} and kind = ${kind}
                 union all
-                select r.* from memberships m join resources r using (workspace_id)
-                where m.user_id = ${actor.id} and r.kind = ${kind}
+                select r.* from memberships m,
+                lateral (select * from resources where workspace_id = m.workspace_id and kind = ${kind} offset 0) r
+                where m.user_id = ${actor.id}
             ) near
             offset 0
         ) rated where level > 0)`;
