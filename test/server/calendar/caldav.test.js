@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import sql from 'sql-template-tag';
 import {tag, xmlDocument} from '../../../server/dav/xml.js';
 import {assertHasLines, ics, listEvents, takeMeetingMail, unfolded, vevent, vtimezone} from '../../support/calendar.js';
 import {createDavClient} from '../../support/dav.js';
@@ -116,6 +117,25 @@ test('events and to-dos come back byte for byte, and bad data is refused with th
     assert.match(`${refused.status} ${refused.text}`, /^403 .*valid-calendar-data.*times a day/s);
     assert.match((await ada.put('work/once', OBJECTS.once.replace('UID:', 'UID:new'))).text, /no-uid-conflict/);
     assert.match((await ada.put('work/twin', OBJECTS.once)).text, /no-uid-conflict/);
+});
+
+test('of PUTs that race only one wins, and a full account can only shorten an event', async () => {
+    const cleo = await signUp('cleo');
+    const lunch = (title, uid = 'lunch') => ics(vevent(`UID:${uid}`, 'DTSTART:20310317T120000Z', `SUMMARY:${title}`));
+    const race = async (put) =>
+        (await Promise.all(['Soup', 'Salad', 'Stew'].map(put))).map(({status}) => status).sort();
+
+    const create = (title) => cleo.put('personal/lunch.ics', lunch(title), {'if-none-match': '*'});
+    assert.deepEqual(await race(create), [201, 412, 412]);
+    const etag = (await cleo.request('GET', 'personal/lunch.ics')).headers.get('etag');
+    const edit = (title) => cleo.put('personal/lunch.ics', lunch(`More ${title}`), {'if-match': etag});
+    assert.deepEqual(await race(edit), [204, 412, 412]);
+    assert.deepEqual(await race((title) => cleo.put(`personal/${title}.ics`, lunch(title, 'tea'))), [201, 409, 409]);
+
+    await server.ctx.db.run(sql`update users set quota_bytes = 1 where id = ${cleo.id}`);
+    assert.equal((await cleo.put('personal/lunch.ics', lunch('A much longer title'))).status, 507);
+    assert.equal((await cleo.put('personal/lunch.ics', lunch('Pie'))).status, 204);
+    assert.equal((await cleo.request('GET', 'personal/lunch.ics')).text, lunch('Pie'));
 });
 
 test('a query finds objects by kind, time, text, parameter and alarm', async () => {

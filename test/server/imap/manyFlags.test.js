@@ -9,8 +9,10 @@ import {setFlagsIfCurrent} from '../../../server/mail/store/flags.js';
 import {transact} from '../../../server/storage/database.js';
 import {eventually} from '../../support/eventually.js';
 import {connectImap, note} from '../../support/imap.js';
-import {signUpForMail} from '../../support/mail.js';
+import {lines} from '../../support/lineClient.js';
+import {OUTSIDER, signUpForMail} from '../../support/mail.js';
 import {startTestServer} from '../../support/server.js';
+import {connectSubmission} from '../../support/submission.js';
 
 const COUNT = 180;
 
@@ -76,6 +78,19 @@ test('a move that waited for the lock takes along the flags that were stored mea
     });
     await moving;
     assert.equal((await (await open(copy, account, 'Archive')).search('SEARCH FLAGGED')).length, COUNT);
+});
+
+test("a client's own copy replaces a submitted one whose flags have just changed", async () => {
+    const account = await signUpForMail(server, 'sender');
+    const raw = lines(`From: ${account.address}`, 'Message-ID: <twin@client.test>', '', 'Hello.');
+    await (await connectSubmission(server.ports.submission, account)).submit(OUTSIDER, raw);
+    await account.settled((await account.list('sent'))[0].id);
+    const imap = await open(server, account, 'Sent');
+    await imap.append('Sent', ...Array.from({length: COUNT}, (_, at) => note(`number ${at + 1}`)));
+
+    await imap.ok('STORE 1:* FLAGS.SILENT (\\Flagged)');
+    await imap.append('Sent', raw);
+    await imap.expect('STATUS Sent (MESSAGES UNSEEN)', `… (MESSAGES ${COUNT + 1} UNSEEN ${COUNT + 1})`, 'OK …');
 });
 
 test('large and small changes by two servers and the API end as if each had been written at once', async () => {
