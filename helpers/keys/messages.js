@@ -81,7 +81,7 @@ export async function ownKeyAttachment(account, {mailboxId, address = account.ad
 }
 
 async function findSender(account, raw, from) {
-    const address = from ?? (await run('senderIn', raw.slice(0, HEAD_BYTES)));
+    const address = from ?? (await run('senderIn', (await raw).slice(0, HEAD_BYTES)));
     const [sender] = await findRecipientKeys(account, [address.slice(0, 254)]);
     return sender;
 }
@@ -100,16 +100,17 @@ async function judgeOffers(account, offers, sender) {
 
 /**
  * Reads a message, with whatever OpenPGP it has. It fails as locked only if there is something to decrypt.
+ * @param {Uint8Array | Promise<Uint8Array>} raw while it is on its way, the keys of `from` are looked up
  * @param {string} [options.from] the sender that the screen shows, if it does not take them from `raw`
  * @param {number} [options.maxBytes] a lower limit than the usual one on what compressed data may grow to
  * @param {boolean} [options.verify] false skips the sender's keys, and gives no `signature` or `offeredKeys`
  * @returns {Promise<{message, encryption, signature, offeredKeys, apart, conversation}>}
  */
 export async function openMessage(account, raw, {mailboxId, from, maxBytes, verify = true} = {}) {
-    const sender = verify ? await findSender(account, raw, from) : null;
+    const [bytes, sender] = await Promise.all([raw, verify ? findSender(account, raw, from) : null]);
     const publicKeys = sender?.keys.map(({publicKey}) => publicKey) ?? [];
     const opened = await withPrivateKeys(account, mailboxId, (privateKeys) =>
-        run('openAnyMail', raw, {privateKeys, publicKeys, currentKeys: currentPublicKeys(account), maxBytes}),
+        run('openAnyMail', bytes, {privateKeys, publicKeys, currentKeys: currentPublicKeys(account), maxBytes}),
     );
     if (!verify) return {...opened, signature: null, offeredKeys: []};
 

@@ -88,7 +88,7 @@ export function readContent(read) {
 export const openedContentQuery = (account, message, onProgress) => ({
     queryKey: ['decrypted', ...contentKey(message, 'opened')],
     async queryFn() {
-        const raw = await account.queryClient.fetchQuery(rawQuery(account, message, onProgress));
+        const raw = account.queryClient.fetchQuery(rawQuery(account, message, onProgress));
         const opened = await openMessage(account, raw, {mailboxId: message.mailboxId, from: message.from});
         const [inner, outer] = [opened.message, servedContent(message)];
         if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
