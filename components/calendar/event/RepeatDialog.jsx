@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 import {weekdayOf, WEEKDAYS} from '@/common/calendar/repeats';
 import {startOfDay} from '@/common/calendar/zones';
-import {Chip, Field, FieldFrame, FormDialog, Select, space} from '@/components/ui';
+import {Chip, Field, FieldFrame, FormDialog, Select, space, useFontScale} from '@/components/ui';
 import {dayOfMonth, weekOf} from '@/helpers/calendar/days';
 import {firstWeekday} from '@/helpers/calendar/firstWeekday';
 import {FREQUENCIES, monthlyWays, toRule} from '@/helpers/calendar/repeatChoices';
@@ -52,6 +52,7 @@ function WeekdaysField({value, onChange, ...frame}) {
 export default function RepeatDialog({choices, start, onDone}) {
     const {t} = useTranslation('calendar');
     const form = useZodForm(choicesFrom(start), {...choices, weekStart: choices.weekStart ?? WEEKDAYS[firstWeekday()]});
+    const half = [styles.half, {flexBasis: 110 * useFontScale()}];
     const submit = useSubmit(form, (values) => onDone(toRule(values, start)));
     const {frequency, interval, ends} = useWatch({control: form.control});
 
@@ -77,7 +78,7 @@ export default function RepeatDialog({choices, start, onDone}) {
                     label={t('repeat.interval')}
                     inputMode="numeric"
                     selectTextOnFocus
-                    style={styles.fill}
+                    style={half}
                 />
                 <Field
                     form={form}
@@ -85,7 +86,7 @@ export default function RepeatDialog({choices, start, onDone}) {
                     as={Select}
                     label={t('repeat.frequency')}
                     options={units}
-                    style={styles.fill}
+                    style={half}
                 />
             </View>
             {frequency === 'WEEKLY' && (
@@ -106,7 +107,7 @@ export default function RepeatDialog({choices, start, onDone}) {
 }
 
 const styles = StyleSheet.create({
-    fill: {flex: 1},
-    pair: {flexDirection: 'row', gap: space.md},
+    half: {flexGrow: 1, flexShrink: 1},
+    pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
     days: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.md},
 });

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {followStart} from '@/common/calendar/repeats';
-import {Field, Section, Select, space, SwitchRow} from '@/components/ui';
+import {Field, Section, Select, space, SwitchRow, useFontScale} from '@/components/ui';
 import {deviceZone} from '@/helpers/calendar/days';
 import {zoneOptions} from '@/helpers/calendar/zoneNames';
 import RepeatField from './RepeatField';
@@ -13,6 +13,7 @@ const AS_EDIT = {shouldDirty: true, shouldValidate: true};
 
 export default function TimeFields({form}) {
     const {t} = useTranslation('calendar');
+    const half = [styles.half, {flexBasis: 240 * useFontScale()}];
     const [allDay, start, end, timeZone] = useWatch({
         control: form.control,
         name: ['allDay', 'start', 'end', 'timeZone'],
@@ -40,7 +41,7 @@ export default function TimeFields({form}) {
                     mode={mode}
                     label={t('fields.start')}
                     onChange={moveAlong}
-                    style={styles.half}
+                    style={half}
                 />
                 <Field
                     form={form}
@@ -49,7 +50,7 @@ export default function TimeFields({form}) {
                     mode={mode}
                     label={t('fields.end')}
                     onChange={() => form.trigger('end')}
-                    style={styles.half}
+                    style={half}
                 />
             </View>
             <Section>
@@ -81,5 +82,5 @@ export default function TimeFields({form}) {
 
 const styles = StyleSheet.create({
     pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.lg},
-    half: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+    half: {flexGrow: 1, flexShrink: 1},
 });
