@@ -8,6 +8,13 @@ export function addressOf({value, params}) {
     return normalizeAddress(isMailto ? value.replace(/mailto:/i, '') : (params.email ?? value));
 }
 
+/**
+ * Whether mail from `sender` is the organiser's. iCloud writes for all its users from one address, and names each
+ * by an alias that only it gives out. A SENT-BY does not count: anybody can write one.
+ */
+export const speaksFor = (sender, organizer) =>
+    sender === organizer || (sender === 'noreply@email.apple.com' && Boolean(organizer?.endsWith('@imip.me.com')));
+
 /** Some programs escape a name as if it were a property's text. */
 export const nameOf = ({params}) => params.cn?.replace(/\\([,;])/g, '$1') ?? null;
 

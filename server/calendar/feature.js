@@ -2,8 +2,9 @@ import {SECOND} from '../../common/units.js';
 import {auditObjects} from '../objects/audit.js';
 import {createCalendar, PERSONAL_SLUG} from './calendars.js';
 import {exportFiles} from './files/export.js';
-import {MEETING_MAIL, sendMeetingMail} from './meetings/delivery.js';
+import {MEETING_MAIL} from './meetings/delivery.js';
 import {onMailArrived} from './meetings/incoming.js';
+import {sendMeetingMail} from './meetings/sending.js';
 import {sendReminders} from './reminders/sending.js';
 
 export default {

@@ -3,7 +3,7 @@
 import {checkEventSize} from '../../common/calendar/exceptions.js';
 import {parseSeries, readSeries} from '../../common/calendar/series.js';
 import {conflict} from '../../common/errors.js';
-import {findObject} from '../objects/reading.js';
+import {collectionIdOf, findObject} from '../objects/reading.js';
 import {lockCollection, moveObject, putObject, putObjectAtOnce, removeObject} from '../objects/writing.js';
 import {noteUnsent} from './meetings/delivery.js';
 import {scheduleChange} from './meetings/scheduling.js';
@@ -23,6 +23,15 @@ export function remindOf(ctx, userId, calendar, stored, options) {
 
 /** RFC 6638 §3.2.10: like the ETag, but an answer that arrives does not change it. */
 export const scheduleTagOf = ({facts, etag}) => facts.scheduleTag ?? etag;
+
+/** For work that knows only an event's id: locks its calendar, and returns `{calendar, object, series}` or null. */
+export async function lockEvent(ctx, id) {
+    const calendar = {id: await collectionIdOf(ctx, id)};
+    if (!calendar.id) return null;
+    await lockCollection(ctx, calendar);
+    const object = await findObject(ctx, calendar, {id});
+    return object && {calendar, object, series: parseSeries(object.text)};
+}
 
 async function putEvent(ctx, {series, text = String(series.calendar), scheduleTag, ...options}, put) {
     checkEventSize(Buffer.byteLength(text));

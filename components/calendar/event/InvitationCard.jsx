@@ -3,6 +3,7 @@ import {router} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {speaksFor} from '@/common/calendar/people';
 import {Banner, Button, HAIRLINE, Icon, radius, showSnackbar, space, Text, useColors} from '@/components/ui';
 import {eventHref} from '@/helpers/calendar/links';
 import {calendarsQuery, copyQuery, refreshEvents} from '@/helpers/calendar/queries';
@@ -24,7 +25,7 @@ function headline(t, {method, organizer, organizerName, attendees}, sender) {
     if (method === 'COUNTER') return t('invitation.COUNTER', {name: name ?? sender});
     const isFromHost = method === 'REQUEST' || method === 'CANCEL';
     return isFromHost
-        ? t(`invitation.${method}`, {name: (organizer === sender && organizerName) || sender})
+        ? t(`invitation.${method}`, {name: (speaksFor(sender, organizer) && organizerName) || sender})
         : t('event');
 }
 
@@ -52,7 +53,7 @@ export default function InvitationCard({invitation, sender, isEncrypted}) {
     const shown = copy && (isOutdated || !invitation.start) ? copy : invitation;
     const isOwn = organizer === account.address || (copy && !copy.myStatus);
     const mayAnswer = method === 'REQUEST' && !copy?.cancelled && !isOwn;
-    const isPassedOn = (method === 'REQUEST' || method === 'CANCEL') && organizer !== sender;
+    const isPassedOn = (method === 'REQUEST' || method === 'CANCEL') && !speaksFor(sender, organizer);
     const notes = [
         isOutdated && t('invitation.outdated'),
         method !== 'CANCEL' && copy?.cancelled && t('errors.event_cancelled'),

@@ -2,10 +2,7 @@ import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {localeOf, localesAt} from '../../accounts/locales.js';
 import {countRecipients} from '../../mail/sending/dailyLimit.js';
-import {nextAttemptAt, sendThroughRelay} from '../../mail/sending/relay.js';
 import {wakeWork} from '../../storage/timedWork.js';
-import {sendDue} from '../dueMail.js';
-import {noticeAsMail} from './notices.js';
 
 export const MEETING_MAIL = 'meeting mail';
 
@@ -37,33 +34,6 @@ export async function noteUnsent(ctx, actor, eventId, letters) {
             wakeWork(ctx, MEETING_MAIL);
         }
     }
-}
-
-async function sendOldest(ctx, {id, address, attempts, unsent: [notice]}) {
-    const raw = noticeAsMail({...notice, id: `${notice.id}.${id}`}, address);
-    const [{sent, reason}] = await sendThroughRelay(ctx, {from: notice.from.address, to: [address], raw});
-    const retryAt = nextAttemptAt(ctx, attempts);
-    const setback = retryAt ? sql`send_at = ${retryAt}` : sql`send_at = null, attempts = 0, failure = ${reason}`;
-    const outcome = sent
-        ? sql`unsent = unsent - 0, attempts = 0,
-              send_at = case when jsonb_array_length(unsent) > 1 then ${ctx.clock.now()}::timestamptz end`
-        : setback;
-    await ctx.db.run(
-        sql`update meeting_participants set ${outcome} where id = ${id} and unsent->0->>'id' = ${notice.id}`,
-    );
-}
-
-export async function sendMeetingMail(ctx) {
-    await sendDue(ctx, sql`meeting_participants`, sendOldest);
-    await ctx.db.run(sql`delete from meeting_participants where event_id is null and send_at is null`);
-}
-
-export async function retryUndelivered(ctx, actor, eventId) {
-    const recipients = await ctx.db.run(sql`
-        update meeting_participants p set failure = null, send_at = ${ctx.clock.now()} from users sender
-        where p.event_id = ${eventId} and p.failure is not null and sender.id = p.sender_id and sender.active`);
-    await countRecipients(ctx, actor.id, recipients);
-    wakeWork(ctx, MEETING_MAIL);
 }
 
 /** Those whom the latest mail about the event did not reach. */

@@ -1,7 +1,7 @@
 // Invitations, updates, cancellations and answers that come by mail.
 import sql from 'sql-template-tag';
 import {readItip} from '../../../common/calendar/itip.js';
-import {addressOf, setStatus, withStatus} from '../../../common/calendar/people.js';
+import {addressOf, setStatus, speaksFor, withStatus} from '../../../common/calendar/people.js';
 import {draftOf, parseSeries, readSeries} from '../../../common/calendar/series.js';
 import {conflict, forbidden, invalid, Refusal} from '../../../common/errors.js';
 import {overrideAt} from '../../../common/calendar/exceptions.js';
@@ -56,7 +56,7 @@ async function attendeeCopy(ctx, user, uid) {
 }
 
 const comesFromOrganizer = (sender, series, stored) =>
-    [series, stored ?? series].every(({organizer}) => organizer === sender);
+    speaksFor(sender, series.organizer) && series.organizer === (stored ?? series).organizer;
 
 /** The address by which the user answers. Answers that the sender gives for their others are struck out. */
 function settleAddress(series, {addresses}) {

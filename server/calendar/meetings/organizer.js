@@ -5,6 +5,7 @@ import {draftOf, sequenceOf} from '../../../common/calendar/series.js';
 import {invalid} from '../../../common/errors.js';
 import {MAX_ATTENDEES} from '../../../common/limits.js';
 import {INVITED_SEQUENCE, makeNotice, REPLY_STAMP} from './notices.js';
+import {SCHEDULE_STATUS, withScheduleStatus} from './scheduleStatus.js';
 import {checkMailSize, contentOf, counterpartIn, deletedOccurrences, guestsOf, timingOf, viewOf} from './versions.js';
 
 /** @returns {'new' | 'moved' | 'edited' | null} how an instance of `after` differs from what attendees know */
@@ -123,7 +124,8 @@ export function withReply(stored, reply, sender) {
 
         const components =
             instance.recurrenceId && draft.recurs ? [overrideAt(draft, answered.key)] : unmovedComponents(draft);
-        const answer = withStatus(known, statusOf(given)).withParams({[REPLY_STAMP]: stamp});
+        const heard = withScheduleStatus(known, SCHEDULE_STATUS.answered);
+        const answer = withStatus(heard, statusOf(given)).withParams({[REPLY_STAMP]: stamp});
         // An occurrence that was answered by itself has another line, and keeps it.
         for (const component of components) {
             component.update('ATTENDEE', (attendee) => (attendee.line === known.line ? answer : attendee));

@@ -4,6 +4,7 @@ import {spanOf} from '../../../common/calendar/occurrences.js';
 import {readSeries} from '../../../common/calendar/series.js';
 import {keepVersions, noticesToOrganizer} from './attendee.js';
 import {noticesToGuests, reviseMeeting} from './organizer.js';
+import {SCHEDULE_STATUS, setScheduleStatus} from './scheduleStatus.js';
 
 /** A user as they take part in meetings: `{id, name, addresses}`, with every address that they may send from. */
 export function participantOf(ctx, userId) {
@@ -67,6 +68,8 @@ async function lettersAbout(ctx, actor, calendar, {eventId, before, after}) {
     const notices = part.organizes
         ? noticesToGuests(before, after && readSeries(after.calendar), now)
         : noticesToOrganizer(before, after, part.address, now);
+    const told = [...notices.keys()].filter((address) => notices.get(address).length > 0);
+    if (after && part.organizes) setScheduleStatus(after, told, SCHEDULE_STATUS.sent);
     return [{...part, notices}];
 }
 

@@ -1,26 +1,20 @@
 import sql from 'sql-template-tag';
-import {parseSeries} from '../../../common/calendar/series.js';
 import {nextAttemptAt} from '../../mail/sending/relay.js';
 import {sendServiceMail} from '../../mail/sending/serviceMail.js';
-import {collectionIdOf, findObject} from '../../objects/reading.js';
-import {lockCollection} from '../../objects/writing.js';
 import {transact} from '../../storage/database.js';
 import {wordingFor} from '../../texts.js';
 import {sendDue} from '../dueMail.js';
 import {localZoneOf} from '../timeline.js';
 import {describeOccurrence} from '../wording.js';
+import {lockEvent} from '../writing.js';
 import {occurrenceStarting, planReminders} from './planning.js';
 import {readersOf, remindedAmong} from './recipients.js';
 
 /** Plans the reminder after this one, and returns the event as it now stands, or null if it is gone. */
 function planFollowing(ctx, {eventId, userId, dueAt}) {
     return transact(ctx, async (ctx) => {
-        const calendar = {id: await collectionIdOf(ctx, eventId)};
-        if (!calendar.id) return null;
-        await lockCollection(ctx, calendar);
-        const object = await findObject(ctx, calendar, {id: eventId});
-        if (!object) return null;
-        const series = parseSeries(object.text);
+        const {calendar, series} = (await lockEvent(ctx, eventId)) ?? {};
+        if (!series) return null;
         await planReminders(ctx, calendar, [{id: eventId, series, userId}], {notBefore: dueAt});
         return {series, localZone: await localZoneOf(ctx, calendar), readers: await readersOf(ctx, calendar)};
     });

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {SEND_RETRY_DELAYS} from '../../../common/limits.js';
 import sql from 'sql-template-tag';
 import {tag, xmlDocument} from '../../../server/dav/xml.js';
-import {assertHasLines, ics, listEvents, takeMeetingMail, unfolded, vevent, vtimezone} from '../../support/calendar.js';
+import {
+    assertHasLines,
+    ics,
+    listEvents,
+    receiveMeetingMail,
+    takeMeetingMail,
+    unfolded,
+    vevent,
+    vtimezone,
+} from '../../support/calendar.js';
 import {createDavClient} from '../../support/dav.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
@@ -301,7 +311,7 @@ test("a meeting made in a phone's calendar invites, is answered from another, an
     assert.equal((await ada.put('personal/lunch', meeting(ada.address), tagged)).status, 412);
     assertHasLines(
         unfolded((await ada.request('GET', 'personal/lunch')).text),
-        `ATTENDEE;PARTSTAT=ACCEPTED:mailto:${ben.address}`,
+        `ATTENDEE;PARTSTAT=ACCEPTED;SCHEDULE-STATUS=1.1:mailto:${ben.address}`,
     );
     await server.advance(0);
     assert.deepEqual(
@@ -313,4 +323,27 @@ test("a meeting made in a phone's calendar invites, is answered from another, an
     await ada.request('DELETE', 'personal/lunch');
     await server.advance(0);
     assert.deepEqual([(await takeMeetingMail(server, olga)).method, await listEvents(ben)], ['CANCEL', []]);
+});
+
+test("SCHEDULE-STATUS follows the mail to each guest in the organiser's copy, and is mailed to none", async () => {
+    const ada = await server.signUp('host');
+    const [quick, lost] = ['quick@outside.example', 'lost@outside.example'];
+    server.relay.refuse = (address) => (address === lost ? {responseCode: 550, message: 'Unknown'} : undefined);
+    const {id, uid, calendarId} = await ada.api.post('/events', {start: '2031-03-03', attendees: [quick, lost]});
+    async function statuses() {
+        const lines = unfolded(await ada.api.get(`/calendars/${calendarId}/export`));
+        return lines.flatMap((line) => /SCHEDULE-STATUS=([\d.]+)/.exec(line)?.[1] ?? []);
+    }
+    assert.deepEqual(await statuses(), ['1.1', '1.1']);
+    assert.doesNotMatch(String((await takeMeetingMail(server, quick)).lines), /SCHEDULE-STATUS/);
+
+    const people = [`ORGANIZER:mailto:${ada.address}`, `ATTENDEE;PARTSTAT=ACCEPTED:mailto:${quick}`];
+    await receiveMeetingMail(server, {from: quick, to: ada.address, method: 'REPLY'}, vevent(`UID:${uid}`, people));
+    for (const delay of [0, ...SEND_RETRY_DELAYS]) await server.advance(delay);
+    assert.deepEqual(await statuses(), ['2.0', '5.1']);
+
+    server.relay.refuse = null;
+    await ada.api.post(`/events/${id}/retry`);
+    await takeMeetingMail(server, lost);
+    assert.deepEqual(await statuses(), ['2.0', '1.1']);
 });

@@ -204,6 +204,23 @@ test("only the organiser's mail changes an event, an older one never wins, and S
     assert.deepEqual(await seenBy(ben), []);
 });
 
+test('iCloud speaks for the organisers that it names by an alias, and nobody else speaks for another', async () => {
+    const ben = await signUp();
+    const [icloud, stranger] = [{from: 'noreply@email.apple.com'}, {from: 'other@outside.example'}];
+    const organizer = '2_OLGA@imip.me.com';
+    const sentBy = (line) => line.replace('ORGANIZER', `ORGANIZER;SENT-BY="mailto:${stranger.from}"`);
+    await mail(ben, 'REQUEST', meeting(ben), icloud);
+    await mail(ben, 'REQUEST', meeting(ben, {organizer}).map(sentBy), stranger);
+    assert.deepEqual(await seenBy(ben), []);
+
+    await mail(ben, 'REQUEST', meeting(ben, {organizer}), icloud);
+    await mail(ben, 'REQUEST', meeting(ben, {organizer, sequence: 1, hour: 11}), icloud);
+    await mail(ben, 'CANCEL', meeting(ben, {organizer: '2_OTHER@imip.me.com', sequence: 2}), icloud);
+    assert.deepEqual(await seenBy(ben), ['2031-03-03T11:00:00Z Visit needsAction']);
+    await mail(ben, 'CANCEL', meeting(ben, {organizer, sequence: 2}), icloud);
+    assert.deepEqual(await seenBy(ben), []);
+});
+
 test('an occurrence that Outlook names by its midnight is moved or cancelled', async () => {
     const ben = await signUp();
     const midnight = (day) => `RECURRENCE-ID;TZID=W. Europe Standard Time:2031030${day}T000000`;
