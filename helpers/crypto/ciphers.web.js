@@ -37,17 +37,17 @@ const startWorker = () => new Worker(new URL('./cfbWorker', self.location.href))
 
 /** No browser cipher can be made to do this, but each block needs only the one before it, so all cores share it. */
 async function decryptCfb(algorithm, key, iv, bytes) {
-    if (!isWorthIt(algorithm, bytes)) return null;
-    const length = Math.min(navigator.hardwareConcurrency || 1, MOST_WORKERS);
-    workers ??= Array.from({length}, () => callWorker(startWorker));
+    const cores = Math.min(navigator.hardwareConcurrency || 1, MOST_WORKERS);
+    if (cores === 1 || !isWorthIt(algorithm, bytes)) return null;
+    workers ??= Array.from({length: cores}, () => callWorker(startWorker, {handsOver: true}));
     const plain = new Uint8Array(bytes.length);
     let next = 0;
     async function feed(run) {
         while (next < bytes.length) {
             const start = next;
             next += PIECE;
-            const before = start > 0 ? bytes.slice(start - BLOCK, start) : iv;
-            plain.set(await run('decrypt', key, before, bytes.slice(start, start + PIECE)), start);
+            const before = start > 0 ? bytes.slice(start - BLOCK, start) : iv.slice();
+            plain.set(await run('decrypt', key.slice(), before, bytes.slice(start, start + PIECE)), start);
         }
     }
     try {

@@ -26,8 +26,11 @@ async function withCopiedBytes(value, copies) {
     return copy;
 }
 
-/** The page's end: returns `run(operation, ...args)`, which starts the worker when it is first needed. */
-export function callWorker(createWorker) {
+/**
+ * The page's end: returns `run(operation, ...args)`, which starts the worker when it is first needed.
+ * With `handsOver`, the bytes among the arguments are not copied, and the caller loses them.
+ */
+export function callWorker(createWorker, {handsOver = false} = {}) {
     const waiting = new Map();
     let worker = null;
     let lastId = 0;
@@ -48,10 +51,10 @@ export function callWorker(createWorker) {
     }
 
     return async (operation, ...given) => {
-        const copies = [];
-        const args = await withCopiedBytes(given, copies);
+        const handed = handsOver ? buffersIn(given) : [];
+        const args = handsOver ? given : await withCopiedBytes(given, handed);
         worker ??= Object.assign(createWorker(), {onmessage, onerror});
-        worker.postMessage({id: ++lastId, operation, args}, copies);
+        worker.postMessage({id: ++lastId, operation, args}, handed);
         return new Promise((resolve, reject) => waiting.set(lastId, {resolve, reject}));
     };
 }

@@ -44,7 +44,8 @@ test('a large file is encrypted, decrypted by several workers, and refused if on
     assert.ok(file.equals(bytes));
 
     assert.ok(file.equals(await runOn(page, 'decrypt', encrypted, keys)));
-    assert.ok(page.workers().some((worker) => worker.url().includes('cfbWorker')));
+    const isShared = page.workers().some((worker) => worker.url().includes('cfbWorker'));
+    assert.equal(isShared, await page.evaluate(() => navigator.hardwareConcurrency > 1));
     for (const position of [MB, encrypted.length - 1]) {
         const altered = Buffer.from(encrypted);
         altered[position] ^= 1;
