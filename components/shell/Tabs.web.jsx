@@ -1,6 +1,5 @@
 import {useIsFocused} from 'expo-router';
 import {Tabs as PageTabs} from 'expo-router/js-tabs';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HAIRLINE, useColors, useWide} from '@/components/ui';
@@ -40,18 +39,7 @@ export default function Tabs() {
 /** The navigator only covers a tab that was left, where the keyboard would still reach its controls. */
 function Page({children}) {
     const shown = useIsFocused();
-    const lastFocused = useRef(null);
-
-    useEffect(() => {
-        // The screen that lay over this one has taken the focus with it.
-        if (shown && document.activeElement === document.body) lastFocused.current?.focus({preventScroll: true});
-    }, [shown]);
-
-    return (
-        <View onFocus={({target}) => (lastFocused.current = target)} style={[styles.page, !shown && styles.hidden]}>
-            {children}
-        </View>
-    );
+    return <View style={[styles.page, !shown && styles.hidden]}>{children}</View>;
 }
 
 function Bar({state, navigation}) {

@@ -1,13 +1,9 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {Modal} from 'react-native';
+import {checkFocus} from '@/helpers/focusKeeper';
 
 export function OverlayWindow({label, covered, onClose, children}) {
-    // Read before a field inside can take the focus, so that the keyboard goes on where it left off.
-    const [opener] = useState(() => document.activeElement);
-    useEffect(
-        () => () => void (document.activeElement === document.body && opener.focus({preventScroll: true})),
-        [opener],
-    );
+    useEffect(() => checkFocus, []);
 
     // The browser's Back closes the topmost overlay and stays on the screen, as Android's does.
     const onNavigate = useEffectEvent((event) => {

@@ -1,6 +1,7 @@
 import {createContext, use} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFocusPane} from '@/hooks/useFocusPane';
 import {usePageTitle} from '@/hooks/usePageTitle';
 import {Header} from './Header';
 import {KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView} from './keyboard';
@@ -28,6 +29,7 @@ export function Screen({large, back = !large, scroll, plain, footer, pageTitle, 
 
     return (
         <SafeAreaView
+            {...useFocusPane()}
             edges={use(SafeEdges)}
             style={[styles.fill, {backgroundColor: plain ? colors.surface : colors.background}]}
         >

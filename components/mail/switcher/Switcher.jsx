@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {HAIRLINE, space, useColors} from '@/components/ui';
 import {useAccount} from '@/hooks/useAccount';
+import {useFocusPane} from '@/hooks/useFocusPane';
 import {goToList} from '../navigation';
 import FolderRows from './FolderRows';
 import LabelRows from './LabelRows';
@@ -27,7 +28,11 @@ export default function Switcher({place, onChosen}) {
     }
 
     return (
-        <SafeAreaView edges={['top', 'bottom', 'left']} style={[styles.fill, {backgroundColor: colors.background}]}>
+        <SafeAreaView
+            {...useFocusPane()}
+            edges={['top', 'bottom', 'left']}
+            style={[styles.fill, {backgroundColor: colors.background}]}
+        >
             <ScrollView contentContainerStyle={styles.content}>
                 <MailboxRows place={place} onOpen={open} onAddAccount={() => leaveFor('/sign-in')} />
                 <FolderRows place={place} onOpen={open} />

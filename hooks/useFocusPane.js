@@ -1,0 +1,2 @@
+/** A phone moves the focus between screens by itself. */
+export function useFocusPane() {}
