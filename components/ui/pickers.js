@@ -7,7 +7,8 @@ const explainingDenial = (choose, subject) => async (options) => {
     try {
         return await choose(options);
     } catch (error) {
-        if (!/PERMISSION/.test(error.code)) throw error;
+        // The system's own refusal has no code, only words such as Android's "Permission Denial".
+        if (!/permission/i.test(`${error.code} ${error.message}`)) throw error;
         const wantsSettings = await confirm({
             title: i18next.t(`access.${subject}.title`),
             message: i18next.t(`access.${subject}.message`),

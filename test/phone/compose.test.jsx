@@ -1,7 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {getDocumentAsync} from 'expo-document-picker';
 import {File, Paths} from 'expo-file-system';
+import {launchImageLibraryAsync} from 'expo-image-picker';
 import {router} from 'expo-router';
 import * as openpgp from 'openpgp';
+import {Linking} from 'react-native';
 import {redirectSystemPath} from '@/app/+native-intent';
 import ComposeScreen from '@/components/compose/ComposeScreen';
 import ShareReceiver from '@/components/compose/ShareReceiver';
@@ -24,6 +27,9 @@ jest.mock('react-native-webview', () => {
     }
     return {__esModule: true, default: WebView, WebView};
 });
+
+jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
+jest.mock('expo-image-picker', () => ({launchImageLibraryAsync: jest.fn()}));
 
 let mockShared;
 jest.mock('expo-share-intent', () => ({
@@ -99,4 +105,46 @@ test("the system's addresses lead to our routes", () => {
     );
     expect(redirectSystemPath({path: 'letterlock://dataUrl=letterlockShareKey#file', initial: true})).toBe('/');
     expect(redirectSystemPath({path: 'letterlock://message/1'})).toBe('letterlock://message/1');
+});
+
+describe('attaching', () => {
+    async function press(...names) {
+        for (const name of names) {
+            const button = await screen.findByRole('button', {name});
+            await act(async () => void fireEvent.press(button));
+        }
+    }
+
+    beforeEach(async () => {
+        const {publicKey} = await openpgp.generateKey({userIDs: [{email: USER.address}]});
+        await renderScreen(<ComposeScreen params={{}} />, {routes: ROUTES, user: {...USER, publicKey}});
+    });
+
+    test('photos are picked, also one that the library gives no name, and a cancelled pick is no error', async () => {
+        launchImageLibraryAsync.mockResolvedValue({canceled: true, assets: null});
+        await press('Attach', 'Photos');
+        expect(screen.queryAllByText(/went wrong/)).toHaveLength(0);
+
+        const assets = ['IMG_0001.jpg', null].map((fileName, at) => {
+            const copy = new File(Paths.cache, `picked-${at}.jpg`);
+            copy.write('a photo');
+            return {uri: copy.uri, fileName, mimeType: 'image/jpeg'};
+        });
+        launchImageLibraryAsync.mockResolvedValue({canceled: false, assets});
+        await press('Attach', 'Photos');
+        expect(await screen.findByRole('button', {name: 'Remove IMG_0001.jpg'})).toBeTruthy();
+        expect(await screen.findByRole('button', {name: 'Remove picked-1.jpg'})).toBeTruthy();
+    });
+
+    test.each([
+        ['Files', getDocumentAsync, {code: 'ERR_UNEXPECTED', message: 'SecurityException: Permission Denial'}],
+        ['Photos', launchImageLibraryAsync, {code: 'ERR_USER_REJECTED_PERMISSIONS'}],
+    ])('denied access to %s is explained, with a way to Settings', async (source, picker, denial) => {
+        picker.mockRejectedValue(denial);
+        Linking.openSettings.mockClear();
+        await press('Attach', source);
+        await screen.findByText(`No access to your ${source.toLowerCase()}`);
+        await press('Open Settings');
+        expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    });
 });
