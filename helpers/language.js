@@ -13,6 +13,11 @@ export const LANGUAGES = {
     de: {name: 'Deutsch', load: () => import('@/assets/locales/de')},
 };
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** A right-to-left name would otherwise turn the sentence around it. */
+const isolate = (value) => (RIGHT_TO_LEFT.test(value) ? `\u200e\u2068${value}\u2069` : value);
+
 i18next.use(initReactI18next).init({
     resources: {en: {...english}},
     lng: 'en',
@@ -21,8 +26,8 @@ i18next.use(initReactI18next).init({
     defaultNS: 'common',
     fallbackNS: 'common',
     initAsync: false,
-    // React Native never reads text as markup.
-    interpolation: {escapeValue: false},
+    // React Native never reads text as markup, so nothing else needs escaping.
+    interpolation: {escape: isolate},
 });
 
 export async function applyLanguage(chosen) {
