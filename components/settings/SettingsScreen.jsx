@@ -7,6 +7,7 @@ import UndoSendRow from '@/components/compose/UndoSendRow';
 import {showShortcutHelp} from '@/components/shell/AppShortcuts';
 import {confirmSignOut} from '@/components/shell/signOut';
 import {Badge, confirm, ListRow, Screen, Section, Select, Text, useWide} from '@/components/ui';
+import {serverUrl} from '@/helpers/api/server';
 import {applyLanguage, CHOSEN_LANGUAGE, LANGUAGES} from '@/helpers/language';
 import {useAccount} from '@/hooks/useAccount';
 import {useStoredOnDevice} from '@/hooks/useStored';
@@ -69,7 +70,7 @@ export default function SettingsScreen() {
                 />
             </Section>
             <Text variant="footnote" color="muted" center selectable>
-                {t('version', {version: Constants.expoConfig.version})}
+                {t('version', {version: Constants.expoConfig.version, host: new URL(serverUrl).hostname})}
             </Text>
         </Screen>
     );

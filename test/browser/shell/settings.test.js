@@ -79,7 +79,7 @@ test('Settings changes the name, and shows storage, version and the operator', a
     await text(page, 'Ada Byron').waitFor();
     assert.equal((await ada.api.get('/account')).displayName, 'Ada Byron');
     await text(page, '0 B of 10 GB used').waitFor();
-    await page.getByText(/^Letterlock \d+\.\d+\.\d+$/).waitFor();
+    await page.getByText(/^Letterlock \d+\.\d+\.\d+ · 127\.0\.0\.1$/).waitFor();
     await expectAccessible(page);
 
     await pressRow('Privacy');
