@@ -46,6 +46,9 @@
             * {
                 scrollbar-width: thin;
             }
+            input:placeholder-shown {
+                text-overflow: ellipsis;
+            }
             :focus-visible {
                 outline: 2px solid #007aff;
                 outline-offset: -2px;

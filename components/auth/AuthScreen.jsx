@@ -13,7 +13,7 @@ export default function AuthScreen({title, pageTitle = title, message, back = tr
                 <Text heading={1} variant="largeTitle" center style={styles.title}>
                     {title}
                 </Text>
-                <Text color="muted" center>
+                <Text color="muted" center style={styles.message}>
                     {message}
                 </Text>
             </View>
@@ -25,5 +25,6 @@ export default function AuthScreen({title, pageTitle = title, message, back = tr
 const styles = StyleSheet.create({
     content: {maxWidth: 420, paddingTop: 0, paddingBottom: 64, justifyContent: 'center'},
     welcome: {alignItems: 'center', gap: space.xs, marginBottom: space.md},
-    title: {marginTop: space.md},
+    title: {alignSelf: 'stretch', marginTop: space.md},
+    message: {alignSelf: 'stretch'},
 });

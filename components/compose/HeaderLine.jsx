@@ -9,9 +9,9 @@ export default function HeaderLine({label, error, focused, right, children}) {
         <View style={[styles.ruled, {borderColor}]}>
             <View style={styles.line}>
                 {label && (
-                    <Text aria-hidden color="muted" style={styles.label}>
-                        {label}
-                    </Text>
+                    <View aria-hidden style={styles.label}>
+                        <Text color="muted">{label}</Text>
+                    </View>
                 )}
                 <View style={styles.content}>{children}</View>
                 {right}
@@ -28,7 +28,7 @@ export default function HeaderLine({label, error, focused, right, children}) {
 const styles = StyleSheet.create({
     ruled: {marginHorizontal: space.lg, borderBottomWidth: HAIRLINE},
     line: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
-    label: {minWidth: 28, paddingTop: 13},
+    label: {minWidth: 28, minHeight: CONTROL_HEIGHT, justifyContent: 'center'},
     content: {flex: 1, minHeight: CONTROL_HEIGHT, justifyContent: 'center'},
     error: {paddingBottom: space.sm},
 });

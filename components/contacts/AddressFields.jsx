@@ -3,9 +3,11 @@ import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {PLACE_TYPES} from '@/common/contacts/schemas';
+import FieldLine from '@/components/forms/FieldLine';
 import {Button, Field, Select, space} from '@/components/ui';
-import FieldGroup, {FieldLine} from './FieldGroup';
+import FieldGroup from './FieldGroup';
 
+const HALVES = [120, 120];
 const BLANK = {type: 'home', street: '', city: '', region: '', postalCode: '', country: ''};
 
 export default function AddressFields({form}) {
@@ -20,11 +22,13 @@ export default function AddressFields({form}) {
                 return (
                     <Fragment key={id}>
                         <Field {...part('street')} multiline autoCapitalize="words" inputStyle={styles.street} />
-                        <FieldLine>
-                            <Field {...part('postalCode')} autoCapitalize="characters" style={styles.half} />
-                            <Field {...part('city')} autoCapitalize="words" style={styles.half} />
-                            <Field {...part('region')} autoCapitalize="words" style={styles.half} />
-                            <Field {...part('country')} autoCapitalize="words" style={styles.half} />
+                        <FieldLine widths={HALVES}>
+                            <Field {...part('postalCode')} autoCapitalize="characters" />
+                            <Field {...part('city')} autoCapitalize="words" />
+                        </FieldLine>
+                        <FieldLine widths={HALVES}>
+                            <Field {...part('region')} autoCapitalize="words" />
+                            <Field {...part('country')} autoCapitalize="words" />
                         </FieldLine>
                         <Field {...part('type')} as={Select} options={options} />
                         <Button
@@ -45,6 +49,5 @@ export default function AddressFields({form}) {
 
 const styles = StyleSheet.create({
     street: {minHeight: 68},
-    half: {flexGrow: 1, flexBasis: '40%'},
     remove: {alignSelf: 'flex-start', paddingHorizontal: space.xs},
 });

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import FieldLine from '@/components/forms/FieldLine';
 import {Select, Text, TextField} from '@/components/ui';
 import {formatDate} from '@/helpers/format';
-import FieldGroup, {FieldLine} from './FieldGroup';
+import FieldGroup from './FieldGroup';
 
 const monthName = (month) => formatDate(Date.UTC(2000, month - 1), {month: 'long', timeZone: 'UTC'});
 
@@ -20,10 +20,10 @@ export default function BirthdayField({value, onChange, error, ref}) {
     });
     return (
         <FieldGroup title={t('fields.birthday')}>
-            <FieldLine>
-                <TextField ref={ref} {...part('day')} inputMode="numeric" maxLength={2} style={styles.day} />
-                <Select {...part('month')} options={months} style={styles.month} />
-                <TextField {...part('year')} inputMode="numeric" maxLength={4} style={styles.year} />
+            <FieldLine widths={[56, 130, 120]}>
+                <TextField ref={ref} {...part('day')} inputMode="numeric" maxLength={2} />
+                <Select {...part('month')} options={months} />
+                <TextField {...part('year')} inputMode="numeric" maxLength={4} />
             </FieldLine>
             {Boolean(error) && (
                 <Text role="alert" variant="footnote" color="error">
@@ -33,9 +33,3 @@ export default function BirthdayField({value, onChange, error, ref}) {
         </FieldGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    day: {flexGrow: 1, flexBasis: 56},
-    month: {flexGrow: 3, flexBasis: 130},
-    year: {flexGrow: 1, flexBasis: 120},
-});

@@ -25,7 +25,7 @@ export default function ContactHeading({contact}) {
                 <Chip icon="book-outline" label={contact.bookName} />
                 <LabelChips scope="contact" labelIds={contact.labelIds} />
             </View>
-            <View style={styles.line}>
+            <View style={[styles.line, styles.actions]}>
                 {emails.length > 0 && (
                     <Button
                         variant="tinted"
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: space.sm,
     },
-    action: {flexGrow: 1, flexBasis: 120, maxWidth: 200},
+    actions: {width: '100%', maxWidth: 408, alignSelf: 'center'},
+    action: {flexGrow: 1, minWidth: '45%'},
 });

@@ -21,14 +21,8 @@ export default function FieldGroup({title, addLabel, onAdd, children}) {
     );
 }
 
-/** Fields side by side, which wrap where there is no room. */
-export function FieldLine({children}) {
-    return <View style={styles.line}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
     group: {gap: space.sm},
     title: {paddingHorizontal: 0, paddingTop: space.sm},
     add: {alignSelf: 'flex-start', paddingHorizontal: space.xs},
-    line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm},
 });

@@ -1,9 +1,9 @@
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {PHONE_TYPES, PLACE_TYPES} from '@/common/contacts/schemas';
+import FieldLine from '@/components/forms/FieldLine';
 import {Field, IconButton, Select, VERBATIM} from '@/components/ui';
-import FieldGroup, {FieldLine} from './FieldGroup';
+import FieldGroup from './FieldGroup';
 
 const KINDS = {
     emails: {types: PLACE_TYPES, inputMode: 'email'},
@@ -26,7 +26,7 @@ export default function TypedValueFields({form, name}) {
             {fields.map(({id}, at) => {
                 const label = `${t(`one.${name}`)} ${at > 0 ? at + 1 : ''}`.trim();
                 return (
-                    <FieldLine key={id}>
+                    <FieldLine widths={[220, 104]} key={id}>
                         <Field
                             form={form}
                             name={`${name}.${at}.value`}
@@ -42,7 +42,6 @@ export default function TypedValueFields({form, name}) {
                                     onPress={() => remove(at)}
                                 />
                             }
-                            style={styles.value}
                         />
                         <Field
                             form={form}
@@ -50,7 +49,6 @@ export default function TypedValueFields({form, name}) {
                             as={Select}
                             label={t('fields.type')}
                             options={options}
-                            style={styles.type}
                         />
                     </FieldLine>
                 );
@@ -58,8 +56,3 @@ export default function TypedValueFields({form, name}) {
         </FieldGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    value: {flexGrow: 100, flexBasis: 220},
-    type: {flexGrow: 1, flexBasis: 104},
-});

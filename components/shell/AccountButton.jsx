@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '@/components/ui/Avatar';
 import {showActions} from '@/components/ui/questions';
 import {radius, space} from '@/components/ui/theme';
@@ -32,12 +32,13 @@ export default function AccountButton() {
 
     return (
         <Touchable
-            label={t('accounts')}
             aria-haspopup="dialog"
             onPress={() => showActions({title: t('accounts'), actions})}
             style={styles.button}
         >
-            <Avatar name={current.user.displayName || current.address} size={36} />
+            <View role="img" aria-label={t('accounts')}>
+                <Avatar name={current.user.displayName || current.address} size={36} />
+            </View>
         </Touchable>
     );
 }

@@ -50,7 +50,7 @@ export function Banner({
                 {buttons.length > 0 && (
                     <View style={styles.actions}>
                         {buttons.map(({label, ...button}) => (
-                            <Button key={label} small variant="plain" title={label} style={styles.action} {...button} />
+                            <Button key={label} small variant="plain" title={label} {...button} />
                         ))}
                     </View>
                 )}
@@ -73,5 +73,4 @@ const styles = StyleSheet.create({
     body: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: space.md},
     texts: {flexGrow: 1, flexShrink: 1, gap: 2, padding: space.md, paddingBottom: 0},
     actions: {flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', marginBottom: -space.md},
-    action: {maxWidth: '100%'},
 });

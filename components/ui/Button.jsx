@@ -6,7 +6,18 @@ import {CONTROL_HEIGHT, radius, space, TOUCH, useColors} from './theme';
 import {Touchable} from './Touchable';
 
 /** Spins, and takes no second press, until an async `onPress` has settled. */
-export function Button({title, onPress, variant = 'filled', destructive, small, icon, loading, style, ...props}) {
+export function Button({
+    title,
+    onPress,
+    variant = 'filled',
+    destructive,
+    small,
+    icon,
+    loading,
+    maxFontSizeMultiplier,
+    style,
+    ...props
+}) {
     const colors = useColors();
     const [working, setWorking] = useState(false);
     const busy = Boolean(loading) || working;
@@ -35,6 +46,7 @@ export function Button({title, onPress, variant = 'filled', destructive, small, 
                 weight={variant === 'plain' ? 'medium' : 'semibold'}
                 color={color}
                 center
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
                 style={[styles.title, busy && styles.unseen]}
             >
                 {title}
@@ -67,6 +79,7 @@ export function IconButton({icon, label, color = 'primary', size = 23, selected,
 
 const styles = StyleSheet.create({
     button: {
+        maxWidth: '100%',
         minHeight: CONTROL_HEIGHT,
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
@@ -77,7 +90,7 @@ const styles = StyleSheet.create({
         gap: 6,
     },
     small: {minHeight: TOUCH, paddingHorizontal: space.md},
-    title: {flexShrink: 1},
+    title: {flexShrink: 1, minWidth: 0},
     unseen: {opacity: 0},
     iconButton: {
         width: TOUCH,

@@ -32,7 +32,7 @@ export function DateTimeField({label, mode = 'datetime', value, onChange, minimu
 
     return (
         <FieldFrame label={label} error={error} hint={hint} style={style}>
-            <View style={useFieldBox({error, focused})}>
+            <View style={[useFieldBox({error, focused}), {containerType: 'inline-size'}]}>
                 <input
                     type={type}
                     aria-label={label}
@@ -62,5 +62,6 @@ const inputStyle = {
     border: 0,
     background: 'none',
     fontFamily: fonts.regular,
-    fontSize: '1rem',
+    // The input cannot wrap, so large text grows only as far as it fits.
+    fontSize: 'clamp(16px, 7cqw, 1rem)',
 };

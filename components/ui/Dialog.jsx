@@ -58,9 +58,9 @@ const styles = StyleSheet.create({
     through: {flex: 1, pointerEvents: 'box-none'},
     centre: {padding: space.lg, alignItems: 'center', justifyContent: 'center'},
     dialog: {width: '100%', maxWidth: 380, flexShrink: 1, borderRadius: radius.dialog, boxShadow: FLOATING_SHADOW},
-    content: {padding: 20, paddingTop: space.xl, gap: space.lg},
+    content: {padding: 20, paddingTop: space.xl, paddingBottom: space.sm, gap: space.lg},
     texts: {gap: 6},
     title: {fontSize: 17.5},
-    actions: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm, padding: 20, paddingTop: 0},
+    actions: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm, padding: 20, paddingTop: space.md},
     action: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
 });

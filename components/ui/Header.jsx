@@ -5,6 +5,9 @@ import {Button, IconButton} from './Button';
 import {Text} from './Text';
 import {space} from './theme';
 
+// The title and the actions share one line.
+const MOST_TEXT_SCALE = 1.35;
+
 /** One step back; after a reload or a link from outside there is none, and `fallback` is the way up. */
 export function goBack(fallback = '/mail') {
     if (router.canGoBack()) router.back();
@@ -27,14 +30,14 @@ export function Header({title, subtitle, large, back, left, actions}) {
                         heading={1}
                         variant={large && !subtitle ? 'largeTitle' : 'title'}
                         numberOfLines={large || subtitle ? 1 : 2}
-                        maxFontSizeMultiplier={1.5}
+                        maxFontSizeMultiplier={MOST_TEXT_SCALE}
                         style={!large && styles.compact}
                     >
                         {title}
                     </Text>
                 )}
                 {Boolean(subtitle) && (
-                    <Text variant="caption" color="muted" numberOfLines={1}>
+                    <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
                         {subtitle}
                     </Text>
                 )}
@@ -53,6 +56,7 @@ function Action({label, primary, ...props}) {
             small
             title={label}
             variant={primary ? 'filled' : 'plain'}
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
             style={primary && styles.primary}
             {...props}
         />

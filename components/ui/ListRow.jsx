@@ -1,16 +1,22 @@
 import {router} from 'expo-router';
+import {isValidElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from './Icon';
 import {Text} from './Text';
-import {CONTROL_HEIGHT, space, useColors} from './theme';
+import {CONTROL_HEIGHT, space, useColors, useFontScale} from './theme';
 import {Touchable} from './Touchable';
 
+// The least room that a title with a subtitle keeps beside a value.
+const TITLES_WIDTH = 130;
+
 /**
+ * `value` is a text or node at the row's end, which moves below the title when there is no room.
  * `right` lies beside the part that is pressed, so it may hold buttons; `mark` is an icon's name or a node inside it.
  * `lines` cuts the texts, which otherwise wrap. `adds` sets apart the row that adds to its list.
  */
 export function ListRow({right, onPress, href, selected, adds, style, ...props}) {
     const colors = useColors();
+    const fontScale = useFontScale();
     const {
         title,
         subtitle,
@@ -27,28 +33,28 @@ export function ListRow({right, onPress, href, selected, adds, style, ...props})
     const press = href ? () => router.push(href) : onPress;
     const tone = destructive ? 'error' : adds ? 'primary' : undefined;
 
-    const shownValue = value != null && (
-        <Text numberOfLines={2} color="muted" style={subtitle ? styles.valueBeside : styles.shrinks}>
-            {value}
-        </Text>
-    );
     const content = (
         <>
             {left || (icon && <Icon name={icon} color={iconColor ?? tone ?? 'primary'} />)}
             <View style={styles.texts}>
-                <View style={styles.titleLine}>
+                <View style={[styles.titles, Boolean(subtitle) && {flexBasis: TITLES_WIDTH * fontScale}]}>
                     <Text numberOfLines={lines} color={tone} style={styles.shrinks}>
                         {title}
                     </Text>
-                    {!subtitle && shownValue}
+                    {Boolean(subtitle) && (
+                        <Text variant="footnote" color="muted" numberOfLines={lines} style={styles.shrinks}>
+                            {subtitle}
+                        </Text>
+                    )}
                 </View>
-                {Boolean(subtitle) && (
-                    <Text variant="footnote" color="muted" numberOfLines={lines} style={styles.shrinks}>
-                        {subtitle}
-                    </Text>
-                )}
+                {isValidElement(value)
+                    ? value
+                    : value != null && (
+                          <Text numberOfLines={2} color="muted" style={styles.shrinks}>
+                              {value}
+                          </Text>
+                      )}
             </View>
-            {Boolean(subtitle) && shownValue}
             {typeof mark === 'string' ? <Icon name={mark} size={20} color="primary" /> : mark}
             {chevron && <Icon name={chevron === true ? 'chevron-forward' : chevron} size={16} color="faint" />}
         </>
@@ -81,9 +87,8 @@ const styles = StyleSheet.create({
         gap: space.md,
     },
     beforeRight: {paddingRight: space.sm},
-    texts: {flex: 1, gap: 1},
-    titleLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md},
+    texts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2},
+    titles: {flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: 1},
     shrinks: {maxWidth: '100%', textAlign: 'left'},
-    valueBeside: {maxWidth: '40%', textAlign: 'right'},
     right: {flexDirection: 'row', alignItems: 'center', paddingRight: space.sm},
 });

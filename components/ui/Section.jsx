@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
     },
-    title: {flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.5},
+    title: {flexShrink: 1, minWidth: 0, textAlign: 'left', textTransform: 'uppercase', letterSpacing: 0.5},
     action: {marginTop: -20, marginBottom: -space.sm, paddingTop: 20},
     card: {borderRadius: radius.card, overflow: 'hidden'},
     padded: {padding: space.lg, gap: space.md},

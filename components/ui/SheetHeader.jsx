@@ -18,5 +18,5 @@ export function SheetHeader({title, onClose}) {
 
 const styles = StyleSheet.create({
     header: {flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.lg},
-    title: {flex: 1, fontSize: 17.5},
+    title: {flex: 1, minWidth: 0, fontSize: 17.5},
 });

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {errorText} from '@/helpers/errorText';
 import {Button} from './Button';
 import {Icon} from './Icon';
@@ -41,12 +41,14 @@ export function ErrorState({error, onRetry}) {
     const {t} = useTranslation();
     const offline = error?.code === 'offline';
     return (
-        <EmptyState
-            icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-            title={offline ? t('notOnDevice') : t('notLoaded')}
-            message={errorText(error)}
-            action={onRetry && {label: t('retry'), onPress: onRetry}}
-        />
+        <ScrollView contentContainerStyle={styles.grows}>
+            <EmptyState
+                icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+                title={offline ? t('notOnDevice') : t('notLoaded')}
+                message={errorText(error)}
+                action={onRetry && {label: t('retry'), onPress: onRetry}}
+            />
+        </ScrollView>
     );
 }
 
@@ -57,6 +59,7 @@ export function QueryState({query, loadingLabel, children}) {
 }
 
 const styles = StyleSheet.create({
+    grows: {flexGrow: 1},
     centre: {flexGrow: 1, padding: space.xxl, gap: 6, alignItems: 'center', justifyContent: 'center'},
     icon: {marginBottom: 6},
     title: {fontSize: 18, lineHeight: 24, maxWidth: '100%'},

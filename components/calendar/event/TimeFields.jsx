@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {followStart} from '@/common/calendar/repeats';
-import {Field, Section, Select, space, SwitchRow, useFontScale} from '@/components/ui';
+import FieldLine from '@/components/forms/FieldLine';
+import {Field, Section, Select, SwitchRow} from '@/components/ui';
 import {deviceZone} from '@/helpers/calendar/days';
 import {zoneOptions} from '@/helpers/calendar/zoneNames';
 import RepeatField from './RepeatField';
@@ -13,7 +13,6 @@ const AS_EDIT = {shouldDirty: true, shouldValidate: true};
 
 export default function TimeFields({form}) {
     const {t} = useTranslation('calendar');
-    const half = [styles.half, {flexBasis: 240 * useFontScale()}];
     const [allDay, start, end, timeZone] = useWatch({
         control: form.control,
         name: ['allDay', 'start', 'end', 'timeZone'],
@@ -33,7 +32,7 @@ export default function TimeFields({form}) {
     const mode = allDay ? 'date' : 'datetime';
     return (
         <>
-            <View style={styles.pair}>
+            <FieldLine widths={[240, 240]}>
                 <Field
                     form={form}
                     name="start"
@@ -41,7 +40,6 @@ export default function TimeFields({form}) {
                     mode={mode}
                     label={t('fields.start')}
                     onChange={moveAlong}
-                    style={half}
                 />
                 <Field
                     form={form}
@@ -50,9 +48,8 @@ export default function TimeFields({form}) {
                     mode={mode}
                     label={t('fields.end')}
                     onChange={() => form.trigger('end')}
-                    style={half}
                 />
-            </View>
+            </FieldLine>
             <Section>
                 <Field form={form} name="allDay" as={SwitchRow} icon="sunny-outline" title={t('allDay')} />
                 {!allDay && (
@@ -79,8 +76,3 @@ export default function TimeFields({form}) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.lg},
-    half: {flexGrow: 1, flexShrink: 1},
-});

@@ -73,7 +73,7 @@ function Details({item}) {
         <Section title={t('details')} footer={item.keyFolderId && t('encrypted.file')}>
             <ListRow
                 title={t('name')}
-                mark={
+                value={
                     <Text selectable color="muted" style={styles.name}>
                         {nameOf(item)}
                     </Text>
@@ -86,7 +86,7 @@ function Details({item}) {
             {(canLabel || item.labelIds.length > 0) && (
                 <ListRow
                     title={t('labels')}
-                    mark={<LabelChips scope="drive" labelIds={item.labelIds} style={styles.labels} />}
+                    value={<LabelChips scope="drive" labelIds={item.labelIds} />}
                     chevron={canLabel}
                     onPress={canLabel ? () => editLabels(account, item) : undefined}
                 />
@@ -96,6 +96,5 @@ function Details({item}) {
 }
 
 const styles = StyleSheet.create({
-    name: {maxWidth: '62%', textAlign: 'right'},
-    labels: {maxWidth: '50%', justifyContent: 'flex-end'},
+    name: {maxWidth: '100%'},
 });

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     page: {width: '100%', maxWidth: 900, alignSelf: 'center', paddingBottom: space.xl},
     top: {flexDirection: 'row', paddingLeft: space.lg, paddingRight: space.xs},
     topic: {flex: 1, gap: space.sm, paddingTop: space.sm, paddingRight: space.md},
-    answer: {flexGrow: 1, maxWidth: 200, paddingHorizontal: space.sm},
+    answer: {flexGrow: 1, maxWidth: 260, paddingHorizontal: space.sm},
 });

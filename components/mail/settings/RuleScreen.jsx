@@ -2,21 +2,10 @@ import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {RULE_FIELDS, RULE_TESTS, ruleFields} from '@/common/mail/ruleSchemas';
+import FieldLine from '@/components/forms/FieldLine';
 import {LabelChips, LabelPicker} from '@/components/labels';
-import {
-    Banner,
-    Button,
-    Field,
-    ListRow,
-    Section,
-    SegmentedControl,
-    Select,
-    space,
-    SwitchRow,
-    VERBATIM,
-} from '@/components/ui';
+import {Banner, Button, Field, ListRow, Section, SegmentedControl, Select, SwitchRow, VERBATIM} from '@/components/ui';
 import {filingFolders} from '@/helpers/mail/folders';
 import {useFolders} from '@/hooks/mail/useMailboxes';
 import {useMailboxActions} from '@/hooks/mail/useMailboxSettings';
@@ -75,14 +64,13 @@ function RuleForm({mailbox, rule}) {
                     title={hasSeveral ? t('condition', {number: index + 1}) : t('when')}
                     action={hasSeveral && {label: t('remove'), onPress: () => remove(index)}}
                 >
-                    <View style={styles.pair}>
+                    <FieldLine widths={[120, 120]}>
                         <Field
                             form={form}
                             name={`conditions.${index}.field`}
                             as={Select}
                             label={t('field')}
                             options={options('fields', RULE_FIELDS)}
-                            style={styles.half}
                         />
                         <Field
                             form={form}
@@ -90,9 +78,8 @@ function RuleForm({mailbox, rule}) {
                             as={Select}
                             label={t('test')}
                             options={options('tests', RULE_TESTS)}
-                            style={styles.half}
                         />
-                    </View>
+                    </FieldLine>
                     <Field form={form} name={`conditions.${index}.value`} label={t('value')} {...VERBATIM} />
                 </Section>
             ))}
@@ -127,7 +114,7 @@ function Effects({mailbox, value, onChange, error}) {
                 <ListRow
                     icon="pricetag-outline"
                     title={t('addLabels')}
-                    mark={<LabelChips scope="mail" labelIds={labelIds} most={2} />}
+                    value={<LabelChips scope="mail" labelIds={labelIds} most={2} />}
                     chevron
                     onPress={() => setLabelling(true)}
                 />
@@ -152,8 +139,3 @@ function Effects({mailbox, value, onChange, error}) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-    half: {flexGrow: 1, flexBasis: 120},
-});
