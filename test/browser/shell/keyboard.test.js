@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {button, field, inboxShown, text} from '../../support/app.js';
 import {launchBrowser, newDevice, PHONE, TABLET} from '../../support/browser.js';
+import {row} from '../../support/driveApp.js';
 import {deliver, messageRow} from '../../support/mailScreens.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -9,11 +10,7 @@ let server, browser, page, kim;
 
 const hasFocus = (locator) => locator.and(page.locator(':focus')).waitFor();
 const heading = (name) => page.getByRole('heading', {name, exact: true});
-const rowOf = (name) =>
-    page
-        .getByRole('button')
-        .filter({has: page.getByText(name, {exact: true})})
-        .last();
+const rowOf = (name) => row(page, name);
 const paneWith = (words) => page.locator('[data-pane]:focus-within').filter({hasText: words});
 
 async function enter(...names) {
@@ -35,8 +32,10 @@ test('a form that is refused keeps the focus in the field to mend', async () => 
     await page.goto('/app/sign-in');
     await field(page, 'Email').fill(kim.address);
     await page.keyboard.press('Enter');
+    await hasFocus(field(page, 'Password'));
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();
+    await hasFocus(field(page, 'Password'));
     await page.keyboard.type(kim.password);
     await page.keyboard.press('Enter');
     await inboxShown(page);
