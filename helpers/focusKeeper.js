@@ -11,7 +11,9 @@ let panesShownBefore = [];
 let pressedEnter = false;
 let frame;
 
-const shows = (element) => element.checkVisibility?.({visibilityProperty: true}) ?? element.offsetParent !== null;
+const shows = (element) =>
+    !element.closest('[aria-hidden=true]') &&
+    (element.checkVisibility?.({visibilityProperty: true}) ?? element.offsetParent !== null);
 const shownPanes = () => [...document.querySelectorAll(PANE)].filter(shows);
 const focus = (element) => element.focus({preventScroll: true});
 

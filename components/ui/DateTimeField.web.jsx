@@ -14,7 +14,18 @@ const LATEST = '9999-12-31T23:59';
 
 const wallClock = (date) => new Date(date - date.getTimezoneOffset() * MINUTE).toISOString().slice(0, 16);
 
-export function DateTimeField({label, mode = 'datetime', value, onChange, minimumDate, error, hint, disabled, style}) {
+export function DateTimeField({
+    ref,
+    label,
+    mode = 'datetime',
+    value,
+    onChange,
+    minimumDate,
+    error,
+    hint,
+    disabled,
+    style,
+}) {
     const colors = useColors();
     const [focused, setFocused] = useState(false);
     // What is half typed stays in the input until it makes a date.
@@ -34,6 +45,7 @@ export function DateTimeField({label, mode = 'datetime', value, onChange, minimu
         <FieldFrame label={label} error={error} hint={hint} style={style}>
             <View style={[useFieldBox({error, focused}), {containerType: 'inline-size'}]}>
                 <input
+                    ref={ref}
                     type={type}
                     aria-label={label}
                     aria-invalid={Boolean(error)}

@@ -82,7 +82,9 @@ function findFaults() {
     while (texts.nextNode()) {
         const {data, parentElement} = texts.currentNode;
         const shows = parentElement.checkVisibility({visibilityProperty: true, opacityProperty: true});
-        if (data.trim() && shows) examine(texts.currentNode);
+        // An icon hides itself from screen readers, and is still seen.
+        const isPutAside = parentElement.parentElement.closest('[aria-hidden=true]');
+        if (data.trim() && shows && !isPutAside) examine(texts.currentNode);
     }
     return [...faults];
 }
