@@ -1,20 +1,6 @@
 import * as z from 'zod';
 import {color, id, name} from './schemas.js';
 
-/** The colours offered for labels and calendars. */
-export const PALETTE = [
-    '#007AFF',
-    '#34C759',
-    '#FF9500',
-    '#FF3B30',
-    '#AF52DE',
-    '#30B0C7',
-    '#FF2D55',
-    '#5856D6',
-    '#FFCC00',
-    '#A2845E',
-];
-
 export const labelScope = z.enum(['mail', 'drive', 'contact']);
 export const labelFields = z.object({name, color});
 

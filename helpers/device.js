@@ -2,6 +2,8 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {addNetworkStateListener} from 'expo-network';
 import {AppState, Platform} from 'react-native';
 
+export {getLocales as deviceLocales} from 'expo-localization';
+
 /** How this device is listed among the account's sign-ins. */
 export function deviceName() {
     if (Platform.OS === 'ios') return Platform.isPad ? 'iPad' : 'iPhone';

@@ -17,6 +17,13 @@ export function deviceName() {
     return [find(BROWSERS) ?? 'Web', find(SYSTEMS)].filter(Boolean).join(', ');
 }
 
+/** expo-localization would also work out each one's number format, which is slow at a page's start. */
+export const deviceLocales = () =>
+    [navigator.language, ...navigator.languages].map((tag) => ({
+        languageCode: tag.split('-')[0],
+        regionCode: /-([A-Z]{2})\b/.exec(tag)?.[1],
+    }));
+
 export function attachToDevice() {
     onlineManager.setOnline(navigator.onLine);
     i18next.on('languageChanged', (language) => (document.documentElement.lang = language));

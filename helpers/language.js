@@ -1,7 +1,7 @@
-import {getLocales} from 'expo-localization';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import * as english from '@/assets/locales/en';
+import {deviceLocales} from './device';
 import {setLocale} from './format';
 
 /** The device store's key for the language that the user chose; without one the app follows the device. */
@@ -31,7 +31,7 @@ i18next.use(initReactI18next).init({
 });
 
 export async function applyLanguage(chosen) {
-    const wanted = getLocales();
+    const wanted = deviceLocales();
     const language = [chosen, ...wanted.map(({languageCode}) => languageCode), 'en'].find((code) => code in LANGUAGES);
     const texts = await LANGUAGES[language].load();
     const missing = i18next.options.ns.filter((namespace) => !i18next.hasResourceBundle(language, namespace));

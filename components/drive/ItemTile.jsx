@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {PALETTE} from '@/common/labels';
+import {PALETTE} from '@/common/palette';
 import {Box, Icon, useColors, useTint} from '@/components/ui';
 import {familyOf} from '@/helpers/drive/items';
 import {t} from '@/helpers/drive/texts';

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {labelFields, PALETTE} from '@/common/labels';
+import {labelFields} from '@/common/labels';
+import {PALETTE} from '@/common/palette';
 import {Button, ColorPicker, confirm, Field, FormDialog} from '@/components/ui';
 import {useLabelActions, useLabels} from '@/hooks/labels/useLabels';
 import {useSubmit, useZodForm} from '@/hooks/useForm';

@@ -13,14 +13,9 @@ import {useAccounts} from '@/hooks/useAccount';
 import {start, useStart} from '@/hooks/useStart';
 import AccountScope from './AccountScope';
 import ServicesContext from './entry/ServicesContext';
+import {FONTS} from './fonts';
 import GestureRoot from './GestureRoot';
 import RootStack from './RootStack';
-
-const FONTS = {
-    'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
-    'Inter-Medium': require('@/assets/fonts/Inter-Medium.ttf'),
-    'Inter-SemiBold': require('@/assets/fonts/Inter-SemiBold.ttf'),
-};
 
 SplashScreen.preventAutoHideAsync();
 
@@ -29,9 +24,7 @@ export default function Root() {
     const accounts = useAccounts();
     const status = useStart();
     const services = useContext(ServicesContext);
-    const [fontsLoaded, fontError] = useFonts(
-        Object.fromEntries(Object.entries(FONTS).map(([name, uri]) => [name, {uri, display: 'swap'}])),
-    );
+    const [fontsLoaded, fontError] = useFonts(FONTS);
     // A browser swaps a font in when it arrives, and a phone does not.
     const ready = status !== 'pending' && (Platform.OS === 'web' || fontsLoaded || Boolean(fontError));
 

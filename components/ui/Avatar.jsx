@@ -1,5 +1,5 @@
 import {Image, StyleSheet} from 'react-native';
-import {PALETTE} from '@/common/labels';
+import {PALETTE} from '@/common/palette';
 import {Box} from './elements';
 import {Icon} from './Icon';
 import {Text} from './Text';

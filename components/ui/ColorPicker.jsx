@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {PALETTE} from '@/common/labels';
+import {PALETTE} from '@/common/palette';
 import {FieldFrame} from './FieldFrame';
 import {radius, TOUCH} from './theme';
 import {Touchable} from './Touchable';

@@ -33,6 +33,7 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     const cache = queryClient.getQueryCache();
     const unsaved = new Set();
     const touched = new Set();
+    const seen = new WeakSet();
     // What each blob holds, so that an answer that comes back unchanged is not written again.
     const contents = new Map();
     let restoring = false;
@@ -51,21 +52,23 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     }
 
     function makeRoom(index) {
-        let bytes = 0;
-        newestFirst(index).forEach(([hash, {size}], position) => {
-            bytes += size;
-            if (position < limits.answers && bytes <= limits.bytes) return;
+        let kept = {answers: 0, unseen: 0, bytes: 0};
+        for (const [hash, {size, isUnseen}] of newestFirst(index)) {
+            const withIt = {answers: kept.answers + 1, unseen: kept.unseen + (isUnseen ? 1 : 0), bytes: kept.bytes + size};
+            const isOver = Object.keys(limits).some((name) => withIt[name] > limits[name]);
             const query = cache.get(hash);
-            if (query?.getObserversCount() > 0) return;
-            bytes -= size;
+            if (!isOver || query?.getObserversCount() > 0) {
+                kept = withIt;
+                continue;
+            }
             delete index[hash];
             if (query) cache.remove(query);
-        });
+        }
     }
 
     async function writeAnswer(query, before) {
         const {data, dataUpdatedAt: updatedAt} = query.state;
-        const isUnseen = (!before || before.isUnseen) && query.getObserversCount() === 0;
+        const isUnseen = (!before || before.isUnseen) && !seen.has(query);
         if (contents.get(before?.blob) === data) return {...before, updatedAt, isUnseen};
         const blob = BLOBS + crypto.randomUUID();
         const bytes = encode(query);
@@ -98,7 +101,9 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
 
     const unsubscribe = cache.subscribe(({type, action, query}) => {
         const changesData = type === 'removed' || action?.type === 'success' || isGone(action?.error);
-        if (!changesData || restoring || !isKept(query)) return;
+        const isFirstUse = type === 'observerAdded' && !seen.has(query) && seen.add(query);
+        const becomesSeen = isFirstUse && query.state.data !== undefined && store.get(INDEX)?.[query.queryHash]?.isUnseen;
+        if (!(changesData || becomesSeen) || restoring || !isKept(query)) return;
         unsaved.add(query.queryHash);
         touched.add(query.queryHash);
         saveSoon();

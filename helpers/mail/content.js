@@ -5,13 +5,11 @@ import {MAX_INLINE_IMAGE_BYTES} from '@/common/limits';
 import {MB} from '@/common/units';
 import {IN_MEMORY} from '@/helpers/accounts/queryClient';
 import {fileFromBytes} from '@/helpers/files/files';
-import {isUnlocked} from '@/helpers/keys/lock';
 import {openMessage} from '@/helpers/keys/messages';
-import {conversationQuery, messageQuery} from './queries';
 import {isSealed, revisionOf} from './rows';
 
 // Larger mail is neither fetched ahead nor downloaded whole only to look at its Autocrypt header.
-const SMALL_MESSAGE = 1 * MB;
+export const SMALL_MESSAGE = 1 * MB;
 const NEVER_STALE = {staleTime: Infinity, structuralSharing: false};
 const DECRYPTED = {...IN_MEMORY, ...NEVER_STALE};
 
@@ -28,24 +26,11 @@ const hasOpenPgpParts = ({headers, attachments, bodyHtml: html}) =>
 export const needsOpening = (message) =>
     isSealed(message) || (message.usesOpenPgp && (message.size <= SMALL_MESSAGE || hasOpenPgpParts(message)));
 
-const rawQuery = ({api}, message, onProgress) => ({
+export const rawQuery = ({api}, message, onProgress) => ({
     queryKey: contentKey(message, 'raw'),
     queryFn: () => api.getBytes(`/messages/${message.id}/raw`, {onProgress}),
     ...NEVER_STALE,
 });
-
-/** Puts into the cache what opening a row will need, unless it is there or is large. It never fails. */
-export async function fetchAhead(row) {
-    const {account} = row;
-    if (row.onDevice || row.size > SMALL_MESSAGE) return;
-    const ensure = (query) => account.queryClient.ensureQueryData(query).catch(() => null);
-    const [message] = await Promise.all([
-        ensure(messageQuery(account, row.id)),
-        isSealed(row) && ensure(rawQuery(account, row)),
-        row.thread?.count > 1 && ensure(conversationQuery(account, row)),
-    ]);
-    if (message && isSealed(message) && isUnlocked(account)) await ensure(openedContentQuery(account, message));
-}
 
 /** `files` are listed below the body and `pictures` shown in it. A photo between two texts is both. */
 function sortParts(parts, html) {

@@ -1,6 +1,6 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
-import {needsOpening, openedContentQuery, servedContent} from '@/helpers/mail/content';
+import {needsOpening, openedContentQuery, rawQuery, servedContent} from '@/helpers/mail/content';
 import {isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useAccount} from '@/hooks/useAccount';
@@ -13,6 +13,8 @@ export function useContent(message) {
     const locked = isSealed(message) && !unlocked;
     const enabled = useMemo(() => !locked && needsOpening(message), [locked, message]);
     const {data, error, refetch} = useQuery({...openedContentQuery(account, message, setProgress), enabled});
+    // The device keeps what a screen has used for longer than what was only fetched ahead.
+    useQueries({queries: isSealed(message) ? [{...rawQuery(account, message), enabled: false}] : []});
     const served = useMemo(() => (isSealed(message) ? undefined : servedContent(message)), [message]);
     return {content: locked ? undefined : (data ?? served), locked, error, progress, retry: refetch};
 }

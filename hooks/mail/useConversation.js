@@ -9,10 +9,10 @@ import {useConversationsSetting} from './usePreferences';
 const unlessAlone = (messages) => (messages.length > 1 ? messages : undefined);
 
 /** The messages to show with `message`, oldest first. Trash and Spam show only beside their own kind. */
-export function useConversation(message) {
+export function useConversation(message, {mayFetch}) {
     const [enabled] = useConversationsSetting();
     const systems = useFolderSystems(message.mailboxId);
-    const {data} = useQuery({...conversationQuery(useAccount(), message), enabled, select: unlessAlone});
+    const {data} = useQuery({...conversationQuery(useAccount(), message), enabled: enabled && mayFetch, select: unlessAlone});
     if (!enabled || !data?.some(({id}) => id === message.id)) return [message];
 
     const isShown = ({folderId}) => folderId === message.folderId || !isBin(systems[folderId]);

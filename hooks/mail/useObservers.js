@@ -1,11 +1,18 @@
 import {notifyManager} from '@tanstack/react-query';
 import {useMemo, useSyncExternalStore} from 'react';
+import {afterDrawing} from '@/helpers/drawing';
 
 function combine(observers) {
     let results = [];
     return {
         subscribe(listener) {
-            const stops = observers.map((observer) => observer.subscribe(notifyManager.batchCalls(listener)));
+            const stops = [];
+            for (const observer of observers) {
+                const listen = () => stops.push(observer.subscribe(notifyManager.batchCalls(listener)));
+                // What the device has is shown first, and refreshed then.
+                if (observer.getCurrentResult().data) stops.push(afterDrawing(listen));
+                else listen();
+            }
             return () => stops.forEach((stop) => stop());
         },
         read() {

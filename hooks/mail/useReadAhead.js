@@ -1,34 +1,23 @@
 import {useEffect} from 'react';
-import {useStore} from 'zustand';
-import {lockState} from '@/helpers/keys/lock';
-import {fetchAhead} from '@/helpers/mail/content';
-import {prepareFrame} from '@/helpers/mail/frames';
+import {AT_REST, noteDrawn} from '@/helpers/mail/ahead';
 import {listQuery} from '@/helpers/mail/queries';
 import {folderFilter} from '@/helpers/mail/rows';
 import {useConversationsSetting} from './usePreferences';
 
-const FIRST_SCREEN = 10;
-const AFTER_DRAWING = 600;
-
-/** Mail that is archived or deleted offline can only show in a list that the device has. */
-function fetchDestinations({account, mailboxId}, conversations) {
-    const queries = ['archive', 'trash'].map((folder) =>
-        listQuery(account, mailboxId, folderFilter(folder, conversations)),
-    );
-    return Promise.allSettled(queries.map((query) => account.queryClient.ensureInfiniteQueryData(query)));
+/** Fetches the message of a row that stays on the screen, so that it opens at once, and offline too. */
+export function useReadAhead(row) {
+    useEffect(() => noteDrawn(row), [row]);
 }
 
-/** Fetches the messages at the top of a list, so that they open at once, and offline too. */
-export function useReadAhead(rows, enabled) {
+/** Fetches the Archive and Trash beside a row. Mail that is filed offline can only show in a list that the device has. */
+export function useDestinationsAhead(row) {
     const [conversations] = useConversationsSetting();
-    const unlockedIds = useStore(lockState, (state) => state.unlockedIds);
+    const {account, mailboxId} = row ?? {};
     useEffect(() => {
-        if (!enabled || rows.length === 0) return;
-        const timer = setTimeout(async () => {
-            prepareFrame();
-            for (const row of rows.slice(0, FIRST_SCREEN)) await fetchAhead(row);
-            await fetchDestinations(rows[0], conversations);
-        }, AFTER_DRAWING);
+        if (!account) return;
+        const fetchList = (folder) =>
+            account.queryClient.ensureInfiniteQueryData(listQuery(account, mailboxId, folderFilter(folder, conversations)));
+        const timer = setTimeout(() => Promise.allSettled(['archive', 'trash'].map(fetchList)), AT_REST);
         return () => clearTimeout(timer);
-    }, [rows, enabled, conversations, unlockedIds]);
+    }, [account, mailboxId, conversations]);
 }

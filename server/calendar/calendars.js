@@ -1,7 +1,7 @@
 // A calendar is a collection of objects (see objects/collections.js) with a colour, a zone and perhaps a public link.
 import sql from 'sql-template-tag';
 import {forbidden, invalid} from '../../common/errors.js';
-import {PALETTE} from '../../common/labels.js';
+import {PALETTE} from '../../common/palette.js';
 import {MAX_CALENDARS} from '../../common/limits.js';
 import {createObjectCollection, listCollections, openCollection} from '../objects/collections.js';
 import {transact} from '../storage/database.js';

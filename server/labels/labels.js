@@ -1,7 +1,7 @@
 // A label belongs to a user or a workspace, and goes on items of that owner in one scope.
 import sql from 'sql-template-tag';
 import {conflict, forbidden, invalid, notFound} from '../../common/errors.js';
-import {PALETTE} from '../../common/labels.js';
+import {PALETTE} from '../../common/palette.js';
 import {MAX_LABELS} from '../../common/limits.js';
 import {transact} from '../storage/database.js';
 import {tellUser} from '../storage/feed.js';

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {newCalendar} from '@/common/calendar/schemas';
-import {PALETTE} from '@/common/labels';
+import {PALETTE} from '@/common/palette';
 import {ColorPicker, Field, FormError, goBack, Screen, Select} from '@/components/ui';
 import {deviceZone} from '@/helpers/calendar/days';
 import {refreshCalendars} from '@/helpers/calendar/queries';

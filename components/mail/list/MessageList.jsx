@@ -7,7 +7,7 @@ import SendingProgress from '@/components/compose/SendingProgress';
 import {Fab, List, Screen, useWide} from '@/components/ui';
 import {idsOf} from '@/helpers/mail/rows';
 import {useSwipeSetting} from '@/hooks/mail/usePreferences';
-import {useReadAhead} from '@/hooks/mail/useReadAhead';
+import {useDestinationsAhead} from '@/hooks/mail/useReadAhead';
 import {useRows} from '@/hooks/mail/useRows';
 import {useSelection} from '@/hooks/useSelection';
 import {useStepping} from '@/hooks/mail/useStepping';
@@ -38,7 +38,7 @@ export default function MessageList({place, openId, onOpenDrawer}) {
     const listing = useRows(place, {typed, everywhere: search.everywhere});
     const {rows} = listing;
     const selection = useSelection(rows);
-    useReadAhead(rows, isInbox && !typed);
+    useDestinationsAhead(isInbox && !typed ? rows[0] : null);
     const listRef = useRef(null);
     const searchRef = useRef(null);
     const canWrite = allows(place.mailbox.right, 'write');

@@ -7,7 +7,7 @@ import {useLock} from '@/hooks/keys/useLock';
 import {useAccount} from '@/hooks/useAccount';
 
 /** Mail that was forwarded as a file, or returned by a bounce. `children(read)` draws its body. */
-export default function AttachedMessage({message, part, onClose, children}) {
+export function AttachedMessage({message, part, onClose, children}) {
     const {t} = useTranslation('mail');
     const {unlocked, requestUnlock} = useLock();
     const query = useQuery(attachedMessageQuery(useAccount(), message, part, {unlocked}));

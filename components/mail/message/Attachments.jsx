@@ -12,7 +12,7 @@ import {attachmentFile} from '@/helpers/mail/content';
 import {isSealed} from '@/helpers/mail/rows';
 import {useAccount} from '@/hooks/useAccount';
 
-export default function Attachments({message, files, onOpenMessage}) {
+export function Attachments({message, files, onOpenMessage}) {
     const {t} = useTranslation('mail');
     return (
         <View role="group" aria-label={t('attachments')} style={styles.all}>

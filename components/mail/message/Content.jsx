@@ -6,8 +6,8 @@ import {Banner} from '@/components/ui';
 import {picturesQuery, readContent} from '@/helpers/mail/content';
 import {useAccount} from '@/hooks/useAccount';
 import MessageBody from '../MessageBody';
-import AttachedMessage from './AttachedMessage';
-import Attachments from './Attachments';
+import {AttachedMessage} from './AttachedMessage';
+import {Attachments} from './Attachments';
 
 // What a forward quotes is its whole point.
 const FORWARD = /^\s*(fwd?|wg|tr)\s*:/i;

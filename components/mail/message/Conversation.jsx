@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {Button, IconButton, Screen, showActions, space, Text} from '@/components/ui';
+import {Button, IconButton, Screen, showActions, space, Text, useWide} from '@/components/ui';
 import {conversationRow, isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useContent} from '@/hooks/mail/useContent';
@@ -10,6 +10,7 @@ import {useConversation} from '@/hooks/mail/useConversation';
 import {useCanWrite} from '@/hooks/mail/useMailboxes';
 import {usePreview} from '@/hooks/mail/usePreview';
 import {useAccount} from '@/hooks/useAccount';
+import {useIsDrawn} from '@/hooks/useIsDrawn';
 import {useShortcuts} from '@/hooks/useShortcuts';
 import {asActions, asShortcuts, commandsFor} from '../commands';
 import Toolbar from '../Toolbar';
@@ -22,7 +23,8 @@ export default function Conversation({message, frame, onLeave}) {
     const {t} = useTranslation('mail');
     const account = useAccount();
     const {requestUnlock} = useLock();
-    const conversation = useConversation(message);
+    const isDrawn = useIsDrawn();
+    const conversation = useConversation(message, {mayFetch: isDrawn});
     const {content} = useContent(message);
     const preview = usePreview(account, message);
     const canWrite = useCanWrite(message.mailboxId);
@@ -48,12 +50,14 @@ export default function Conversation({message, frame, onLeave}) {
             actions: asActions(archive && toInbox, ...Object.values(others), ...inspectingCommands(row, content)),
         });
     const more = {icon: 'ellipsis-horizontal-circle-outline', label: t('more'), onPress: showMore};
+    // The text comes a frame before the buttons, except in a pane, where they would blink at each step.
+    const hasButtons = useWide() || isDrawn;
 
     return (
         <Screen
             {...frame}
-            actions={asActions(archive || toInbox, remove, move, label, more)}
-            footer={answers.forward && <Answers commands={answers} />}
+            actions={hasButtons && asActions(archive || toInbox, remove, move, label, more)}
+            footer={answers.forward && <Answers commands={hasButtons ? answers : {}} />}
         >
             <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
                 <View style={styles.top}>

@@ -23,7 +23,7 @@ function firstPlace() {
  * The web client comes in two parts: what leads to a sign-in, and the rest. Expo's async routes would put all that
  * any two screens share before the sign-in, and make each screen wait the first time it is opened.
  */
-export default function WebApp() {
+export function WebApp() {
     const starting = useStart() === 'pending';
     const signedIn = useStore(accountsState, ({current, isOpening}) => isOpening || Boolean(current));
     const [whole, setWhole] = useState(null);

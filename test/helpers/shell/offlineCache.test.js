@@ -49,6 +49,17 @@ test('the start waits for what a screen has used, and not for what was only fetc
     assert.deepEqual(kept, {shown: 2, ahead: 2});
 });
 
+test('answers that were only fetched ahead make room for each other, and not at the cost of one that was used', async () => {
+    const use = async (client, cache) => {
+        client.setQueryData(['opened'], 0, {updatedAt: 1});
+        await cache.save();
+        new QueryObserver(client, {queryKey: ['opened'], enabled: false}).subscribe(() => {})();
+        for (const at of [2, 3, 4, 5]) client.setQueryData([`ahead ${at}`], at, {updatedAt: at});
+    };
+    const {kept} = await afterRestart(use, {answers: 3, unseen: 2, bytes: 1000});
+    assert.deepEqual(kept, {opened: 0, 'ahead 4': 4, 'ahead 5': 5});
+});
+
 test('what was decrypted is never written', async () => {
     const {blobs} = await afterRestart(async (client) => {
         await client.fetchQuery({queryKey: ['preview'], queryFn: () => 'secret', ...IN_MEMORY});

@@ -1,0 +1,46 @@
+import debounce from 'lodash.debounce';
+import {isUnlocked, onLockChange} from '@/helpers/keys/lock';
+import {openedContentQuery, rawQuery, SMALL_MESSAGE} from './content';
+import {prepareFrame} from './frames';
+import {conversationQuery, messageQuery} from './queries';
+import {isSealed, newestFirst} from './rows';
+
+/** How long a list must stand still before it is read ahead. */
+export const AT_REST = 400;
+
+/** Puts into the cache what opening a row will need, unless it is there or is large. It never fails. */
+export async function fetchAhead(row) {
+    const {account} = row;
+    if (row.onDevice || row.size > SMALL_MESSAGE) return;
+    const ensure = (query) => account.queryClient.ensureQueryData(query).catch(() => null);
+    const [message] = await Promise.all([
+        ensure(messageQuery(account, row.id)),
+        isSealed(row) && ensure(rawQuery(account, row)),
+        row.thread?.count > 1 && ensure(conversationQuery(account, row)),
+    ]);
+    if (message && isSealed(message) && isUnlocked(account)) await ensure(openedContentQuery(account, message));
+}
+
+const drawn = new Set();
+let changes = 0;
+
+const fetchOnceAtRest = debounce(async () => {
+    const changesBefore = changes;
+    prepareFrame();
+    for (const row of [...drawn].sort(newestFirst)) {
+        if (changes === changesBefore && drawn.has(row)) await fetchAhead(row);
+    }
+}, AT_REST);
+
+onLockChange((_id, unlocked) => unlocked && drawn.size > 0 && fetchOnceAtRest());
+
+/** Fetches a row ahead if it is still drawn when its list comes to rest. @returns a function for when it is gone */
+export function noteDrawn(row) {
+    drawn.add(row);
+    changes++;
+    fetchOnceAtRest();
+    return () => {
+        drawn.delete(row);
+        if (drawn.size === 0) fetchOnceAtRest.cancel();
+    };
+}
