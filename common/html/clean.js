@@ -48,6 +48,7 @@ function cleanTag(tagName, written) {
 const OPTIONS = {
     allowedTags: TAGS,
     allowedAttributes: {'*': LAYOUT_ATTRIBUTES, a: ['href', 'target', 'rel'], img: ['src', REMOTE_ATTRIBUTE, 'alt']},
+    allowedEmptyAttributes: ['alt', 'hidden'],
     allowedSchemes: ['http', 'https', 'mailto', 'tel'],
     allowedSchemesByTag: {img: ['cid', 'data']},
     nonTextTags: [...UNSEEN_TAGS],

@@ -33,19 +33,24 @@ function passagesOf(text) {
     return passages;
 }
 
+/** Text as HTML in which each level of `>` is a `blockquote`. `toHtml` is given each passage's lines. */
+export function withQuotesMarked(text, toHtml) {
+    let html = '';
+    let open = 0;
+    for (const {depth, lines} of passagesOf(text)) {
+        html += depth > open ? '<blockquote type="cite">'.repeat(depth - open) : '</blockquote>'.repeat(open - depth);
+        html += toHtml(lines);
+        open = depth;
+    }
+    return html + '</blockquote>'.repeat(open);
+}
+
 /** Plain text as HTML that needs no cleaning, with its spacing kept, its links live and its quotes marked. */
 export function textToHtml(text) {
     const trimmed = text.replace(/^[\r\n]+/, '').trimEnd();
     const end =
         trimmed.length > MAX_TEXT_MARKUP_LENGTH ? trimmed.lastIndexOf('\n', MAX_TEXT_MARKUP_LENGTH) + 1 : undefined;
     const rest = end === undefined ? '' : spacedAsTyped(escapeHtml(trimmed.slice(end)));
-
-    let html = '';
-    let open = 0;
-    for (const {depth, lines} of passagesOf(trimmed.slice(0, end).trimEnd())) {
-        html += depth > open ? '<blockquote type="cite">'.repeat(depth - open) : '</blockquote>'.repeat(open - depth);
-        html += spacedAsTyped(lines.map(linkLine).join('\n'));
-        open = depth;
-    }
-    return html + '</blockquote>'.repeat(open) + rest;
+    const linked = (lines) => spacedAsTyped(lines.map(linkLine).join('\n'));
+    return withQuotesMarked(trimmed.slice(0, end).trimEnd(), linked) + rest;
 }

@@ -70,6 +70,7 @@ export function useFormats(editor) {
 
 export const applyFormat = (editor, command) => editor[command]();
 export const setLink = (editor, href) => editor.setLink(href);
+export const setContent = (editor, html) => editor.setContent(html);
 export const focusEditor = (editor) => editor.focus('end');
 
 /** `onGrow` gets the height of each new line. The scroll view around cannot see the cursor, and must follow it. */

@@ -48,6 +48,7 @@ export function useFormats(editor) {
 }
 
 export const applyFormat = (editor, command) => editor.chain().focus()[command]().run();
+export const setContent = (editor, html) => editor.commands.setContent(html);
 export const focusEditor = (editor) => editor.commands.focus('end');
 
 export function setLink(editor, href) {

@@ -3,7 +3,7 @@ import {useEffect, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {FormError, goBack, HAIRLINE, IconButton, Screen, space, useColors} from '@/components/ui';
+import {Button, FormError, goBack, HAIRLINE, IconButton, Screen, space, useColors} from '@/components/ui';
 import {typedHtml} from '@/helpers/compose/body';
 import {addressesOf, sendableDraft} from '@/helpers/compose/draft';
 import {queueMail} from '@/helpers/compose/outbox';
@@ -12,12 +12,12 @@ import {reportFailure} from '@/helpers/notices';
 import {useAttachments} from '@/hooks/compose/useAttachments';
 import {useAutosave} from '@/hooks/compose/useAutosave';
 import {useUndoSeconds} from '@/hooks/compose/useUndoSeconds';
+import {useLock} from '@/hooks/keys/useLock';
 import {useRecipientKeys} from '@/hooks/keys/useRecipientKeys';
 import {useAccount} from '@/hooks/useAccount';
 import {useSubmit, useZodForm} from '@/hooks/useForm';
 import {useOnline} from '@/hooks/useOnline';
 import {useShortcuts} from '@/hooks/useShortcuts';
-import Appendices from './Appendices';
 import Attachments from './Attachments';
 import BodyEditor, {focusEditor, useBodyEditor} from './BodyEditor';
 import {showAttachMenu, showMoreMenu} from './menus';
@@ -26,6 +26,8 @@ import FormatBar from './FormatBar';
 import {announceSending} from './outboxActions';
 import SecurityOptions from './SecurityOptions';
 import Paper from './Paper';
+import Quote from './Quote';
+import Signature from './Signature';
 
 const titleKey = ({answersId, forwardsId}) => (answersId ? 'reply' : forwardsId ? 'forward' : 'new');
 
@@ -51,7 +53,10 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
     const scrolled = useRef(0);
     const sendAt = useRef(undefined);
 
-    const [to, cc, bcc, security] = useWatch({control: form.control, name: ['to', 'cc', 'bcc', 'security']});
+    const [to, cc, bcc, security, quote] = useWatch({
+        control: form.control,
+        name: ['to', 'cc', 'bcc', 'security', 'quote'],
+    });
     const addresses = security === 'encrypted' ? addressesOf({to, cc, bcc}) : [];
     const lacksKeys = useRecipientKeys(addresses).data?.some(({status}) => status !== 'ok') && addresses.length > 0;
     const blocked = lacksKeys || attaching.arriving.length > 0;
@@ -78,6 +83,13 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
         {keys: 'mod+enter', label: t('send'), run: () => send()},
         {keys: 'mod+s', label: t('saveDraft'), run: autosave.save},
     ]);
+
+    const {unlocked, requestUnlock} = useLock();
+    const cover = Boolean(draft.sourceEncryption) && !unlocked && (
+        <Button variant="plain" icon="lock-closed-outline" title={t('showQuote')} onPress={requestUnlock} />
+    );
+    // Once the quote is gone from its own place, its words may be in the editor.
+    const coversEditor = cover && !quote;
 
     const footer = (
         <>
@@ -127,13 +139,18 @@ export default function ComposeForm({draft, files, offered, isUnsaved}) {
                     <MessageHeaders form={form} autoFocus={!isAddressed} onDone={() => focusEditor(editor)} />
                     <SecurityOptions {...{form, addresses, lacksKeys}} onChanged={autosave.save} />
                     <Attachments form={form} uploads={record?.uploads} {...attaching} />
-                    <BodyEditor
-                        editor={editor}
-                        label={t('body')}
-                        minHeight={128}
-                        onGrow={(growth) => scroller.current.scrollTo({y: scrolled.current + growth})}
-                    />
-                    <Appendices form={form} files={files} />
+                    {coversEditor ? (
+                        cover
+                    ) : (
+                        <BodyEditor
+                            editor={editor}
+                            label={t('body')}
+                            minHeight={128}
+                            onGrow={(growth) => scroller.current.scrollTo({y: scrolled.current + growth})}
+                        />
+                    )}
+                    <Signature form={form} />
+                    <Quote {...{form, files, editor, cover}} />
                     <Pressable aria-hidden tabIndex={-1} onPress={() => focusEditor(editor)} style={styles.rest} />
                 </ScrollView>
             </Screen>

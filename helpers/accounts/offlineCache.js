@@ -54,7 +54,11 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     function makeRoom(index) {
         let kept = {answers: 0, unseen: 0, bytes: 0};
         for (const [hash, {size, isUnseen}] of newestFirst(index)) {
-            const withIt = {answers: kept.answers + 1, unseen: kept.unseen + (isUnseen ? 1 : 0), bytes: kept.bytes + size};
+            const withIt = {
+                answers: kept.answers + 1,
+                unseen: kept.unseen + (isUnseen ? 1 : 0),
+                bytes: kept.bytes + size,
+            };
             const isOver = Object.keys(limits).some((name) => withIt[name] > limits[name]);
             const query = cache.get(hash);
             if (!isOver || query?.getObserversCount() > 0) {
@@ -102,7 +106,8 @@ export async function keepOffline(queryClient, {store, blobs, exclusively}, limi
     const unsubscribe = cache.subscribe(({type, action, query}) => {
         const changesData = type === 'removed' || action?.type === 'success' || isGone(action?.error);
         const isFirstUse = type === 'observerAdded' && !seen.has(query) && seen.add(query);
-        const becomesSeen = isFirstUse && query.state.data !== undefined && store.get(INDEX)?.[query.queryHash]?.isUnseen;
+        const becomesSeen =
+            isFirstUse && query.state.data !== undefined && store.get(INDEX)?.[query.queryHash]?.isUnseen;
         if (!(changesData || becomesSeen) || restoring || !isKept(query)) return;
         unsaved.add(query.queryHash);
         touched.add(query.queryHash);

@@ -1,13 +1,13 @@
 import i18next from 'i18next';
 import {escapeHtml} from '@/common/html/escape';
 import {formatDateTime} from '@/helpers/format';
+import {QUOTE_STYLE} from './body';
 import {newDraft, SECURITY} from './draft';
 import {describeRecipient, distinct} from './recipients';
 import {chooseSender, reaches, sendersIn} from './senders';
 
 // The first message of a conversation and its latest ones are enough to thread it (RFC 5537 §3.4.4).
 const LATEST_REFERENCES = 19;
-const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:2px solid #c7c7cc;padding-left:1ex';
 
 const t = (key, values) => i18next.t(`quote.${key}`, {ns: 'compose', ...values});
 

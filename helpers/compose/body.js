@@ -3,28 +3,40 @@
 import {decode} from 'html-entities';
 import {cleanHtml} from '@/common/html/clean';
 import {escapeHtml} from '@/common/html/escape';
+import {withQuotesMarked} from '@/common/html/fromText';
 import {withRemoteContent} from '@/common/html/remote';
+import {htmlToText} from '@/common/html/toText';
 
 const SIGNATURE = '<div class="letterlock-signature"><br>-- <br>';
 const QUOTE = '<div class="letterlock-quote"><br>';
+const EMPTY_LINE = '<p></p>';
 const END = '</div>';
+
+export const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:2px solid #c7c7cc;padding-left:1ex';
 
 const linesOf = (text) => text.split(/\r\n?|\n/).map(escapeHtml);
 
 /** What the editor holds, as the draft's `html`. Read as HTML again, its indents and runs of spaces would be gone. */
 export const typedHtml = (html) =>
-    html === '<p></p>' ? '' : html.replaceAll('\t', '    ').replace(/(?<=<p>|<br>| ) /g, '\u00a0');
+    html === EMPTY_LINE ? '' : html.replaceAll('\t', '    ').replace(/(?<=<p>|<br>| ) /g, '\u00a0');
 
 /** Plain text as the editor's paragraphs. */
 export const editorHtml = (text) => typedHtml(`<p>${linesOf(text).join('</p><p>')}</p>`);
+
+/** What was typed, and below it the quote's words as paragraphs that the editor can hold. */
+export function withQuoteToEdit({html, quote}) {
+    const paragraphs = (lines) => editorHtml(lines.join('\n')) || EMPTY_LINE;
+    return (html || EMPTY_LINE) + EMPTY_LINE + withQuotesMarked(htmlToText(quote), paragraphs);
+}
 
 /** Mail programs put space around paragraphs and drop empty ones, so each line of the editor becomes a `div`. */
 export function joinBody({html, signature, quote}) {
     return [
         html
-            .replaceAll('<p></p>', '<p><br></p>')
+            .replaceAll(EMPTY_LINE, '<p><br></p>')
             .replace(/<p(?=[ >])([^>]*)>/g, '<div$1 dir="auto">')
-            .replaceAll('</p>', END),
+            .replaceAll('</p>', END)
+            .replaceAll('<blockquote>', `<blockquote style="${QUOTE_STYLE}">`),
         signature && SIGNATURE + linesOf(signature.replace(/^-- ?\r?\n/, '')).join('<br>') + END,
         quote && QUOTE + withRemoteContent(quote) + END,
     ].join('');
@@ -41,7 +53,7 @@ export function splitBody(body) {
     const [own, quote] = cutAt(body, QUOTE);
     const [html, signature] = cutAt(own, SIGNATURE);
     return {
-        html: cleanHtml(html).replace(/<div[^>]*><br ?\/?><\/div>/g, '<p></p>'),
+        html: cleanHtml(html).replace(/<div[^>]*><br ?\/?><\/div>/g, EMPTY_LINE),
         signature: decode(signature.replaceAll('<br>', '\n')),
         quote: cleanHtml(quote),
     };

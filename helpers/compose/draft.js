@@ -18,7 +18,7 @@ export const newDraft = ({to, cc, bcc, ...fields}) => ({
     subject: '',
     html: '',
     signature: '',
-    /** Cleaned HTML. It stays out of the editor, which would flatten it and load its pictures. */
+    /** Cleaned HTML. It stays out of the editor, which would flatten it, until the user asks to edit it. */
     quote: '',
     /** `{id, name, mime, size}`, with `contentId` for a picture within the quote. */
     attachments: [],

@@ -12,7 +12,11 @@ const unlessAlone = (messages) => (messages.length > 1 ? messages : undefined);
 export function useConversation(message, {mayFetch}) {
     const [enabled] = useConversationsSetting();
     const systems = useFolderSystems(message.mailboxId);
-    const {data} = useQuery({...conversationQuery(useAccount(), message), enabled: enabled && mayFetch, select: unlessAlone});
+    const {data} = useQuery({
+        ...conversationQuery(useAccount(), message),
+        enabled: enabled && mayFetch,
+        select: unlessAlone,
+    });
     if (!enabled || !data?.some(({id}) => id === message.id)) return [message];
 
     const isShown = ({folderId}) => folderId === message.folderId || !isBin(systems[folderId]);

@@ -16,7 +16,9 @@ export function useDestinationsAhead(row) {
     useEffect(() => {
         if (!account) return;
         const fetchList = (folder) =>
-            account.queryClient.ensureInfiniteQueryData(listQuery(account, mailboxId, folderFilter(folder, conversations)));
+            account.queryClient.ensureInfiniteQueryData(
+                listQuery(account, mailboxId, folderFilter(folder, conversations)),
+            );
         const timer = setTimeout(() => Promise.allSettled(['archive', 'trash'].map(fetchList)), AT_REST);
         return () => clearTimeout(timer);
     }, [account, mailboxId, conversations]);

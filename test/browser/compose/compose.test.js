@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
+import {htmlToText} from '../../../common/html/toText.js';
 import {MAX_ATTACHMENT_BYTES} from '../../../common/limits.js';
 import {DAY, MINUTE} from '../../../common/units.js';
 import {button, expectAccessible, field, readyForOffline, signIn, submitSignIn, text} from '../../support/app.js';
@@ -135,6 +136,26 @@ test('a reply goes out from the alias that was written to, and its quote asks no
     assert.match(sent.bodyHtml, /Yes please[^]*Ada &lt;&amp; Co&gt;[^]*wrote:[^]*Half price/);
     assert.equal(sent.threadId, (await ada.find('Offer')).threadId);
     assert.deepEqual(asked, []);
+});
+
+test('the quote and the signature can be edited for one message', async () => {
+    const html = '<p>Tea &lt;b&gt;or</p><p>coffee?</p><blockquote>Earlier</blockquote><p hidden>Unseen</p>';
+    await ada.api.patch(ada.path, {signature: 'Ada Lovelace'});
+    await ada.receive({subject: 'Drinks', html});
+    await page.goto(`/app/compose?reply=${(await ada.find('Drinks')).id}`);
+    await fillMessage(page, {body: 'See below'});
+    await field(page, 'Signature').fill('A.');
+    await button(page, 'Edit the original message').click();
+    await text(page, 'coffee?').click();
+    await page.keyboard.press('End');
+    await page.keyboard.type(' [cut]');
+
+    const {bodyHtml} = await sendOpenMessage(page, server);
+    assert.match(
+        htmlToText(bodyHtml),
+        /^See below\s+On .* wrote:\s+> Tea <b>or[\s>]+coffee\? \[cut\][\s>]+> ?> Earlier\s+-- ?\nA\.$/,
+    );
+    assert.equal((await ada.api.get('/mailboxes')).items[0].signature, 'Ada Lovelace');
 });
 
 test('a mailto: link fills in a message, and recipients come from contacts, lists and a paste', async () => {

@@ -99,10 +99,20 @@ test('mail locks when idle, and a changed key blocks encrypting until it is acce
     await enterPassphrase(page, ben.passphrase);
     await bodyOf(page).getByText('We sign on Friday.').waitFor();
     await text(page, 'Signature verified').waitFor();
-    await page.clock.setSystemTime(Date.now() + 31 * MINUTE);
-    await page.clock.runFor(5000);
-    await text(page, 'Merger').waitFor({state: 'hidden'});
-    for (const frame of page.frames()) assert.doesNotMatch(await frame.content(), /We sign on Friday/);
+    async function locksAfter(minutes, unlocker) {
+        await page.clock.setSystemTime(Date.now() + minutes * MINUTE);
+        await page.clock.runFor(5000);
+        await button(page, unlocker).waitFor();
+        for (const frame of page.frames()) assert.doesNotMatch(await frame.content(), /We sign on Friday|>Merger/);
+        await button(page, unlocker).click();
+        await enterPassphrase(page, ben.passphrase);
+    }
+    await locksAfter(31, 'Open message');
+    await button(page, 'Reply').click();
+    await button(page, 'Edit the original message').click();
+    await text(page, 'We sign on Friday.').waitFor();
+    await locksAfter(62, 'Show the encrypted original');
+    await text(page, 'We sign on Friday.').waitFor();
 
     await replaceKey(cleo.device, cleo.passphrase);
     await page.goto('/app/compose');
