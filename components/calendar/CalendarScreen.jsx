@@ -19,7 +19,7 @@ import {firstWeekday as readFirstWeekday} from '@/helpers/calendar/firstWeekday'
 import {newEventHref} from '@/helpers/calendar/links';
 import {formatMonth} from '@/helpers/calendar/wording';
 import {errorText} from '@/helpers/errorText';
-import {useAgenda, useItems} from '@/hooks/calendar/useAgenda';
+import {useAgenda, useItems, useLookAhead} from '@/hooks/calendar/useAgenda';
 import {useToday} from '@/hooks/calendar/useClock';
 import {useShownDay} from '@/hooks/calendar/useShownDay';
 import {useShortcuts} from '@/hooks/useShortcuts';
@@ -46,6 +46,12 @@ const Period = memo(function Period({page, ...props}) {
     return <Grid first={first} items={useItems(first)} {...props} />;
 });
 
+/** Apart from the screen, which would otherwise be drawn again each time that it follows. */
+function LookAhead({day, isReady}) {
+    useLookAhead(day, isReady);
+    return null;
+}
+
 export default function CalendarScreen() {
     const {t} = useTranslation('calendar');
     const colors = useColors();
@@ -59,7 +65,8 @@ export default function CalendarScreen() {
     const topHourRef = useRef(firstTopHour());
     const firstWeekday = readFirstWeekday();
     const page = pageOf(view, day, firstWeekday);
-    const {isLoading, error, refresh} = useAgenda(firstDayOfPage(view, page, firstWeekday));
+    const firstDay = firstDayOfPage(view, page, firstWeekday);
+    const {isLoading, error, refresh} = useAgenda(firstDay);
 
     // These stay the same from page to page, so that a turn draws no control again.
     const controls = useMemo(
@@ -98,6 +105,7 @@ export default function CalendarScreen() {
             contentStyle={styles.panes}
         >
             <GridStyles />
+            <LookAhead day={firstDay} isReady={!isLoading && !error} />
             {wide && (
                 <View style={[styles.sidebar, {borderColor: colors.divider}]}>
                     <ScrollView contentContainerStyle={styles.aboveFab}>

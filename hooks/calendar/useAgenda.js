@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useIsFocused} from 'expo-router';
 import {useCallback, useEffect, useRef} from 'react';
 import {itemsOf} from '@/helpers/calendar/agenda';
 import {spellMonth, startOfMonth} from '@/helpers/calendar/days';
@@ -23,8 +24,10 @@ export function useItems(day) {
     return prepare(data, useLayers().shown);
 }
 
-/** Loads the months beside `month`, and one further in the direction in which the user is turning. */
-function useLookAhead(account, month) {
+/** Loads the months beside that of `day`, and one further in the direction in which the user is turning. */
+export function useLookAhead(day, isReady) {
+    const account = useAccount();
+    const month = useAfterPaint(startOfMonth(day), useIsFocused() && isReady);
     const previous = useRef(month);
     useEffect(() => {
         if (month === undefined) return;
@@ -36,15 +39,12 @@ function useLookAhead(account, month) {
     }, [account, month]);
 }
 
-/** Loads the month of `day`, and then those beside it, so that turning to them is instant. */
+/** Loads the month of `day`. */
 export function useAgenda(day) {
     const account = useAccount();
-    const first = startOfMonth(day);
-    const agenda = useQuery(agendaQuery(account, spellMonth(first)));
+    const agenda = useQuery(agendaQuery(account, spellMonth(day)));
     const missing = [agenda, useCalendars()].filter(({data}) => !data);
     const isLoaded = missing.length === 0;
-
-    useLookAhead(account, useAfterPaint(first, isLoaded));
 
     const error = missing.find((query) => query.error)?.error;
     return {

@@ -85,6 +85,9 @@ test("the month, week and day show an event, start on the device's first weekday
     const drag = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map((state) => ({state, translationX: -150}));
     await act(async () => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, drag));
     expect(await screen.findByLabelText(/^Add an event on Wednesday, March 6/)).toBeOnTheScreen();
+    const drawnAhead = /^Add an event on Thursday, March 7/;
+    await screen.findByLabelText(drawnAhead, {includeHiddenElements: true});
+    expect(screen.queryByLabelText(drawnAhead)).toBeNull();
 });
 
 test('an invitation is answered from its detail', async () => {

@@ -1,3 +1,4 @@
+import {useIsFocused} from 'expo-router';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from '@/components/mail/Swipeable';
@@ -10,7 +11,9 @@ const slotOf = (page) => ((page % SLOTS.length) + SLOTS.length) % SLOTS.length;
 
 /** The pages on both sides are drawn ahead, out of sight, so a turn only moves them. Each reuses a slot's views. */
 function Pages({page, size, uncovered, busy, draw}) {
-    const middle = useAfterPaint(page, !busy);
+    const isInFront = useIsFocused();
+    const wasPainted = useAfterPaint(isInFront);
+    const middle = useAfterPaint(page, isInFront && !busy);
     const settled = useAfterPaint(middle) ?? page;
     const backgroundColor = useColors().surface;
     const ready = middle === undefined ? [] : [middle - 1, middle, middle + 1];
@@ -24,7 +27,7 @@ function Pages({page, size, uncovered, busy, draw}) {
                 key={slot}
                 testID={held === page ? 'period' : undefined}
                 aria-hidden={held !== page}
-                style={[StyleSheet.absoluteFill, styles.page, place]}
+                style={[StyleSheet.absoluteFill, styles.page, place, !shows && !wasPainted && styles.skipped]}
             >
                 <PageShows value={shows}>
                     <PageTakesFocus value={held === (busy ? page : settled)}>{draw(held, size)}</PageTakesFocus>
@@ -68,5 +71,7 @@ const styles = StyleSheet.create({
     fill: {flex: 1},
     // A browser then paints it ahead too.
     page: {willChange: 'transform'},
+    // Coming back to the screen paints only the page that shows.
+    skipped: {contentVisibility: 'hidden'},
     untouchable: {pointerEvents: 'none'},
 });

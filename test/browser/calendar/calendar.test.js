@@ -112,8 +112,14 @@ test('the week shows overlaps side by side and all-day dates unshifted, and turn
     await page.mouse.move(second.x + 200, second.y + 5, {steps: 8});
     await page.mouse.up();
     await page.waitForURL(/calendar\?date=2031-02-24/);
+    const evening = period.getByText(/^11\sPM$/);
+    await evening.scrollIntoViewIfNeeded();
+    const place = await evening.boundingBox();
+    await button(page, 'Previous week').click();
+    await item('Monday, February 17').waitFor();
+    assert.deepEqual(await evening.boundingBox(), place);
     await button(page, 'Today').click();
-    await page.getByTestId('now-line').waitFor();
+    await period.getByTestId('now-line').waitFor();
 });
 
 test('on a phone the day is what is pressed, and the button for a new event covers none', async () => {

@@ -231,6 +231,7 @@ test('the keyboard, Back, page titles and the language work, and last through a 
     await page.getByRole('button', {name: /^Language/}).click();
     await page.getByRole('radio', {name: 'Deutsch'}).click();
     await page.getByRole('button', {name: 'Sprache: Deutsch'}).waitFor();
+    await eventually(async () => (await dora.api.get('/account')).locale === 'de-US');
     await page.reload();
     await page.getByRole('heading', {name: 'Einstellungen'}).waitFor();
     assert.equal(await page.getAttribute('html', 'lang'), 'de');
