@@ -1,7 +1,7 @@
-import {toBase64} from '@exodus/bytes/base64.js';
 import {cleanHtml} from '@/common/html/clean';
 import {escapeHtml, MARKUP} from '@/common/html/escape';
 import {frameDocument, framePage} from '@/common/html/frame';
+import {dataAddress} from '@/common/html/pictures';
 import {hasRemoteContent} from '@/common/html/remote';
 import {headerOf} from '@/common/mime/parts';
 import {buildPayload} from '@/common/mime/pgpMime';
@@ -24,7 +24,7 @@ export async function openMessage(ciphertext, {contentKey, wrappedKey}) {
     const {subject, date, to, cc, attachments} = message;
     const html = bodyOf(message);
     const pictures = attachments.filter(({inline}) => inline);
-    const images = pictures.map(({contentId, mime, bytes}) => [contentId, `data:${mime};base64,${toBase64(bytes)}`]);
+    const images = pictures.map(({contentId, mime, bytes}) => [contentId, dataAddress(mime, bytes)]);
     // Only someone with the password can have put this key there.
     const [{publicKey}] = await keysOfferedBy({...message, attachments: []});
     return {

@@ -1,3 +1,4 @@
+import {toBase64} from '@exodus/bytes/base64.js';
 import {REMOTE_CSS_PREFIX} from './remote.js';
 
 const percentEscape = (sign) => `%${sign.charCodeAt(0).toString(16).padStart(2, '0')}`;
@@ -16,3 +17,6 @@ export function pictureSource(written = '') {
     if (/^https?:\/\//i.test(address)) return {address, remote: true};
     return /^(cid:|data:image\/)/i.test(address) ? {address, remote: false} : null;
 }
+
+/** An inline picture's address. Its type is the sender's word, and must not be able to end an attribute. */
+export const dataAddress = (mime, bytes) => `data:${encodeURI(mime)};base64,${toBase64(bytes)}`;

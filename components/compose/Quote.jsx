@@ -1,8 +1,8 @@
-import {toBase64} from '@exodus/bytes/base64.js';
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {dataAddress} from '@/common/html/pictures';
 import MessageBody from '@/components/mail/MessageBody';
 import {Divider, IconButton, showSnackbar, space, Text} from '@/components/ui';
 import {withQuoteToEdit} from '@/helpers/compose/body';
@@ -15,12 +15,7 @@ export default function Quote({form, files, editor, cover}) {
     const pictures = useMemo(() => attachments.filter(({contentId}) => contentId), [attachments]);
     const images = useMemo(
         () =>
-            Object.fromEntries(
-                pictures.map(({id, contentId, mime}) => [
-                    contentId,
-                    `data:${encodeURI(mime)};base64,${toBase64(files.get(id))}`,
-                ]),
-            ),
+            Object.fromEntries(pictures.map(({id, contentId, mime}) => [contentId, dataAddress(mime, files.get(id))])),
         [pictures, files],
     );
 

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {escapeHtml} from '@/common/html/escape';
 import {formatDateTime} from '@/helpers/format';
+import {isForward, isReply} from '@/helpers/mail/subjects';
 import {QUOTE_STYLE} from './body';
 import {newDraft, SECURITY} from './draft';
 import {describeRecipient, distinct} from './recipients';
@@ -11,9 +12,7 @@ const LATEST_REFERENCES = 19;
 
 const t = (key, values) => i18next.t(`quote.${key}`, {ns: 'compose', ...values});
 
-function prefixed(subject, prefix, pattern) {
-    return pattern.test(subject) ? subject : `${prefix}: ${subject}`.trim();
-}
+const prefixed = (subject, prefix, hasOne) => (hasOne(subject) ? subject : `${prefix}: ${subject}`.trim());
 
 function replyFields({message, content, people, own}, toAll) {
     const {from, replyTo, to, cc} = people;
@@ -26,7 +25,7 @@ function replyFields({message, content, people, own}, toAll) {
     return {
         to: first,
         cc: toAll ? distinct(others([...to, ...cc]), first) : [],
-        subject: prefixed(content.subject, 'Re', /^(re|aw) ?:/i),
+        subject: prefixed(content.subject, 'Re', isReply),
         quote: `<div>${escapeHtml(intro)}</div><blockquote type="cite" style="${QUOTE_STYLE}">${content.html}</blockquote>`,
         conversation: content.opened?.conversation ?? null,
         thread: {
@@ -48,7 +47,7 @@ function forwardFields({message, content, people}) {
     };
     const lines = Object.entries(headers).flatMap(([name, value]) => (value ? t(name, {value}) : []));
     return {
-        subject: prefixed(content.subject, 'Fwd', /^(fwd?|wg|tr) ?:/i),
+        subject: prefixed(content.subject, 'Fwd', isForward),
         quote: `<div>${[t('forwarded'), ...lines].map(escapeHtml).join('<br>')}</div><br><div>${content.html}</div>`,
         thread: {forwardsId: message.id},
     };
@@ -60,8 +59,7 @@ function forwardFields({message, content, people}) {
  * @param content the message as `loadContent` opens it
  */
 export function answerDraft(kind, {message, content, mailboxes}) {
-    const person = (given) => (typeof given === 'string' ? {name: message.names[given] ?? '', address: given} : given);
-    const [replyTo, to, cc] = [content.replyTo, content.to, content.cc].map((recipients) => recipients.map(person));
+    const {replyTo, to, cc} = content;
     const people = {from: {name: message.fromName, address: message.from}, replyTo, to, cc};
     const own = sendersIn(mailboxes).filter(({mailboxId}) => mailboxId === message.mailboxId);
     const writtenTo = [message.deliveredTo, message.from, ...[...to, ...cc].map(({address}) => address)];

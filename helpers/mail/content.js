@@ -1,5 +1,5 @@
-import {toBase64} from '@exodus/bytes/base64.js';
 import {bodyHtml} from '@/common/html/body';
+import {dataAddress} from '@/common/html/pictures';
 import {contentIdsIn} from '@/common/html/remote';
 import {MAX_INLINE_IMAGE_BYTES} from '@/common/limits';
 import {MB} from '@/common/units';
@@ -112,10 +112,10 @@ export const attachedMessageQuery = (account, message, part, {unlocked}) => ({
 /** The `data:` addresses of a content's pictures, by Content-ID. */
 export function picturesQuery(account, message, {pictures}) {
     const decrypted = pictures.some(({bytes}) => bytes);
-    async function embed(picture) {
-        const bytes = await bytesOf(account, message, picture);
-        return [picture.contentId, `data:${encodeURI(picture.mime)};base64,${toBase64(bytes)}`];
-    }
+    const embed = async (picture) => [
+        picture.contentId,
+        dataAddress(picture.mime, await bytesOf(account, message, picture)),
+    ];
     return {
         queryKey: [
             ...(decrypted ? ['decrypted'] : []),

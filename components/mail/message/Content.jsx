@@ -4,13 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {hasRemoteContent} from '@/common/html/remote';
 import {Banner} from '@/components/ui';
 import {picturesQuery, readContent} from '@/helpers/mail/content';
+import {isForward} from '@/helpers/mail/subjects';
 import {useAccount} from '@/hooks/useAccount';
 import MessageBody from '../MessageBody';
 import {AttachedMessage} from './AttachedMessage';
 import {Attachments} from './Attachments';
-
-// What a forward quotes is its whole point.
-const FORWARD = /^\s*(fwd?|wg|tr)\s*:/i;
 
 /** The body and files of `content`, which is all of `message` or a part of it. */
 export default function Content({message, content}) {
@@ -31,7 +29,8 @@ export default function Content({message, content}) {
                     html={html}
                     images={images}
                     allowRemote={allowRemote}
-                    foldsQuotes={!FORWARD.test(subject)}
+                    // What a forward quotes is its whole point.
+                    foldsQuotes={!isForward(subject)}
                 />
             )}
             {files.length > 0 && <Attachments message={message} files={files} onOpenMessage={setAttached} />}

@@ -5,6 +5,7 @@ import {Parser} from 'htmlparser2';
 import {cleanHtml} from '../../../common/html/clean.js';
 import {forDarkSurface} from '../../../common/html/dark.js';
 import {frameDocument, framePage} from '../../../common/html/frame.js';
+import {dataAddress} from '../../../common/html/pictures.js';
 import {textToHtml} from '../../../common/html/fromText.js';
 import {foldQuotes} from '../../../common/html/quotes.js';
 import {hasRemoteContent, withInlineImages, withRemoteContent} from '../../../common/html/remote.js';
@@ -159,4 +160,12 @@ test('a broken declaration in a style attribute costs only itself', () => {
     for (const [written, kept] of Object.entries(styles)) {
         assert.equal(cleanHtml(`<p style="${written}">Hi</p>`), `<p style="${kept}">Hi</p>`);
     }
+});
+
+test('the type of an inline picture cannot add markup to the page', () => {
+    const images = {logo: dataAddress('image/png"><h1>', Uint8Array.of(1))};
+    assert.equal(
+        framePage('<img src="cid:logo" />', {images}).body,
+        '<img src="data:image/png%22%3E%3Ch1%3E;base64,AQ==" />',
+    );
 });

@@ -7,6 +7,7 @@ import {editorHtml, joinBody, splitBody} from '../../../helpers/compose/body.js'
 import {readMailto} from '../../../helpers/compose/mailto.js';
 import {afterTyping, describeRecipient, parseRecipients, recipientField} from '../../../helpers/compose/recipients.js';
 import {buildDirectory, suggest} from '../../../helpers/compose/suggestions.js';
+import {servedContent} from '../../../helpers/mail/content.js';
 import '../../support/deviceAccount.js';
 
 const spelled = (recipients) => recipients.map(describeRecipient).join(' | ');
@@ -83,7 +84,11 @@ function answer(kind, fields) {
     ];
     const usual = {mailboxId: 'own', status: 'received', from: 'jo@x.org', to: ['me@l.test'], cc: [], replyTo: []};
     const message = {...usual, names: {}, references: [], sentAt: 0, subject: 'RE: Hi', html: '', ...fields};
-    const draft = answerDraft(kind, {message, content: message, mailboxes});
+    const draft = answerDraft(kind, {
+        message,
+        content: servedContent({bodyHtml: '', attachments: [], bcc: [], ...message}),
+        mailboxes,
+    });
     assert.equal(draft.subject, 'RE: Hi');
     return [draft.from.address, spelled(draft.to.chosen), spelled(draft.cc.chosen)];
 }
