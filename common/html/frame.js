@@ -3,6 +3,8 @@ import {withInlineImages, withRemoteContent} from './remote.js';
 
 const PAPER = {surface: '#FFFFFF', text: '#000000', link: '#0062CC', muted: '#6C6C70', border: '#C7C7CC'};
 
+export const FRAME_FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif';
+
 /** Content up to this width is shrunk to fit. Wider content would get too small, so `main` gets the class `reflowed`. */
 export const WIDEST_DESIGN = 800;
 
@@ -16,7 +18,7 @@ html { background: ${colors.surface}; overflow: ${fitted ? 'hidden' : 'auto'};
     -webkit-text-size-adjust: none; text-size-adjust: none; }
 html, body { height: auto !important; min-height: 0 !important; min-width: 0 !important; margin: 0 !important; }
 body { padding: 0 !important; color: ${colors.text}; overflow-wrap: break-word;
-    font: ${fontSize}px/1.45 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif; }
+    font: ${fontSize}px/1.45 ${FRAME_FONTS}; }
 main { display: flow-root; box-sizing: border-box; padding: 12px 16px; transform-origin: 0 0; }
 main > :first-child, main > div > p:first-child { margin-top: 0; }
 a { color: ${colors.link}; overflow-wrap: anywhere; }

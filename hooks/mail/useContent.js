@@ -1,5 +1,5 @@
-import {useQueries, useQuery} from '@tanstack/react-query';
-import {useMemo, useState} from 'react';
+import {QueryObserver, useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo, useState} from 'react';
 import {needsOpening, openedContentQuery, rawQuery, servedContent} from '@/helpers/mail/content';
 import {isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
@@ -14,7 +14,12 @@ export function useContent(message) {
     const enabled = useMemo(() => !locked && needsOpening(message), [locked, message]);
     const {data, error, refetch} = useQuery({...openedContentQuery(account, message, setProgress), enabled});
     // The device keeps what a screen has used for longer than what was only fetched ahead.
-    useQueries({queries: isSealed(message) ? [{...rawQuery(account, message), enabled: false}] : []});
+    useEffect(() => {
+        if (!isSealed(message)) return;
+        return new QueryObserver(account.queryClient, {...rawQuery(account, message), enabled: false}).subscribe(
+            () => {},
+        );
+    }, [account, message]);
     const served = useMemo(() => (isSealed(message) ? undefined : servedContent(message)), [message]);
     return {content: locked ? undefined : (data ?? served), locked, error, progress, retry: refetch};
 }

@@ -26,14 +26,17 @@ export function usePlace(mailboxes) {
         () => ({mailbox: params.mailbox, folder: params.folder, label: params.label}),
         [params.mailbox, params.folder, params.label],
     );
-    return {
-        params: address,
-        id: `${mailbox.id} ${label?.id ?? key}`,
-        mailbox,
-        folders,
-        key,
-        view,
-        label,
-        folder: findFolder(folders, key),
-    };
+    return useMemo(
+        () => ({
+            params: address,
+            id: `${mailbox.id} ${label?.id ?? key}`,
+            mailbox,
+            folders,
+            key,
+            view,
+            label,
+            folder: findFolder(folders, key),
+        }),
+        [address, mailbox, folders, key, view, label],
+    );
 }

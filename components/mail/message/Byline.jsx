@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {Avatar, Chip, Icon, space, Text, Touchable} from '@/components/ui';
+import {StyleSheet} from 'react-native';
+import {Avatar, Box, Chip, Icon, space, Text, Touchable} from '@/components/ui';
 import {formatListDate} from '@/helpers/format';
 import {senderOf, statusOf} from '../wording';
 
@@ -9,8 +9,8 @@ export default function Byline({message, line, chevron, ...touch}) {
     return (
         <Touchable style={styles.byline} {...touch}>
             <Avatar name={senderOf(message)} />
-            <View style={styles.texts}>
-                <View style={styles.line}>
+            <Box style={styles.texts}>
+                <Box style={styles.line}>
                     <Text weight="semibold" numberOfLines={1} style={styles.shrinks}>
                         {senderOf(message)}
                     </Text>
@@ -18,19 +18,19 @@ export default function Byline({message, line, chevron, ...touch}) {
                     <Text variant="footnote" color={message.read || chevron ? 'muted' : 'primary'} style={styles.date}>
                         {formatListDate(message.sentAt)}
                     </Text>
-                </View>
+                </Box>
                 {Boolean(chevron && message.fromName) && (
                     <Text variant="footnote" color="muted" numberOfLines={1} ellipsizeMode="head">
                         {message.from}
                     </Text>
                 )}
-                <View style={styles.line}>
+                <Box style={styles.line}>
                     <Text variant="footnote" color="muted" numberOfLines={1} style={styles.shrinks}>
                         {line}
                     </Text>
                     {chevron && <Icon name={chevron} size={13} color="muted" />}
-                </View>
-            </View>
+                </Box>
+            </Box>
         </Touchable>
     );
 }

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {Button, IconButton, Screen, showActions, space, Text, useWide} from '@/components/ui';
+import {Box, Button, IconButton, Screen, showActions, space, Text, useWide} from '@/components/ui';
 import {conversationRow, isSealed} from '@/helpers/mail/rows';
 import {useLock} from '@/hooks/keys/useLock';
 import {useContent} from '@/hooks/mail/useContent';
@@ -60,13 +60,13 @@ export default function Conversation({message, frame, onLeave}) {
             footer={answers.forward && <Answers commands={hasButtons ? answers : {}} />}
         >
             <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
-                <View style={styles.top}>
-                    <View style={styles.topic}>
+                <Box style={styles.top}>
+                    <Box style={styles.topic}>
                         <Text heading variant="title" selectable>
                             {subjectOf(message, content ?? preview)}
                         </Text>
                         <LabelChips scope="mail" labelIds={message.labelIds} />
-                    </View>
+                    </Box>
                     {toggleStar && (
                         <IconButton
                             {...asActions(toggleStar)[0]}
@@ -74,7 +74,7 @@ export default function Conversation({message, frame, onLeave}) {
                             color={message.starred ? STAR_COLOR : 'muted'}
                         />
                     )}
-                </View>
+                </Box>
                 <Letters conversation={conversation} openedId={message.id} />
             </ScrollView>
         </Screen>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {HAIRLINE, IconButton, radius, showActions, space, Text, useColors} from '@/components/ui';
+import {StyleSheet} from 'react-native';
+import {Box, HAIRLINE, IconButton, radius, showActions, space, Text, useColors} from '@/components/ui';
 import {formatDateTime} from '@/helpers/format';
 import {servedContent} from '@/helpers/mail/content';
 import {useAccount} from '@/hooks/useAccount';
@@ -37,7 +37,7 @@ export default function Envelope({message, content, hasMenu}) {
 
     return (
         <>
-            <View style={styles.top}>
+            <Box style={styles.top}>
                 <Byline
                     message={message}
                     line={recipients ? t('toPeople', {people: recipients}) : t('noRecipients')}
@@ -55,7 +55,7 @@ export default function Envelope({message, content, hasMenu}) {
                         style={styles.menu}
                     />
                 )}
-            </View>
+            </Box>
             {expanded && (
                 <Details
                     lines={{
@@ -76,21 +76,21 @@ function Details({lines}) {
     const {t} = useTranslation('mail');
     const colors = useColors();
     return (
-        <View style={[styles.details, {borderColor: colors.border}]}>
+        <Box style={[styles.details, {borderColor: colors.border}]}>
             {Object.entries(lines).map(
                 ([name, text]) =>
                     text !== '' && (
-                        <View key={name} style={styles.detail}>
+                        <Box key={name} style={styles.detail}>
                             <Text variant="footnote" color="muted" style={styles.name}>
                                 {t(`envelope.${name}`)}
                             </Text>
                             <Text variant="footnote" selectable style={styles.value}>
                                 {text}
                             </Text>
-                        </View>
+                        </Box>
                     ),
             )}
-        </View>
+        </Box>
     );
 }
 

@@ -1,12 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {MB} from '@/common/units';
 import MessageInvitation from '@/components/calendar/MessageInvitation';
 import EncryptedParts from '@/components/keys/EncryptedParts';
 import MessageSecurity from '@/components/keys/MessageSecurity';
-import {EmptyState, ErrorState, Loading, ProgressBar, QueryState, space} from '@/components/ui';
+import {Box, EmptyState, ErrorState, Loading, ProgressBar, QueryState, space} from '@/components/ui';
 import {errorText} from '@/helpers/errorText';
 import {messageQuery} from '@/helpers/mail/queries';
 import {isSealed} from '@/helpers/mail/rows';
@@ -31,20 +31,20 @@ const LoadedLetter = memo(function LoadedLetter({message, hasMenu}) {
     const inSpam = useFolderSystems(message.mailboxId)[message.folderId] === 'spam';
     const opened = content?.opened;
     return (
-        <View role="article">
+        <Box role="article">
             <Envelope message={message} content={content} hasMenu={hasMenu} />
             <MessageNotices message={message} inSpam={inSpam} />
             {opened && <MessageSecurity opened={opened} />}
             {content && !inSpam && message.status !== 'draft' && (
-                <View style={styles.inset}>
+                <Box style={styles.inset}>
                     <MessageInvitation message={message} files={content.files} isEncrypted={isSealed(message)} />
-                </View>
+                </Box>
             )}
             {content ? <Content message={message} content={content} /> : <Unopened message={message} {...opening} />}
             <EncryptedParts parts={opened?.apart} messageId={message.id} mailboxId={message.mailboxId}>
                 {(part) => <ContentOfPart message={message} part={part} />}
             </EncryptedParts>
-        </View>
+        </Box>
     );
 });
 
@@ -67,10 +67,10 @@ function Unopened({message, locked, error, progress, retry}) {
     }
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
-        <View>
+        <Box>
             <Loading label={t('decrypting')} />
             {message.size > MB && <ProgressBar value={progress} style={styles.progress} />}
-        </View>
+        </Box>
     );
 }
 

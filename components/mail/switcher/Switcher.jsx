@@ -1,4 +1,5 @@
 import {router} from 'expo-router';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -12,7 +13,21 @@ import MailboxRows from './MailboxRows';
 import {SwitcherRow} from './SwitcherRow';
 
 /** Every account's mailboxes, then the folders and labels of the open one. `onChosen` hears that the user goes on. */
-export default function Switcher({place, onChosen}) {
+export default function Switcher(props) {
+    const colors = useColors();
+    return (
+        <SafeAreaView
+            {...useFocusPane()}
+            edges={['top', 'bottom', 'left']}
+            style={[styles.fill, {backgroundColor: colors.background}]}
+        >
+            <Places {...props} />
+        </SafeAreaView>
+    );
+}
+
+// The pane is drawn again with each message that opens beside it.
+const Places = memo(function Places({place, onChosen}) {
     const {t} = useTranslation('workspaces');
     const account = useAccount();
     const colors = useColors();
@@ -28,22 +43,16 @@ export default function Switcher({place, onChosen}) {
     }
 
     return (
-        <SafeAreaView
-            {...useFocusPane()}
-            edges={['top', 'bottom', 'left']}
-            style={[styles.fill, {backgroundColor: colors.background}]}
-        >
-            <ScrollView contentContainerStyle={styles.content}>
-                <MailboxRows place={place} onOpen={open} onAddAccount={() => leaveFor('/sign-in')} />
-                <FolderRows place={place} onOpen={open} />
-                <LabelRows place={place} onOpen={open} />
-                <View style={[styles.foot, {borderTopColor: colors.border}]}>
-                    <SwitcherRow icon="people-outline" title={t('title')} onPress={() => leaveFor('/workspaces')} />
-                </View>
-            </ScrollView>
-        </SafeAreaView>
+        <ScrollView contentContainerStyle={styles.content}>
+            <MailboxRows place={place} onOpen={open} onAddAccount={() => leaveFor('/sign-in')} />
+            <FolderRows place={place} onOpen={open} />
+            <LabelRows place={place} onOpen={open} />
+            <View style={[styles.foot, {borderTopColor: colors.border}]}>
+                <SwitcherRow icon="people-outline" title={t('title')} onPress={() => leaveFor('/workspaces')} />
+            </View>
+        </ScrollView>
     );
-}
+});
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
