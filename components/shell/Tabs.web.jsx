@@ -1,45 +1,70 @@
 import {useIsFocused} from 'expo-router';
 import {Tabs as PageTabs} from 'expo-router/js-tabs';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HAIRLINE, useColors, useWide} from '@/components/ui';
+import {usePauses} from '@/hooks/usePauses';
 import {TABS} from './navigation';
 import TabButtons from './TabButtons';
 
 const OPTIONS = {headerShown: false};
+const CAN_SKIP = CSS.supports('content-visibility', 'hidden');
+const PAUSES_FOR_LATE_DATA = 5;
 const drawBar = (props) => <Bar {...props} />;
-const drawPage = ({children}) => <Page>{children}</Page>;
 
-/** Going to another folder of the open tab is a step that Back can undo; the tab router would overwrite the last one. */
-const withStepsInsideTabs = (router) => ({
+const placeOf = (route) => JSON.stringify(route.params ?? {});
+
+const withPlaces = (router) => ({
     getStateForAction(state, action, options) {
         const next = router.getStateForAction(state, action, options);
-        const placeIn = ({routes, index}) => JSON.stringify(routes[index].params ?? {});
-        const isStep = action.type === 'NAVIGATE' && next?.index === state.index && placeIn(next) !== placeIn(state);
-        return isStep ? {...next, history: [...state.history, next.history.at(-1)]} : next;
+        if (action.type !== 'NAVIGATE' || !next) return next;
+        const [before, after] = [state, next].map(({routes}) => routes[next.index]);
+        const isSamePlace = placeOf(before) === placeOf(after);
+        // Going to another folder of the open tab is a step that Back can undo; the router would overwrite the last one.
+        if (next.index === state.index) {
+            return isSamePlace ? next : {...next, history: [...state.history, next.history.at(-1)]};
+        }
+        // Parameters that are new but equal would draw the whole tab again. Only a tab's own stack needs to hear of them.
+        return isSamePlace && !after.params?.screen ? {...next, routes: state.routes} : next;
     },
 });
 
+/** While the user pauses, the other tabs are drawn one by one behind the open one, so that each opens at once. */
 export default function Tabs() {
+    const pauses = usePauses(TABS.length + PAUSES_FOR_LATE_DATA);
+    const drawPage = ({route, children}) => (
+        <Page isNew={route.name === TABS[pauses]?.name} pauses={pauses}>
+            {children}
+        </Page>
+    );
     return (
         <PageTabs
             screenOptions={OPTIONS}
             backBehavior="fullHistory"
             tabBar={drawBar}
             screenLayout={drawPage}
-            UNSTABLE_router={withStepsInsideTabs}
+            UNSTABLE_router={withPlaces}
         >
-            {TABS.map(({name}) => (
-                <PageTabs.Screen key={name} name={name} />
+            {TABS.map(({name}, position) => (
+                <PageTabs.Screen key={name} name={name} options={{lazy: pauses === 0 || position > pauses}} />
             ))}
         </PageTabs>
     );
 }
 
 /** The navigator only covers a tab that was left, where the keyboard would still reach its controls. */
-function Page({children}) {
+function Page({isNew, pauses, children}) {
     const shown = useIsFocused();
-    return <View style={[styles.page, !shown && styles.hidden]}>{children}</View>;
+    const page = useRef(null);
+    // Asking for a size lays out what is skipped, which would otherwise wait until it is opened.
+    useEffect(() => void (pauses > 0 && page.current.firstElementChild?.offsetHeight), [pauses]);
+
+    return (
+        <View ref={page} style={[styles.page, !shown && (isNew || !CAN_SKIP ? styles.hidden : styles.skipped)]}>
+            {children}
+        </View>
+    );
 }
 
 function Bar({state, navigation}) {
@@ -66,9 +91,10 @@ function Bar({state, navigation}) {
 }
 
 const styles = StyleSheet.create({
-    page: {flex: 1},
-    // Unlike `display: none`, this keeps the lists' sizes and places.
-    hidden: CSS.supports('content-visibility', 'hidden') ? {contentVisibility: 'hidden'} : {visibility: 'hidden'},
+    page: {flex: 1, contain: 'strict'},
+    // Unlike `display: none`, both keep the lists' places. What is skipped costs nothing, but hears no `onLayout`.
+    hidden: {visibility: 'hidden'},
+    skipped: {contentVisibility: 'hidden'},
     bar: {borderTopWidth: HAIRLINE},
     tabs: {flexDirection: 'row'},
 });

@@ -1,7 +1,7 @@
-import {useIsFocused} from 'expo-router';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {readDropped} from '@/helpers/drive/localFolders';
 import {reportFailure} from '@/helpers/notices';
+import {useIsInFront} from '../useIsInFront';
 
 const EVENTS = ['dragenter', 'dragover', 'dragleave', 'drop'];
 
@@ -11,7 +11,7 @@ const EVENTS = ['dragenter', 'dragover', 'dragleave', 'drop'];
  * @returns {boolean} whether some are being dragged over the page
  */
 export function useFileDrop(onDrop) {
-    const focused = useIsFocused();
+    const focused = useIsInFront();
     // The pointer enters the next element before it leaves the last.
     const [entered, setEntered] = useState(0);
 
