@@ -30,8 +30,9 @@ function steadyRange(kept) {
         const first = Math.max(0, startIndex - ROWS_BEYOND_EDGE);
         const end = Math.min(count, startIndex + inView + ROWS_BEYOND_EDGE);
         const indexes = Array.from({length: end - first}, (_, position) => first + position);
-        if (kept < 0 || indexes.includes(kept)) return indexes;
-        return kept < first ? [kept, ...indexes] : [...indexes, kept];
+        if (kept < 0) return indexes;
+        const withNeighbours = [kept - 1, kept, kept + 1].filter((index) => index >= 0 && index < count);
+        return [...new Set([...indexes, ...withNeighbours])].sort((one, other) => one - other);
     };
 }
 
@@ -54,7 +55,7 @@ function useRowHeights(data, keyExtractor, getItemType) {
     );
 }
 
-/** A browser's virtualizer for the rows in the element `scroller`. The row with `keptKey` is drawn wherever it is. */
+/** A browser's virtualizer for the rows in `scroller`. The row with `keptKey` and its neighbours are always drawn. */
 export function useRowWindow({scroller, headerHeight, data, keyExtractor, getItemType, keptKey}) {
     const kept = useMemo(
         () => (keptKey === null ? -1 : data.findIndex((item) => keyExtractor(item) === keptKey)),
@@ -71,5 +72,5 @@ export function useRowWindow({scroller, headerHeight, data, keyExtractor, getIte
     });
     // It would correct the scroll from an offset that is up to a step old.
     list.shouldAdjustScrollPositionOnItemSizeChange = () => false;
-    return {list, showsKept: kept >= 0 && kept >= list.range?.startIndex - 1 && kept <= list.range.endIndex + 1};
+    return list;
 }

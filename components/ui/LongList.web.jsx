@@ -1,5 +1,5 @@
 // FlashList's props on TanStack Virtual. In a browser FlashList by itself takes longer than a frame on a slow phone.
-import {cloneElement, memo, useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import {cloneElement, memo, useCallback, useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createRecycler} from '@/helpers/recycling';
 import {useRowWindow} from '@/hooks/useRowWindow';
@@ -28,16 +28,17 @@ export function LongList({ListHeaderComponent, ListFooterComponent, refreshContr
 
 function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorComponent, ...props}) {
     const {keyExtractor, getItemType = oneType, onEndReached, onEndReachedThreshold = 0.5} = props;
-    const [focusedKey, setFocusedKey] = useState(null);
+    const [focus, setFocus] = useState({key: null, offset: -Infinity});
     const [cellsFor] = useState(createRecycler);
-    const {list, showsKept} = useRowWindow({
+    const list = useRowWindow({
         scroller,
         headerHeight,
         data,
         keyExtractor,
         getItemType,
-        keptKey: focusedKey,
+        keptKey: focus.key,
     });
+    const noteFocus = useCallback((key) => setFocus({key, offset: list.scrollOffset}), [list]);
 
     useImperativeHandle(
         ref,
@@ -61,7 +62,8 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
         .getVirtualItems()
         .map(({key, index, start}) => ({key, index, start, type: getItemType(data[index])}));
     // The keyboard needs the rows in order at once. A row that is moved during a press would lose its click.
-    const reuses = (list.isScrolling && !showsKept) || scroller?.matches(':active');
+    const nearFocus = Math.abs(list.scrollOffset - focus.offset) < screen;
+    const reuses = (list.isScrolling && !nearFocus) || scroller?.matches(':active');
     return (
         <div style={{position: 'relative', height}}>
             {cellsFor(rows, reuses).map(({cell, row: {key, index, start}}) => (
@@ -74,7 +76,7 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
                     top={start - headerHeight}
                     renderItem={renderItem}
                     Separator={index < data.length - 1 && ItemSeparatorComponent}
-                    onFocus={setFocusedKey}
+                    onFocus={noteFocus}
                 />
             ))}
         </div>
