@@ -85,6 +85,8 @@ export const MAX_MAIL_FOLDER_DEPTH = 20;
 export const MAX_MESSAGE_PAGE = 500;
 /** Messages named in one bulk action; that many ids fit into a JSON request. */
 export const MAX_BULK_MESSAGES = 20_000;
+/** Rows of a mail list after which "Select all" loads no more, since the device holds them in memory. */
+export const MAX_SELECTED_ROWS = 20_000;
 /** The words of one search; each costs a look-up in the index. */
 export const MAX_SEARCH_WORDS = 100;
 /** The text of one message that search covers: a long book. */

@@ -1,4 +1,4 @@
-import {MAX_BULK_MESSAGES} from '@/common/limits';
+import {MAX_BULK_MESSAGES, MAX_MESSAGE_PAGE} from '@/common/limits';
 import {registerQueueHandler} from '@/helpers/queue/handlers';
 import {changedRow, changedRows, effectOf, recountedFolders, withArrivals} from './effects';
 import {encryptedIndexOf} from './encrypted/encryptedIndex';
@@ -88,7 +88,7 @@ export async function changeRows(account, rows, change) {
 
     await account.queryClient.cancelQueries({queryKey: ['mail', 'list', mailboxId], predicate: isRefreshing});
     const changed = rows.map((row) => changedRow(row, effect));
-    showChange(account, {mailboxId, ids, effect}, 'read' in effect ? [] : changed);
+    showChange(account, {mailboxId, ids, effect}, 'read' in effect ? [] : changed.slice(0, MAX_MESSAGE_PAGE));
     showCounts(account, mailboxId, recountedFolders(cachedFolders(account, mailboxId), rows, effect));
     return changed;
 }

@@ -40,13 +40,13 @@ export const loadFolders = (account, mailboxId) =>
     account.queryClient.ensureQueryData(foldersQuery(account, mailboxId));
 
 /** @param {{folder: string, labelId?: string, q?: string, threads?: boolean}} filter */
-export const listQuery = (account, mailboxId, filter) => ({
+export const listQuery = (account, mailboxId, filter, laterPages = LATER_PAGES) => ({
     queryKey: ['mail', 'list', mailboxId, filter],
     ...(filter.q ? IN_MEMORY : {meta: {keptPages: KEPT_PAGES}}),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     async queryFn({pageParam: cursor, signal}) {
-        const params = {...filter, cursor, limit: cursor ? LATER_PAGES : FIRST_PAGE};
+        const params = {...filter, cursor, limit: cursor ? laterPages : FIRST_PAGE};
         const [page, folders] = await Promise.all([
             account.api.get(`/mailboxes/${mailboxId}/messages`, {params, signal}),
             loadFolders(account, mailboxId),
@@ -76,12 +76,12 @@ export function refreshMail({queryClient}) {
 }
 
 /** For a list that is left: it will open at its top, so the pages far below need not be fetched again. */
-export function dropLaterPages({queryClient}, queryKey) {
+export function dropLaterPages({queryClient}, queryKey, kept = KEPT_PAGES) {
     const {pages, pageParams} = queryClient.getQueryData(queryKey) ?? {pages: []};
-    if (pages.length <= KEPT_PAGES) return;
+    if (pages.length <= kept) return;
     queryClient.setQueryData(queryKey, {
-        pages: pages.slice(0, KEPT_PAGES),
-        pageParams: pageParams.slice(0, KEPT_PAGES),
+        pages: pages.slice(0, kept),
+        pageParams: pageParams.slice(0, kept),
     });
     queryClient.invalidateQueries({queryKey, refetchType: 'none'});
 }

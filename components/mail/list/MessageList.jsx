@@ -6,10 +6,10 @@ import {openOutboxRow} from '@/components/compose/outboxActions';
 import SendingProgress from '@/components/compose/SendingProgress';
 import {Fab, List, Screen, useWide} from '@/components/ui';
 import {idsOf} from '@/helpers/mail/rows';
+import {useMailSelection} from '@/hooks/mail/useMailSelection';
 import {useSwipeSetting} from '@/hooks/mail/usePreferences';
 import {useDestinationsAhead} from '@/hooks/mail/useReadAhead';
 import {useRows} from '@/hooks/mail/useRows';
-import {useSelection} from '@/hooks/useSelection';
 import {useStepping} from '@/hooks/mail/useStepping';
 import {useAccount} from '@/hooks/useAccount';
 import {useAndroidBack} from '@/hooks/useAndroidBack';
@@ -37,8 +37,8 @@ export default function MessageList({place, openId, onOpenDrawer}) {
     const typed = useDebounced(search.text.trim(), SEARCH_DELAY);
     const listing = useRows(place, {typed, everywhere: search.everywhere});
     const {rows} = listing;
-    const selection = useSelection(rows);
     useDestinationsAhead(isInbox && !typed ? rows[0] : null);
+    const selection = useMailSelection(listing);
     const listRef = useRef(null);
     const searchRef = useRef(null);
     const canWrite = allows(place.mailbox.right, 'write');
@@ -87,7 +87,7 @@ export default function MessageList({place, openId, onOpenDrawer}) {
     );
 
     const header = tickedIds
-        ? selectingHeader(selection, rows)
+        ? selectingHeader(selection)
         : browsingHeader({account, place, listing, selection, onOpenDrawer});
     return (
         <Screen large plain {...header} footer={tickedIds && <SelectionBar selection={selection} />}>

@@ -7,7 +7,7 @@ import Toolbar from '../Toolbar';
 /** What can be done to the ticked rows. */
 export default function SelectionBar({selection}) {
     const {t} = useTranslation('mail');
-    const commands = commandsFor(selection.rows, {onGone: selection.end});
+    const commands = commandsFor(selection.isGrowing ? [] : selection.rows, {onGone: selection.end});
     const {toggleRead, archive, toInbox, move, remove, ...others} = commands;
     const inMenu = asActions(archive && toInbox, ...Object.values(others));
     const more = {
@@ -25,7 +25,7 @@ export default function SelectionBar({selection}) {
             ))}
             {buttons.length === 0 && (
                 <Text variant="footnote" color="muted">
-                    {t('selectHint')}
+                    {t(selection.isGrowing ? 'selectingAll' : 'selectHint')}
                 </Text>
             )}
         </Toolbar>

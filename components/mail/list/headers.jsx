@@ -37,16 +37,17 @@ export function browsingHeader({account, place, listing, selection, onOpenDrawer
     };
 }
 
-export function selectingHeader(selection, rows) {
+export function selectingHeader(selection) {
     const count = selection.rows.length;
     return {
         title: count > 0 ? t('selected', {count}) : t('select'),
+        subtitle: selection.isCut ? t('selectedNewest') : undefined,
         large: false,
         left: <IconButton icon="close" size={25} label={t('done')} onPress={selection.end} />,
         actions: [
-            count < rows.length
-                ? {label: t('selectAll'), onPress: selection.selectAll}
-                : {label: t('selectNone'), onPress: selection.selectNone},
+            selection.hasAll
+                ? {label: t('selectNone'), onPress: selection.selectNone}
+                : {label: t('selectAll'), onPress: selection.selectAll},
         ],
     };
 }

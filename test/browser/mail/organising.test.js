@@ -96,15 +96,56 @@ test('many messages are labelled, filed and deleted at once, and nothing goes fo
     await listed(ben, 'trash', []);
 });
 
-test('a long list loads as it scrolls, and is still at its place after a message was read', async () => {
-    const gus = await start('gus', []);
+async function startWithNumbered(local, count) {
+    const person = await start(local, []);
     const entry = (n) => `From -\r\n${mailBytes({subject: `Number ${n}`, date: new Date(2026, 0, 200 - n)})}\r\n\r\n`;
-    await gus.api.upload(`${gus.path}/import`, {
+    await person.api.upload(`${person.path}/import`, {
         name: 'old.mbox',
-        bytes: Array.from({length: 70}, (_, n) => entry(n)).join(''),
+        bytes: Array.from({length: count}, (_, n) => entry(n)).join(''),
     });
+    return person;
+}
+
+test('"Select all" also takes the messages that were not loaded, and Undo brings them all back', async () => {
+    const hal = await startWithNumbered('hal', 70);
+    const totals = (expected) =>
+        eventually(async () => {
+            const {items} = await hal.api.get(`${hal.path}/folders`);
+            const totalOf = (name) => items.find(({system}) => system === name).total;
+            assert.deepEqual(['inbox', 'archive'].map(totalOf), expected);
+        });
+    await button(page, 'Load older messages').waitFor();
+    await button(page, 'Select messages').click();
+    await button(page, 'Select all').click();
+    await text(page, '70 selected').waitFor();
+    await row('Number 1').click();
+    await text(page, '69 selected').waitFor();
+    await button(page, 'Archive').click();
+    await totals([1, 69]);
+    await button(page, 'Undo').click();
+    await totals([70, 0]);
+    await row('Number 0').waitFor();
+});
+
+test('a long list loads as it scrolls, keeps its order for the keyboard, and its place after a message', async () => {
+    const gus = await startWithNumbered('gus', 70);
     await row('Number 3').hover();
     await eventually(() => page.mouse.wheel(0, 1500).then(() => row('Number 69').isVisible()));
+    const numberOf = (words) => Number(words.match(/Number (\d+)/)[1]);
+    await eventually(async () => {
+        const numbers = (await page.getByTestId('message-row').allInnerTexts()).map(numberOf);
+        assert.deepEqual(
+            numbers,
+            numbers.map((_, position) => 70 - numbers.length + position),
+        );
+    });
+    await row('Number 69').focus();
+    const focusAfter = async (key) => {
+        for (let presses = 0; presses < 20; presses++) await page.keyboard.press(key);
+        return numberOf(await page.locator(':focus').innerText());
+    };
+    assert.equal(await focusAfter('Shift+Tab'), 49);
+    assert.equal(await focusAfter('Tab'), 69);
 
     await row('Number 66').click();
     await bodyOf(page).getByText('Some text.').waitFor();
