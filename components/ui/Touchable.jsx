@@ -40,6 +40,13 @@ export function Touchable({role = 'button', label, selected, checked, disabled, 
     );
 }
 
+/** The props of a Touchable that is a checkbox while its list is selecting, and a button while `checked` is undefined. */
+export function tickable(checked) {
+    const role = checked === undefined ? 'button' : 'checkbox';
+    // Another `role` prop would replace a browser's element, which then loses the focus and never hears its press end.
+    return Platform.OS === 'web' ? {checked, ref: (element) => element?.setAttribute('role', role)} : {checked, role};
+}
+
 function Wash({color, over}) {
     const {borderRadius} = StyleSheet.flatten([over]);
     return <View style={[StyleSheet.absoluteFill, styles.wash, {backgroundColor: color, borderRadius}]} />;

@@ -37,4 +37,4 @@ export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {BareInput, TextField, VERBATIM} from './TextField';
 export * from './theme';
-export {Touchable} from './Touchable';
+export {tickable, Touchable} from './Touchable';

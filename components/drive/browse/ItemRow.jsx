@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {Box, Divider, Icon, IconButton, space, Text, TOUCH, Touchable, useColors} from '@/components/ui';
+import {Box, Divider, Icon, IconButton, space, Text, tickable, TOUCH, Touchable, useColors} from '@/components/ui';
 import {isFolder, mayWrite, nameOf} from '@/helpers/drive/items';
 import {canShare, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatListDate, formatSize} from '@/helpers/format';
@@ -37,8 +37,7 @@ function ItemRow({item, asTable, isOpen, checked, onOpen, onToggle}) {
     return (
         <Box style={(checked ?? isOpen) && {backgroundColor: colors.primarySoft}}>
             <Touchable
-                role={selecting ? 'checkbox' : 'button'}
-                checked={checked}
+                {...tickable(checked)}
                 onPress={() => (selecting ? onToggle(item) : onOpen(item))}
                 onLongPress={() => onToggle(item)}
                 style={[styles.main, asTable && styles.denser]}

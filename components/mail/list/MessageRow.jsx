@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
-import {Box, Icon, IconButton, radius, space, Text, Touchable, useColors} from '@/components/ui';
+import {Box, Icon, IconButton, radius, space, Text, tickable, Touchable, useColors} from '@/components/ui';
 import {fetchAhead} from '@/helpers/mail/ahead';
 import {reportFailure} from '@/helpers/notices';
 import {usePreview} from '@/hooks/mail/usePreview';
@@ -60,9 +60,8 @@ function MessageRow({row, isOpen, ticked, swipeSetting, onOpen, onTick}) {
                 onDrag={setDirection}
             >
                 <Touchable
-                    role={selecting ? 'checkbox' : 'button'}
+                    {...tickable(ticked)}
                     testID="message-row"
-                    checked={ticked}
                     selected={isOpen || undefined}
                     onPressIn={() => !selecting && fetchAhead(row)}
                     onPress={() => (selecting ? onTick(row) : onOpen(row))}

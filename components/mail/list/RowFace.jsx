@@ -87,7 +87,8 @@ export default function RowFace({row, preview, ticked}) {
 }
 
 const styles = StyleSheet.create({
-    leading: {marginTop: PADDING, marginLeft: 22, marginRight: space.md},
+    // A long press replaces it, so the press must belong to the row.
+    leading: {pointerEvents: 'none', marginTop: PADDING, marginLeft: 22, marginRight: space.md},
     dot: {position: 'absolute', left: 7, top: 26.5, width: 9, height: 9, borderRadius: 4.5},
     tick: {width: AVATAR, lineHeight: AVATAR, textAlign: 'center'},
     texts: {flex: 1, gap: 1, paddingVertical: PADDING, paddingRight: space.lg, borderBottomWidth: HAIRLINE},

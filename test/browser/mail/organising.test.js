@@ -115,7 +115,16 @@ test('"Select all" also takes the messages that were not loaded, and Undo brings
             assert.deepEqual(['inbox', 'archive'].map(totalOf), expected);
         });
     await button(page, 'Load older messages').waitFor();
-    await button(page, 'Select messages').click();
+    const pressed = await row('Number 2').elementHandle();
+    await pressed.hover();
+    await page.mouse.down();
+    await text(page, '1 selected').waitFor();
+    await page.mouse.up();
+    assert.deepEqual(await pressed.evaluate(({isConnected, role, ariaChecked}) => [isConnected, role, ariaChecked]), [
+        true,
+        'checkbox',
+        'true',
+    ]);
     await button(page, 'Select all').click();
     await text(page, '70 selected').waitFor();
     await row('Number 1').click();
