@@ -11,7 +11,7 @@ export const AT_REST = 400;
 /** Puts into the cache what opening a row will need, unless it is there or is large. It never fails. */
 export async function fetchAhead(row) {
     const {account} = row;
-    if (row.onDevice || row.size > SMALL_MESSAGE) return;
+    if (row.onDevice || row.status === 'draft' || row.size > SMALL_MESSAGE) return;
     const ensure = (query) => account.queryClient.ensureQueryData(query).catch(() => null);
     const [message] = await Promise.all([
         ensure(messageQuery(account, row.id)),

@@ -57,6 +57,21 @@ test('nothing remote loads before "Load images", and nothing but images after it
     await back();
 });
 
+test('a message that was only seen in the list opens offline', async (t) => {
+    const fetched = page.waitForResponse(
+        async (response) => /\/messages\/[\w-]+$/.test(response.url()) && (await response.text()).includes('Timetable'),
+    );
+    await ana.receive({subject: 'Timetable', text: 'The ferry leaves at six.'});
+    await fetched;
+    assert.equal((await ana.find('Timetable')).read, false);
+
+    await page.context().setOffline(true);
+    t.after(() => page.context().setOffline(false));
+    await row('Timetable').click();
+    await bodyOf(page).getByText('The ferry leaves at six.').waitFor();
+    await back();
+});
+
 test('a wide newsletter fits the screen, shows its inline picture, and its file saves', async () => {
     await ana.receive({
         subject: 'Newsletter',
