@@ -10,7 +10,7 @@ export default function AuthScreen({title, pageTitle = title, message, back = tr
         <Screen scroll back={back} pageTitle={pageTitle} contentStyle={styles.content}>
             <View style={styles.welcome}>
                 <Logo size={68} />
-                <Text heading={1} variant="largeTitle" center style={styles.title}>
+                <Text heading={1} variant="largeTitle" center maxFontSizeMultiplier={1.5} style={styles.title}>
                     {title}
                 </Text>
                 <Text color="muted" center style={styles.message}>

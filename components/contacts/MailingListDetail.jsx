@@ -28,6 +28,7 @@ export default function MailingListDetail({id, back = '/contacts?view=lists', on
     ];
     return (
         <Screen
+            column
             plain
             back={back}
             title={list?.name ?? t('views.lists')}

@@ -35,7 +35,7 @@ export default function PeopleScreen() {
         <EmptyState icon="key-outline" title={t('people.empty')} message={t('people.emptyMessage')} />
     );
     return (
-        <Screen plain title={t('people.title')}>
+        <Screen column plain title={t('people.title')}>
             {query.data?.length > 0 && (
                 <SearchBar value={search} onChange={setSearch} placeholder={t('search')} style={styles.search} />
             )}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Overlay} from './Overlay';
 import {Sheet} from './Sheet';
-import {FLOATING_SHADOW, radius, space, useColors, useWide} from './theme';
+import {FLOATING_SHADOW, HAIRLINE, radius, space, useColors, useWide} from './theme';
 
 const WIDTH = 280;
 
@@ -28,11 +28,19 @@ export function Menu(props) {
 
     return (
         <Overlay clear label={props.title ?? t('actions')} onClose={props.onClose}>
-            <ScrollView style={[styles.menu, place, {backgroundColor: colors.raised}]}>{props.children}</ScrollView>
+            <ScrollView style={[styles.menu, place, {backgroundColor: colors.raised, borderColor: colors.divider}]}>
+                {props.children}
+            </ScrollView>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    menu: {position: 'absolute', width: WIDTH, borderRadius: radius.card, boxShadow: FLOATING_SHADOW},
+    menu: {
+        position: 'absolute',
+        width: WIDTH,
+        borderWidth: HAIRLINE,
+        borderRadius: radius.card,
+        boxShadow: FLOATING_SHADOW,
+    },
 });

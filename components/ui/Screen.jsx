@@ -20,8 +20,20 @@ export const SafeEdges = createContext();
 /**
  * A whole screen, or one pane of a split view: safe areas, header, the Offline banner and the page's title.
  * With `scroll` its content is a padded column that keeps clear of the keyboard; with `plain` it lies on the surface.
+ * `column` gives the same readable width to content that scrolls by itself.
  */
-export function Screen({large, back = !large, scroll, plain, footer, pageTitle, contentStyle, children, ...header}) {
+export function Screen({
+    large,
+    back = !large,
+    scroll,
+    column = scroll,
+    plain,
+    footer,
+    pageTitle,
+    contentStyle,
+    children,
+    ...header
+}) {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const inSidePane = use(SidePane);
@@ -33,7 +45,7 @@ export function Screen({large, back = !large, scroll, plain, footer, pageTitle, 
             edges={use(SafeEdges)}
             style={[styles.fill, {backgroundColor: plain ? colors.surface : colors.background}]}
         >
-            <View style={scroll && styles.column}>
+            <View style={column && styles.column}>
                 <Header large={large} back={back} {...header} />
             </View>
             {!inSidePane && <OfflineBanner />}
@@ -54,7 +66,7 @@ export function Screen({large, back = !large, scroll, plain, footer, pageTitle, 
                 </>
             ) : (
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                    <View style={[styles.fill, contentStyle]}>{children}</View>
+                    <View style={[styles.fill, column && styles.column, contentStyle]}>{children}</View>
                     {footer}
                 </KeyboardAvoidingView>
             )}

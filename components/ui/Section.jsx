@@ -21,7 +21,7 @@ export function Section({title, footer, action, padded, style, children}) {
     return (
         <View style={[styles.section, style]}>
             {Boolean(title) && (
-                <View style={styles.header}>
+                <View style={[styles.header, !action && styles.alone]}>
                     <SectionTitle>{title}</SectionTitle>
                     {action && (
                         <Button
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
     },
+    alone: {paddingRight: space.lg},
     title: {flexShrink: 1, minWidth: 0, textAlign: 'left', textTransform: 'uppercase', letterSpacing: 0.5},
     action: {marginTop: -20, marginBottom: -space.sm, paddingTop: 20},
     card: {borderRadius: radius.card, overflow: 'hidden'},
