@@ -16,20 +16,13 @@ const TAB_BAR = 56;
 export function Snackbar({overlayId}) {
     const {notice} = useStore(notices);
     const topmost = useOverlays(({ids}) => ids.at(-1) === overlayId);
-    const overScreen = useWide() ? ABOVE_FAB : ABOVE_FAB + TAB_BAR;
-    const clearance = overlayId ? space.lg : overScreen;
-    const bottom = useSafeAreaInsets().bottom + clearance;
+    const insets = useSafeAreaInsets();
+    const bottom = insets.bottom + ABOVE_FAB + (useWide() ? 0 : TAB_BAR);
+    const status = {role: 'status', 'aria-live': 'polite', children: topmost && notice && <Notice notice={notice} />};
 
-    return (
-        <KeyboardStickyView
-            role="status"
-            aria-live="polite"
-            offset={{opened: bottom - space.lg}}
-            style={[styles.place, {bottom}]}
-        >
-            {topmost && notice && <Notice notice={notice} />}
-        </KeyboardStickyView>
-    );
+    // Sheets and dialogs have their buttons at the bottom.
+    if (overlayId) return <View {...status} style={[styles.place, {top: insets.top + space.lg}]} />;
+    return <KeyboardStickyView {...status} offset={{opened: bottom - space.lg}} style={[styles.place, {bottom}]} />;
 }
 
 function Notice({notice}) {
