@@ -1,4 +1,4 @@
-import {router, useSegments} from 'expo-router';
+import {router, useNavigationContainerRef, useSegments} from 'expo-router';
 import {switchAccount} from '@/helpers/accounts/accounts';
 
 export const TABS = [
@@ -29,13 +29,13 @@ export function tabOf(segments) {
     return TABS.find(({name}) => name === first)?.name ?? TAB_OF_ROUTE[first];
 }
 
-/** Going to a tab also closes whatever lies above the tabs. */
+/** Another tab opens where it was left. Otherwise a tab opens at its start, and whatever lies above that closes. */
 export function useGoToTab() {
     const [group, current] = useSegments();
+    const navigation = useNavigationContainerRef();
     return (name) => {
-        // Drive's folders can be dismissed too, but no other tab lies below them.
-        const isBeside = group === '(tabs)' && name !== current;
-        if (!isBeside && router.canDismiss()) router.dismissTo(`/${name}`);
+        if (group === '(tabs)' && name !== current) navigation.navigate(name, undefined, {merge: true});
+        else if (router.canDismiss()) router.dismissTo(`/${name}`);
         else router.navigate(`/${name}`);
     };
 }

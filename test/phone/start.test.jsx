@@ -1,6 +1,7 @@
 import {readdirSync} from 'node:fs';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {ExpoRoot, router} from 'expo-router';
+import {Dimensions} from 'react-native';
 import {answerWith} from './support/network';
 import {USER} from './support/render';
 
@@ -16,7 +17,7 @@ const routes = new Map(files.map((file) => [`./${file}`, jest.requireActual(`../
 jest.requireActual('@/components/shell/AccountServices');
 const context = Object.assign((file) => routes.get(file), {keys: () => [...routes.keys()]});
 
-test('the whole app starts at sign-in, and leads to the Inbox among its native tabs', async () => {
+test('the whole app starts at sign-in, and leads to the Inbox among its native tabs, or beside the rail on a tablet', async () => {
     answerWith({
         'POST /auth/login': {token: 'a token', user: USER},
         'GET /account': USER,
@@ -44,6 +45,15 @@ test('the whole app starts at sign-in, and leads to the Inbox among its native t
     fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
     fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
     expect(await screen.findByText('No messages here.')).toBeOnTheScreen();
+
+    const tablet = {...Dimensions.get('window'), width: 820, height: 1180};
+    act(() => Dimensions.set({window: tablet}));
+    expect(await screen.findByText('No message selected')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+    expect(await screen.findByRole('tab', {name: 'Settings', selected: true})).toBeOnTheScreen();
+    expect(await screen.findByText('Letterlock 1.0.0 · letterlock.test')).toBeOnTheScreen();
+    act(() => Dimensions.set({window: {...tablet, fontScale: 2}}));
+    expect(screen.queryAllByRole('tab').length).toBe(0);
 
     act(() => router.push('/workspaces'));
     expect(await screen.findByText('No workspaces yet')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdirSync} from 'node:fs';
 import {after, before, test} from 'node:test';
-import {button, expectAccessible, signIn, text} from '../../support/app.js';
+import {button, expectAccessible, openTab, signIn, text} from '../../support/app.js';
 import {DESKTOP, launchBrowser, newDevice, PHONE, TABLET} from '../../support/browser.js';
 import {eventually} from '../../support/eventually.js';
 import {layoutFaults, setTextScale} from '../../support/layout.js';
@@ -82,6 +82,22 @@ test('a tablet shows a message beside its list, a desktop the folders too, and a
     await button(page, 'Sent').waitFor();
     await page.setViewportSize(PHONE);
     await gone(button(page, 'Reply'));
+});
+
+test('the rail returns to where a tab was left, and a second press leads to its start', async () => {
+    const page = await newDevice(browser, server, {viewport: TABLET, serviceWorkers: 'block'});
+    await signIn(page, account);
+    await messageRow(page, LONG).click();
+    await openTab(page, 'Drive');
+    await button(page, 'Trash').click();
+    await text(page, 'The trash is empty').waitFor();
+
+    await openTab(page, 'Mail');
+    await button(page, 'Reply').waitFor();
+    await openTab(page, 'Drive');
+    await text(page, 'The trash is empty').waitFor();
+    await openTab(page, 'Drive');
+    await text(page, `${LONG}.txt`).waitFor();
 });
 
 test('the check finds text that is cut off, squeezed, outside its button or on other text', async () => {
