@@ -3,7 +3,7 @@ import {DOMAINS} from './accounts.js';
 import {deliver} from './mailScreens.js';
 
 export const LONG = 'Donaudampfschifffahrtsgesellschaftskapitänsanwärterin Maximiliane von Hohenzollern';
-export const ARABIC = 'عبد الرحمن بن محمد بن خلدون الحضرمي، مدير قسم العلاقات الدولية';
+const ARABIC = 'عبد الرحمن بن محمد بن خلدون الحضرمي، مدير قسم العلاقات الدولية';
 const OUTSIDE = 'maximiliane.von.hohenzollern@donaudampfschifffahrtsgesellschaft.example';
 
 /** Makes an account in which everything has a long or right-to-left name, and lists an address for each screen. */
