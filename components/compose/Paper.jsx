@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, HAIRLINE, radius, space, useColors, useWide} from '@/components/ui';
+import {Banner, HAIRLINE, radius, space, useAtLeast, useColors} from '@/components/ui';
 import {useFileDrop} from '@/hooks/drive/useFileDrop';
 
 /** On a wide screen a message is written on a sheet as wide as reads well; on a narrow one it has all the room. */
@@ -8,7 +8,7 @@ export default function Paper({onFiles, children}) {
     const {t} = useTranslation('compose');
     const {background, divider} = useColors();
     const dragging = useFileDrop((dropped) => onFiles(dropped.flatMap(({file}) => file ?? [])));
-    const wide = useWide();
+    const wide = useAtLeast('laptop');
     return (
         <View style={[styles.fill, wide && styles.desk, {backgroundColor: background}]}>
             <View style={[styles.fill, wide && styles.sheet, {borderColor: divider}]}>
