@@ -21,15 +21,22 @@ import {exportPublicKey} from './keyFileActions';
 /** The key that stands for an address, the user's own included. */
 export default function KeyScreen({address}) {
     const {t} = useTranslation('keys');
-    const missing = {title: t('blocked.missing.title', {addresses: address}), message: t('people.emptyMessage')};
     return (
         <Screen scroll title={t('publicKey')}>
             <QueryState query={useRecipientKeys([address])}>
-                {([key]) =>
-                    key.status === 'missing' ? <EmptyState icon="key-outline" {...missing} /> : <Details of={key} />
-                }
+                {([key]) => (key.fingerprint ? <Details of={key} /> : <NoKey {...key} />)}
             </QueryState>
         </Screen>
+    );
+}
+
+function NoKey({address, status}) {
+    const {t} = useTranslation('keys');
+    const title = t(`blocked.${status}.title`, {addresses: address});
+    return status === 'missing' ? (
+        <EmptyState icon="key-outline" title={title} message={t('people.emptyMessage')} />
+    ) : (
+        <EmptyState icon="cloud-offline-outline" title={title} message={t('blocked.unchecked.message')} />
     );
 }
 

@@ -4,7 +4,7 @@ import {useRecipientKeys} from '@/hooks/keys/useRecipientKeys';
 import {useAccount} from '@/hooks/useAccount';
 import {keyImports, reviewChangedKey} from './correspondentActions';
 
-const BLOCKING = ['missing', 'changed', 'expired', 'revoked', 'unsupported'];
+const BLOCKING = ['missing', 'unchecked', 'changed', 'expired', 'revoked', 'unsupported'];
 
 /** Names every recipient whom mail cannot be encrypted to, and why. */
 export default function RecipientKeyNotice({addresses}) {

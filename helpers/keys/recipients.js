@@ -55,7 +55,7 @@ function bestCopy(keys, chosen) {
 function choose(keys, pin) {
     const from = (source) => keys.filter((key) => key.source === source);
     const offered = ['own', 'directory', 'contact'].map(from).find((found) => found.length > 0);
-    if (!offered) return {status: 'missing'};
+    if (!offered) return null;
     if (offered[0].source === 'own') return offered[0];
 
     const pinned = offered.find(({fingerprint}) => fingerprint === pin?.fingerprint);
@@ -65,17 +65,20 @@ function choose(keys, pin) {
 
 /**
  * The key to use for each address, with its `pin` and all `keys` known for it. Only the status `ok` encrypts;
- * the others are missing, changed, expired, revoked and unsupported. Offline, it answers as the server last did.
+ * the others are missing, changed, expired, revoked and unsupported. Offline, it answers as the server last did,
+ * but with unchecked in place of missing.
  */
 export async function findRecipientKeys(account, typedAddresses) {
     const addresses = [...new Set(typedAddresses.map(normalizeAddress))];
     if (addresses.length === 0) return [];
-    const [pins] = await Promise.all([loadPins(account), refreshKnownKeys(account, addresses).catch(whenOffline())]);
+    const refreshing = refreshKnownKeys(account, addresses).then(() => true, whenOffline(false));
+    const [pins, isFresh] = await Promise.all([loadPins(account), refreshing]);
+    const none = {status: isFresh ? 'missing' : 'unchecked'};
     return Promise.all(
         addresses.map(async (address) => {
             const pin = pins.get(address) ?? null;
             const keys = await keysFor(account, address, pin);
-            return {...choose(keys, pin), address, pin, keys};
+            return {...(choose(keys, pin) ?? none), address, pin, keys};
         }),
     );
 }

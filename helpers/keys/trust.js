@@ -39,7 +39,7 @@ export function offerKind(offer, known) {
     if (offer.fingerprint === known.fingerprint && known.status !== 'changed') {
         return addsTo(known, offer) ? 'update' : 'known';
     }
-    if (known.status !== 'missing' && known.pin?.earlier.includes(offer.fingerprint)) return 'known';
+    if (known.fingerprint && known.pin?.earlier.includes(offer.fingerprint)) return 'known';
     const accepted = known.pin?.fingerprint ?? known.fingerprint;
     return accepted && accepted !== offer.fingerprint ? 'different' : 'new';
 }

@@ -9,7 +9,7 @@ import MessageSecurity from '@/components/keys/MessageSecurity';
 import PeopleScreen from '@/components/keys/PeopleScreen';
 import {forgetAccount} from '@/helpers/accounts/accounts';
 import '@/helpers/accounts/traces';
-import {renderScreen, USER} from './support/render';
+import {refusal, renderScreen, USER} from './support/render';
 
 // Jest cannot run import(), by which the engine loads its operations.
 jest.mock('@/helpers/crypto/engine', () => {
@@ -85,4 +85,14 @@ test.each([
     await renderScreen(<MessageSecurity opened={opened} />, options);
     await screen.findByText(words);
     expect(screen.queryAllByText('Signature verified')).toHaveLength(status === 'verified' ? 1 : 0);
+});
+
+test('offline, an address with no key on the device is not said to have none', async () => {
+    const offline = () => Promise.reject(refusal(0, 'offline'));
+    await renderScreen(<KeyScreen address="new@outside.example" />, {
+        ...options,
+        routes: {...options.routes, 'POST /keys/lookup': offline},
+    });
+    await screen.findByText('Can’t look for a key for new@outside.example');
+    expect(screen.queryByText(/No public key/)).toBeNull();
 });
