@@ -110,7 +110,12 @@ export async function openMessage(account, raw, {mailboxId, from, maxBytes, veri
     const [bytes, sender] = await Promise.all([raw, verify ? findSender(account, raw, from) : null]);
     const publicKeys = sender?.keys.map(({publicKey}) => publicKey) ?? [];
     const opened = await withPrivateKeys(account, mailboxId, (privateKeys) =>
-        run('openAnyMail', bytes, {privateKeys, publicKeys, currentKeys: currentPublicKeys(account), maxBytes}),
+        run('openAnyMail', bytes, {
+            privateKeys,
+            publicKeys,
+            currentKeys: currentPublicKeys(account, mailboxId),
+            maxBytes,
+        }),
     );
     if (!verify) return {...opened, signature: null, offeredKeys: []};
 

@@ -1,5 +1,6 @@
 // Using the keyrings of shared mailboxes and encrypted folders. sharing.js makes and changes them.
 import {KeyError} from '@/common/pgp/errors';
+import {allows} from '@/common/workspaces/rights';
 import {run} from '@/helpers/crypto/engine';
 import {cachedMailbox} from '@/helpers/mail/queries';
 import {isUnlocked, openedKeys, ownPublicKeys} from './lock';
@@ -44,10 +45,11 @@ export function rememberAddresses({store}, {address, aliases}) {
     for (const item of [address, ...aliases].map(mailboxItem)) if (!store.get(item)) store.set(item, address);
 }
 
+const ownerOf = (account, address) => (address === account.address ? address : account.store.get(mailboxItem(address)));
+
 /** The keyring for mail `from` an address. Undefined for the account's own, whichever mailbox it is said to be in. */
 export async function findSenderKeyring(account, {from, mailboxId}) {
-    const address = from?.address ?? from;
-    const owner = address === account.address ? address : account.store.get(mailboxItem(address));
+    const owner = ownerOf(account, from?.address ?? from);
     if (!owner) return findKeyring(account, mailboxId);
     if (owner === account.address) return undefined;
     return (await loadKeyrings(account)).find((keyring) => keyring.address === owner);
@@ -74,9 +76,13 @@ export function holderKeys(account, keyring) {
     return [ownPublicKeys(account)[0], ...(keyring?.keys ? [publicKeyOfKeyring(keyring)] : [])];
 }
 
-/** The keys that the account and its shared mailboxes and folders sign with now. */
-export function currentPublicKeys(account) {
-    const shared = knownKeyrings(account).filter(({trusted}) => trusted);
+/** The keys that the account signs with now: its own, and the mailbox's if that is a shared one that it writes from. */
+export function currentPublicKeys(account, mailboxId) {
+    const mailbox = cachedMailbox(account, mailboxId);
+    const isShared = mailbox && allows(mailbox.right, 'write') && ownerOf(account, mailbox.address) !== account.address;
+    const shared = knownKeyrings(account).filter(
+        ({trusted, address}) => isShared && trusted && address === mailbox.address,
+    );
     return [ownPublicKeys(account)[0], ...shared.map(({keys}) => keys.publicKey)];
 }
 

@@ -2,10 +2,12 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
+import {wrapEncrypted} from '../../../common/mime/pgpMime.js';
 import {decrypt} from '../../../common/pgp/decrypt.js';
 import {fingerprintOf} from '../../../common/pgp/keys.js';
 import {signRecord} from '../../../common/pgp/records.js';
 import {lockSharedKeyring} from '../../../helpers/crypto/keyring.js';
+import {sealProtectedMail, startConversation} from '../../../helpers/crypto/mail.js';
 import {encryptBytes} from '../../../helpers/keys/bytes.js';
 import {openedKeys, unlock} from '../../../helpers/keys/lock.js';
 import {openMessage, ownKeyAttachment, sealDraft, sealDraftPart, sealMessage} from '../../../helpers/keys/messages.js';
@@ -54,6 +56,22 @@ test("a keyring listed for the user's own mailbox, or for a pinned address, is n
     assert.equal(Buffer.from((await ownKeyAttachment(device, {mailboxId})).bytes).toString(), ada.publicKey);
     await device.queryClient.fetchQuery(mailboxesQuery(device));
     await assertHidden(await encryptBytes(device, Uint8Array.of(7), {resourceId: mailboxId}));
+});
+
+test('a planted keyring cannot choose the password of a reply from the own mailbox', async (t) => {
+    const {device} = ada;
+    await device.queryClient.fetchQuery(mailboxesQuery(device));
+    const answer = {from: 'olga@outside.example', to: [ada.address], text: 'Tell me more.'};
+    const conversation = {...(await startConversation('known to the spy', '')), addresses: [answer.from]};
+    const forger = {publicKey: spy.publicKey, signingKey: spy.privateKey};
+    const raw = wrapEncrypted(answer, (await sealProtectedMail(answer, conversation, forger)).ciphertext);
+
+    for (const mailboxId of [ada.mailboxId, randomUUID()]) {
+        const keyring = {resourceId: mailboxId, address: ada.address, keys: await spyKeys(), readers: [holder(ada)]};
+        lie(t, device, 'get', '/keyrings', {items: [keyring]});
+        assert.equal((await openMessage(device, raw, {mailboxId})).conversation, null);
+        t.mock.restoreAll();
+    }
 });
 
 test('mail from an alias keeps the key of the mailbox that the device first saw it in', async (t) => {

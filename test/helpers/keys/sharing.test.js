@@ -3,8 +3,10 @@ import {after, before, test} from 'node:test';
 import {run} from '../../../helpers/crypto/engine.js';
 import {decryptBytes, encryptBytes} from '../../../helpers/keys/bytes.js';
 import {lock} from '../../../helpers/keys/lock.js';
+import {openMessage} from '../../../helpers/keys/messages.js';
 import {findKeyring, heldKeys} from '../../../helpers/keys/sharedKeys.js';
 import {acceptKeyring, createSharedKeyring, needOf, updateSharedKeys} from '../../../helpers/keys/sharing.js';
+import {mailboxesQuery} from '../../../helpers/mail/queries.js';
 import {signUpWithDevice} from '../../support/keys.js';
 import {startTestServer} from '../../support/server.js';
 import {createTeam} from '../../support/workspaces.js';
@@ -46,6 +48,15 @@ test('members read, send and share drafts once an admin has given them the key',
     assert.equal((await dora.open(answer)).signature.status, 'verified');
     const draft = await encryptBytes(ben.device, Uint8Array.of(7), {resourceId: sales.id});
     assert.deepEqual(await decryptBytes(ada.device, draft, {resourceId: sales.id}), Uint8Array.of(7));
+});
+
+test("a member can go on with a colleague's protected conversation", async () => {
+    const legal = await sharedMailbox('contracts', [ben]);
+    await admit(ben);
+    const mail = {from: legal.address, mailboxId: legal.id, to: ['olga@outside.example'], password: 'blue heron'};
+    const raw = await ben.api.get(`/messages/${(await ada.sendProtected(mail)).id}/raw`);
+    await ben.device.queryClient.fetchQuery({...mailboxesQuery(ben.device), staleTime: 0});
+    assert.equal((await openMessage(ben.device, raw, mail)).conversation.hint, 'The bird');
 });
 
 test('removing a member replaces the key for new mail, and old mail still opens for the others', async () => {
