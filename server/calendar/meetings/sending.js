@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {readSeries} from '../../../common/calendar/series.js';
+import {Refusal} from '../../../common/errors.js';
 import {countRecipients} from '../../mail/sending/dailyLimit.js';
 import {nextAttemptAt, sendThroughRelay} from '../../mail/sending/relay.js';
 import {transact} from '../../storage/database.js';
@@ -10,7 +11,7 @@ import {MEETING_MAIL} from './delivery.js';
 import {noticeAsMail} from './notices.js';
 import {SCHEDULE_STATUS, setScheduleStatus} from './scheduleStatus.js';
 
-/** Notes it in the organiser's copy of the event that the participants share. */
+/** Notes it in the organiser's copy of the event that the participants share, unless that has no room or is gone. */
 async function showStatus(ctx, participants, status) {
     const guests = participants.filter(({role}) => role === 'attendee');
     if (guests.length === 0) return;
@@ -24,6 +25,8 @@ async function showStatus(ctx, participants, status) {
             series: readSeries(series.calendar),
             scheduleTag: scheduleTagOf(object),
         });
+    }).catch((error) => {
+        if (!(error instanceof Refusal)) throw error;
     });
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {SEND_RETRY_DELAYS} from '../../../common/limits.js';
 import sql from 'sql-template-tag';
+import {SEND_RETRY_DELAYS} from '../../../common/limits.js';
 import {tag, xmlDocument} from '../../../server/dav/xml.js';
 import {
     assertHasLines,
@@ -346,4 +346,21 @@ test("SCHEDULE-STATUS follows the mail to each guest in the organiser's copy, an
     await ada.api.post(`/events/${id}/retry`);
     await takeMeetingMail(server, lost);
     assert.deepEqual(await statuses(), ['2.0', '1.1']);
+});
+
+test('an invitation fails and is sent again though the account has no room for its SCHEDULE-STATUS', async () => {
+    const dora = await signUp('dora');
+    const lost = 'astray@outside.example';
+    server.relay.refuse = (address) => (address === lost ? {responseCode: 550, message: 'Unknown'} : undefined);
+    const people = [`ORGANIZER:mailto:${dora.address}`, `ATTENDEE:mailto:${lost}`];
+    const text = ics(vevent('UID:tea', 'DTSTART:20310317T120000Z', people));
+    // The second stores it without the status, as release 1.0.0 did.
+    for (const status of [201, 204]) assert.equal((await dora.put('personal/tea.ics', text)).status, status);
+    await server.ctx.db.run(sql`update users set quota_bytes = 1 where id = ${dora.id}`);
+    for (const delay of [0, ...SEND_RETRY_DELAYS]) await server.advance(delay);
+
+    server.relay.refuse = null;
+    const [event] = await listEvents(dora);
+    await dora.api.post(`/events/${event.id}/retry`);
+    assert.equal((await takeMeetingMail(server, lost)).method, 'REQUEST');
 });
