@@ -1,5 +1,5 @@
-// The way into a calendar for one event, from the API, CalDAV and mail alike. Call these inside `transact`;
-// the caller has checked the right.
+// The way into a calendar for one event, from the API, CalDAV and mail alike. Call all but `saveEventAtOnce`
+// inside `transact`; the caller has checked the right.
 import {checkEventSize} from '../../common/calendar/exceptions.js';
 import {parseSeries, readSeries} from '../../common/calendar/series.js';
 import {conflict} from '../../common/errors.js';

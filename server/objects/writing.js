@@ -1,5 +1,5 @@
-// Call these inside `transact`, beside the statements that keep the feature's derived rows; those reference
-// `objects on delete cascade`. The caller has checked the right by opening the collection.
+// Call all but `putObjectAtOnce` inside `transact`, beside the statements that keep the feature's derived rows; those
+// reference `objects on delete cascade`. The caller has checked the right by opening the collection.
 import {hash, randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {conflict, invalid, notFound, Refusal} from '../../common/errors.js';
