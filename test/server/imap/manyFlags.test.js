@@ -144,3 +144,30 @@ test('large and small changes by two servers and the API end as if each had been
     for (const client of clients) assert.deepEqual(await listing(client), afterRestart);
     assert.deepEqual(await audit(), []);
 });
+
+test('clients of two servers that each toggle a flag of their own at the same time lose no change', async () => {
+    const {account, ids, imap} = await fullInbox();
+    const flags = ['\\Seen', '\\Answered', '$Forwarded', 'Urgent'];
+    const clients = await Promise.all(flags.map((_, at) => open(at % 2 ? copy : server, account)));
+    const ROUNDS = 15;
+    async function repeat(step) {
+        for (let round = 0; round < ROUNDS; round++) await step(round);
+    }
+    const toggle = (client, flag) =>
+        repeat(async (round) => {
+            for (const uids of ['1:150', `151:${COUNT}`])
+                await client.ok(`UID STORE ${uids} ${round % 2 ? '-' : '+'}FLAGS.SILENT (${flag})`);
+        });
+    await Promise.all([
+        ...clients.map((client, at) => toggle(client, flags[at])),
+        repeat((round) => account.api.patch(`/messages/${ids[50 + round]}`, {starred: true})),
+        repeat((round) => imap.ok(`UID MOVE ${round + 1} Archive`)),
+    ]);
+
+    assert.deepEqual(await audit(), []);
+    for (const client of [...clients, await open(await server.startCopy(), account)]) {
+        const withAll = await client.search('UID SEARCH SEEN ANSWERED KEYWORD $Forwarded KEYWORD Urgent');
+        const starred = await client.search('UID SEARCH FLAGGED');
+        assert.deepEqual([withAll.length, starred.length], [COUNT - ROUNDS, ROUNDS]);
+    }
+});
