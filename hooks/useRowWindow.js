@@ -1,6 +1,7 @@
 import {measureElement, observeElementOffset, observeElementRect, useVirtualizer} from '@tanstack/react-virtual';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {flushSync} from 'react-dom';
+import {useIsDrawn} from './useIsDrawn';
 
 const GUESSED_HEIGHT = 80;
 const ROWS_BEYOND_EDGE = 6;
@@ -8,6 +9,8 @@ const ROWS_BEYOND_EDGE = 6;
 const STEP = 120;
 // They are drawn between two frames, unless the scroll has gone so far that the next one would be blank.
 const JUMP = 200;
+// With less time than this between steps, nobody can aim at a row.
+const RACING_STEP_TIME = 100;
 
 // A list behind another screen measures as zero, and must not lose its rows or its place by that.
 const OPTIONS = {
@@ -23,12 +26,12 @@ const OPTIONS = {
 };
 
 /** The rows in and around the view. Their number holds steady, so that each one that comes finds a free cell. */
-function steadyRange(kept) {
+function steadyRange(kept, beyond) {
     let inView = 0;
     return ({startIndex, endIndex, count}) => {
         inView = Math.max(inView, endIndex - startIndex + 1);
-        const first = Math.max(0, startIndex - ROWS_BEYOND_EDGE);
-        const end = Math.min(count, startIndex + inView + ROWS_BEYOND_EDGE);
+        const first = Math.max(0, startIndex - beyond);
+        const end = Math.min(count, startIndex + inView + beyond);
         const indexes = Array.from({length: end - first}, (_, position) => first + position);
         if (kept < 0) return indexes;
         const withNeighbours = [kept - 1, kept, kept + 1].filter((index) => index >= 0 && index < count);
@@ -55,12 +58,26 @@ function useRowHeights(data, keyExtractor, getItemType) {
     );
 }
 
+function useRacing() {
+    const [isRacing, setRacing] = useState(false);
+    const lastStep = useRef({offset: 0, time: 0});
+    function followSpeed({isScrolling, scrollOffset: offset}) {
+        if (isScrolling && Math.abs(offset - lastStep.current.offset) < STEP) return;
+        const time = isScrolling ? performance.now() : 0;
+        setRacing(isScrolling && time - lastStep.current.time < RACING_STEP_TIME);
+        lastStep.current = {offset, time};
+    }
+    return [isRacing, followSpeed];
+}
+
 /** A browser's virtualizer for the rows in `scroller`. The row with `keptKey` and its neighbours are always drawn. */
 export function useRowWindow({scroller, headerHeight, data, keyExtractor, getItemType, keptKey}) {
     const kept = useMemo(
         () => (keptKey === null ? -1 : data.findIndex((item) => keyExtractor(item) === keptKey)),
         [data, keyExtractor, keptKey],
     );
+    const beyond = useIsDrawn() ? ROWS_BEYOND_EDGE : 0;
+    const [isRacing, followSpeed] = useRacing();
     // eslint-disable-next-line react-hooks/incompatible-library -- the app is not built with React Compiler
     const list = useVirtualizer({
         ...OPTIONS,
@@ -68,9 +85,10 @@ export function useRowWindow({scroller, headerHeight, data, keyExtractor, getIte
         count: data.length,
         scrollMargin: headerHeight,
         getScrollElement: () => scroller,
-        rangeExtractor: useMemo(() => steadyRange(kept), [kept]),
+        rangeExtractor: useMemo(() => steadyRange(kept, beyond), [kept, beyond]),
+        onChange: followSpeed,
     });
     // It would correct the scroll from an offset that is up to a step old.
     list.shouldAdjustScrollPositionOnItemSizeChange = () => false;
-    return list;
+    return {list, isRacing};
 }

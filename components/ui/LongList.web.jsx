@@ -30,7 +30,7 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
     const {keyExtractor, getItemType = oneType, onEndReached, onEndReachedThreshold = 0.5} = props;
     const [focus, setFocus] = useState({key: null, offset: -Infinity});
     const [cellsFor] = useState(createRecycler);
-    const list = useRowWindow({
+    const {list, isRacing} = useRowWindow({
         scroller,
         headerHeight,
         data,
@@ -79,6 +79,7 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
                     onFocus={noteFocus}
                 />
             ))}
+            {isRacing && <div style={COVER} />}
         </div>
     );
 }
@@ -93,6 +94,8 @@ const Cell = memo(function Cell({id, measure, item, index, top, renderItem, Sepa
 });
 
 const CELL = {position: 'absolute', width: '100%', display: 'flex', flexDirection: 'column', contain: 'content'};
+// Keeps the mouse off the rows that race by, each of which would light up under it.
+const COVER = {position: 'absolute', inset: 0};
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
