@@ -13,7 +13,7 @@ export function usePauses(most) {
         if (count >= most) return;
         const stopper = new AbortController();
         const wait = debounce(() => startTransition(() => setCount(count + 1)), count === 0 ? FIRST_PAUSE : PAUSE);
-        for (const name of ACTIVITY) document.addEventListener(name, wait, {capture: true, signal: stopper.signal});
+        for (const name of ACTIVITY) window.addEventListener(name, wait, {capture: true, signal: stopper.signal});
         wait();
         return () => {
             stopper.abort();

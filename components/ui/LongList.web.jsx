@@ -1,5 +1,15 @@
 // FlashList's props on TanStack Virtual. In a browser FlashList by itself takes longer than a frame on a slow phone.
-import {cloneElement, memo, useCallback, useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import {
+    cloneElement,
+    memo,
+    useCallback,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createRecycler} from '@/helpers/recycling';
 import {useRowWindow} from '@/hooks/useRowWindow';
@@ -30,7 +40,7 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
     const {keyExtractor, getItemType = oneType, onEndReached, onEndReachedThreshold = 0.5} = props;
     const [focus, setFocus] = useState({key: null, offset: -Infinity});
     const [cellsFor] = useState(createRecycler);
-    const {list, isRacing} = useRowWindow({
+    const {list, heights, isRacing} = useRowWindow({
         scroller,
         headerHeight,
         data,
@@ -60,33 +70,40 @@ function Rows({ref, scroller, headerHeight, data, renderItem, ItemSeparatorCompo
 
     const rows = list
         .getVirtualItems()
-        .map(({key, index, start}) => ({key, index, start, type: getItemType(data[index])}));
+        .map(({key, index, start, size}) => ({key, index, start, size, type: getItemType(data[index])}));
     // The keyboard needs the rows in order at once. A row that is moved during a press would lose its click.
     const nearFocus = Math.abs(list.scrollOffset - focus.offset) < screen;
     const reuses = (list.isScrolling && !nearFocus) || scroller?.matches(':active');
+    // A change of rows is laid out within their box alone, provided that the box is no flex item.
     return (
-        <div style={{position: 'relative', height}}>
-            {cellsFor(rows, reuses).map(({cell, row: {key, index, start}}) => (
-                <Cell
-                    key={cell}
-                    id={key}
-                    measure={list.measureElement}
-                    item={data[index]}
-                    index={index}
-                    top={start - headerHeight}
-                    renderItem={renderItem}
-                    Separator={index < data.length - 1 && ItemSeparatorComponent}
-                    onFocus={noteFocus}
-                />
-            ))}
-            {isRacing && <div style={COVER} />}
+        <div>
+            <div style={{contain: 'strict', height}}>
+                {cellsFor(rows, reuses).map(({cell, row: {key, index, start, size}}) => (
+                    <Cell
+                        key={cell}
+                        id={key}
+                        heights={heights}
+                        height={size}
+                        item={data[index]}
+                        index={index}
+                        top={start - headerHeight}
+                        renderItem={renderItem}
+                        Separator={index < data.length - 1 && ItemSeparatorComponent}
+                        onFocus={noteFocus}
+                    />
+                ))}
+                {isRacing && <div style={COVER} />}
+            </div>
         </div>
     );
 }
 
-const Cell = memo(function Cell({id, measure, item, index, top, renderItem, Separator, onFocus}) {
+const Cell = memo(function Cell({id, heights, height, item, index, top, renderItem, Separator, onFocus}) {
+    const element = useRef(null);
+    useLayoutEffect(() => heights.expect(element.current, height), [heights, height, id]);
+    useLayoutEffect(() => heights.forget.bind(null, element.current), [heights]);
     return (
-        <div ref={(element) => measure(element)} data-index={index} style={{...CELL, top}} onFocus={() => onFocus(id)}>
+        <div ref={element} data-index={index} style={{...CELL, top}} onFocus={() => onFocus(id)}>
             {renderItem({item, index})}
             {Separator && <Separator />}
         </div>

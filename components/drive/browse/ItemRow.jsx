@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LabelChips} from '@/components/labels';
-import {Box, Divider, Icon, IconButton, space, Text, tickable, TOUCH, Touchable, useColors} from '@/components/ui';
+import {Box, Divider, Icon, space, Text, tickable, TOUCH, Touchable, useColors} from '@/components/ui';
 import {isFolder, mayWrite, nameOf} from '@/helpers/drive/items';
 import {canShare, saveFile, shareFile} from '@/helpers/files/handOver';
 import {formatListDate, formatSize} from '@/helpers/format';
@@ -10,6 +10,7 @@ import {useAccount} from '@/hooks/useAccount';
 import {handOver} from '../actions/handOver';
 import {showItemMenu} from '../actions/menus';
 import ItemTile from '../ItemTile';
+import RowButton from './RowButton';
 
 const TILE = 40;
 export const NAME_INSET = space.lg + TILE + space.md;
@@ -105,10 +106,10 @@ function Buttons({item, asTable, t}) {
     return (
         <Box style={styles.buttons}>
             {isFile && canShare && (
-                <IconButton icon="share-outline" size={21} label={t('shareNamed', {name})} onPress={pass(shareFile)} />
+                <RowButton icon="share-outline" size={21} label={t('shareNamed', {name})} onPress={pass(shareFile)} />
             )}
             {isFile && (asTable || !canShare) && (
-                <IconButton
+                <RowButton
                     icon="download-outline"
                     size={21}
                     label={t('downloadNamed', {name})}
@@ -116,7 +117,7 @@ function Buttons({item, asTable, t}) {
                 />
             )}
             {(isFile || mayWrite(item)) && (
-                <IconButton
+                <RowButton
                     icon="ellipsis-horizontal"
                     size={20}
                     color="muted"
