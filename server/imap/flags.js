@@ -27,7 +27,7 @@ export const EVERY_FLAG = FLAGS.reduce((mask, [, bit]) => mask | bit, 0);
 export const bitOf = (flag) => BITS.get(flag.toLowerCase());
 
 /** A label's name as an atom: "Réunion Q3" is `R&AOk-union_Q3`. */
-export function keywordOf(labelName) {
+function keywordOf(labelName) {
     const ascii = /[^ -~]/.test(labelName) ? encodeUtf7(labelName) : labelName;
     const keyword = ascii.replace(/[ (){%*"\\\]]/g, '_');
     return bitOf(keyword) === undefined ? keyword : `${keyword}_`;

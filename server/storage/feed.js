@@ -4,10 +4,8 @@ import pg from 'pg';
 
 const CHANNEL = 'letterlock';
 const RECONNECT_DELAY = 500;
-// The caller is answered first, and a burst of changes shares one statement.
-const GATHER_TIME = 3;
-// While changes keep coming, as when a tree is copied in, waking the others must not compete with making them.
-const BUSY_GATHER_TIME = 12;
+// A client's burst of commands is answered first, and its changes share one statement.
+const GATHER_TIME = 10;
 
 /**
  * Wake-up calls within and between server processes, over LISTEN/NOTIFY.
@@ -52,14 +50,13 @@ export async function openFeed(databaseUrl, log) {
 
     // Sent after the commit, not inside it: NOTIFY takes a lock that would make all commits wait in line.
     async function send() {
-        await sleep(GATHER_TIME);
         while (unsent.size > 0) {
+            await sleep(GATHER_TIME);
             const notices = [...unsent];
             unsent.clear();
             await client
                 .query(`select pg_notify('${CHANNEL}', notice) from unnest($1::text[]) notice`, [notices])
                 .catch((err) => log.warn({err}, 'could not wake the other processes'));
-            await sleep(BUSY_GATHER_TIME);
         }
         sending = null;
     }
@@ -68,7 +65,7 @@ export async function openFeed(databaseUrl, log) {
     return {
         /** `payload` is JSON under 7 KB: ids and numbers, never content. */
         publish(topic, payload) {
-            deliver(topic, payload);
+            if (subscribers.has(topic)) setImmediate(deliver, topic, payload);
             unsent.add(JSON.stringify([origin, topic, payload]));
             sending ??= send();
         },

@@ -14,7 +14,7 @@ export const NO_FILTER = Buffer.alloc(0);
 const mix = (number) => Math.imul(number ^ (number >>> 15), 0x9e3779b1) >>> 2;
 
 /** The distinct hashes of the grams in folded text; it stops just past the most that a filter holds. */
-export function hashGrams(text) {
+function hashGrams(text) {
     const hashes = new Set();
     for (let at = 0, run = 0, lastFour = 0, twoBefore = 0; at < text.length && hashes.size <= MAX_GRAMS; at++) {
         const code = text.charCodeAt(at);
