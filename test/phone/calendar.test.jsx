@@ -90,6 +90,15 @@ test("the month, week and day show an event, start on the device's first weekday
     expect(screen.queryByLabelText(drawnAhead)).toBeNull();
 });
 
+test('a tap on an event in the month reaches its day, although a text on Android ignores `pointerEvents`', async () => {
+    await renderScreen(<CalendarScreen />, {routes, params: {date: '2041-03-05'}});
+    fireEvent(screen.getByTestId('periods'), 'layout', {nativeEvent: {layout: {width: 390, height: 640}}});
+    fireEvent(screen.UNSAFE_getAllByProps({label: 'View'})[0], 'change', 'month');
+    let [holder] = await screen.findAllByText('Visit', {includeHiddenElements: true});
+    while (holder.type !== 'View') holder = holder.parent;
+    expect(holder).toHaveStyle({pointerEvents: 'none'});
+});
+
 test('an invitation is answered from its detail', async () => {
     const detail = await renderScreen(<EventScreen />, {
         routes: {...routes, 'POST /events/e1/answer': event},

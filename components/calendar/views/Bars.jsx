@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {fonts, useColors} from '@/components/ui';
+import {StyleSheet} from 'react-native';
+import {Box, fonts, useColors} from '@/components/ui';
 import {isBand} from '@/helpers/calendar/agenda';
 import {formatDay, formatShortClock, titleOf} from '@/helpers/calendar/wording';
 import {showDayList} from './DayList';
@@ -35,7 +36,6 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, s
         fontFamily: fonts.medium,
         fontSize: (isRoomy ? 12 : 10.5) * scale,
         ...(!isRoomy && {letterSpacing: -0.2}),
-        ...(!arePressable && {pointerEvents: 'none'}),
     };
 
     const styleOf = ({lane, first, last}, {ink, box, title}) => ({
@@ -88,8 +88,12 @@ export default function Bars({layout: {bars, hidden}, days, items, lanes, top, s
     }
 
     // Day by day, which is the order in which the keyboard reaches them.
-    return days.flatMap((_, place) => [
+    const drawn = days.flatMap((_, place) => [
         ...bars.filter(({first}) => first === place).flatMap(drawItem),
         drawCount(hidden[place], place),
     ]);
+    // On Android only a view can let a touch through, and a text cannot.
+    return arePressable ? drawn : <Box style={[StyleSheet.absoluteFill, styles.untouchable]}>{drawn}</Box>;
 }
+
+const styles = StyleSheet.create({untouchable: {pointerEvents: 'none'}});
