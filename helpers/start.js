@@ -5,13 +5,12 @@ import {attachToDevice} from './device';
 import {discardTemporaryFiles} from './files/files';
 import {applyLanguage, CHOSEN_LANGUAGE} from './language';
 
-/** Opens the device's storage and sets the language, for the screens or a background task. */
-export async function loadDevice() {
-    const accounts = await loadAccounts();
-    // A language that cannot be fetched leaves the app in English, not unusable.
-    await applyLanguage(accountsState.getState().deviceStore.get(CHOSEN_LANGUAGE)).catch(() => applyLanguage('en'));
-    return accounts;
-}
+// A language that cannot be fetched leaves the app in English, not unusable.
+const setLanguage = () =>
+    applyLanguage(accountsState.getState().deviceStore?.get(CHOSEN_LANGUAGE)).catch(() => applyLanguage('en'));
+
+/** Opens the device's storage, for the screens or a background task, and sets the language, which a failure needs too. */
+export const loadDevice = () => loadAccounts().finally(setLanguage);
 
 let attached = false;
 

@@ -89,6 +89,17 @@ test('sign-in needs less than 600 KB of JavaScript, and leads on to the link tha
     assert.ok(total < 600 * KB, `${total} bytes`);
 });
 
+test('a browser that refuses storage is told so, in its language', async (t) => {
+    const page = await install(t, {locale: 'de-DE'});
+    await page.addInitScript(() => {
+        indexedDB.open = () => {
+            throw new DOMException('Denied', 'SecurityError');
+        };
+    });
+    await page.goto('/app/');
+    await page.getByText(/^Letterlock kann .*Speicher/).waitFor();
+});
+
 test('two accounts keep apart, start with no network, share a queue between tabs, and sign out one by one', async (t) => {
     const page = await install(t, {viewport: DESKTOP});
     const [ada, ben] = await Promise.all([server.signUp('ada'), server.signUp('ben')]);
