@@ -4,6 +4,7 @@ import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {contentIdsIn} from '@/common/html/remote';
 import {bodyText, htmlToText} from '@/common/html/toText';
 import {messageIdOf} from '@/common/mail/sendSchemas';
+import {isForward} from '@/helpers/mail/subjects';
 import {decodeJson, encodeJson} from '@/helpers/storage/json';
 import {editorHtml, joinBody, splitBody} from './body';
 import {holdAttachment, newDraft, recipientsOf, SECURITY} from './draft';
@@ -61,7 +62,7 @@ export function draftFromMessage({message, encryption, conversation}, fields) {
         thread: {inReplyTo, references},
         security: SECURITY[encryption] ?? 'plain',
         // The message does not say how the one that it answers or forwards was encrypted.
-        sourceEncryption: inReplyTo || body.quote ? encryption : null,
+        sourceEncryption: inReplyTo || body.quote || isForward(subject) ? encryption : null,
         ...fields,
     });
     return {draft: {...draft, ...(state && stateOf(state))}, files, uploads: state?.uploads ?? []};

@@ -4,6 +4,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {MAX_LIST_MEMBERS} from '../../../common/limits.js';
 import {MINUTE} from '../../../common/units.js';
 import {beginDraft} from '../../../helpers/compose/begin.js';
+import {withQuoteToEdit} from '../../../helpers/compose/body.js';
 import {continuesEncrypted, holdAttachment} from '../../../helpers/compose/draft.js';
 import {saveDraft} from '../../../helpers/compose/drafts.js';
 import {draftRecord} from '../../../helpers/compose/localDrafts.js';
@@ -164,16 +165,20 @@ for (const security of ['plain', 'encrypted', 'protected']) {
     });
 }
 
-test('an encrypted reply that is taken back still counts as quoting encrypted mail', async () => {
-    const note = await send(phone, await write(phone, {security: 'encrypted', html: '<p>Secret</p>'}));
-    const reply = await beginDraft(phone, {reply: note});
-    const id = await send(phone, reply, {undoSeconds: 30});
-    await withdrawMail(phone, id);
-    const resumed = await beginDraft(phone, {draft: id});
-    assert.ok(continuesEncrypted(resumed.draft));
-    await save(phone, resumed, {security: 'plain'});
-    assert.doesNotMatch(await readableOn(phone), /Secret/);
-});
+for (const kind of ['reply', 'forward']) {
+    test(`an encrypted ${kind} whose quote was edited still counts as quoting encrypted mail when taken back`, async () => {
+        const note = await send(phone, await write(phone, {security: 'encrypted', html: '<p>Secret</p>'}));
+        const {draft, files} = await beginDraft(phone, {[kind]: note});
+        const to = recipientField([{name: '', address: ben.address}]);
+        const edited = {...draft, to, html: withQuoteToEdit(draft), quote: ''};
+        const id = await send(phone, {draft: edited, files}, {undoSeconds: 30});
+        await withdrawMail(phone, id);
+        const resumed = await beginDraft(phone, {draft: id});
+        assert.ok(continuesEncrypted(resumed.draft));
+        await save(phone, resumed, {security: 'plain'});
+        assert.doesNotMatch(await readableOn(phone), /Secret/);
+    });
+}
 
 test('an unencrypted reply to encrypted mail shows nothing in the Outbox, and leaves while locked', async (t) => {
     const note = await send(phone, await write(phone, {security: 'encrypted', subject: 'Plan', html: '<p>Secret</p>'}));
