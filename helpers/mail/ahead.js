@@ -7,9 +7,11 @@ import {isSealed, newestFirst} from './rows';
 
 /** How long a list must stand still before it is read ahead. */
 export const AT_REST = 400;
+// Compressed mail can unpack to a hundred times its size, which a screenful of rows would hold in memory.
+const MOST_UNPACKED = 4 * SMALL_MESSAGE;
 
 /** Puts into the cache what opening a row will need, unless it is there or is large. It never fails. */
-export async function fetchAhead(row) {
+export async function fetchAhead(row, {maxBytes} = {}) {
     const {account} = row;
     if (row.onDevice || row.status === 'draft' || row.size > SMALL_MESSAGE) return;
     const ensure = (query) => account.queryClient.ensureQueryData(query).catch(() => null);
@@ -18,7 +20,8 @@ export async function fetchAhead(row) {
         isSealed(row) && ensure(rawQuery(account, row)),
         row.thread?.count > 1 && ensure(conversationQuery(account, row)),
     ]);
-    if (message && isSealed(message) && isUnlocked(account)) await ensure(openedContentQuery(account, message));
+    const canDecrypt = message && isSealed(message) && isUnlocked(account);
+    if (canDecrypt) await ensure(openedContentQuery(account, message, {maxBytes}));
 }
 
 const drawn = new Set();
@@ -28,7 +31,7 @@ const fetchOnceAtRest = debounce(async () => {
     const changesBefore = changes;
     prepareFrame();
     for (const row of [...drawn].sort(newestFirst)) {
-        if (changes === changesBefore && drawn.has(row)) await fetchAhead(row);
+        if (changes === changesBefore && drawn.has(row)) await fetchAhead(row, {maxBytes: MOST_UNPACKED});
     }
 }, AT_REST);
 

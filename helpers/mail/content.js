@@ -70,11 +70,11 @@ export function readContent(read) {
 }
 
 /** A message's content as the device reads it. What is shown is then exactly what a signature was checked against. */
-export const openedContentQuery = (account, message, onProgress) => ({
+export const openedContentQuery = (account, message, {onProgress, maxBytes} = {}) => ({
     queryKey: ['decrypted', ...contentKey(message, 'opened')],
     async queryFn() {
         const raw = account.queryClient.fetchQuery(rawQuery(account, message, onProgress));
-        const opened = await openMessage(account, raw, {mailboxId: message.mailboxId, from: message.from});
+        const opened = await openMessage(account, raw, {mailboxId: message.mailboxId, from: message.from, maxBytes});
         const [inner, outer] = [opened.message, servedContent(message)];
         if (!isSealed(message) && !opened.signature && opened.apart.length === 0) return {...outer, opened};
 

@@ -12,7 +12,10 @@ export function useContent(message) {
     const [progress, setProgress] = useState(0);
     const locked = isSealed(message) && !unlocked;
     const enabled = useMemo(() => !locked && needsOpening(message), [locked, message]);
-    const {data, error, refetch} = useQuery({...openedContentQuery(account, message, setProgress), enabled});
+    const {data, error, refetch} = useQuery({
+        ...openedContentQuery(account, message, {onProgress: setProgress}),
+        enabled,
+    });
     // The device keeps what a screen has used for longer than what was only fetched ahead.
     useEffect(() => {
         if (!isSealed(message)) return;
