@@ -6,7 +6,7 @@ import {dataAddress} from '@/common/html/pictures';
 import MessageBody from '@/components/mail/MessageBody';
 import {Divider, IconButton, showSnackbar, space, Text} from '@/components/ui';
 import {withQuoteToEdit} from '@/helpers/compose/body';
-import {setContent} from './BodyEditor';
+import {focusEditor, setContent} from './BodyEditor';
 
 /** The message that is answered or forwarded. While its encryption is locked, `cover` stands in its place. */
 export default function Quote({form, files, editor, cover}) {
@@ -42,6 +42,7 @@ export default function Quote({form, files, editor, cover}) {
         }
         setTyped(withQuoteToEdit({html, quote}));
         setQuote('', []);
+        focusEditor(editor);
         showSnackbar(t('quoteEditable'), {action: {label: t('undo'), onPress: undo}});
     }
 

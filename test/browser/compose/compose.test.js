@@ -146,6 +146,7 @@ test('the quote and the signature can be edited for one message', async () => {
     await fillMessage(page, {body: 'See below'});
     await field(page, 'Signature').fill('A.');
     await button(page, 'Edit the original message').click();
+    await page.locator('[contenteditable]:focus').waitFor();
     await text(page, 'coffee?').click();
     await page.keyboard.press('End');
     await page.keyboard.type(' [cut]');
