@@ -6,7 +6,7 @@ import {useHeightWatch} from './useHeightWatch';
 import {useIsDrawn} from './useIsDrawn';
 
 const GUESSED_HEIGHT = 80;
-const ROWS_BEYOND_EDGE = 6;
+const BEYOND_EDGE = 345;
 // Rows are drawn between two frames, unless the scroll has gone so far that the next one would be blank.
 const JUMP = 260;
 
@@ -50,7 +50,8 @@ export function useRowWindow({scroller, headerHeight, data, keyExtractor, getIte
         }),
         [data, keyExtractor, getItemType, usual],
     );
-    const beyond = useIsDrawn() ? ROWS_BEYOND_EDGE : 0;
+    const rowHeight = Math.max(0, ...Object.values(usual)) || GUESSED_HEIGHT;
+    const beyond = useIsDrawn() ? Math.ceil(BEYOND_EDGE / rowHeight) : 0;
     const [isRacing, setRacing] = useState(false);
     // eslint-disable-next-line react-hooks/incompatible-library -- the app is not built with React Compiler
     const list = useVirtualizer({

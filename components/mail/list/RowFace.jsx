@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {LabelChips} from '@/components/labels';
 import AccountScope from '@/components/shell/AccountScope';
 import {Avatar, Box, Chip, HAIRLINE, Icon, space, Text, useColors} from '@/components/ui';
@@ -8,12 +8,16 @@ import {correspondentsOf, sealOf, senderOf, STAR_COLOR, statusOf, subjectOf, t} 
 
 const AVATAR = 40;
 const PADDING = 11;
+const NARROW_LETTER = 5.5;
+const LONGEST_LINE = 130;
+
 // Letters that are cut off take as long to lay out as those that show.
-const LONGEST_LINE = 120;
+const asMuchAsFits = (text, width) => text?.slice(0, Math.min(LONGEST_LINE, width / NARROW_LETTER));
 
 /** The columns of a row. `preview` is what the device has decrypted of it. */
 export default function RowFace({row, preview, ticked}) {
     const colors = useColors();
+    const {width} = useWindowDimensions();
     const shown = preview ? {...row, ...preview} : row;
     const unread = unreadIn(row) > 0;
     const correspondents = correspondentsOf(shown);
@@ -69,7 +73,7 @@ export default function RowFace({row, preview, ticked}) {
                 </Box>
                 <Box style={styles.line}>
                     <Text variant="callout" color="muted" numberOfLines={1} style={styles.fills}>
-                        {shown.snippet?.slice(0, LONGEST_LINE) || (!preview && seal?.label)}
+                        {asMuchAsFits(shown.snippet, width) || (!preview && seal?.label)}
                     </Text>
                     {Boolean(row.snoozedUntil) && (
                         <Chip icon="time-outline" tone="warning" label={formatListDate(row.snoozedUntil)} />
