@@ -131,6 +131,11 @@ test('on a phone the day is what is pressed, and the button for a new event cove
         .evaluateAll((all) => all.map((one) => one.getBoundingClientRect()));
     assert.equal(targets.length, 42);
     assert.ok(targets.every(({width, height, bottom}) => width >= 44 && height >= 44 && bottom <= fab.y));
+
+    const bar = await text(period, 'Holiday').boundingBox();
+    await page.mouse.click(bar.x + 5, bar.y + 5);
+    await page.getByRole('dialog', {name: 'Tuesday, March 4, 2031'}).waitFor();
+    await page.keyboard.press('Escape');
 });
 
 test('on a desktop the keyboard reaches the events of the month that shows, and of no other', async (t) => {
