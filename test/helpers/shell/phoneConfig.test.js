@@ -3,12 +3,12 @@ import {execSync} from 'node:child_process';
 import path from 'node:path';
 import {test} from 'node:test';
 
-const config = JSON.parse(
-    execSync('npx expo config --type introspect --json', {
+const outputOf = (command) =>
+    execSync(command, {
         cwd: path.join(import.meta.dirname, '../../..'),
         env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', LETTERLOCK_SERVER_URL: 'https://mail.example'},
-    }),
-);
+    });
+const config = JSON.parse(outputOf('npx expo config --type introspect --json'));
 const {ios, android} = config._internal.modResults;
 const {manifest} = android.manifest;
 const isRemoved = ({$}) => $['tools:node'] === 'remove';
@@ -18,6 +18,10 @@ test("a phone build takes the server's address, and allows neither plain HTTP to
     assert.equal(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
     assert.equal(manifest.application[0].$['android:usesCleartextTraffic'], undefined);
     assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+});
+
+test('the bundler keeps nothing that it made for another server', () => {
+    assert.ok(outputOf(`node -p "require('./metro.config.cjs').cacheVersion"`).includes('https://mail.example'));
 });
 
 test('no push service can start', () => {
