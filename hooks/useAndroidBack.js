@@ -2,11 +2,10 @@ import {useFocusEffect} from 'expo-router';
 import {useCallback} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** While the screen is in front and there is an `onBack`, Android's Back calls it instead of leaving. */
-export function useAndroidBack(onBack) {
+function useBackButton(onBack) {
     useFocusEffect(
         useCallback(() => {
-            if (Platform.OS !== 'android' || !onBack) return;
+            if (!onBack) return;
             const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
                 onBack();
                 return true;
@@ -15,3 +14,9 @@ export function useAndroidBack(onBack) {
         }, [onBack]),
     );
 }
+
+/**
+ * While the screen is in front and there is an `onBack`, Android's Back calls it instead of leaving.
+ * Other systems are spared `useFocusEffect`, which draws its screen a second time.
+ */
+export const useAndroidBack = Platform.OS === 'android' ? useBackButton : () => {};
