@@ -45,8 +45,6 @@ export function Words({ellipsizeMode, allowFontScaling, maxFontSizeMultiplier, .
     );
 }
 
-Ionicons.loadFont().catch(() => {});
-
 export const Glyph = ({name, size, color, style, ...props}) => (
     <div {...props} {...lookOf([styles.words, styles.glyph, {fontSize: size, color}, style])}>
         {name in Ionicons.glyphMap && String.fromCodePoint(Ionicons.glyphMap[name])}
