@@ -23,6 +23,12 @@ async function listFiles() {
         .sort();
 }
 
+// The minifier leaves licence notices as they are. One accent in them, and a browser holds the script in two bytes a letter.
+async function escapeToAscii(file) {
+    const escape = (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+    await writeFile(built(file), (await readFile(built(file), 'utf8')).replace(/[\x80-\uffff]/g, escape));
+}
+
 async function makeInstallable() {
     const manifest = {
         name: 'Letterlock',
@@ -68,6 +74,7 @@ execSync('npx expo export --platform web --output-dir dist/app', {
     env: {...environment, LETTERLOCK_WEB_PATH: WEB_PATH, EXPO_NO_TELEMETRY: '1'},
 });
 await rm(built('metadata.json'));
+await Promise.all((await listFiles()).filter((file) => file.endsWith('.js')).map(escapeToAscii));
 await makeInstallable();
 await writeServiceWorker();
 await Promise.all((await listFiles()).filter((file) => COMPRESSIBLE.test(file)).map(compress));

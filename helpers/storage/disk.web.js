@@ -4,7 +4,8 @@ import {PIECE_BYTES, seal, unseal} from './sealing';
 
 const TABLES = ['secrets', 'values', 'blobs'];
 
-async function findOrMakeKey(db) {
+/** Another tab may be making one too, and the first to store its key wins. */
+async function makeKey(db) {
     const fresh = await crypto.subtle.generateKey({name: 'AES-GCM', length: 256}, false, ['encrypt', 'decrypt']);
     const {store, done} = db.transaction('secrets', 'readwrite');
     const known = await store.get('key');
@@ -39,7 +40,7 @@ export async function openDisk(name) {
         upgrade: (created) => TABLES.forEach((table) => created.createObjectStore(table)),
         blocking: letGo,
     });
-    const key = await findOrMakeKey(db);
+    const key = (await db.get('secrets', 'key')) ?? (await makeKey(db));
     const open = async (record) => record && decodeJson(await fromRecord(key, record));
 
     async function changeValues(change) {
