@@ -1,4 +1,5 @@
 import debounce from 'lodash.debounce';
+import {KB} from '@/common/units';
 import {isUnlocked, onLockChange} from '@/helpers/keys/lock';
 import {openedContentQuery, rawQuery, SMALL_MESSAGE} from './content';
 import {prepareFrame} from './frames';
@@ -7,6 +8,8 @@ import {isSealed, newestFirst} from './rows';
 
 /** How long a list must stand still before it is read ahead. */
 export const AT_REST = 400;
+// Most rows are never opened, and a phone may pay for each byte.
+const LARGEST_UNASKED = 150 * KB;
 // Compressed mail can unpack to a hundred times its size, which a screenful of rows would hold in memory.
 const MOST_UNPACKED = 4 * SMALL_MESSAGE;
 
@@ -30,7 +33,7 @@ let changes = 0;
 const fetchOnceAtRest = debounce(async () => {
     const changesBefore = changes;
     prepareFrame();
-    for (const row of [...drawn].sort(newestFirst)) {
+    for (const row of [...drawn].filter(({size}) => size <= LARGEST_UNASKED).sort(newestFirst)) {
         if (changes === changesBefore && drawn.has(row)) await fetchAhead(row, {maxBytes: MOST_UNPACKED});
     }
 }, AT_REST);
