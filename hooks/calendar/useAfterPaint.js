@@ -1,6 +1,5 @@
 import {startTransition, useEffect, useState} from 'react';
-
-const PAUSE = 16;
+import {afterDrawing} from '@/helpers/drawing';
 
 /**
  * Follows `value` once the screen has shown it, and is undefined before. What `useDeferredValue` puts off
@@ -9,14 +8,7 @@ const PAUSE = 16;
 export function useAfterPaint(value, isReady = true) {
     const [painted, setPainted] = useState();
     useEffect(() => {
-        if (!isReady) return;
-        let timer;
-        const follow = () => startTransition(() => setPainted(value));
-        const frame = requestAnimationFrame(() => (timer = setTimeout(follow, PAUSE)));
-        return () => {
-            cancelAnimationFrame(frame);
-            clearTimeout(timer);
-        };
+        if (isReady) return afterDrawing(() => startTransition(() => setPainted(value)));
     }, [value, isReady]);
     return painted;
 }

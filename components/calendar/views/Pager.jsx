@@ -14,7 +14,8 @@ function Pages({page, size, uncovered, busy, draw}) {
     const isInFront = useIsFocused();
     const wasPainted = useAfterPaint(isInFront);
     const middle = useAfterPaint(page, isInFront && !busy);
-    const settled = useAfterPaint(middle) ?? page;
+    // Handing the Tab key over redraws two pages' buttons, so it comes last.
+    const settled = useAfterPaint(useAfterPaint(page)) ?? page;
     const backgroundColor = useColors().surface;
     const ready = middle === undefined ? [] : [middle - 1, middle, middle + 1];
     return SLOTS.map((slot) => {
@@ -30,7 +31,7 @@ function Pages({page, size, uncovered, busy, draw}) {
                 style={[StyleSheet.absoluteFill, styles.page, place, !shows && !wasPainted && styles.skipped]}
             >
                 <PageShows value={shows}>
-                    <PageTakesFocus value={held === (busy ? page : settled)}>{draw(held, size)}</PageTakesFocus>
+                    <PageTakesFocus value={held === settled}>{draw(held, size)}</PageTakesFocus>
                 </PageShows>
             </View>
         );
