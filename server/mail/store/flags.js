@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {requireLabels} from '../../labels/labels.js';
-import {announceChange, forgetOldChanges} from '../../storage/changes.js';
+import {announceChange, forgetOldChanges, raiseChangeSql} from '../../storage/changes.js';
 import {integersOf} from '../../storage/columns.js';
 import {transact} from '../../storage/database.js';
 import {checkRight, requireRight, rightLevelSql} from '../../workspaces/rights.js';
@@ -21,9 +21,7 @@ function labelsAfterSql({addLabelIds = [], removeLabelIds = [], setLabelIds}) {
 
 /** Books a clause named `picked`, of `uids` and how many more are `unread`, as one change. Gives `raised`. */
 const bookSql = (ctx, folderId, condition = sql`true`) => sql`
-    raised as (
-        update collections c set change = c.change + 1 from picked where c.id = ${folderId} and ${condition}
-        returning c.id as collection_id, c.resource_id, c.change),
+    raised as (${raiseChangeSql(folderId, 0, sql`exists (select from picked) and ${condition}`)}),
     recounted as (
         update mail_folders f set unread = f.unread + picked.unread
         from picked, raised where f.id = ${folderId} and picked.unread <> 0),
@@ -94,7 +92,7 @@ export async function setFlagsIfCurrent(ctx, actor, {id, change}, {uids, flags, 
         picked as (
             select * from (values (${integersOf(uids)}, ${integersOf(flags)}, ${unread}::int)) given (uids, flags, unread)
             where cardinality(uids) > 0 and (select level from folder) >= 2),
-        ${bookSql(ctx, id, sql`c.change = ${change}`)},
+        ${bookSql(ctx, id, sql`change = ${change}`)},
         written as (${write})
         select level, folder.change as found_change, raised.* from folder left join raised on true`);
     checkRight(done?.level, 'write');
